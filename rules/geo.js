@@ -1,0 +1,39 @@
+import { MOSCOW_BOX, SAME_PLACE_METRES } from './limits.js';
+
+const EARTH_RADIUS_METRES = 6371008.8;
+const RADIANS = Math.PI / 180;
+
+export function isInBox({ lat, lon }, box) {
+  return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
+}
+
+export function isInMoscow(point) {
+  return isInBox(point, MOSCOW_BOX);
+}
+
+export function distanceMetres(from, to) {
+  const northing = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
+  const easting = Math.sin(((to.lon - from.lon) * RADIANS) / 2);
+  const haversine =
+    northing ** 2 + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * easting ** 2;
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(haversine));
+}
+
+/** A box that holds every point within `metres`, to narrow a search before measuring. */
+export function boxAround({ lat, lon }, metres) {
+  const latSpan = (metres * 1.001) / (EARTH_RADIUS_METRES * RADIANS);
+  const lonSpan = latSpan / Math.cos(lat * RADIANS);
+  return { south: lat - latSpan, west: lon - lonSpan, north: lat + latSpan, east: lon + lonSpan };
+}
+
+export function isSamePlace(one, other) {
+  return distanceMetres(one, other) <= SAME_PLACE_METRES;
+}
+
+/** The spots close enough to `place` to ask "Same place?", nearest first. */
+export function findDuplicates(place, spots) {
+  const box = boxAround(place, SAME_PLACE_METRES);
+  return spots
+    .filter((spot) => isInBox(spot, box) && spot.id !== place.id && isSamePlace(place, spot))
+    .sort((one, other) => distanceMetres(place, one) - distanceMetres(place, other));
+}

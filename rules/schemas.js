@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { REPORT_REASONS, REPORT_TARGETS, SPOT_KINDS, TEXT_LIMITS, VERDICTS } from './limits.js';
+
+// Neither Hermes nor the web build's content security policy lets zod compile code.
+z.config({ jitless: true });
+
+export const countCharacters = (value) => [...value].length;
+
+// With the `u` flag, a surrogate matches only when it has lost its other half.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+/** Each issue's `params` holds a `problem` and a `limit`, which the app puts into words. */
+function withLength(schema, { min, max }) {
+  return schema
+    .superRefine((value, context) => {
+      const refuse = (problem, message, limit) =>
+        context.addIssue({ code: 'custom', message, params: { problem, limit } });
+      const length = countCharacters(value);
+      if (UNSTORABLE.test(value)) refuse('badCharacter', 'has a character that cannot be stored');
+      else if (length === 0 && min > 0) refuse('required', 'must not be empty');
+      else if (length < min) refuse('tooShort', `must have at least ${min} characters`, min);
+      else if (length > max) refuse('tooLong', `must have at most ${max} characters`, max);
+    })
+    .meta({ minLength: min, maxLength: max });
+}
+
+export const textSchema = (limits) => withLength(z.string().trim(), limits);
+
+export const idSchema = z.guid().toLowerCase();
+export const timeSchema = z.iso
+  .datetime({ offset: true })
+  .refine((iso) => Date.parse(iso) >= 0, 'must not be before 1970');
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.html5Email }));
+export const codeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, 'must be six digits');
+// Spaces around a password are part of it.
+export const passwordSchema = withLength(z.string(), TEXT_LIMITS.password);
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
+export const spotFieldsSchema = positionSchema.extend({
+  address: textSchema(TEXT_LIMITS.address),
+  kind: z.enum(SPOT_KINDS),
+  description: textSchema(TEXT_LIMITS.description).optional(),
+  allowDuplicate: z.boolean().optional(),
+});
+export const newSpotSchema = spotFieldsSchema.extend({
+  id: idSchema,
+  createdAt: timeSchema.optional(),
+});
+export const spotEditSchema = spotFieldsSchema.partial();
+
+export const checkSchema = positionSchema
+  .partial()
+  .extend({ id: idSchema, verdict: z.enum(VERDICTS), createdAt: timeSchema.optional() })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    message: 'lat and lon go together',
+    path: ['lat'],
+  });
+
+export const ratingSchema = z.object({ stars: z.int().min(1).max(5) });
+
+export const commentEditSchema = z.object({ text: textSchema(TEXT_LIMITS.comment) });
+export const newCommentSchema = commentEditSchema.extend({
+  id: idSchema,
+  createdAt: timeSchema.optional(),
+});
+
+export const reportSchema = z.object({
+  id: idSchema,
+  targetType: z.enum(REPORT_TARGETS),
+  targetId: idSchema,
+  reason: z.enum(REPORT_REASONS),
+  text: textSchema(TEXT_LIMITS.report).optional(),
+});
+
+export const profileEditSchema = z.object({ displayName: textSchema(TEXT_LIMITS.displayName) });
