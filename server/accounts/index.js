@@ -1,0 +1,2 @@
+export const createAccounts = () => ({ guard: () => [] });
+export const accountRoutes = () => [];

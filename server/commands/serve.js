@@ -1,0 +1,8 @@
+import { serve } from '../serve.js';
+
+export async function run(config) {
+  const { url, close } = await serve(config);
+  let closing;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= close()));
+  console.log(`Free Parking Map is at ${url}`);
+}

@@ -1,0 +1,2 @@
+export const createGeo = () => ({});
+export const geoRoutes = () => [];

@@ -1,0 +1,25 @@
+import { Refusal } from '../../rules/index.js';
+
+export function answerNotFound() {
+  throw new Refusal('not_found', 'There is no such call.');
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.status === 413) return new Refusal('too_large', 'The request is too large.');
+  if (error.status === 404) return new Refusal('not_found', 'There is no such file.');
+  if (error.status >= 400 && error.status < 500) {
+    return new Refusal('invalid', 'The request cannot be read.');
+  }
+  return undefined;
+}
+
+export function answerErrors(log) {
+  return (error, req, res, next) => {
+    const refusal = asRefusal(error);
+    if (!refusal) log.error({ err: error }, 'request failed');
+    if (res.headersSent) return next(error);
+    const answer = refusal ?? new Refusal('internal', 'The server failed. Try again later.');
+    res.status(answer.status).set('Cache-Control', 'no-store').type('json').json(answer.toBody());
+  };
+}

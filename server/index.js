@@ -1,0 +1,35 @@
+#!/usr/bin/env node
+import dotenv from 'dotenv';
+import { readConfig, SetupError } from './config.js';
+
+// Each module exports `run(config, args)`.
+const COMMANDS = {
+  serve: { usage: '', summary: 'Serve the app and the API', module: './commands/serve.js' },
+  import: {
+    usage: 'FILE.osm.pbf',
+    summary: 'Load addresses, districts and map features',
+    module: './commands/import.js',
+  },
+};
+
+const help = () =>
+  [
+    'Usage: free-parking-map [COMMAND]\n',
+    ...Object.entries(COMMANDS).map(
+      ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(22)}${summary}`,
+    ),
+  ].join('\n');
+
+async function main([name = 'serve', ...args]) {
+  if (['help', '--help', '-h'].includes(name)) return console.log(help());
+  if (!Object.hasOwn(COMMANDS, name)) throw new SetupError(`Unknown command "${name}".\n${help()}`);
+  dotenv.config({ quiet: true });
+  const config = readConfig(process.env);
+  const { run } = await import(COMMANDS[name].module);
+  await run(config, args);
+}
+
+main(process.argv.slice(2)).catch((error) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exitCode = 1;
+});

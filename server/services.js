@@ -1,0 +1,42 @@
+import { createAccounts } from './accounts/index.js';
+import { openDatabase } from './db/index.js';
+import { createGeo } from './geo/index.js';
+import { createLog } from './log.js';
+import { createMedia } from './media/index.js';
+import { createSearch } from './search/index.js';
+import { createTiles } from './tiles/index.js';
+
+// In order: each may use the ones before it.
+const FACTORIES = {
+  db: ({ config, log }) => openDatabase(config, log),
+  geo: createGeo,
+  search: createSearch,
+  tiles: createTiles,
+  media: createMedia,
+  accounts: createAccounts,
+};
+
+/** What routes work with. Tests replace `now` (ms), `log` and `print` (a line of output). */
+export async function openServices(config, overrides = {}) {
+  const opened = [];
+  const services = {
+    config,
+    log: createLog(config),
+    now: Date.now,
+    print: (line) => process.stdout.write(`${line}\n`),
+    async close() {
+      while (opened.length > 0) await opened.pop().close?.();
+    },
+    ...overrides,
+  };
+  try {
+    for (const [name, create] of Object.entries(FACTORIES)) {
+      services[name] = await create(services);
+      opened.push(services[name]);
+    }
+  } catch (error) {
+    await services.close();
+    throw error;
+  }
+  return services;
+}

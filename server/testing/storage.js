@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+
+async function administer(sql) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
+/**
+ * Settings for an empty data directory and database: on the PostgreSQL server at
+ * TEST_DATABASE_URL if that is set, else embedded.
+ */
+export async function createTestStorage({ embedded = !process.env.TEST_DATABASE_URL } = {}) {
+  const dataDir = await mkdtemp(path.join(os.tmpdir(), 'free-parking-test-'));
+  const removeDir = () => rm(dataDir, { recursive: true, force: true });
+  if (embedded) {
+    // Copying a ready database is several times quicker than making one.
+    const template = process.env.TEST_DATA_TEMPLATE;
+    if (template) await cp(template, dataDir, { recursive: true });
+    return { env: { DATA_DIR: dataDir, DATABASE_URL: '' }, remove: removeDir };
+  }
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+  const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name });
+  return {
+    env: { DATA_DIR: dataDir, DATABASE_URL: url.href },
+    remove: () => Promise.all([removeDir(), administer(`DROP DATABASE ${name} WITH (FORCE)`)]),
+  };
+}
