@@ -25,6 +25,7 @@ export const TEXT_LIMITS = {
 
 export const PHOTO_LIMITS = {
   perNewSpot: 5,
+  perSpot: 50,
   longSidePx: 1600,
   jpegQuality: 0.8,
   bytes: 5 * 1024 * 1024,

@@ -10,3 +10,9 @@ CREATE TABLE photos (
 );
 CREATE INDEX photos_by_spot ON photos (spot_id, created_at);
 CREATE INDEX photos_by_author ON photos (author_id);
+
+-- Every image on disk, photo or avatar, from before it is written until after it is removed.
+CREATE TABLE stored_files (
+  storage_key text PRIMARY KEY,
+  created_at timestamptz NOT NULL
+);
