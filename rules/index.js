@@ -1,4 +1,6 @@
+export * from './accounts.js';
 export * from './checks.js';
+export * from './coordinates.js';
 export * from './errors.js';
 export * from './geo.js';
 export * from './limits.js';
