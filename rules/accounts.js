@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { MINUTE_MS } from './limits.js';
+import { codeSchema, emailSchema, idSchema, passwordSchema } from './schemas.js';
+
+export const CODE_LIMITS = { digits: 6, lifetimeMs: 10 * MINUTE_MS, wrongTries: 5 };
+
+/** How long after a code sign-in the password may be set without giving the current one. */
+export const PASSWORD_RECOVERY_MS = 15 * MINUTE_MS;
+
+// A password that is being tried is only right or wrong, whatever its length.
+const triedPasswordSchema = z.string().regex(/^[^\0]*$/, 'has a character that cannot be stored');
+
+const callerSchema = z.object({ email: emailSchema, deviceId: idSchema.optional() });
+
+export const codeRequestSchema = callerSchema.extend({
+  language: z.enum(['ru', 'en']).default('ru'),
+});
+export const codeSignInSchema = callerSchema.extend({ code: codeSchema });
+export const passwordSignInSchema = callerSchema.extend({ password: triedPasswordSchema });
+export const passwordChangeSchema = z.object({
+  password: passwordSchema,
+  currentPassword: triedPasswordSchema.optional(),
+});

@@ -1,0 +1,57 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { HOUR_MS, Refusal } from '../../rules/index.js';
+
+export const HOURLY_LIMITS = {
+  writes: 3000,
+  // Codes sent and wrong passwords are counted apart, each against these four.
+  knownDevice: 10,
+  network: 1000,
+  emailFromNetwork: 10,
+  email: 30,
+};
+
+/**
+ * Hourly counters, kept in the database so that every process shares them.
+ * A budget is `[limit's name, ...whose it is]`.
+ */
+export function createLimits(db, digest) {
+  const storeClient = {
+    query: async ({ text, values }) => ({ rows: await db.query(text, values) }),
+  };
+  const limiters = Object.fromEntries(
+    Object.entries(HOURLY_LIMITS).map(([name, points]) => [
+      name,
+      new RateLimiterPostgres({
+        storeClient,
+        storeType: 'client',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: name,
+        points,
+        duration: HOUR_MS / 1000,
+      }),
+    ]),
+  );
+
+  return {
+    /** Stops at the first budget that has run out, so that a refused call drains no later one. */
+    async spend(budgets) {
+      try {
+        for (const [name, ...owner] of budgets) await limiters[name].consume(digest(...owner));
+      } catch (error) {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        throw new Refusal('rate_limited', 'Too many attempts. Try again later.', {
+          retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
+        });
+      }
+    },
+
+    async refund(budgets) {
+      for (const [name, ...owner] of budgets) await limiters[name].reward(digest(...owner));
+    },
+
+    // The library keeps its windows by the system clock.
+    sweep: () => limiters.writes.clearExpired(Date.now()),
+  };
+}

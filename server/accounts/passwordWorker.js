@@ -1,0 +1,19 @@
+import { createHmac } from 'node:crypto';
+import bcrypt from 'bcryptjs';
+
+const COST = 11;
+
+// Has the cost of a real hash, so that an account without a password takes as long to refuse.
+const DECOY = bcrypt.genSaltSync(COST).padEnd(60, '.');
+
+/**
+ * bcrypt reads only 72 bytes, which is 36 Cyrillic letters, so it is given a digest of the whole.
+ * Keyboards differ in whether "й" is one code point or two, hence the normalisation.
+ */
+const condense = (password) =>
+  createHmac('sha256', 'free-parking-map').update(password.normalize('NFKC')).digest('base64');
+
+export const hash = ({ password }) => bcrypt.hashSync(condense(password), COST);
+
+export const matches = ({ password, passwordHash }) =>
+  bcrypt.compareSync(condense(password), passwordHash ?? DECOY) && Boolean(passwordHash);
