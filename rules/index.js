@@ -7,3 +7,5 @@ export * from './limits.js';
 export * from './ratings.js';
 export * from './schemas.js';
 export * from './trust.js';
+export * from './districts.js';
+export * from './tiles.js';

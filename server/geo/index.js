@@ -1,2 +1,61 @@
-export const createGeo = () => ({});
-export const geoRoutes = () => [];
+import { createDistrictLocator, distanceMetres } from '../../rules/index.js';
+import { readBundledDistricts, sortByName } from './bundledDistricts.js';
+import {
+  findNearestAddresses,
+  holdDistricts,
+  readImportedDistricts,
+  readImportVersion,
+} from './queries.js';
+
+export { geoRoutes } from './routes.js';
+
+const REVERSE_METRES = 150;
+
+function writeAddress({ street, house, town, districtId }) {
+  const isTownNeeded = town && !districtId && town !== street && town !== 'Москва';
+  return `${isTownNeeded ? `${town}, ` : ''}${street}, ${house}`;
+}
+
+export async function createGeo({ db }) {
+  const bundled = await readBundledDistricts();
+  let loaded;
+
+  const version = async (tx = db) => (await readImportVersion(tx)) ?? bundled.version;
+
+  /** Another process may import at any time, so every use asks the database for the version. */
+  async function currentDistricts(tx = db) {
+    const known = loaded;
+    if (known?.version === (await version(tx))) return known;
+    const imported = await readImportedDistricts(tx);
+    const districts = imported?.districts.length
+      ? sortByName(imported.districts)
+      : bundled.districts;
+    loaded = {
+      version: imported?.version ?? bundled.version,
+      districts,
+      approximate: districts.some((district) => district.approximate),
+      locate: createDistrictLocator(districts),
+    };
+    return loaded;
+  }
+
+  return {
+    version,
+    currentDistricts,
+
+    /** Inside a transaction, the answer stays true until it commits. */
+    async districtIdAt(point, tx = db) {
+      await holdDistricts(tx);
+      return (await currentDistricts(tx)).locate(point);
+    },
+
+    async reverse(point) {
+      const [nearest] = (await findNearestAddresses(db, point))
+        .map((address) => ({ ...address, metres: distanceMetres(point, address) }))
+        .filter(({ metres }) => metres <= REVERSE_METRES)
+        .sort((one, other) => one.metres - other.metres || one.id - other.id);
+      const { locate } = await currentDistricts();
+      return { address: nearest ? writeAddress(nearest) : null, districtId: locate(point) };
+    },
+  };
+}

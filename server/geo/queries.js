@@ -1,0 +1,27 @@
+export async function readImportVersion(db) {
+  const [row] = await db.query('SELECT version FROM geo_import');
+  return row?.version;
+}
+
+/** One statement, so that the version and the districts come from the same import. */
+export async function readImportedDistricts(db) {
+  const [row] = await db.query(
+    `SELECT version, (SELECT coalesce(json_agg(districts), '[]') FROM districts) AS districts
+     FROM geo_import`,
+  );
+  return row;
+}
+
+/** Waits for an import that is reassigning spots, and makes a later one wait for `tx`. */
+export async function holdDistricts(tx) {
+  await tx.query('SELECT FROM spots WHERE false FOR SHARE');
+}
+
+/** The index only nearly measures metres, so the caller picks among a few. */
+export function findNearestAddresses(db, { lat, lon }) {
+  return db.query(
+    `SELECT id, street, house, lat, lon, town, district_id AS "districtId" FROM addresses
+     ORDER BY point(lon * 0.565, lat) <-> point($2::float8 * 0.565, $1::float8) LIMIT 6`,
+    [lat, lon],
+  );
+}
