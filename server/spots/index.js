@@ -1,1 +1,6 @@
-export const spotRoutes = () => [];
+import { activityRoutes } from './activityRoutes.js';
+import { commentRoutes } from './commentRoutes.js';
+import { spotRecordRoutes } from './spotRoutes.js';
+
+export const spotRoutes = (services) =>
+  [spotRecordRoutes, activityRoutes, commentRoutes].flatMap((routesOf) => routesOf(services));

@@ -1,0 +1,60 @@
+import { photoView } from '../media/photoView.js';
+import { commentView, SELECT_COMMENTS } from '../spots/commentView.js';
+import { loadSpots } from '../spots/spotView.js';
+import { reportView } from './reports.js';
+import { TARGETS } from './targets.js';
+
+const REPORTS_PER_PAGE = 200;
+
+const TARGET_STATUS = `CASE target_type ${Object.entries(TARGETS)
+  .map(
+    ([type, { table }]) => `WHEN '${type}' THEN (SELECT status FROM ${table} WHERE id = target_id)`,
+  )
+  .join(' ')} END`;
+
+/** Deleted targets leave nothing to decide. */
+const inState = (state) => `state = '${state}' AND ${TARGET_STATUS} <> 'deleted'`;
+
+export const QUEUE_FILTERS = {
+  open: inState('open'),
+  actioned: inState('actioned'),
+  dismissed: inState('dismissed'),
+  hidden: `${TARGET_STATUS} = 'hidden'`,
+};
+
+async function loadTargets(db, reports, now) {
+  const idsOf = (type) => [
+    ...new Set(reports.filter((row) => row.target_type === type).map((row) => row.target_id)),
+  ];
+  const byId = (items) => new Map(items.map((item) => [item.id, item]));
+  const comments = await db.query(`${SELECT_COMMENTS} WHERE id = ANY($1::uuid[])`, [
+    idsOf('comment'),
+  ]);
+  const photos = await db.query('SELECT * FROM photos WHERE id = ANY($1::uuid[])', [
+    idsOf('photo'),
+  ]);
+  return {
+    spot: byId(await loadSpots(db, idsOf('spot'), now)),
+    comment: byId(comments.map(commentView)),
+    photo: byId(photos.map(photoView)),
+  };
+}
+
+/** A page of reports, newest first, each with its target. */
+export async function readQueue(db, { state, before = null }, now) {
+  const rows = await db.query(
+    `SELECT * FROM reports WHERE ${QUEUE_FILTERS[state]} AND ($1::uuid IS NULL
+       OR (created_at, id) < (SELECT created_at, id FROM reports WHERE id = $1))
+     ORDER BY created_at DESC, id DESC LIMIT ${REPORTS_PER_PAGE + 1}`,
+    [before],
+  );
+  const page = rows.slice(0, REPORTS_PER_PAGE);
+  const targets = await loadTargets(db, page, now);
+  return {
+    reports: page.map((row) => ({
+      ...reportView(row),
+      target: targets[row.target_type].get(row.target_id),
+    })),
+    hasMore: rows.length > REPORTS_PER_PAGE,
+  };
+}

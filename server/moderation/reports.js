@@ -1,0 +1,63 @@
+import { Refusal } from '../../rules/index.js';
+import { lockSpot } from '../spots/access.js';
+import { publishLockedSpot } from '../spots/publish.js';
+import { findReplay } from '../spots/replay.js';
+import { findTarget, reviewVisibility } from './targets.js';
+
+export function reportView(row) {
+  return {
+    id: row.id,
+    reporterId: row.reporter_id,
+    targetType: row.target_type,
+    targetId: row.target_id,
+    spotId: row.spot_id,
+    reason: row.reason,
+    text: row.text,
+    state: row.state,
+    handledBy: row.handled_by,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+/** A hidden target still takes reports: the driver saw it before it left their phone. */
+export async function fileReport({ tx, account, now }, report) {
+  const { id, targetType, targetId, reason, text = '' } = report;
+  const replayed = await findReplay(tx, 'reports', id, account);
+  if (replayed) return { created: false, item: reportView(replayed) };
+
+  const missing = new Refusal('not_found', `There is no such ${targetType}.`);
+  const spotId = (await findTarget(tx, targetType, targetId))?.spot_id;
+  if (!spotId) throw missing;
+  await lockSpot(tx, spotId);
+  const [first] = await tx.query(
+    'SELECT * FROM reports WHERE target_type = $1 AND target_id = $2 AND reporter_id = $3',
+    [targetType, targetId, account.id],
+  );
+  if (first) return { created: false, item: reportView(first) };
+  if ((await findTarget(tx, targetType, targetId)).status === 'deleted') throw missing;
+
+  const [row] = await tx.query(
+    `INSERT INTO reports (id, reporter_id, target_type, target_id, spot_id, reason, text, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING *`,
+    [id, account.id, targetType, targetId, spotId, reason, text, new Date(now)],
+  );
+  if (await reviewVisibility(tx, row)) await publishLockedSpot(tx, spotId, now);
+  return { created: true, item: reportView(row) };
+}
+
+/**
+ * Withdraws a departing driver's open reports, and erases their words from the settled ones.
+ * The caller holds the spots' locks. Gives the spots on which something is no longer hidden.
+ */
+export async function withdrawReports(tx, accountId) {
+  const withdrawn = await tx.query(
+    "DELETE FROM reports WHERE reporter_id = $1 AND state = 'open' RETURNING *",
+    [accountId],
+  );
+  await tx.query("UPDATE reports SET text = '' WHERE reporter_id = $1", [accountId]);
+  const spotIds = [];
+  for (const report of withdrawn) {
+    if (await reviewVisibility(tx, report)) spotIds.push(report.spot_id);
+  }
+  return spotIds;
+}

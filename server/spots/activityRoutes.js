@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { checkSchema, idSchema, ratingSchema } from '../../rules/index.js';
+import { readActivity } from './activity.js';
+import { recordCheck } from './checks.js';
+import { addFavorite, listFavorites, removeFavorite } from './favorites.js';
+import { rateSpot } from './ratings.js';
+import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
+import { writeAs } from './write.js';
+
+const favoriteParams = z.object({ spotId: idSchema });
+
+/** A driver's own take on spots: checks, ratings and favourites. */
+export const activityRoutes = (services) => [
+  {
+    method: 'post',
+    path: '/spots/:id/checks',
+    access: 'driver',
+    summary: 'Confirm or dispute that a spot is free',
+    params: idParams,
+    body: checkSchema,
+    answers: {
+      ...createAnswers('state of the spot'),
+      ...NO_SUCH_SPOT,
+      429: '`check_too_soon`: wait until `error.nextCheckAt`',
+    },
+    async handle({ account, input: { params, body } }, res) {
+      const check = (write) => recordCheck(write, params.id, body);
+      answerCreate(res, await writeAs(services, account, check));
+    },
+  },
+  {
+    method: 'put',
+    path: '/spots/:id/rating',
+    access: 'driver',
+    summary: 'Rate a spot, replacing an earlier rating',
+    params: idParams,
+    body: ratingSchema,
+    answers: { 200: 'The spot', ...NO_SUCH_SPOT },
+    async handle({ account, input: { params, body } }, res) {
+      res.json(await writeAs(services, account, (write) => rateSpot(write, params.id, body.stars)));
+    },
+  },
+  {
+    method: 'get',
+    path: '/favorites',
+    access: 'driver',
+    summary: "List the caller's favourites",
+    answers: { 200: 'The favourites, newest first' },
+    async handle({ account }, res) {
+      res.json({ favorites: await listFavorites(services.db, account) });
+    },
+  },
+  {
+    method: 'put',
+    path: '/favorites/:spotId',
+    access: 'driver',
+    summary: 'Save a spot as a favourite',
+    params: favoriteParams,
+    answers: { 204: 'The spot is saved', ...NO_SUCH_SPOT, 413: 'The list is full' },
+    async handle({ account, input: { params } }, res) {
+      await writeAs(services, account, (write) => addFavorite(write, params.spotId));
+      res.status(204).end();
+    },
+  },
+  {
+    method: 'delete',
+    path: '/favorites/:spotId',
+    access: 'driver',
+    summary: 'Remove a favourite',
+    params: favoriteParams,
+    answers: { 204: 'The spot is not among the favourites' },
+    async handle({ account, input: { params } }, res) {
+      await writeAs(services, account, (write) => removeFavorite(write, params.spotId));
+      res.status(204).end();
+    },
+  },
+  {
+    method: 'get',
+    path: '/me/activity',
+    access: 'driver',
+    summary: "Read the caller's ratings, checks, comments, reports and hidden items",
+    answers: { 200: 'Each list, newest first' },
+    async handle({ account }, res) {
+      res.json(await readActivity(services.db, account, services.now()));
+    },
+  },
+];

@@ -1,0 +1,31 @@
+import { withdrawReports } from '../moderation/reports.js';
+import { lockSpots } from './access.js';
+import { eraseComments } from './comments.js';
+import { findSpotsNaming, publishSpots } from './publish.js';
+
+/**
+ * Locks every spot that a driver's deletion touches, in one step.
+ * It must come before anything of the driver's is erased, photos included.
+ */
+export async function lockDriverSpots(tx, accountId) {
+  const rows = await tx.query(
+    `SELECT id FROM spots WHERE author_id = $1 AND status <> 'deleted'
+     UNION SELECT spot_id FROM comments WHERE author_id = $1 AND status <> 'deleted'
+     UNION SELECT spot_id FROM photos WHERE author_id = $1 AND status <> 'deleted'
+     UNION SELECT spot_id FROM reports WHERE reporter_id = $1
+     UNION SELECT spot_id FROM favorites WHERE user_id = $1`,
+    [accountId],
+  );
+  const ids = rows.map(({ id }) => id);
+  await lockSpots(tx, ids);
+}
+
+/** The last step of deleting an account, once its profile has been emptied. */
+export async function forgetDriver(tx, accountId, now, alsoPublishSpotIds) {
+  await lockDriverSpots(tx, accountId);
+  const named = await findSpotsNaming(tx, accountId);
+  await eraseComments(tx, 'author_id', accountId);
+  await tx.query('DELETE FROM favorites WHERE user_id = $1', [accountId]);
+  const uncovered = await withdrawReports(tx, accountId);
+  await publishSpots(tx, [...named, ...uncovered, ...alsoPublishSpotIds], now);
+}

@@ -1,0 +1,7 @@
+// Bounds on lists that could otherwise grow without end. docs/api.md states them.
+export const FEED_PAGE_SPOTS = 1000;
+export const FEED_PAGE_BYTES = 1024 * 1024;
+export const RECENT_CHECKS_SHOWN = 1000;
+export const DUPLICATES_SHOWN = 20;
+export const FAVORITES_PER_DRIVER = 5000;
+export const ACTIVITY_ITEMS_SHOWN = 5000;

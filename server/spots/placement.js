@@ -1,0 +1,41 @@
+import {
+  boxAround,
+  findDuplicates,
+  isInMoscow,
+  Refusal,
+  SAME_PLACE_METRES,
+} from '../../rules/index.js';
+import { DUPLICATES_SHOWN } from './limits.js';
+import { loadSpots } from './spotView.js';
+
+/**
+ * Placements take turns, so that two drivers adding one place cannot both pass unasked.
+ * This lock comes before any spot's.
+ */
+export function lockPlacement(tx) {
+  return tx.query("SELECT pg_advisory_xact_lock(hashtextextended('spot placement', 0))");
+}
+
+async function refuseDuplicates(tx, place, now) {
+  const { south, west, north, east } = boxAround(place, SAME_PLACE_METRES);
+  const nearby = await tx.query(
+    `SELECT id, lat, lon FROM spots
+     WHERE status = 'active' AND point(lon, lat) <@ box(point($1, $2), point($3, $4))`,
+    [west, south, east, north],
+  );
+  const ids = findDuplicates(place, nearby).map(({ id }) => id);
+  const spots = (await loadSpots(tx, ids.slice(0, DUPLICATES_SHOWN), now)).filter(
+    ({ status }) => status === 'active',
+  );
+  if (spots.length === 0) return;
+  const message = `There is already a spot within ${SAME_PLACE_METRES} m.`;
+  throw new Refusal('duplicate_nearby', message, { spots });
+}
+
+/** Applies the box and duplicate rules to a new or moved spot, and gives its district's id. */
+export async function approvePlace({ tx, geo, now }, { id, lat, lon, allowDuplicate }) {
+  const place = { id, lat, lon };
+  if (!isInMoscow(place)) throw new Refusal('outside_moscow', 'Spots can only be added in Moscow');
+  if (!allowDuplicate) await refuseDuplicates(tx, place, now);
+  return geo.districtIdAt(place, tx);
+}

@@ -1,0 +1,58 @@
+import { lockSpots, spotAsSeenBy } from './access.js';
+import { loadSpot, loadSpots } from './spotView.js';
+
+const BATCH_SPOTS = 500;
+
+// Every other writer waits from this statement until the commit, so it comes last and alone.
+const APPEND_TO_FEED = `
+  WITH head AS (
+    UPDATE feed SET position = position + cardinality($1::uuid[]),
+      updated_at = greatest($3::timestamptz, updated_at + interval '1 millisecond')
+    RETURNING position - cardinality($1::uuid[]) AS start, updated_at
+  )
+  UPDATE spots
+  SET feed_position = head.start + entry.place, feed_entry = entry.body,
+    updated_at = head.updated_at
+  FROM head, unnest($1::uuid[], $2::text[]) WITH ORDINALITY AS entry (id, body, place)
+  WHERE spots.id = entry.id
+  RETURNING spots.updated_at`;
+
+async function appendToFeed(tx, spots, now) {
+  const entries = spots.map((spot) =>
+    JSON.stringify({ ...spotAsSeenBy(spot), updatedAt: undefined }),
+  );
+  const ids = spots.map(({ id }) => id);
+  const [row] = await tx.query(APPEND_TO_FEED, [ids, entries, new Date(now)]);
+  return row.updated_at.toISOString();
+}
+
+/**
+ * Recounts these spots and moves them to the end of the feed. It must be the last call in any
+ * transaction that changes what a spot shows.
+ */
+export async function publishSpots(tx, spotIds, now) {
+  const ids = (await lockSpots(tx, spotIds)).map(({ id }) => id);
+  for (let start = 0; start < ids.length; start += BATCH_SPOTS) {
+    await appendToFeed(tx, await loadSpots(tx, ids.slice(start, start + BATCH_SPOTS), now), now);
+  }
+}
+
+/** The same for one spot whose lock the caller holds. Gives the spot. */
+export async function publishLockedSpot(tx, spotId, now) {
+  const spot = await loadSpot(tx, spotId, now);
+  return { ...spot, updatedAt: await appendToFeed(tx, [spot], now) };
+}
+
+/** The ids of the spots that show this driver's name. */
+export async function findSpotsNaming(tx, accountId) {
+  const rows = await tx.query(
+    `SELECT id FROM spots WHERE author_id = $1 AND status <> 'deleted'
+     UNION SELECT spot_id FROM comments WHERE author_id = $1 AND status <> 'deleted'`,
+    [accountId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function publishAuthor(tx, accountId, now) {
+  await publishSpots(tx, await findSpotsNaming(tx, accountId), now);
+}

@@ -1,0 +1,78 @@
+import { COMMENTS_PER_PAGE, RECENT_CHECKS_MS } from '../../rules/index.js';
+import { photoView } from '../media/photoView.js';
+import { seenByViewer, viewerValues } from './access.js';
+import { summariseChecks } from './checkSummary.js';
+import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
+import { RECENT_CHECKS_SHOWN } from './limits.js';
+
+const asList = (rows) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item)`;
+const asMs = (time) => `(extract(epoch FROM ${time}) * 1000)::bigint`;
+const CHECK_FIELDS = 'verdict, lat, lon, user_id = spots.author_id AS "byAuthor"';
+const SEEN_COMMENTS = `WHERE spot_id = spots.id AND ${seenByViewer('comments')}`;
+
+// One statement, so that a spot and its counts come from one moment.
+const SELECT_SPOTS = `
+  SELECT id, author_id, lat, lon, address, district_id, kind, description, status,
+    created_at, updated_at, rated.*,
+    (SELECT display_name FROM profiles WHERE id = spots.author_id) AS author_name,
+    ${asList(`
+      SELECT ${CHECK_FIELDS}, ${asMs('max(created_at)')} AS time, count(*)
+      FROM checks WHERE spot_id = spots.id GROUP BY 1, 2, 3, 4`)} AS check_groups,
+    ${asList(`
+      SELECT ${CHECK_FIELDS}, ${asMs('created_at')} AS time
+      FROM checks WHERE spot_id = spots.id AND created_at >= $4
+      ORDER BY created_at DESC, id LIMIT ${RECENT_CHECKS_SHOWN}`)} AS recent_checks,
+    (SELECT count(*) FROM comments ${SEEN_COMMENTS}) AS comment_count,
+    ${asList(`
+      ${SELECT_COMMENTS} ${SEEN_COMMENTS}
+      ${NEWEST_COMMENTS_FIRST} LIMIT ${COMMENTS_PER_PAGE}`)} AS comments,
+    ${asList(`
+      SELECT * FROM photos WHERE spot_id = spots.id AND ${seenByViewer('photos')}
+      ORDER BY created_at, id`)} AS photos
+  FROM spots, LATERAL (
+    SELECT coalesce(sum(stars), 0) AS rating_sum, count(*) AS rating_count
+    FROM ratings WHERE spot_id = spots.id
+  ) rated
+  WHERE id = ANY($3::uuid[])`;
+
+function spotView(row, now) {
+  return {
+    id: row.id,
+    authorId: row.author_id,
+    authorName: row.author_name,
+    lat: row.lat,
+    lon: row.lon,
+    address: row.address,
+    districtId: row.district_id,
+    kind: row.kind,
+    description: row.description,
+    status: row.status,
+    ratingSum: row.rating_sum,
+    ratingCount: row.rating_count,
+    ...summariseChecks({ groups: row.check_groups, recent: row.recent_checks }, row, now),
+    commentCount: row.comment_count,
+    comments: row.comments.map(commentView),
+    photos: row.photos.map(photoView),
+    createdAt: row.created_at.toISOString(),
+    updatedAt: row.updated_at.toISOString(),
+  };
+}
+
+/**
+ * Whole spots in the order of `spotIds`, whatever their own status. Hidden comments and photos
+ * are in them only as far as `viewer` may see those.
+ */
+export async function loadSpots(db, spotIds, now, viewer) {
+  if (spotIds.length === 0) return [];
+  const rows = await db.query(SELECT_SPOTS, [
+    ...viewerValues(viewer),
+    spotIds,
+    new Date(now - RECENT_CHECKS_MS),
+  ]);
+  const byId = new Map(rows.map((row) => [row.id, spotView(row, now)]));
+  return spotIds.flatMap((id) => byId.get(id) ?? []);
+}
+
+export async function loadSpot(db, spotId, now, viewer) {
+  return (await loadSpots(db, [spotId], now, viewer))[0];
+}
