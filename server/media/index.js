@@ -3,7 +3,7 @@ import { renderAvatar } from './images.js';
 import { erasePhotos } from './photos.js';
 import { upload } from './upload.js';
 
-export const mediaRoutes = () => [];
+export { mediaRoutes } from './routes.js';
 
 export async function createMedia(services) {
   const files = createFileStore(services);

@@ -1,8 +1,3 @@
-export async function findPhoto(db, id) {
-  const [row] = await db.query('SELECT * FROM photos WHERE id = $1', [id]);
-  return row;
-}
-
 export async function findPhotoWithSpot(db, id) {
   const [row] = await db.query(
     `SELECT p.*, s.status AS spot_status, s.author_id AS spot_author_id
@@ -20,11 +15,10 @@ export async function countShownPhotos(db, spotId) {
   return count;
 }
 
-/** The new row, or undefined if the id is taken. */
 export async function insertPhoto(tx, { id, spotId, authorId, storageKey, width, height }, now) {
   const [row] = await tx.query(
     `INSERT INTO photos (id, spot_id, author_id, storage_key, width, height, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING RETURNING *`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING *`,
     [id, spotId, authorId, storageKey, width, height, new Date(now)],
   );
   return row;

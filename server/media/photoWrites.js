@@ -1,0 +1,64 @@
+import { PHOTO_LIMITS, Refusal } from '../../rules/index.js';
+import { lockSpot, lockVisibleSpot } from '../spots/access.js';
+import { publishSpots } from '../spots/publish.js';
+import { findReplay } from '../spots/replay.js';
+import { writeAs } from '../spots/write.js';
+import { renderPhoto } from './images.js';
+import { countShownPhotos, erasePhotos, insertPhoto } from './photos.js';
+
+async function requireRoom(tx, spotId) {
+  const limit = PHOTO_LIMITS.perSpot;
+  if ((await countShownPhotos(tx, spotId)) < limit) return;
+  throw new Refusal('invalid', `A spot may have at most ${limit} photos.`, {
+    problem: 'tooManyPhotos',
+    limit,
+  });
+}
+
+/** Refuses an upload that has no place to go. Gives the earlier photo if this is a replay. */
+async function admit({ tx, account }, { id, spotId }) {
+  const earlier = await findReplay(tx, 'photos', id, account);
+  if (earlier) return earlier;
+  await lockVisibleSpot(tx, spotId, account);
+  await requireRoom(tx, spotId);
+  return undefined;
+}
+
+async function record(write, photo) {
+  const earlier = await admit(write, photo);
+  if (earlier) return { created: false, row: earlier };
+  const row = await insertPhoto(write.tx, { ...photo, authorId: write.account.id }, write.now);
+  await publishSpots(write.tx, [photo.spotId], write.now);
+  return { created: true, row };
+}
+
+/** Admits the photo before decoding it and again after, so that no lock waits on an image. */
+export async function addPhoto(services, account, { buffer, ...ids }) {
+  const { files } = services.media;
+  const earlier = await writeAs(services, account, (write) => admit(write, ids));
+  if (earlier) return { created: false, row: earlier };
+
+  const { variants, ...size } = await renderPhoto(buffer);
+  const storageKey = await files.save(variants);
+  try {
+    const photo = { ...ids, ...size, storageKey };
+    const outcome = await writeAs(services, account, (write) => record(write, photo));
+    if (!outcome.created) await files.remove([storageKey]);
+    return outcome;
+  } catch (error) {
+    // After any other failure the commit may have happened, so the sweep decides.
+    if (error instanceof Refusal) await files.remove([storageKey]);
+    throw error;
+  }
+}
+
+/** Works on a hidden spot too: a driver can always take their own photo back. */
+export async function deletePhoto(services, account, photo) {
+  const storageKeys = await writeAs(services, account, async ({ tx, now }) => {
+    await lockSpot(tx, photo.spot_id);
+    const erased = await erasePhotos(tx, 'id', photo.id);
+    await publishSpots(tx, erased.spotIds, now);
+    return erased.storageKeys;
+  });
+  await services.media.files.remove(storageKeys);
+}
