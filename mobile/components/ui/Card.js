@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+
+export function Card({ style, ...props }) {
+  return <View style={[styles.card, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+});

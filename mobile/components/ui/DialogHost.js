@@ -1,0 +1,109 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { answerDialog, useDialogs } from '../../stores/dialog';
+import { colors, radius, shadows, sizes, space } from '../../theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+function Dialog({ dialog }) {
+  const { t } = useTranslation();
+  const { title, message, options, cancelTitle = t('common.cancel') } = dialog;
+  const cancel = () => answerDialog(dialog, undefined);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      answerDialog(dialog, undefined);
+      return true;
+    });
+    return () => back.remove();
+  }, [dialog]);
+
+  return (
+    <View style={styles.scrim}>
+      <Pressable
+        onPress={cancel}
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={cancel}
+        style={styles.dialog}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading" centred>
+            {title}
+          </Text>
+          {Boolean(message) && <Text centred>{message}</Text>}
+          <View style={styles.options}>
+            {options.map(({ value, title: optionTitle, icon, destructive, selected }) => (
+              <Button
+                key={optionTitle}
+                title={optionTitle}
+                icon={selected ? 'checkmark' : icon}
+                variant={options.length === 1 || selected ? 'filled' : 'outline'}
+                color={destructive ? colors.destructive : colors.primary}
+                onPress={() => answerDialog(dialog, value)}
+              />
+            ))}
+            <Button variant="plain" title={cancelTitle} onPress={cancel} />
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+/** Not a native Modal, since iOS cannot open the camera while one is still closing. */
+export function DialogHost({ children }) {
+  const dialog = useDialogs(({ dialogs }) => dialogs[0]);
+  return (
+    <>
+      <View
+        style={styles.app}
+        aria-hidden={Boolean(dialog)}
+        inert={Boolean(dialog)}
+        collapsable={false}
+      >
+        {children}
+      </View>
+      {dialog && <Dialog dialog={dialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.gutter,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.dialog,
+    maxHeight: '88%',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  content: { gap: space.md, padding: space.gutter, paddingBottom: space.sm },
+  options: { gap: space.sm, marginTop: space.xs },
+});

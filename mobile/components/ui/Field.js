@@ -1,0 +1,120 @@
+import { countCharacters } from '@free-parking-map/rules';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, radius, sizes, space, type } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/**
+ * A pill field with its label, and its error or hint beneath. `limit` shows a counter and never
+ * cuts the text. `trailing` is a control inside the pill.
+ */
+export function Field({
+  label,
+  hideLabel,
+  icon,
+  trailing,
+  hint,
+  error,
+  limit,
+  value,
+  multiline,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) {
+  const [focused, setFocused] = useState(false);
+  const length = limit ? countCharacters(value.trim()) : 0;
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text variant="section" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.pill,
+          multiline && styles.box,
+          focused && styles.focused,
+          Boolean(error) && styles.wrong,
+        ]}
+      >
+        {icon && <Icon name={icon} color={colors.muted} />}
+        <TextInput
+          aria-label={label}
+          value={value}
+          multiline={multiline}
+          placeholderTextColor={colors.muted}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, multiline && styles.lines]}
+          {...props}
+        />
+        {trailing}
+      </View>
+      {Boolean(error || hint || limit) && (
+        <View style={styles.notes}>
+          {error ? (
+            <Text
+              key="error"
+              role="alert"
+              variant="muted"
+              color={colors.destructive}
+              style={styles.note}
+            >
+              {error}
+            </Text>
+          ) : (
+            <Text variant="muted" style={styles.note}>
+              {hint}
+            </Text>
+          )}
+          {Boolean(limit) && (
+            <Text variant="muted" color={length > limit ? colors.destructive : undefined}>
+              {`${length}/${limit}`}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs + 2 },
+  pill: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: sizes.field / 2,
+    borderWidth: 1.5,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  box: { borderRadius: radius.card },
+  focused: { borderColor: colors.primary },
+  wrong: { borderColor: colors.destructive },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touch,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    // The pill's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { minHeight: sizes.field * 2, paddingVertical: space.md, textAlignVertical: 'top' },
+  notes: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },
+  note: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A hairline row with a chevron. `value` stands at the right; `children` go under the title. */
+export function Row({ icon, title, detail, value, destructive, children, ...props }) {
+  const color = destructive ? colors.destructive : undefined;
+  return (
+    <Touchable style={styles.row} {...props}>
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.words}>
+        <Text color={color}>{title}</Text>
+        {Boolean(detail) && <Text variant="muted">{detail}</Text>}
+        {children}
+      </View>
+      {Boolean(value) && (
+        <Text variant="muted" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      <Icon name="chevron-forward" size={sizes.iconSmall} color={colors.grey} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  words: { flex: 1, gap: space.xs },
+  value: { maxWidth: '40%', textAlign: 'right' },
+});

@@ -1,0 +1,73 @@
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { colors, sizes, space } from '../../theme';
+import { Header } from './Header';
+
+/** For a list's `contentContainerStyle`: the page's column, clear of the header and tab bar. */
+export function useContentStyle() {
+  const { top, bottom } = useScreenInsets();
+  return [
+    styles.column,
+    styles.grow,
+    { paddingTop: top + space.sm, paddingBottom: bottom + space.lg },
+  ];
+}
+
+/**
+ * A page under the floating Header, clear of the keyboard. Its children scroll in a column, unless
+ * `scroll` is false: then they fill the screen, and place themselves with `useContentStyle` or
+ * `useScreenInsets`. A `footer` stays at the bottom.
+ */
+export function Screen({
+  title,
+  onBack,
+  actions,
+  footer,
+  scroll = true,
+  children,
+  ...scrollProps
+}) {
+  const { bottom } = useScreenInsets();
+  const contentStyle = useContentStyle();
+  return (
+    // Android draws edge to edge, so it no longer shrinks the window for the keyboard either.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'web'} style={styles.screen}>
+      <Header title={title} onBack={onBack} actions={actions} />
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            contentStyle,
+            styles.spaced,
+            Boolean(footer) && styles.aboveFooter,
+          ]}
+          {...scrollProps}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {Boolean(footer) && (
+        <View style={[styles.column, styles.footer, { paddingBottom: bottom + space.md }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: {
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+  },
+  spaced: { gap: space.lg },
+  aboveFooter: { paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingTop: space.sm },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, sizes, space, tones } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A small pill of words. `tone` names a pair in the theme's `tones`. */
+export function Tag({ title, icon, tone = 'neutral', style }) {
+  const { background, text } = tones[tone];
+  return (
+    <View style={[styles.tag, { backgroundColor: background }, style]}>
+      {icon && <Icon name={icon} size={sizes.iconSmall} color={text} />}
+      <Text variant="tag" color={text} style={styles.title}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + 2,
+    paddingHorizontal: space.md - 2,
+    paddingVertical: space.xs + 1,
+    borderRadius: radius.card,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,10 @@
+import adding from './adding';
+import common from './common';
+import map from './map';
+import moderation from './moderation';
+import profile from './profile';
+import search from './search';
+import spot from './spot';
+import sync from './sync';
+
+export default { adding, common, map, moderation, profile, search, spot, sync };

@@ -1,0 +1,84 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { AboutScreen } from '../screens/AboutScreen';
+import { DistrictScreen } from '../screens/DistrictScreen';
+import { FavouritesScreen } from '../screens/FavouritesScreen';
+import { MapScreen } from '../screens/MapScreen';
+import { ModerationScreen } from '../screens/ModerationScreen';
+import { MyChecksScreen } from '../screens/MyChecksScreen';
+import { MyCommentsScreen } from '../screens/MyCommentsScreen';
+import { MySpotsScreen } from '../screens/MySpotsScreen';
+import { NearbyScreen } from '../screens/NearbyScreen';
+import { OfflineDataScreen } from '../screens/OfflineDataScreen';
+import { PasswordScreen } from '../screens/PasswordScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SpotDetailScreen } from '../screens/SpotDetailScreen';
+import { SpotFormScreen } from '../screens/SpotFormScreen';
+import { WaitingScreen } from '../screens/WaitingScreen';
+import { colors } from '../theme';
+import { links } from './links';
+import { navigationRef, openTab } from './navigationRef';
+import { TabBar } from './TabBar';
+import { closeSignInOnSuccess } from './withAccount';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+const shared = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => (
+    <ErrorBoundary onLeave={() => openTab('Map')}>{children}</ErrorBoundary>
+  ),
+};
+
+function Tabs() {
+  return (
+    <Tab.Navigator {...shared} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Favourites" component={FavouritesScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** `children` stay mounted beside the screens, and may navigate. */
+export function AppNavigator({ children }) {
+  const { t } = useTranslation();
+  useEffect(() => closeSignInOnSuccess(), []);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={links}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      <Stack.Navigator {...shared}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
+        <Stack.Screen name="SpotForm" component={SpotFormScreen} />
+        <Stack.Screen name="Nearby" component={NearbyScreen} />
+        <Stack.Screen name="District" component={DistrictScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Password" component={PasswordScreen} />
+        <Stack.Screen name="MySpots" component={MySpotsScreen} />
+        <Stack.Screen name="MyChecks" component={MyChecksScreen} />
+        <Stack.Screen name="MyComments" component={MyCommentsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="OfflineData" component={OfflineDataScreen} />
+        <Stack.Screen name="Waiting" component={WaitingScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

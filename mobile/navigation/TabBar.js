@@ -1,0 +1,73 @@
+import { BlurView } from 'expo-blur';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { colors, radius, shadows, sizes, space } from '../theme';
+
+const ICONS = { Map: 'map', Search: 'search', Favourites: 'heart', Profile: 'person' };
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.lane, { bottom: insets.bottom + sizes.tabBarGap }]}>
+      <View style={styles.pill}>
+        <View style={styles.frost}>
+          <BlurView intensity={80} tint="light" style={StyleSheet.absoluteFill} />
+          <View style={[StyleSheet.absoluteFill, styles.tint]} />
+        </View>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const selected = index === state.index;
+            const color = selected ? colors.activeTab : colors.text;
+            const title = t(`common.tabs.${name}`);
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={title}
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
+              >
+                <Icon name={`${ICONS[name]}-outline`} color={color} size={sizes.icon + 2} />
+                <Text
+                  variant="tab"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={selected && styles.selected}
+                >
+                  {title}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    width: '100%',
+    maxWidth: sizes.tabBarWidth,
+    height: sizes.tabBar,
+    borderRadius: radius.pill,
+    ...shadows.floating,
+  },
+  frost: { position: 'absolute', inset: 0, borderRadius: radius.pill, overflow: 'hidden' },
+  tint: { backgroundColor: colors.tabBarTint },
+  tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: space.sm },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  selected: { fontWeight: '700' },
+});

@@ -1,0 +1,11 @@
+import { applyLanguage } from '../utils/i18n';
+import { persistedStore } from './persistedStore';
+
+// A null language follows the device; a null navigator is asked for at first use.
+export const useSettings = persistedStore('settings', {
+  disclaimerAccepted: false,
+  language: null,
+  navigator: null,
+});
+
+useSettings.subscribe(({ language }) => applyLanguage(language));

@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+import { describeError } from '../utils/problems';
+
+export const useToast = create(() => ({ toast: null }));
+
+/** `action` is `{ title, onPress }`. */
+export function showToast(message, { action, durationMs = 4000, isError } = {}) {
+  useToast.setState({ toast: { message, action, durationMs, isError } });
+}
+
+export function showError(error) {
+  showToast(describeError(error), { durationMs: 7000, isError: true });
+}
+
+export function hideToast() {
+  useToast.setState({ toast: null });
+}

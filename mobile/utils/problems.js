@@ -1,0 +1,14 @@
+import { i18n } from './i18n';
+
+/** Words for anything with an error `code`: the server's, the rules' or the device's. */
+export function describeError(error) {
+  return i18n.t([`common.errors.${error?.code}`, 'common.errors.unknown']);
+}
+
+/** Words for what is wrong with a field's `value` under a rules schema, or null if it is right. */
+export function describeProblem(schema, value) {
+  const issue = schema.safeParse(value).error?.issues[0];
+  if (!issue) return null;
+  const { problem = 'invalid', limit } = issue.params ?? {};
+  return i18n.t(`common.problems.${problem}`, { count: limit });
+}
