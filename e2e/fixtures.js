@@ -1,0 +1,36 @@
+import { test as base, expect } from '@playwright/test';
+import { startServerProcess } from '../server/testing/serverProcess.js';
+import { createTestStorage } from '../server/testing/storage.js';
+import { Phone } from './phone.js';
+
+export { expect };
+
+export const test = base.extend({
+  /** Settings for an empty database and data directory of the test's own. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern
+  async storage({}, use) {
+    const storage = await createTestStorage();
+    await use(storage.env);
+    await storage.remove();
+  },
+
+  async server({ storage }, use) {
+    const server = await startServerProcess(storage);
+    await use(server);
+    await server.stop('SIGKILL');
+  },
+
+  /** Each call gives a separate device. The test fails if any of them met a fault. */
+  async openPhone({ browser, server }, use) {
+    const phones = [];
+    await use(async (options) => {
+      const phone = new Phone(server);
+      phones.push(phone);
+      await phone.start(browser, options);
+      return phone;
+    });
+    const faults = phones.flatMap((phone) => phone.faults());
+    await Promise.all(phones.map((phone) => phone.context?.close()));
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,128 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { newEmail } from '../server/testing/client.js';
+
+const ACCEPT = { en: 'I understand', ru: 'Понятно' };
+const APP_FILE = /^\/(_expo\/|assets\/|favicon\.ico|sw\.js|index\.html)/;
+
+/** A phone-sized browser with its own storage, watched for faults. */
+export class Phone {
+  #faults = [];
+  #expected = [];
+  #isApiBlocked = false;
+
+  constructor(server) {
+    this.server = server;
+  }
+
+  /**
+   * `offline` starts with the API blocked, `fresh` stops at the disclaimer, and `email` signs in.
+   * Other options are Playwright's, such as `geolocation` or `serviceWorkers: 'allow'`.
+   */
+  async start(
+    browser,
+    { language = 'en', width = 390, height = 800, offline, fresh, email, ...options } = {},
+  ) {
+    this.context = await browser.newContext({
+      baseURL: this.server.url,
+      viewport: { width, height },
+      hasTouch: true,
+      locale: language === 'ru' ? 'ru-RU' : 'en-GB',
+      serviceWorkers: 'block',
+      ...options,
+    });
+    await this.context.route('**/*', (route) => this.#screenRequest(route));
+    this.page = await this.context.newPage();
+    this.page.on('pageerror', (error) => this.#faults.push(`Uncaught: ${error.stack}`));
+    this.page.on('console', (message) => {
+      if (message.type() === 'error')
+        this.#faults.push(`${message.text()} ${message.location().url}`);
+    });
+    if (offline) this.#blockApi();
+    await this.page.goto('/');
+    if (fresh) return;
+    await this.button(ACCEPT[language]).click();
+    await expect(this.page.getByRole('tablist').first()).toBeVisible();
+    if (email) await this.signIn(email);
+  }
+
+  #screenRequest(route) {
+    const request = route.request();
+    const url = new URL(request.url());
+    if (url.origin !== this.server.url) {
+      this.#faults.push(`Request to another host: ${url}`);
+      return route.abort();
+    }
+    const isApi = request.resourceType() !== 'document' && !APP_FILE.test(url.pathname);
+    return this.#isApiBlocked && isApi ? route.abort('internetdisconnected') : route.continue();
+  }
+
+  #blockApi() {
+    this.#isApiBlocked = true;
+    this.expectFailure(/ERR_INTERNET_DISCONNECTED/);
+  }
+
+  /** NetInfo listens to the connection where the browser has one. */
+  #announceNetwork(isOnline) {
+    return this.page.evaluate((onLine) => {
+      Object.defineProperty(navigator, 'onLine', { value: onLine, configurable: true });
+      navigator.connection.dispatchEvent(new Event('change'));
+    }, isOnline);
+  }
+
+  /** Cuts off the API. The app's own files still load, as on a phone. */
+  async goOffline() {
+    this.#blockApi();
+    await this.#announceNetwork(false);
+  }
+
+  async goOnline() {
+    this.#isApiBlocked = false;
+    await this.#announceNetwork(false);
+    await this.#announceNetwork(true);
+  }
+
+  /** Excuses the console errors that the test itself causes, such as /status of 409/. */
+  expectFailure(pattern) {
+    this.#expected.push(pattern);
+  }
+
+  faults() {
+    return this.#faults.filter((fault) => !this.#expected.some((pattern) => pattern.test(fault)));
+  }
+
+  button(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  tab(name) {
+    return this.page.getByRole('tab', { name, exact: true });
+  }
+
+  /** Text on the screen in view; the screens beneath it stay in the page. */
+  text(words, options) {
+    return this.page.getByText(words, options).filter({ visible: true });
+  }
+
+  /** Fills in the Sign-in screen, which must be open. */
+  async completeSignIn(email = newEmail()) {
+    await this.page.getByTestId('sign-in-email').fill(email);
+    await this.page.getByTestId('sign-in-email').press('Enter');
+    await this.page.getByTestId('sign-in-code').fill(await this.server.readCode(email));
+    await expect(this.page.getByTestId('sign-in-code')).toBeHidden();
+  }
+
+  /** Signs in, and ends on the Map. */
+  async signIn(email) {
+    await this.page.goto('/sign-in');
+    await this.completeSignIn(email);
+  }
+
+  async expectAccessible() {
+    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+    expect(serious.map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }))).toEqual(
+      [],
+    );
+  }
+}

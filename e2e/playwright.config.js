@@ -1,0 +1,17 @@
+import os from 'node:os';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './findChromium.js';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: path.join(os.tmpdir(), `free-parking-e2e-${process.ppid}`),
+  globalSetup: '../server/testing/prepareTemplate.js',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '50%',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { actionTimeout: 30_000, launchOptions: { executablePath: findChromium() } },
+});
