@@ -1,3 +1,7 @@
+export * from './addressAreas.js';
+export * from './addressIndex.js';
+export * from './addressSpots.js';
+export { foldText } from './addressText.js';
 export * from './accounts.js';
 export * from './checks.js';
 export * from './coordinates.js';

@@ -21,6 +21,7 @@ export const TEXT_LIMITS = {
   report: { min: 0, max: 500 },
   displayName: { min: 2, max: 40 },
   password: { min: 8, max: 200 },
+  search: { min: 0, max: 500 },
 };
 
 export const PHOTO_LIMITS = {

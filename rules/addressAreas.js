@@ -1,0 +1,21 @@
+const MOSCOW = /^(?:г\.? ?)?(?:москва|moscow)$/i;
+const ZELENOGRAD = /^зеленоград/i;
+const NEW_MOSCOW = /^(?:новомосковск|троицк)/i;
+
+/**
+ * Gives the `{ area, isOutside }` of a row. Street names are unique in old Moscow only:
+ * Zelenograd, the settlements of New Moscow and neighbouring towns each have their own.
+ */
+export function createWhereabouts(districts) {
+  const districtsById = new Map(districts.map((district) => [district.id, district]));
+  return ({ districtId, town }) => {
+    const district = districtsById.get(districtId);
+    const isMoscow = MOSCOW.test(town ?? '');
+    const ownTown = town && !isMoscow ? town : '';
+    if (!district) return { area: ownTown, isOutside: !isMoscow };
+    if (ZELENOGRAD.test(district.okrug)) return { area: 'Зеленоград' };
+    if (!NEW_MOSCOW.test(district.okrug)) return {};
+    const isWithin = ownTown && !ownTown.includes(district.name);
+    return { area: isWithin ? `${district.name}, ${ownTown}` : district.name };
+  };
+}

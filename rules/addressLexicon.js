@@ -1,0 +1,57 @@
+import { isOneSlipApart, stemOf } from './addressText.js';
+import { remember } from './collections.js';
+
+/** How well a typed word stands for a known one. */
+export const LIKENESS = { same: 1, inflected: 0.8, unfinished: 0.7, misspelt: 0.6, initial: 0.5 };
+
+// Shorter words are one slip away from too many real names.
+const SHORTEST_MISSPELT = 7;
+
+const fileUnder = (map, key, value) => remember(map, key, () => []).push(value);
+
+// One slip leaves either the start or the end of a long word whole.
+const startKey = (word) => word.slice(0, 2);
+const endKey = (word, length) => `${length}${word.slice(-4)}`;
+
+/** Every word of the known names, and which names hold it. */
+export function createLexicon() {
+  const namesByWord = new Map();
+  const byStem = new Map();
+  const byStart = new Map();
+  const byEnd = new Map();
+
+  function add(word, name) {
+    if (!namesByWord.has(word)) {
+      fileUnder(byStem, stemOf(word), word);
+      fileUnder(byStart, startKey(word), word);
+      fileUnder(byEnd, endKey(word, word.length), word);
+    }
+    fileUnder(namesByWord, word, name);
+  }
+
+  function misspellingsOf(typed) {
+    const sameEnd = [-1, 0, 1].map((more) => byEnd.get(endKey(typed, typed.length + more)) ?? []);
+    return (byStart.get(startKey(typed)) ?? [])
+      .concat(...sameEnd)
+      .filter((word) => isOneSlipApart(typed, word));
+  }
+
+  /** A Map from each known word that `typed` may stand for to its likeness. */
+  function readingsOf(typed, { isUnfinished, mayBeCut }) {
+    const readings = new Map();
+    const note = (words, likeness) => words?.forEach((word) => readings.set(word, likeness));
+    // A word that names something as it stands is not taken for a slip or a short form.
+    const isKnown = namesByWord.has(typed);
+    if (!isKnown && typed.length >= SHORTEST_MISSPELT)
+      note(misspellingsOf(typed), LIKENESS.misspelt);
+    if (isUnfinished || (mayBeCut && !isKnown)) {
+      const longer = byStart.get(startKey(typed))?.filter((word) => word.startsWith(typed));
+      note(longer, LIKENESS.unfinished);
+    }
+    note(byStem.get(stemOf(typed)), LIKENESS.inflected);
+    if (isKnown) readings.set(typed, LIKENESS.same);
+    return readings;
+  }
+
+  return { add, readingsOf, namesWith: (word) => namesByWord.get(word) ?? [] };
+}

@@ -1,0 +1,143 @@
+import { fitName } from './addressFit.js';
+import { createLexicon, LIKENESS } from './addressLexicon.js';
+import { foldText } from './addressText.js';
+import { readWords, typesStartingWith } from './addressWords.js';
+import { remember } from './collections.js';
+
+// Enough that "Королёва" means Moscow's "Сергея Королёва" before a town's "улица Королёва".
+const OUTSIDE_PENALTY = 0.45;
+const SAME_SCORE = 0.01;
+const SHORTEST_CUT = 4;
+
+const spellingOf = ({ text, number }) => (number === undefined ? text : String(number));
+const isKey = ({ role }) => role === 'key';
+const isOwn = ({ role }) => role !== 'type' && role !== 'filler';
+
+/** The words that a query is compared with, and the name's types apart from them. */
+function describeName(words, kind) {
+  const types = words.filter(({ role }) => role === 'type').flatMap((word) => word.types);
+  let own = words.filter(isOwn).map((word) => {
+    const isKeyNumber = word.house || (word.number && types.includes('километр'));
+    return { text: spellingOf(word), role: isKeyNumber ? 'key' : word.role };
+  });
+  if (own.length === 0) own = words.filter((word) => word.types[0] !== 'улица');
+  // "Новая площадь" and "Набережная улица" are made of common words alone.
+  if (!own.some(isKey)) own = own.map(({ text }) => ({ text, role: 'key' }));
+  return { words: own, types: kind === 'metro' ? [...types, 'метро'] : types };
+}
+
+/** Streets and stations, found by their names as people type them. Each holds its `entries`. */
+export function createNameIndex() {
+  const lexicon = createLexicon();
+  const namesByKey = new Map();
+  const wordsByArea = new Map();
+  const areaWords = new Set();
+
+  function wordsOfArea(area) {
+    return remember(wordsByArea, area, () => {
+      const words = readWords(foldText(area)).filter(isKey).map(spellingOf);
+      words.forEach((word) => areaWords.add(word));
+      return words;
+    });
+  }
+
+  /**
+   * Spellings of one name in one area ("ул. Усачёва", "Усачева улица") give the same object.
+   * `notes` are words that help to find it, and that a query need not have.
+   */
+  function nameFor(words, { kind, notes, area = '', isOutside = false }) {
+    const name = describeName(words, kind);
+    for (const note of notes.filter(isOwn))
+      name.words.push({ text: spellingOf(note), role: 'note' });
+    const spellings = name.words.map(({ text }) => text);
+    const key = [kind, area, isOutside, ...spellings.concat(name.types).sort()].join('|');
+    return remember(namesByKey, key, () => {
+      for (const spelling of new Set(spellings)) lexicon.add(spelling, name);
+      return Object.assign(name, {
+        kind,
+        area,
+        isOutside,
+        isCommon: !words.some(isKey) && !notes.some(isKey),
+        lastKey: name.words.findLast(isKey),
+        areaWords: wordsOfArea(area),
+        entries: [],
+      });
+    });
+  }
+
+  function readingsOf(word, next) {
+    const isUnfinished = !next && !word.house;
+    if (word.house || !(isOwn(word) || isUnfinished)) return new Map([[word.text, LIKENESS.same]]);
+    // "Ленингр. пр-т" and "профсоюз 5"
+    const isLastOfName = next?.phrase === word.phrase && (next.house || next.role === 'type');
+    const mayBeCut =
+      word.text.length >= SHORTEST_CUT && !word.isArea && (word.isCut || isLastOfName);
+    const readings = /^\d/.test(word.text)
+      ? new Map()
+      : lexicon.readingsOf(word.text, { isUnfinished, mayBeCut });
+    return word.role === 'ordinal' ? readings.set(spellingOf(word), LIKENESS.same) : readings;
+  }
+
+  function readQuery(query) {
+    const typed = readWords(foldText(query));
+    const keys = typed.filter(isKey);
+    // A town's name comes first or stands apart. Elsewhere it is a word like any other.
+    const standsApart = ({ phrase }) =>
+      keys.every((key) => key.phrase !== phrase || areaWords.has(key.text));
+    typed.forEach((word, at) => {
+      word.isArea = areaWords.has(word.text) && (word === keys[0] || standsApart(word));
+      word.readings = readingsOf(word, typed[at + 1]);
+    });
+    const last = typed.at(-1);
+    if (typed.length > 1 && isOwn(last) && !last.house) last.types = typesStartingWith(last.text);
+    return typed;
+  }
+
+  function fitsThrough(words, typed) {
+    const names = new Set();
+    for (const word of new Set(words.flatMap(({ readings }) => [...readings.keys()]))) {
+      for (const name of lexicon.namesWith(word)) names.add(name);
+    }
+    const fits = [];
+    for (const name of names) {
+      const fit = fitName(name, typed);
+      if (!fit) continue;
+      fits.push({ name, ...fit, rank: fit.score - (name.isOutside ? OUTSIDE_PENALTY : 0) });
+    }
+    return fits;
+  }
+
+  /** `{ name, house, isSure, score }` for each name that the query may mean, best first. */
+  function find(query) {
+    const typed = readQuery(query);
+    // Common words lead to hundreds of names, so they are followed only when the others fail.
+    const telling = typed.filter((word) => isKey(word) && word.types.length === 0);
+    let fits = fitsThrough(telling, typed);
+    if (!fits.some(({ isSure }) => isSure)) fits = fitsThrough(typed, typed);
+    return fits.sort(
+      (one, other) =>
+        other.isSure - one.isSure ||
+        other.rank - one.rank ||
+        one.start - other.start ||
+        isStationFirst(other, typed) - isStationFirst(one, typed) ||
+        other.name.entries.length - one.name.entries.length,
+    );
+  }
+
+  return { nameFor, find };
+}
+
+/** A bare "Тверская" is the station, and "Ленинский проспект" the street. */
+function isStationFirst({ name }, typed) {
+  return (name.kind === 'metro') !== typed.some(({ role }) => role === 'type');
+}
+
+/** The fits that may give a house: sure ones that explain the query as well as the best does. */
+export function fitsWithHouse(fits) {
+  const [best] = fits;
+  if (!best?.isSure || !best.house) return [];
+  return fits.filter(
+    ({ isSure, house, score }) =>
+      isSure && house === best.house && score >= best.score - SAME_SCORE,
+  );
+}

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
+import { startTestServer } from '../testing/testServer.js';
+
+let server;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+afterEach(() => jest.restoreAllMocks());
+
+/** Replaces the address data in one transaction, as an import by another process does. */
+function replaceData({ addresses = [], places = [] }) {
+  const numbered = (rows) =>
+    JSON.stringify(rows.map((row, id) => ({ id, lat: 55.7, lon: 37.6, ...row })));
+  return server.db.transaction(async (tx) => {
+    for (const [table, rows] of Object.entries({ addresses, places })) {
+      await tx.query(`DELETE FROM ${table}`);
+      await tx.query(
+        `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1::text::json)`,
+        [numbered(rows)],
+      );
+    }
+    await tx.query('DELETE FROM geo_import');
+    await tx.query(`INSERT INTO geo_import (version, imported_at, pack) VALUES ($1, $2, '{}')`, [
+      randomUUID(),
+      new Date(server.clock.now()),
+    ]);
+  });
+}
+
+const geocode = async (q) =>
+  (await server.guest.get('/geocode').query({ q }).expect(200)).body.results;
+const addressesFor = async (q) => (await geocode(q)).map(({ address }) => address);
+const inKhamovniki = (street, house) => ({ street, house, district_id: 'khamovniki' });
+
+test('before any import there are no results', async () => {
+  expect(await geocode('Усачёва 29')).toEqual([]);
+});
+
+test('a guest finds houses and stations, and each import replaces what is found', async () => {
+  await replaceData({
+    addresses: [{ ...inKhamovniki('улица Усачёва', '29 к2'), lat: 55.72412, lon: 37.56341 }],
+    places: [{ kind: 'metro', name: 'Спортивная', district_id: 'khamovniki' }],
+  });
+  expect(await geocode('ул. усачева, д. 29, корп. 2')).toEqual([
+    { address: 'улица Усачёва, 29 к2', lat: 55.72412, lon: 37.56341, match: 'house' },
+  ]);
+  expect(await geocode('м. Спортивная')).toMatchObject([{ address: 'Спортивная', match: 'metro' }]);
+
+  await replaceData({ addresses: [inKhamovniki('улица Плющиха', '3')] });
+  expect(await geocode('Усачёва 29к2')).toEqual([]);
+  expect(await addressesFor('Плющиха 3')).toEqual(['улица Плющиха, 3']);
+});
+
+test('streets of one name are told apart by their town, with old Moscow first', async () => {
+  const { districts } = await server.services.geo.currentDistricts();
+  const idOf = (name) => districts.find((district) => district.name === name).id;
+  const street = { street: 'Лесная улица', house: '3' };
+  await replaceData({
+    addresses: [
+      { ...street, town: 'Реутов', lon: 37.86 },
+      { ...street, district_id: idOf('Сосенское'), town: 'Коммунарка', lon: 37.48 },
+      { ...street, district_id: idOf('Крюково'), town: 'Москва', lon: 37.17 },
+      { ...street, district_id: idOf('Тверской'), town: 'Тверской район' },
+    ],
+  });
+  expect(await addressesFor('Лесная 3')).toEqual([
+    'Лесная улица, 3',
+    'Сосенское, Коммунарка, Лесная улица, 3',
+    'Зеленоград, Лесная улица, 3',
+    'Реутов, Лесная улица, 3',
+  ]);
+  expect(await addressesFor('Реутов, Лесная 3')).toEqual(['Реутов, Лесная улица, 3']);
+  expect(await addressesFor('пос. Коммунарка, ул. Лесная, 3')).toHaveLength(1);
+});
+
+describe('while the index is being built', () => {
+  const longStreet = (street) =>
+    Array.from({ length: 4500 }, (_, at) => inKhamovniki(street, String(at + 1)));
+
+  /** Runs `interrupt` once, in front of the query for the second page of addresses. */
+  function betweenPages(interrupt) {
+    const query = server.db.query.bind(server.db);
+    let pages = 0;
+    jest.spyOn(server.db, 'query').mockImplementation(async (sql, values) => {
+      if (sql.includes('FROM addresses') && ++pages === 2) await interrupt();
+      return query(sql, values);
+    });
+  }
+
+  test('an import that lands leaves no mix of old and new', async () => {
+    await replaceData({ addresses: longStreet('Лесная улица') });
+    betweenPages(() => replaceData({ addresses: longStreet('Полевая улица') }));
+    expect(await Promise.all(['Лесная 1', 'Полевая 1', 'Полевая 4500'].map(addressesFor))).toEqual([
+      [],
+      ['Полевая улица, 1'],
+      ['Полевая улица, 4500'],
+    ]);
+  });
+
+  test('a database failure is not remembered', async () => {
+    await replaceData({ addresses: longStreet('Лесная улица') });
+    betweenPages(() => Promise.reject(new Error('connection lost')));
+    await expect(server.services.search.geocode('Лесная 1')).rejects.toThrow('connection lost');
+    expect(await addressesFor('Лесная 1')).toEqual(['Лесная улица, 1']);
+  });
+});
+
+test.each(['', '   ', "'; DROP TABLE addresses; --", '<b>%_\\', '((('.repeat(100)])(
+  'the query "%s" is only text',
+  async (q) => {
+    expect(await geocode(q)).toEqual([]);
+  },
+);
+
+test.each(['', '?q=a&q=b', '?q=%00', `?q=${'a'.repeat(501)}`])(
+  '/geocode%s is refused',
+  async (query) => {
+    const { body } = await server.guest.get(`/geocode${query}`).expect(400);
+    expect(body.error).toMatchObject({ code: 'invalid', field: 'q' });
+  },
+);
