@@ -3,6 +3,7 @@ import { Refusal } from '../../rules/index.js';
 const OWNER_COLUMNS = {
   spots: 'author_id',
   comments: 'author_id',
+  photos: 'author_id',
   checks: 'user_id',
   reports: 'reporter_id',
 };
