@@ -155,14 +155,17 @@ export function fitName(name, typed) {
   const found = name.kind === 'metro' ? null : findTypedHouse(typed, fit, near);
   const lacksKey = fit.missing.some(({ role }) => role === 'key');
   const lacksLastKey = fit.missing.includes(name.lastKey);
-  const hasSpareWords = typed.some((word, at) => !fit.paired[at] && isStranger(word));
+  const spareWords = typed.filter((word, at) => !fit.paired[at] && isStranger(word));
 
   if (near.hasDistinction && (lacksKey || fit.missing.some(isDistinction))) return null;
   const hasOnlyNumbers = typed.every((word, at) => !fit.paired[at] || word.number !== undefined);
   if (lacksKey && (near.hasStranger || hasOnlyNumbers)) return null;
   // Half a name is enough only when nothing else was typed.
-  if ((fit.keys === 0 || lacksLastKey) && hasSpareWords) return null;
+  if ((fit.keys === 0 || lacksLastKey) && spareWords.length > 0) return null;
   if (fit.keys === 0 && lacksKey && found) return null;
+  // "Большая улица" is not in "Большая улица Полянка".
+  if (name.isCommon && spareWords.some(({ phrase }) => phrase === typed[fit.last].phrase))
+    return null;
 
   const { agreeing, hasOtherType } = compareTypes(name, near.typeWords);
   const areas = typed.filter(({ isArea }, at) => isArea && !fit.paired[at]);

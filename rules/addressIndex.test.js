@@ -24,15 +24,20 @@ const HOUSES = {
   'Новая площадь': ['3'],
   'Набережная улица': ['4'],
   'Серпуховская улица': ['7'],
+  'Тушинская улица': ['1'],
+  'Малая Набережная улица': ['5'],
+  'Большая улица': ['5'],
   'Пятницкое шоссе': ['27'],
   'Ленинский проспект': ['30'],
 };
 
+const latOf = (street) => 55.6 + Object.keys(HOUSES).indexOf(street) / 100;
+
 function buildIndex() {
   const index = createAddressIndex();
-  Object.entries(HOUSES).forEach(([street, houses], row) =>
+  Object.entries(HOUSES).forEach(([street, houses]) =>
     houses.forEach((house, column) =>
-      index.addHouse({ street, house, lat: 55.6 + row / 100, lon: 37.5 + column / 1000 }),
+      index.addHouse({ street, house, lat: latOf(street), lon: 37.5 + column / 1000 }),
     ),
   );
   const khimki = { area: 'Химки', isOutside: true };
@@ -40,7 +45,7 @@ function buildIndex() {
   index.addHouse({ street: 'улица Королёва', house: '5', lat: 55.9, lon: 37.45 }, khimki);
   index.addHouse({ street: 'Юбилейный проспект', house: '1', lat: 55.9, lon: 37.42 }, khimki);
   index.addHouse(
-    { street: 'Пятницкое шоссе', house: '29', lat: 55.821, lon: 37.5 },
+    { street: 'Пятницкое шоссе', house: '29', lat: latOf('Пятницкое шоссе'), lon: 37.501 },
     { isOutside: true },
   );
   const troitsk = { area: 'Троицк' };
@@ -106,6 +111,7 @@ const SPELLINGS = {
   'улица 8 Марта, 2': ['8 марта 2', 'ул. 8-го Марта, 2', 'Восьмого марта 2'],
   'улица 1905 года, 25': ['1905 года 25'],
   'Новая площадь, 3': ['Новая пл. 3'],
+  'Малая Набережная улица, 5': ['М. Набережная ул., 5'],
   'Набережная улица, 4': ['ул. Набережная 4'],
   'Химки, Ленинский проспект, 2': ['Химки, Ленинский проспект, 2', 'химки ленинский 2'],
   'Химки, Юбилейный проспект, 1': ['Юбилейный 1'],
@@ -164,6 +170,10 @@ test.each([
   ['улица 40 лет Октября 6', []],
   ['улица 1812 года 25', []],
   ['Троицк, улица Усачёва 9', []],
+  ['Душинская улица 1', []],
+  ['Малая улица Молчановка 5', []],
+  ['Большая улица Полянка 5', []],
+  ['Пятницкое шоссе, 27 км', []],
 ])('"%s" gives no house of another street', (query, houses) => {
   expect(housesFound(query)).toEqual(houses);
 });

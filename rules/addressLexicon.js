@@ -9,30 +9,29 @@ const SHORTEST_MISSPELT = 7;
 
 const fileUnder = (map, key, value) => remember(map, key, () => []).push(value);
 
-// One slip leaves either the start or the end of a long word whole.
 const startKey = (word) => word.slice(0, 2);
-const endKey = (word, length) => `${length}${word.slice(-4)}`;
+// A slip in the first letter is rare, and often another street: Душинская, Тушинская.
+const shapeKey = (word, length) => `${word[0]}${length}`;
 
 /** Every word of the known names, and which names hold it. */
 export function createLexicon() {
   const namesByWord = new Map();
   const byStem = new Map();
   const byStart = new Map();
-  const byEnd = new Map();
+  const byShape = new Map();
 
   function add(word, name) {
     if (!namesByWord.has(word)) {
       fileUnder(byStem, stemOf(word), word);
       fileUnder(byStart, startKey(word), word);
-      fileUnder(byEnd, endKey(word, word.length), word);
+      fileUnder(byShape, shapeKey(word, word.length), word);
     }
     fileUnder(namesByWord, word, name);
   }
 
   function misspellingsOf(typed) {
-    const sameEnd = [-1, 0, 1].map((more) => byEnd.get(endKey(typed, typed.length + more)) ?? []);
-    return (byStart.get(startKey(typed)) ?? [])
-      .concat(...sameEnd)
+    return [-1, 0, 1]
+      .flatMap((more) => byShape.get(shapeKey(typed, typed.length + more)) ?? [])
       .filter((word) => isOneSlipApart(typed, word));
   }
 

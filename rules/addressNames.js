@@ -20,9 +20,15 @@ function describeName(words, kind) {
     const isKeyNumber = word.house || (word.number && types.includes('километр'));
     return { text: spellingOf(word), role: isKeyNumber ? 'key' : word.role };
   });
-  if (own.length === 0) own = words.filter((word) => word.types[0] !== 'улица');
   // "Новая площадь" and "Набережная улица" are made of common words alone.
-  if (!own.some(isKey)) own = own.map(({ text }) => ({ text, role: 'key' }));
+  if (!own.some(isKey)) {
+    const typeWords = words.filter(({ role }) => role === 'type');
+    const named = own.length === 0 || typeWords.length > 1 ? typeWords : [];
+    own = [...own, ...named.filter((word) => word.types[0] !== 'улица')].map(({ text }) => ({
+      text,
+      role: 'key',
+    }));
+  }
   return { words: own, types: kind === 'metro' ? [...types, 'метро'] : types };
 }
 

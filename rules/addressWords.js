@@ -64,9 +64,11 @@ const describe = (word) =>
 
 const LETTERS = 'a-zа-я\\u00df-\\u024f\\u0450-\\u04ff';
 const HYPHENATED = [...BY_WORD.keys()].filter((word) => word.includes('-')).join('|');
-const ORDINAL = '(\\d+)(?:(?: ?- ?| )?(?:[аь]?я|[оыи]?й|[оь]е|о?го)|-(?:е|[тм]?и))';
+const ORDINAL_ENDING = '(?:(?: ?- ?| )?(?:[аь]?я|[оыи]?й|[оь]е|о?го)|-(?:е|[тм]?и))';
+// "МКАД, 41 км" is the 41st kilometre, and no house.
+const ORDINAL = `(\\d+)(?:${ORDINAL_ENDING}(?![${LETTERS}])|(?= ?(?:км|километр)))`;
 const PIECE = new RegExp(
-  `([,;()]| - )|(?:${ORDINAL}|${HYPHENATED})(?![${LETTERS}])|[${LETTERS}]+|\\d+`,
+  `([,;()]| - )|${ORDINAL}|(?:${HYPHENATED})(?![${LETTERS}])|[${LETTERS}]+|\\d+`,
   'g',
 );
 const POSTCODE = /^\d{6}$/;
