@@ -1,6 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LIMITS } from '../../rules/index.js';
 
+export const newCode = () =>
+  String(randomInt(10 ** CODE_LIMITS.digits)).padStart(CODE_LIMITS.digits, '0');
+
 /**
  * One-time codes. A code belongs to the device that asked for it, so nobody else can use up its
  * tries. Asking again leaves earlier codes alive, since mail can arrive late or out of order.
@@ -9,9 +12,8 @@ export function createCodes({ db, now }, digest) {
   const ownerOf = ({ email, deviceId }) => [digest(email), digest(email, deviceId)];
 
   return {
-    async issue(caller, language) {
+    async store(caller, code, language) {
       const id = randomUUID();
-      const code = String(randomInt(10 ** CODE_LIMITS.digits)).padStart(CODE_LIMITS.digits, '0');
       await db.query(
         `INSERT INTO sign_in_codes
            (email_digest, device_digest, id, code_digest, language, expires_at)
@@ -24,12 +26,9 @@ export function createCodes({ db, now }, digest) {
           new Date(now() + CODE_LIMITS.lifetimeMs),
         ],
       );
-      return { id, code };
     },
 
-    withdraw: (id) => db.query('DELETE FROM sign_in_codes WHERE id = $1', [id]),
-
-    /** The right code ends all the caller's codes and gives `{ language }`; a wrong one costs each a try. */
+    /** The right code ends all the caller's codes, and a wrong one costs each of them a try. */
     async redeem(tx, caller, code) {
       const alive = await tx.query(
         `SELECT id, code_digest, language FROM sign_in_codes

@@ -4,6 +4,7 @@ import { createDevices } from './devices.js';
 import { createGuard } from './guard.js';
 import { createLimits } from './limits.js';
 import { createPasswords } from './passwords.js';
+import { profileRoutes } from './profileRoutes.js';
 import { createDigest, loadSecret } from './secret.js';
 import { createSignIn } from './signIn.js';
 import { signInRoutes } from './signInRoutes.js';
@@ -41,4 +42,4 @@ export async function createAccounts(services) {
   };
 }
 
-export const accountRoutes = (services) => [...signInRoutes(services)];
+export const accountRoutes = (services) => [...signInRoutes(services), ...profileRoutes(services)];

@@ -1,14 +1,23 @@
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { HOUR_MS, Refusal } from '../../rules/index.js';
 
 export const HOURLY_LIMITS = {
   writes: 3000,
+  currentPassword: 10,
   // Codes sent and wrong passwords are counted apart, each against these four.
   knownDevice: 10,
   network: 1000,
   emailFromNetwork: 10,
   email: 30,
 };
+
+/** An IPv6 subscriber may use any address of a /64, so that is what counts as one network. */
+export function networkOf(ip) {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+}
 
 /**
  * Hourly counters, kept in the database so that every process shares them.

@@ -46,6 +46,19 @@ export const holdAccount = (tx, id) => lockLiving(tx, id, 'SHARE');
 /** For changing the profile itself: waits for the driver's running writes and holds back new ones. */
 export const lockAccount = (tx, id) => lockLiving(tx, id, 'NO KEY UPDATE');
 
+/** Each count is the length of the list that it opens: with hidden items, without deleted ones. */
+export async function countContributions(db, id) {
+  const [counts] = await db.query(
+    `SELECT
+       (SELECT count(*) FROM spots WHERE author_id = $1 AND status <> 'deleted') AS spots,
+       (SELECT count(*) FROM checks JOIN spots ON spots.id = spot_id
+        WHERE user_id = $1 AND status <> 'deleted') AS confirmations,
+       (SELECT count(*) FROM comments WHERE author_id = $1 AND status <> 'deleted') AS comments`,
+    [id],
+  );
+  return counts;
+}
+
 export function saveDisplayName(tx, id, displayName) {
   return tx.query('UPDATE profiles SET display_name = $2, has_default_name = false WHERE id = $1', [
     id,

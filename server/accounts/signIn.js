@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '../../rules/index.js';
+import { newCode } from './codes.js';
 import { createCodeSender } from './mail.js';
 import { findOrCreateProfile, findProfileByEmail, lockAccount, roleOf } from './profiles.js';
 import { WORDING } from './wording.js';
@@ -29,13 +30,15 @@ export function createSignIn(services, { codes, devices, limits, passwords, toke
     async requestCode(caller, language) {
       const budgets = await budgetsOf('code', caller);
       await limits.spend(budgets);
-      const { id, code } = await codes.issue(caller, language);
+      const code = newCode();
       try {
         await sendCode({ email: caller.email, code, language });
       } catch (error) {
-        await codes.withdraw(id);
+        if (error.code === 'unavailable') await limits.refund(budgets);
         throw error;
       }
+      // Stored only once sent, so that a refunded call never gives a code to guess at.
+      await codes.store(caller, code, language);
     },
 
     async byCode(caller, code) {

@@ -1,8 +1,9 @@
 import { codeRequestSchema, codeSignInSchema, passwordSignInSchema } from '../../rules/index.js';
+import { networkOf } from './limits.js';
 
 function callerOf({ input, ip }) {
   const { email, deviceId } = input.body;
-  return { email, deviceId, network: ip };
+  return { email, deviceId, network: networkOf(ip) };
 }
 
 export function signInRoutes({ accounts: { signIn, tokens } }) {

@@ -18,7 +18,7 @@ export const WORDING = {
   ru: {
     defaultName: (number) => `Водитель ${number}`,
     codeMail: (code) => ({
-      subject: `${code} — код для входа в Карту бесплатных парковок`,
+      subject: `${code} — код для входа в «Бесплатные парковки»`,
       text:
         `Ваш код для входа: ${code}\n\n` +
         `Введите его в приложении в течение ${MINUTES} минут. Код действует один раз. ` +

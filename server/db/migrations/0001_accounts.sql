@@ -4,7 +4,7 @@ CREATE TABLE profiles (
   email text UNIQUE,
   display_name text,
   has_default_name boolean NOT NULL DEFAULT false,
-  avatar_key text,
+  avatar_key text UNIQUE,
   password_hash text,
   -- Raised by a change of password, which ends the tokens that carry an older number.
   token_version integer NOT NULL DEFAULT 0,
