@@ -18,6 +18,7 @@ export const colors = {
   locate: '#0a6ee0',
   activeTab: '#0a47a8',
   scrim: 'rgba(24, 16, 48, 0.45)',
+  gallery: '#000000',
   headerFade: ['rgba(81, 45, 168, 0.5)', 'rgba(81, 45, 168, 0)'],
   // Android draws no blur by default, so the header also needs a veil under its text.
   headerVeil: ['rgba(255, 255, 255, 0.9)', 'rgba(255, 255, 255, 0.55)'],
@@ -44,20 +45,26 @@ export const sizes = {
   field: 48,
   header: 60,
   logo: 40,
+  avatar: 88,
   tabBar: 58,
   tabBarGap: 20,
   tabBarWidth: 320,
   content: 560,
   dialog: 380,
+  picture: 260,
   icon: 22,
   iconSmall: 16,
   iconLarge: 48,
+  crosshair: 66,
+  carousel: 190,
+  preview: 88,
 };
 
 export const HEADER_FONT = 'AdventPro_600SemiBold';
 
 export const type = {
   header: { fontFamily: HEADER_FONT, fontSize: 22, letterSpacing: 0.5, color: colors.title },
+  initials: { fontSize: 34, lineHeight: 42, fontWeight: '700', color: colors.title },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '600', color: colors.text },
   body: { fontSize: 16, lineHeight: 22, color: colors.text },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600', color: colors.text },

@@ -2,20 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { PHOTO_LIMITS } from '../../rules/index.js';
+import { addSpot, postReport, signInMany, statusesOf } from '../testing/actions.js';
 import { MODERATOR_EMAIL } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { ORPHAN_AGE_MS } from './fileStore.js';
-import { addSpot, sendPhoto, SMALL_JPEG, storedFiles } from './testing/photos.js';
+import { sendPhoto, SMALL_JPEG, storedFiles } from './testing/photos.js';
 
 let server, author, photographer, stranger, moderator, spot, filesBefore;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [author, photographer, stranger] = [
-    await server.signIn(),
-    await server.signIn(),
-    await server.signIn(),
-  ];
+  [author, photographer, stranger] = await signInMany(server, 3);
   moderator = await server.signIn(MODERATOR_EMAIL);
 });
 afterAll(() => server.close());
@@ -29,9 +26,8 @@ const readSpot = async () => (await server.guest.get(`/spots/${spot.id}`).expect
 const addPhoto = async (options) =>
   (await sendPhoto(photographer, spot.id, options).expect(201)).body;
 
-async function hide(targetType, targetId) {
-  const report = { id: randomUUID(), targetType, targetId, reason: 'spam' };
-  await stranger.api.post('/reports').send(report).expect(201);
+async function hide(targetType, id) {
+  const { body: report } = await postReport(stranger, targetType, { id }).expect(201);
   await moderator.api.post(`/moderation/reports/${report.id}/hide`).expect(204);
 }
 
@@ -75,7 +71,7 @@ describe('adding a photo', () => {
     const answers = await Promise.all(
       Array.from({ length: 5 }, () => sendPhoto(photographer, spot.id, { id })),
     );
-    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 201]);
+    expect(statusesOf(answers)).toEqual([200, 200, 200, 200, 201]);
     expect((await readSpot()).photos).toHaveLength(1);
     expect(await newFiles()).toHaveLength(2);
   });
@@ -89,7 +85,7 @@ describe('adding a photo', () => {
   test('a full spot refuses more, also in a race for its last place', async () => {
     for (let count = 1; count < PHOTO_LIMITS.perSpot; count++) await addPhoto();
     const answers = await Promise.all([author, stranger].map((one) => sendPhoto(one, spot.id)));
-    expect(answers.map(({ status }) => status).sort()).toEqual([201, 400]);
+    expect(statusesOf(answers)).toEqual([201, 400]);
     expect(answers.find(({ ok }) => !ok).body.error.problem).toBe('tooManyPhotos');
     expect(await newFiles()).toHaveLength(2 * PHOTO_LIMITS.perSpot);
   });

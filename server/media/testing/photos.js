@@ -2,16 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { newSpot } from '../../testing/client.js';
 
 export const plainImage = (width = 64, height = 48, background = 'teal') =>
   sharp({ create: { width, height, channels: 4, background } });
 
 export const SMALL_JPEG = await plainImage().jpeg().toBuffer();
-
-export async function addSpot(driver) {
-  return (await driver.api.post('/spots').send(newSpot()).expect(201)).body;
-}
 
 export function sendPhoto(driver, spotId, { id = randomUUID(), file = SMALL_JPEG } = {}) {
   return driver.api.post('/photos').field({ id, spotId }).attach('file', file, 'photo.jpg');

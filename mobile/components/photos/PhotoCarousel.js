@@ -1,0 +1,126 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
+import { navigationRef } from '../../navigation/navigationRef';
+import { withAccount } from '../../navigation/withAccount';
+import { confirm } from '../../stores/dialog';
+import { writes } from '../../stores/runtime';
+import { colors, radius, sizes, space } from '../../theme';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { AddPhotoButton } from './AddPhotoButton';
+import { PhotoGallery } from './PhotoGallery';
+import { PhotoImage } from './PhotoImage';
+import { PhotoStatus } from './PhotoStatus';
+
+const SWIPE_POINTS = 10;
+
+// Only a sideways drag turns the photos, so that the page still scrolls from here.
+function swipeSidewaysOnly(gesture) {
+  gesture.activeOffsetX([-SWIPE_POINTS, SWIPE_POINTS]);
+  gesture.config.touchAction = 'pan-y';
+}
+
+function Slides({ photos, onOpen }) {
+  const { t } = useTranslation();
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(windowWidth, sizes.content) - 2 * space.gutter;
+  // A browser ends a drag with a click on the photo that was dragged.
+  const wasSwiped = useRef(false);
+
+  function renderSlide({ item, index }) {
+    const place = { number: index + 1, total: photos.length };
+    return (
+      <View style={styles.fill}>
+        <Touchable
+          aria-label={t('adding.photos.open', place)}
+          onPress={() => !wasSwiped.current && onOpen(index)}
+          style={styles.fill}
+        >
+          <PhotoImage photo={item} label={t('adding.photos.photo', place)} />
+        </Touchable>
+        <PhotoStatus photo={item} />
+        {photos.length > 1 && (
+          <Tag tone="strong" title={t('adding.photos.position', place)} style={styles.counter} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Carousel
+      data={photos}
+      keyExtractor={({ id }) => id}
+      renderItem={renderSlide}
+      loop={false}
+      renderWindowSize={5}
+      onConfigurePanGesture={swipeSidewaysOnly}
+      onScrollStart={() => (wasSwiped.current = true)}
+      onSnapToItem={() => (wasSwiped.current = false)}
+      style={[styles.frame, { width, height: sizes.carousel }]}
+    />
+  );
+}
+
+/** A spot's photos, unsent ones included. A tap opens the gallery, to delete or report one. */
+export function PhotoCarousel({ spot }) {
+  const { t } = useTranslation();
+  const [openedIndex, setOpenedIndex] = useState(null);
+  const { photos } = spot;
+  // The gallery is a native modal, which would cover any dialog or screen that it led to.
+  const closeGallery = () => setOpenedIndex(null);
+
+  if (photos.length === 0 && openedIndex !== null) closeGallery();
+
+  async function deletePhoto(photo) {
+    closeGallery();
+    const isSure = await confirm({
+      title: t('adding.photos.deleteQuestion'),
+      confirmTitle: t('common.delete'),
+      destructive: true,
+    });
+    if (isSure) await withAccount(() => writes.deletePhoto(photo));
+  }
+
+  function reportPhoto({ id: targetId }) {
+    closeGallery();
+    const target = { targetType: 'photo', targetId, spotId: spot.id };
+    withAccount(() => navigationRef.navigate('Report', target));
+  }
+
+  if (photos.length === 0) {
+    return (
+      <View style={[styles.frame, styles.empty]}>
+        <Text variant="muted" color={colors.title} style={styles.fill}>
+          {t('adding.photos.none')}
+        </Text>
+        <AddPhotoButton spot={spot} />
+      </View>
+    );
+  }
+  return (
+    <View>
+      <Slides photos={photos} onOpen={setOpenedIndex} />
+      <AddPhotoButton spot={spot} style={styles.add} />
+      {openedIndex !== null && (
+        <PhotoGallery
+          photos={photos}
+          initialIndex={openedIndex}
+          onClose={closeGallery}
+          onDelete={deletePhoto}
+          onReport={reportPhoto}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.mauveSoft },
+  empty: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.lg },
+  fill: { flex: 1 },
+  add: { position: 'absolute', right: space.sm, bottom: space.sm },
+  counter: { position: 'absolute', left: space.sm, bottom: space.sm, pointerEvents: 'none' },
+});

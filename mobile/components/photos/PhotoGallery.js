@@ -1,0 +1,116 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import Gallery from 'react-native-awesome-gallery';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '../../stores/session';
+import { colors, radius, space } from '../../theme';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { PhotoImage } from './PhotoImage';
+
+function ZoomablePhoto({ item, index, setImageDimensions }) {
+  const { t } = useTranslation();
+  const { width, height } = item;
+  // The gallery needs the size to know how far a zoomed photo may pan.
+  const tellSize = useRef(setImageDimensions);
+  useEffect(() => {
+    tellSize.current({ width, height });
+  }, [width, height]);
+  const label = t('adding.photos.photo', { number: index + 1 });
+  return <PhotoImage photo={item} label={label} resizeMode="contain" />;
+}
+
+const renderPhoto = (props) => <ZoomablePhoto {...props} />;
+
+function Control(props) {
+  return <IconButton color={colors.onColor} style={styles.control} {...props} />;
+}
+
+/** Photos on the whole screen, with pinch and double-tap zoom. `photos` is never empty. */
+export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const accountId = useSession((session) => session.accountId);
+  const gallery = useRef(null);
+  const [reached, setReached] = useState(initialIndex);
+  // A sync may remove photos while they are on show.
+  const index = Math.min(reached, photos.length - 1);
+  const photo = photos[index];
+
+  function turnTo(next) {
+    gallery.current.setIndex(next, true);
+    setReached(next);
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('adding.photos.title')}
+      onRequestClose={onClose}
+    >
+      <Gallery
+        ref={gallery}
+        data={photos}
+        renderItem={renderPhoto}
+        initialIndex={initialIndex}
+        numToRender={3}
+        onIndexChange={setReached}
+        onSwipeToClose={onClose}
+        style={styles.gallery}
+      />
+      <View style={[styles.bar, { top: insets.top + space.sm }]}>
+        <Control icon="close" label={t('common.close')} onPress={onClose} />
+        {photo.authorId === accountId ? (
+          <Control
+            icon="trash-outline"
+            label={t('adding.photos.delete')}
+            onPress={() => onDelete(photo)}
+          />
+        ) : (
+          <Control
+            icon="flag-outline"
+            label={t('adding.photos.report')}
+            onPress={() => onReport(photo)}
+          />
+        )}
+      </View>
+      {photos.length > 1 && (
+        <View style={[styles.bar, { bottom: insets.bottom + space.lg }]}>
+          <Control
+            icon="chevron-back"
+            label={t('adding.photos.previous')}
+            disabled={index === 0}
+            onPress={() => turnTo(index - 1)}
+          />
+          <Text color={colors.onColor} aria-live="polite" style={[styles.control, styles.counter]}>
+            {t('adding.photos.position', { number: index + 1, total: photos.length })}
+          </Text>
+          <Control
+            icon="chevron-forward"
+            label={t('adding.photos.next')}
+            disabled={index === photos.length - 1}
+            onPress={() => turnTo(index + 1)}
+          />
+        </View>
+      )}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { overflow: 'hidden', backgroundColor: colors.gallery },
+  bar: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  control: { backgroundColor: colors.scrim },
+  counter: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card },
+});

@@ -1,0 +1,121 @@
+import { PHOTO_LIMITS } from '@free-parking-map/rules';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { colors, radius, sizes, space } from '../../theme';
+import { PhotoImage } from '../photos/PhotoImage';
+import { Icon } from '../ui/Icon';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function Preview({ photo, number, onRemove }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.tile}>
+      <PhotoImage photo={{ localPath: photo.path }} label={t('adding.photos.photo', { number })} />
+      <Touchable
+        aria-label={t('adding.photos.remove', { number })}
+        onPress={onRemove}
+        style={styles.remove}
+      >
+        <View style={styles.cross}>
+          <Icon name="close" size={sizes.iconSmall} color={colors.onColor} />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+/** The photos to be added. `spot` is the one being edited. */
+export function DraftPhotos({ draft, editor, spot, isPreparing, onPreparing }) {
+  const { t } = useTranslation();
+  const pickPhotos = usePhotoPicker();
+  const { photos } = draft;
+  const limit = Math.min(
+    PHOTO_LIMITS.perNewSpot,
+    PHOTO_LIMITS.perSpot - (spot?.photos.length ?? 0),
+  );
+
+  const pick = useOneAtATime(async ({ interrupted }) => {
+    // Android may close the app behind the camera; the draft then knows to collect the result.
+    editor.change({ awaitsPhotos: true });
+    await pickPhotos({
+      limit: limit - photos.length,
+      interrupted,
+      onChosen: () => onPreparing(true),
+      onPhoto: editor.addPhoto,
+    });
+    editor.change({ awaitsPhotos: false });
+    onPreparing(false);
+  });
+
+  const [recover] = useState(() => () => draft.awaitsPhotos && pick({ interrupted: true }));
+  useEffect(() => {
+    recover();
+  }, [recover]);
+
+  if (limit <= 0) return null;
+  const addLabel = t(`adding.photos.${isPreparing ? 'preparing' : 'add'}`);
+  return (
+    <View style={styles.section}>
+      <SectionTitle>
+        {t(`adding.photos.${spot ? 'countedNew' : 'counted'}`, { number: photos.length, limit })}
+      </SectionTitle>
+      <View style={styles.tiles}>
+        {photos.map((photo, index) => (
+          <Preview
+            key={photo.id}
+            photo={photo}
+            number={index + 1}
+            onRemove={() => editor.removePhoto(photo)}
+          />
+        ))}
+        {photos.length < limit && (
+          <Touchable
+            aria-label={addLabel}
+            disabled={isPreparing}
+            onPress={() => pick({})}
+            style={[styles.tile, styles.add]}
+          >
+            {isPreparing ? (
+              <ActivityIndicator color={colors.primary} aria-hidden />
+            ) : (
+              <Icon name="camera-outline" />
+            )}
+            <Text variant="caption" color={colors.title} centred maxFontSizeMultiplier={1.3}>
+              {addLabel}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      <Text variant="muted">{t('adding.photos.hint')}</Text>
+      {spot?.photos.length > 0 && <Text variant="muted">{t('adding.photos.editHint')}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    width: sizes.preview,
+    height: sizes.preview,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.mauveSoft,
+  },
+  add: { alignItems: 'center', justifyContent: 'center', gap: space.xs, padding: space.xs },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'flex-end',
+    padding: space.xs,
+  },
+  cross: { padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.title },
+});

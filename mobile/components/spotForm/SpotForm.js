@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDuplicates } from '../../hooks/useDuplicates';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useSpotDraft } from '../../hooks/useSpotDraft';
+import { goBack } from '../../navigation/navigationRef';
+import { openSpot } from '../../navigation/openSpot';
+import { withAccount } from '../../navigation/withAccount';
+import { showOnMap } from '../../stores/map';
+import { colors } from '../../theme';
+import { MAP_ZOOMS } from '../../utils/mapView';
+import { IconButton } from '../ui/IconButton';
+import { DetailsStep } from './DetailsStep';
+import { DraftBanner } from './DraftBanner';
+import { PlaceStep } from './PlaceStep';
+import { saveDraft } from './saveDraft';
+
+/** Opens the new spot, with its pin waiting on the map behind. */
+function showNewSpot({ id, position }) {
+  showOnMap({ ...position, zoom: MAP_ZOOMS.street, spotId: id });
+  openSpot(id);
+}
+
+/** The two steps. `spot` is the one being edited; `onRestart` must mount the form afresh. */
+export function SpotForm({ draftKey, spot, onRestart }) {
+  const { t } = useTranslation();
+  const { draft, editor, isRestored } = useSpotDraft(draftKey, spot);
+  const duplicates = useDuplicates(draft);
+  const { close, leaveBy, isLeaving } = useLeaveGuard(draft, editor);
+  const [isSaving, setSaving] = useState(false);
+
+  const save = useOneAtATime(async () => {
+    // A sync has brought another spot here since step 1.
+    if (duplicates.needsAnswer) return editor.adjust({ step: 1 });
+    setSaving(true);
+    const allowDuplicate = duplicates.ids.length > 0;
+    if (!(await withAccount(() => saveDraft(editor, spot, { allowDuplicate })))) {
+      return setSaving(false);
+    }
+    editor.closeSaved();
+    leaveBy(spot ? goBack : () => showNewSpot(draft));
+  });
+
+  function startOver() {
+    editor.discard();
+    onRestart();
+  }
+
+  const shared = {
+    draft,
+    editor,
+    spot,
+    banner: isRestored && <DraftBanner onStartOver={startOver} />,
+    header: {
+      title: t(spot ? 'adding.editTitle' : 'adding.addTitle', { step: draft.step }),
+      actions: (
+        <IconButton
+          icon="close"
+          color={colors.destructive}
+          label={t('common.close')}
+          onPress={close}
+        />
+      ),
+    },
+  };
+  return draft.step === 1 ? (
+    <PlaceStep {...shared} duplicates={duplicates} />
+  ) : (
+    <DetailsStep {...shared} isSaving={isSaving || isLeaving} onSave={save} />
+  );
+}

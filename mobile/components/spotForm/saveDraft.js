@@ -1,0 +1,33 @@
+import { confirm } from '../../stores/dialog';
+import { writes } from '../../stores/runtime';
+import { i18n } from '../../utils/i18n';
+import { changesOf, dropsConfirmations, fieldsOf, hasNewPosition } from '../../utils/spotDraft';
+
+function confirmMove() {
+  return confirm({
+    title: i18n.t('adding.move.question'),
+    message: i18n.t('adding.move.detail'),
+    confirmTitle: i18n.t('adding.move.confirm'),
+    destructive: true,
+  });
+}
+
+/** Puts the draft in the queue; `spot` is the one being edited. Gives false if the driver backs out. */
+export async function saveDraft(editor, spot, { allowDuplicate }) {
+  const draft = editor.read();
+  // Left out otherwise, so that the server still asks about a spot that this phone has not seen.
+  const leave = allowDuplicate && { allowDuplicate };
+  if (!spot) {
+    await writes.createSpot({ id: draft.id, ...fieldsOf(draft), ...leave }, draft.photos);
+    return true;
+  }
+  const isCostly = hasNewPosition(draft) && dropsConfirmations(spot, draft.position);
+  if (isCostly && !(await confirmMove())) return false;
+  const changes = changesOf(draft);
+  if (Object.keys(changes).length > 0) await writes.editSpot(spot.id, { ...changes, ...leave });
+  for (const photo of draft.photos) {
+    await writes.addPhoto(spot.id, photo);
+    editor.releasePhoto(photo);
+  }
+  return true;
+}

@@ -1,0 +1,16 @@
+import { findDuplicates } from '@free-parking-map/rules';
+import { useMemo } from 'react';
+import { hasNewPosition } from '../utils/spotDraft';
+import { usePins } from './usePins';
+
+/** The ids of the local copy's spots near the draft's pin, and whether the driver has yet to see one. */
+export function useDuplicates(draft) {
+  const pins = usePins();
+  const { id, position, acceptedDuplicateIds } = draft;
+  const applies = hasNewPosition(draft);
+  const ids = useMemo(
+    () => (applies ? findDuplicates({ id, ...position }, pins).map((pin) => pin.id) : []),
+    [applies, id, position, pins],
+  );
+  return { ids, needsAnswer: ids.some((one) => !acceptedDuplicateIds.includes(one)) };
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SpotForm } from '../components/spotForm/SpotForm';
+import { EmptyState, Loading } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { useSpot } from '../hooks/useSpot';
+import { goBack } from '../navigation/navigationRef';
+import { useSession } from '../stores/session';
+import { draftKey } from '../stores/spotDrafts';
+
+function EditableSpot({ spotId, accountId, form }) {
+  const { t } = useTranslation();
+  const { spot, loading } = useSpot(spotId);
+  if (spot?.authorId === accountId) return form(spot);
+  return (
+    <Screen title={t('common.edit')}>
+      {loading ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t(spot ? 'adding.notYours' : 'common.errors.not_found')}
+          action={{ title: t('common.back'), onPress: goBack }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function SpotFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const accountId = useSession((session) => session.accountId);
+  const [attempt, setAttempt] = useState(0);
+  const spotId = route.params?.spotId;
+
+  // Only a link brings a guest here.
+  if (!accountId) {
+    return (
+      <Screen title={t('adding.addTitle', { step: 1 })}>
+        <EmptyState
+          icon="person-outline"
+          title={t('adding.signInTitle')}
+          action={{ title: t('adding.signIn'), onPress: () => navigation.navigate('SignIn') }}
+        />
+      </Screen>
+    );
+  }
+
+  const key = draftKey(accountId, spotId);
+  const form = (spot) => (
+    <SpotForm
+      key={`${key}/${attempt}`}
+      draftKey={key}
+      spot={spot}
+      onRestart={() => setAttempt(attempt + 1)}
+    />
+  );
+  return spotId ? <EditableSpot spotId={spotId} accountId={accountId} form={form} /> : form();
+}

@@ -1,0 +1,44 @@
+import { Platform } from 'react-native';
+import { fileSystem } from './fileSystem';
+
+/**
+ * The test's handle on the camera and the gallery. An image is `{ width, height }` as it should
+ * be shown, or `{}` for a damaged file. With no `images`, the driver cancels.
+ */
+export const picker = {
+  images: [],
+  allowsCamera: true,
+  /** What Android holds after it closed the app behind the picker. */
+  interrupted: null,
+  reset: () => Object.assign(picker, { images: [], allowsCamera: true, interrupted: null }),
+};
+
+let picked = 0;
+
+function resultOf(images) {
+  if (images.length === 0) return { canceled: true, assets: null };
+  const assets = images.map((image) => {
+    const content = Buffer.from(JSON.stringify({ ...image, exif: 'GPS' }));
+    const uri = fileSystem.addToCache(`picked-${++picked}.jpg`, content);
+    // The real picker may not know the size.
+    return { uri, width: 0, height: 0, mimeType: 'image/jpeg' };
+  });
+  return { canceled: false, assets };
+}
+
+export const requestCameraPermissionsAsync = async () => ({ granted: picker.allowsCamera });
+
+export async function launchCameraAsync() {
+  if (!picker.allowsCamera) throw new Error('Missing camera permission');
+  return resultOf((await picker.images).slice(0, 1));
+}
+
+export async function launchImageLibraryAsync({ allowsMultipleSelection, selectionLimit }) {
+  return resultOf(picker.images.slice(0, allowsMultipleSelection ? selectionLimit || Infinity : 1));
+}
+
+export async function getPendingResultAsync() {
+  const images = Platform.OS === 'android' && picker.interrupted;
+  picker.interrupted = null;
+  return images ? resultOf(images) : null;
+}
