@@ -5,7 +5,8 @@ import { recordCheck } from './checks.js';
 import { addFavorite, listFavorites, removeFavorite } from './favorites.js';
 import { rateSpot } from './ratings.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
-import { writeAs } from './write.js';
+import { loadSpotForReplay } from './spotView.js';
+import { editOnce, writeAs } from './write.js';
 
 const favoriteParams = z.object({ spotId: idSchema });
 
@@ -36,8 +37,10 @@ export const activityRoutes = (services) => [
     params: idParams,
     body: ratingSchema,
     answers: { 200: 'The spot', ...NO_SUCH_SPOT },
-    async handle({ account, input: { params, body } }, res) {
-      res.json(await writeAs(services, account, (write) => rateSpot(write, params.id, body.stars)));
+    async handle(req, res) {
+      const { params, body } = req.input;
+      const rate = (write) => rateSpot(write, params.id, body.stars);
+      res.json(await editOnce(services, req, rate, (write) => loadSpotForReplay(write, params.id)));
     },
   },
   {
@@ -57,8 +60,8 @@ export const activityRoutes = (services) => [
     summary: 'Save a spot as a favourite',
     params: favoriteParams,
     answers: { 204: 'The spot is saved', ...NO_SUCH_SPOT, 413: 'The list is full' },
-    async handle({ account, input: { params } }, res) {
-      await writeAs(services, account, (write) => addFavorite(write, params.spotId));
+    async handle(req, res) {
+      await editOnce(services, req, (write) => addFavorite(write, req.input.params.spotId));
       res.status(204).end();
     },
   },
@@ -69,8 +72,8 @@ export const activityRoutes = (services) => [
     summary: 'Remove a favourite',
     params: favoriteParams,
     answers: { 204: 'The spot is not among the favourites' },
-    async handle({ account, input: { params } }, res) {
-      await writeAs(services, account, (write) => removeFavorite(write, params.spotId));
+    async handle(req, res) {
+      await editOnce(services, req, (write) => removeFavorite(write, req.input.params.spotId));
       res.status(204).end();
     },
   },

@@ -1,8 +1,8 @@
 import { nextCheckTime, recordedTime, Refusal } from '../../rules/index.js';
-import { lockVisibleSpot, spotAsSeenBy } from './access.js';
+import { lockVisibleSpot } from './access.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
-import { loadSpot } from './spotView.js';
+import { loadSpotForReplay } from './spotView.js';
 
 export const nextCheckAfter = (acceptedAt) => new Date(nextCheckTime(acceptedAt.getTime()));
 
@@ -15,10 +15,11 @@ async function readNextCheck(tx, spotId, account) {
   return latest ? nextCheckAfter(latest) : undefined;
 }
 
-export async function recordCheck({ tx, account, now }, spotId, check) {
+export async function recordCheck(write, spotId, check) {
+  const { tx, account, now } = write;
   const earlier = await findReplay(tx, 'checks', check.id, account);
   if (earlier) {
-    const spot = spotAsSeenBy(await loadSpot(tx, earlier.spot_id, now), account);
+    const spot = await loadSpotForReplay(write, earlier.spot_id);
     return {
       created: false,
       item: { spot, nextCheckAt: await readNextCheck(tx, spot.id, account) },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { commentEditSchema, idSchema, newCommentSchema } from '../../rules/index.js';
-import { addComment, deleteComment, editComment, listComments } from './comments.js';
+import { addComment, deleteComment, editComment, listComments, loadComment } from './comments.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
-import { writeAs } from './write.js';
+import { editOnce, writeAs } from './write.js';
 
 const NOT_OWN_COMMENT = {
   403: 'The caller is not the author',
@@ -43,9 +43,10 @@ export const commentRoutes = (services) => [
     params: idParams,
     body: commentEditSchema,
     answers: { 200: 'The comment', ...NOT_OWN_COMMENT },
-    async handle({ account, input: { params, body } }, res) {
+    async handle(req, res) {
+      const { params, body } = req.input;
       const edit = (write) => editComment(write, params.id, body.text);
-      res.json(await writeAs(services, account, edit));
+      res.json(await editOnce(services, req, edit, ({ tx }) => loadComment(tx, params.id)));
     },
   },
   {

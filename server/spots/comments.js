@@ -17,6 +17,8 @@ async function findComment(db, commentId) {
   return (await db.query(`${SELECT_COMMENTS} WHERE id = $1`, [commentId]))[0];
 }
 
+export const loadComment = async (db, commentId) => commentView(await findComment(db, commentId));
+
 /** The comment as it stands once its spot is locked, with that spot. */
 async function lockComment(tx, commentId) {
   const found = await findComment(tx, commentId);
@@ -45,14 +47,14 @@ export async function listComments(db, spotId, account, beforeId) {
 
 export async function addComment({ tx, account, now }, spotId, { id, text, createdAt }) {
   if (await findReplay(tx, 'comments', id, account)) {
-    return { created: false, item: commentView(await findComment(tx, id)) };
+    return { created: false, item: await loadComment(tx, id) };
   }
   await lockVisibleSpot(tx, spotId, account);
   await tx.query(
     'INSERT INTO comments (id, spot_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)',
     [id, spotId, account.id, text, new Date(recordedTime(createdAt, now))],
   );
-  const item = commentView(await findComment(tx, id));
+  const item = await loadComment(tx, id);
   await publishLockedSpot(tx, spotId, now);
   return { created: true, item };
 }

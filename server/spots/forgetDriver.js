@@ -26,6 +26,7 @@ export async function forgetDriver(tx, accountId, now, alsoPublishSpotIds) {
   const named = await findSpotsNaming(tx, accountId);
   await eraseComments(tx, 'author_id', accountId);
   await tx.query('DELETE FROM favorites WHERE user_id = $1', [accountId]);
+  await tx.query('DELETE FROM applied_edits WHERE account_id = $1', [accountId]);
   const uncovered = await withdrawReports(tx, accountId);
   await publishSpots(tx, [...named, ...uncovered, ...alsoPublishSpotIds], now);
 }

@@ -4,7 +4,8 @@ import { cursorSchema } from './cursor.js';
 import { readFeedPage } from './feed.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
 import { createSpot, deleteSpot, editSpot, readSpot } from './spots.js';
-import { writeAs } from './write.js';
+import { loadSpotForReplay } from './spotView.js';
+import { editOnce, writeAs } from './write.js';
 
 const NOT_THE_AUTHOR = { 403: 'The caller is not the author' };
 const DUPLICATE = '`duplicate_nearby`: `error.spots` lists active spots within 30 m';
@@ -52,8 +53,10 @@ export const spotRecordRoutes = (services) => [
     params: idParams,
     body: spotEditSchema,
     answers: { 200: 'The spot', ...NOT_THE_AUTHOR, ...NO_SUCH_SPOT, 409: DUPLICATE, ...OUTSIDE },
-    async handle({ account, input: { params, body } }, res) {
-      res.json(await writeAs(services, account, (write) => editSpot(write, params.id, body)));
+    async handle(req, res) {
+      const { params, body } = req.input;
+      const edit = (write) => editSpot(write, params.id, body);
+      res.json(await editOnce(services, req, edit, (write) => loadSpotForReplay(write, params.id)));
     },
   },
   {

@@ -1,6 +1,6 @@
 import { COMMENTS_PER_PAGE, RECENT_CHECKS_MS } from '../../rules/index.js';
 import { photoView } from '../media/photoView.js';
-import { seenByViewer, viewerValues } from './access.js';
+import { seenByViewer, spotAsSeenBy, viewerValues } from './access.js';
 import { summariseChecks } from './checkSummary.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
 import { RECENT_CHECKS_SHOWN } from './limits.js';
@@ -75,4 +75,9 @@ export async function loadSpots(db, spotIds, now, viewer) {
 
 export async function loadSpot(db, spotId, now, viewer) {
   return (await loadSpots(db, [spotId], now, viewer))[0];
+}
+
+/** The spot for the answer to a replayed write, which succeeds even if the spot is gone. */
+export async function loadSpotForReplay({ tx, account, now }, spotId) {
+  return spotAsSeenBy(await loadSpot(tx, spotId, now), account);
 }

@@ -1,10 +1,10 @@
 import { recordedTime } from '../../rules/index.js';
-import { lockSpot, requireAuthor, requireVisible, spotAsSeenBy, wasDeletedBy } from './access.js';
+import { lockSpot, requireAuthor, requireVisible, wasDeletedBy } from './access.js';
 import { eraseComments } from './comments.js';
 import { approvePlace, lockPlacement } from './placement.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
-import { loadSpot } from './spotView.js';
+import { loadSpot, loadSpotForReplay } from './spotView.js';
 
 const EDITABLE_FIELDS = ['lat', 'lon', 'address', 'kind', 'description'];
 
@@ -18,7 +18,7 @@ export async function createSpot(write, fields) {
   const { tx, account, now } = write;
   const { id, lat, lon, address, kind, description = '' } = fields;
   if (await findReplay(tx, 'spots', id, account)) {
-    return { created: false, item: spotAsSeenBy(await loadSpot(tx, id, now), account) };
+    return { created: false, item: await loadSpotForReplay(write, id) };
   }
   await lockPlacement(tx);
   const districtId = await approvePlace(write, fields);

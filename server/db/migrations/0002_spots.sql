@@ -75,6 +75,15 @@ CREATE TABLE favorites (
 );
 CREATE INDEX favorites_by_spot ON favorites (spot_id);
 
+-- Digests of the edits that came with an Idempotency-Key, so that none is applied twice.
+CREATE TABLE applied_edits (
+  account_id uuid NOT NULL REFERENCES profiles,
+  digest text NOT NULL,
+  applied_at timestamptz NOT NULL,
+  PRIMARY KEY (account_id, digest)
+);
+CREATE INDEX applied_edits_by_age ON applied_edits (account_id, applied_at);
+
 CREATE TABLE reports (
   id uuid PRIMARY KEY,
   reporter_id uuid NOT NULL REFERENCES profiles,
