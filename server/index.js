@@ -5,10 +5,16 @@ import { readConfig, SetupError } from './config.js';
 // Each module exports `run(config, args)`.
 const COMMANDS = {
   serve: { usage: '', summary: 'Serve the app and the API', module: './commands/serve.js' },
+  demo: { usage: '', summary: 'Serve made-up spots from demo-data/', module: './commands/demo.js' },
   import: {
     usage: 'FILE.osm.pbf',
     summary: 'Load addresses, districts and map features',
     module: './commands/import.js',
+  },
+  'districts:bundle': {
+    usage: '',
+    summary: "Write the imported district borders into the app's GeoJSON",
+    module: './commands/bundleDistricts.js',
   },
 };
 

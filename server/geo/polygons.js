@@ -1,4 +1,5 @@
 import ClipperLib from 'clipper-lib';
+import polylabel from 'polylabel';
 import { boxOfPositions, polygonParts } from '../../rules/index.js';
 
 // Clipper is exact because it works in integers. These are OpenStreetMap's own, about 1 cm.
@@ -7,6 +8,7 @@ const UNITS_PER_DEGREE = 1e7;
 const CLEARANCE = 3;
 // About 10 m², below which a part is a leftover of cutting.
 const SLIVER_AREA = 1e5;
+const INNER_PRECISION_DEGREES = 1e-4;
 
 const { Clipper, ClipType, JS, PolyFillType, PolyType } = ClipperLib;
 
@@ -60,6 +62,12 @@ export function polygonOfRegion(region) {
   return parts.length === 1
     ? { type: 'Polygon', coordinates: parts[0] }
     : { type: 'MultiPolygon', coordinates: parts };
+}
+
+/** A `[lon, lat]` well inside the first part, which the centre of a bent district is not. */
+export function innerPosition(polygon) {
+  const [lon, lat] = polylabel(polygonParts(polygon)[0], INNER_PRECISION_DEGREES);
+  return [lon, lat];
 }
 
 export function boxesMeet(one, other) {

@@ -1,2 +1,70 @@
-export const createTiles = () => ({});
-export const tileRoutes = () => [];
+import { availableParallelism } from 'node:os';
+import path from 'node:path';
+import { Piscina } from 'piscina';
+import { cellOf } from './cells.js';
+import { readCell, readNames, readPack } from './queries.js';
+import { STYLE_VERSION } from './style.js';
+import { createTileCache } from './tileCache.js';
+
+export { tileRoutes } from './routes.js';
+
+const MAX_THREADS = 4;
+const IDLE_MS = 60_000;
+
+const styled = (dataVersion) => `${dataVersion}-${STYLE_VERSION}`;
+
+export function createTiles({ config, db, geo, log }) {
+  const cache = createTileCache(path.join(config.dataDir, 'tiles'), log);
+  const workers = new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: Math.max(1, Math.min(MAX_THREADS, availableParallelism() - 1)),
+    idleTimeout: IDLE_MS,
+  });
+  const drawing = new Map();
+  let bundledPack;
+
+  const currentVersion = async () => styled(await geo.version());
+
+  async function draw(tile, versionAsked) {
+    const imported = await readCell(db, cellOf(tile));
+    const name = imported ? 'drawImportedTile' : 'drawBundledTile';
+    const png = Buffer.from(await workers.run({ tile, cell: imported?.cell }, { name }));
+    const version = imported ? styled(imported.version) : versionAsked;
+    await cache.write(version, tile, png);
+    return { version, png };
+  }
+
+  return {
+    async tile(tile) {
+      const version = await currentVersion();
+      const png = await cache.read(version, tile);
+      if (png) return { version, png };
+      const key = `${version}/${tile.z}/${tile.x}/${tile.y}`;
+      if (!drawing.has(key))
+        drawing.set(
+          key,
+          draw(tile, version).finally(() => drawing.delete(key)),
+        );
+      return drawing.get(key);
+    },
+
+    async pack() {
+      const version = await currentVersion();
+      const imported = await readPack(db);
+      if (imported)
+        return { version: styled(imported.version), hasStreets: true, ...imported.pack };
+      bundledPack ??= await workers.run(null, { name: 'planBundledPack' });
+      return { version, hasStreets: false, ...bundledPack };
+    },
+
+    async names() {
+      const version = await currentVersion();
+      const imported = await readNames(db);
+      if (!imported) return { version, names: [] };
+      return { version: styled(imported.version), names: imported.names };
+    },
+
+    close: () => workers.destroy(),
+  };
+}

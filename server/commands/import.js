@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { SetupError } from '../config.js';
+import { withGeo } from '../geo/withGeo.js';
+import { importExtract } from '../import/index.js';
+import { openPbfFile } from '../import/pbfFile.js';
+import { createProgress } from '../import/progress.js';
+
+function describe(summary) {
+  const { importedDistricts, keptDistricts } = summary;
+  const count = (number) => number.toLocaleString('en');
+  const districts =
+    importedDistricts === 0
+      ? `none is complete in this extract, so the current ${keptDistricts} stay`
+      : `${importedDistricts}${keptDistricts > 0 ? `, and ${keptDistricts} current ones stay` : ''}`;
+  const megabytes = (summary.packBytes / 1e6).toFixed(1);
+  return [
+    `Addresses:        ${count(summary.addresses)}`,
+    `Streets:          ${count(summary.streets)}`,
+    `Metro stations:   ${count(summary.metroStations)}`,
+    `Map features:     ${count(summary.features)}`,
+    `Districts:        ${districts}`,
+    `Spots reassigned: ${count(summary.reassignedSpots)}`,
+    `Offline pack:     ${count(summary.packTiles)} tiles, about ${megabytes} MB`,
+  ].join('\n');
+}
+
+export async function run(config, args) {
+  if (args.length !== 1) throw new SetupError('Name one file: npm run import -- FILE.osm.pbf');
+  // npm runs scripts from the project's root, and keeps the user's own directory in INIT_CWD.
+  const { INIT_CWD = '', npm_lifecycle_event: script } = process.env;
+  const file = path.resolve(script === 'import' ? INIT_CWD : '', args[0]);
+  const pbf = await openPbfFile(file);
+  const summary = await withGeo(config, (services) =>
+    importExtract(services, pbf, createProgress(process.stderr)),
+  ).finally(pbf.close);
+  console.log(`Imported ${file}\n${describe(summary)}`);
+}

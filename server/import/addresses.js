@@ -1,0 +1,51 @@
+import { distanceMetres, isInMoscow } from '../../rules/index.js';
+import { measureRing, pointOf } from '../geo/lines.js';
+import { cleanText } from './tags.js';
+
+// Shops and entrances repeat their building's address. Further apart, it is another house.
+const SAME_HOUSE_METRES = 100;
+// Its houses are numbered across the whole town, without streets.
+const NUMBERED_THROUGH = 'Зеленоград';
+
+/** Where a node or an area is. */
+export const positionOf = ({ position, rings }) =>
+  position ?? (rings[0] && measureRing(rings[0]).centre);
+
+/** Collects one row for each house, at its building if that is mapped. */
+export function createAddressBook() {
+  const housesByStreet = new Map();
+  const rows = [];
+
+  function add(address) {
+    if (!housesByStreet.has(address.street)) housesByStreet.set(address.street, new Map());
+    const houses = housesByStreet.get(address.street);
+    const namesakes = houses.get(address.house) ?? [];
+    const same = namesakes.find((other) => distanceMetres(address, other) < SAME_HOUSE_METRES);
+    if (!same) {
+      houses.set(address.house, namesakes.concat(address));
+      rows.push(address);
+    } else if (address.isBuilding && !same.isBuilding) {
+      Object.assign(same, address, { town: address.town ?? same.town });
+    }
+  }
+
+  return {
+    rows,
+    read(element) {
+      const { tags } = element;
+      const position = tags['addr:housenumber'] && positionOf(element);
+      if (!position || !isInMoscow(pointOf(position))) return;
+      const [lon, lat] = position;
+      const town = cleanText(tags['addr:city']) ?? null;
+      const isBuilding = Boolean(tags.building);
+      // A corner house has a second address.
+      for (const prefix of ['addr', 'addr2']) {
+        const house = cleanText(tags[`${prefix}:housenumber`]);
+        const street =
+          cleanText(tags[`${prefix}:street`] ?? tags[`${prefix}:place`]) ??
+          (town === NUMBERED_THROUGH ? town : undefined);
+        if (house && street) add({ street, house, lat, lon, town, isBuilding, districtId: null });
+      }
+    },
+  };
+}

@@ -1,0 +1,67 @@
+// The room that labels take. A label is `{ kind, text, zoom, parts: [its point or its line] }`.
+import { measureLine, overlap, pad, unitsPerPoint } from './plane.js';
+import { LABELS, labelSize } from './style.js';
+import { textWidth } from './text.js';
+
+export const ROW_HEIGHT = 1.15;
+const GRID_POINTS = 64;
+
+export const iconRadius = (size) => size * 0.55;
+
+/** How far below its point the middle of a label's first row is, in points. */
+export function firstRowOffset(kind, size, rowCount) {
+  const rowHeight = size * ROW_HEIGHT;
+  return LABELS[kind].icon
+    ? iconRadius(size) + 1.5 + rowHeight / 2
+    : (rowHeight * (1 - rowCount)) / 2;
+}
+
+export function boxesOf({ kind, text, zoom, parts: [points] }) {
+  const { weight, icon, isAlongLine } = LABELS[kind];
+  const size = labelSize(kind, zoom);
+  const unit = unitsPerPoint(zoom);
+  const around = ([x, y], radius) => pad([x, y, x, y], radius * unit);
+  if (isAlongLine) {
+    const { length, pointAt } = measureLine(points);
+    const count = Math.ceil(length / (size * unit));
+    const at = (_, index) => around(pointAt((length * (index + 0.5)) / count), size * 0.6);
+    return Array.from({ length: count }, at);
+  }
+  const [[x, y]] = points;
+  const rows = text ? text.split('\n') : [];
+  const boxes = rows.map((row, index) => {
+    const middle = y + (firstRowOffset(kind, size, rows.length) + index * size * ROW_HEIGHT) * unit;
+    const [halfWidth, halfHeight] = [(textWidth(row, weight, size) * unit) / 2, (size * unit) / 2];
+    return [x - halfWidth, middle - halfHeight, x + halfWidth, middle + halfHeight];
+  });
+  return icon ? [around([x, y], iconRadius(size)), ...boxes] : boxes;
+}
+
+/** Remembers which boxes are taken at one zoom. */
+export function createRoom(zoom) {
+  const unit = unitsPerPoint(zoom);
+  const squares = new Map();
+
+  function keysOf(box) {
+    const [left, top, right, bottom] = box.map((edge) => Math.floor(edge / (GRID_POINTS * unit)));
+    const keys = [];
+    for (let x = left; x <= right; x++)
+      for (let y = top; y <= bottom; y++) keys.push(x * 2 ** 21 + y);
+    return keys;
+  }
+
+  const isTaken = (box) =>
+    keysOf(box).some((key) => squares.get(key)?.some((taken) => overlap(box, taken)));
+
+  return {
+    isFree: (boxes, gap) => !boxes.some((box) => isTaken(pad(box, gap * unit))),
+    take(boxes) {
+      for (const box of boxes) {
+        for (const key of keysOf(box)) {
+          if (!squares.has(key)) squares.set(key, []);
+          squares.get(key).push(box);
+        }
+      }
+    },
+  };
+}

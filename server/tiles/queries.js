@@ -1,0 +1,28 @@
+// Each gives the import's version with its data in one statement, or nothing before an import.
+
+export async function readCell(db, { z, x, y }) {
+  const [row] = await db.query(
+    `SELECT version, (SELECT data FROM map_cells WHERE z = $1 AND x = $2 AND y = $3) AS cell
+     FROM geo_import`,
+    [z, x, y],
+  );
+  return row;
+}
+
+export async function readPack(db) {
+  const [row] = await db.query('SELECT version, pack FROM geo_import');
+  return row;
+}
+
+/** Moscow's streets and every metro station, to about a metre. */
+export async function readNames(db) {
+  const [row] = await db.query(
+    `SELECT version, (
+       SELECT coalesce(json_agg(named), '[]') FROM (
+         SELECT name, kind, round(lat::numeric, 5) AS lat, round(lon::numeric, 5) AS lon
+         FROM places WHERE district_id IS NOT NULL OR kind = 'metro' ORDER BY name, id
+       ) AS named
+     ) AS names FROM geo_import`,
+  );
+  return row;
+}
