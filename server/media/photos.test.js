@@ -10,6 +10,8 @@ import { sendPhoto, SMALL_JPEG, storedFiles } from './testing/photos.js';
 
 let server, author, photographer, stranger, moderator, spot, filesBefore;
 
+const filesOnDisk = () => storedFiles(server.services.config.dataDir);
+
 beforeAll(async () => {
   server = await startTestServer();
   [author, photographer, stranger] = await signInMany(server, 3);
@@ -18,10 +20,10 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(async () => {
   spot = await addSpot(author);
-  filesBefore = await storedFiles(server);
+  filesBefore = await filesOnDisk();
 });
 
-const newFiles = async () => (await storedFiles(server)).filter((f) => !filesBefore.includes(f));
+const newFiles = async () => (await filesOnDisk()).filter((f) => !filesBefore.includes(f));
 const readSpot = async () => (await server.guest.get(`/spots/${spot.id}`).expect(200)).body;
 const addPhoto = async (options) =>
   (await sendPhoto(photographer, spot.id, options).expect(201)).body;

@@ -12,8 +12,8 @@ export function sendPhoto(driver, spotId, { id = randomUUID(), file = SMALL_JPEG
   return driver.api.post('/photos').field({ id, spotId }).attach('file', file, 'photo.jpg');
 }
 
-/** The names of the image files that a test server has on disk. */
-export async function storedFiles(server) {
-  const entries = await readdir(server.services.config.dataDir, { recursive: true });
+/** The names of the image files in a data directory. */
+export async function storedFiles(dataDir) {
+  const entries = await readdir(dataDir, { recursive: true });
   return entries.filter((entry) => entry.endsWith('.jpg')).map((entry) => path.basename(entry));
 }
