@@ -1,0 +1,69 @@
+import { isConfirmation } from '@free-parking-map/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '../../theme';
+import { formatDateWithWeekday } from '../../utils/format';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+import { StatusTags } from './StatusTags';
+
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 10;
+
+function PastCheck({ check }) {
+  const { t } = useTranslation();
+  const [icon, color] = isConfirmation(check)
+    ? ['checkmark-circle', colors.green]
+    : ['alert-circle', colors.destructive];
+  const words = [t(`spot.check.${check.verdict}`), check.byAuthor && t('spot.check.byAuthor')];
+  return (
+    <View style={styles.check}>
+      <Icon name={icon} color={color} />
+      <View accessible style={styles.words}>
+        <Text variant="muted" color={colors.text}>
+          {words.filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="caption">{formatDateWithWeekday(check.createdAt)}</Text>
+      </View>
+      <StatusTags item={check} />
+    </View>
+  );
+}
+
+/** The newest checks with their weekday, and never a name. */
+export function CheckHistory({ checks }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  if (checks.length === 0) return null;
+  return (
+    <View testID="check-history">
+      <SectionTitle>{t('spot.check.history')}</SectionTitle>
+      {checks.slice(0, shown).map((check, index) => (
+        <PastCheck key={index} check={check} />
+      ))}
+      {checks.length > shown && (
+        <Button
+          compact
+          variant="plain"
+          title={t('spot.check.showMore')}
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  check: {
+    minHeight: sizes.field + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  words: { flex: 1, paddingVertical: space.xs },
+});

@@ -1,0 +1,73 @@
+import { commentEditSchema, countCharacters, TEXT_LIMITS } from '@free-parking-map/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { withAccount } from '../../navigation/withAccount';
+import { closeComposer, setDraft, useCommentDrafts } from '../../stores/commentDrafts';
+import { writes } from '../../stores/runtime';
+import { sizes, space } from '../../theme';
+import { describeProblem } from '../../utils/problems';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+
+const LIMIT = TEXT_LIMITS.comment.max;
+
+/** Writes a new comment, or edits `comment`. Closing it keeps the text as a draft. */
+export function CommentComposer({ spotId, comment }) {
+  const { t } = useTranslation();
+  const draftId = comment?.id ?? spotId;
+  const savedText = comment?.text ?? '';
+  const text = useCommentDrafts(({ drafts }) => drafts[draftId]) ?? savedText;
+  const [wasRefused, setWasRefused] = useState(false);
+  const problem = describeProblem(commentEditSchema.shape.text, text);
+
+  const send = useOneAtATime(async () => {
+    setWasRefused(Boolean(problem));
+    if (problem) return;
+    await withAccount(async () => {
+      if (!comment) await writes.comment(spotId, text);
+      else if (text.trim() !== savedText) await writes.editComment(comment, text);
+      closeComposer();
+      setDraft(draftId, undefined);
+    });
+  });
+
+  return (
+    <>
+      <Field
+        autoFocus
+        multiline
+        label={t('spot.comments.field')}
+        placeholder={t('spot.comments.placeholder')}
+        value={text}
+        limit={LIMIT}
+        error={wasRefused || countCharacters(text.trim()) > LIMIT ? problem : null}
+        onChangeText={(typed) => setDraft(draftId, typed === savedText ? undefined : typed)}
+        inputStyle={styles.input}
+      />
+      <View style={styles.row}>
+        <Button
+          compact
+          variant="outline"
+          title={t('common.close')}
+          onPress={closeComposer}
+          style={styles.half}
+        />
+        <Button
+          compact
+          title={t(comment ? 'common.save' : 'spot.comments.send')}
+          onPress={send}
+          style={styles.half}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long text scrolls inside the field, or it would push the buttons under the keyboard.
+  input: { maxHeight: sizes.field * 2 },
+  row: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useComments } from '../../hooks/useComments';
+import { openComposer, useCommentDrafts } from '../../stores/commentDrafts';
+import { colors, radius, sizes, space } from '../../theme';
+import { formatNumber } from '../../utils/format';
+import { describeError } from '../../utils/problems';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Comment } from './Comment';
+
+/** Looks like the field that it opens above the keyboard, and shows any unsent text. */
+function Invitation({ spotId }) {
+  const { t } = useTranslation();
+  const draft = useCommentDrafts(({ drafts }) => drafts[spotId]?.trim());
+  return (
+    <Touchable onPress={() => openComposer(spotId)} style={styles.invitation}>
+      <Icon name="chatbubble-outline" color={colors.muted} />
+      <View style={styles.words}>
+        <Text variant={draft ? 'caption' : 'body'} color={colors.muted}>
+          {t(draft ? 'spot.comments.resume' : 'spot.comments.write')}
+        </Text>
+        {Boolean(draft) && <Text numberOfLines={1}>{draft}</Text>}
+      </View>
+    </Touchable>
+  );
+}
+
+export function Comments({ spot }) {
+  const { t } = useTranslation();
+  const { comments, hasOlder, loadOlder, isLoading, error } = useComments(spot);
+  const title = [
+    t('spot.comments.title'),
+    spot.commentCount > 0 && formatNumber(spot.commentCount),
+  ];
+  return (
+    <View style={styles.section}>
+      <SectionTitle>{title.filter(Boolean).join(' · ')}</SectionTitle>
+      <Invitation spotId={spot.id} />
+      {comments.length === 0 && !hasOlder && (
+        <Text variant="muted">{t('spot.comments.empty')}</Text>
+      )}
+      <View>
+        {comments.map((comment) => (
+          <Comment key={comment.id} comment={comment} />
+        ))}
+      </View>
+      {hasOlder && error && (
+        <Text role="alert" variant="muted" color={colors.destructive} centred>
+          {describeError(error)}
+        </Text>
+      )}
+      {hasOlder && (
+        <Button
+          compact
+          variant="outline"
+          title={t('spot.comments.older')}
+          busy={isLoading}
+          onPress={loadOlder}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  invitation: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.field,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** A line of small print after an icon. */
+export function Note({ icon, children }) {
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={sizes.iconSmall + 2} color={colors.muted} />
+      <Text variant="muted" style={styles.words}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1 },
+});

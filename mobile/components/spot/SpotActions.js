@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useMyTake } from '../../hooks/useMyTake';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { goBack } from '../../navigation/navigationRef';
+import { withAccount } from '../../navigation/withAccount';
+import { choose, confirm } from '../../stores/dialog';
+import { showOnMap } from '../../stores/map';
+import { writes } from '../../stores/runtime';
+import { useSession } from '../../stores/session';
+import { showToast } from '../../stores/toast';
+import { chooseNavigator } from '../../stores/trip';
+import { colors } from '../../theme';
+import { IconButton } from '../ui/IconButton';
+
+function FavouriteButton({ spotId }) {
+  const { t } = useTranslation();
+  const { isFavorite } = useMyTake(spotId);
+  return (
+    <IconButton
+      icon={isFavorite ? 'heart' : 'heart-outline'}
+      color={isFavorite ? colors.primary : colors.title}
+      label={t(isFavorite ? 'spot.favourite.remove' : 'spot.favourite.add')}
+      onPress={() => withAccount(() => writes.setFavorite(spotId, !isFavorite))}
+    />
+  );
+}
+
+function MenuButton({ spot }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isMine = useSession(({ accountId }) => accountId === spot.authorId);
+  const { id: spotId, lat, lon } = spot;
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t('spot.menu.deleteQuestion'),
+      message: t('spot.menu.deleteDetail'),
+      confirmTitle: t('common.delete'),
+      destructive: true,
+    });
+    if (!isSure) return;
+    await writes.deleteSpot(spotId);
+    goBack();
+    showToast(t('spot.menu.deleted'));
+  }
+
+  const edit = () => navigation.navigate('SpotForm', { spotId });
+  const report = () =>
+    navigation.navigate('Report', { targetType: 'spot', targetId: spotId, spotId });
+  const option = (name, icon, value) => ({ title: t(`spot.menu.${name}`), icon, value });
+  const options = [
+    option('showOnMap', 'map-outline', () => showOnMap({ lat, lon, spotId })),
+    option('changeNavigator', 'navigate-outline', chooseNavigator),
+    ...(isMine
+      ? [
+          option('edit', 'pencil-outline', edit),
+          { ...option('delete', 'trash-outline', () => withAccount(remove)), destructive: true },
+        ]
+      : [option('report', 'flag-outline', () => withAccount(report))]),
+  ];
+  const open = useOneAtATime(async () => {
+    const act = await choose({ title: spot.address, options });
+    act?.();
+  });
+
+  return <IconButton icon="ellipsis-horizontal" label={t('spot.menu.open')} onPress={open} />;
+}
+
+/** The heart and the menu in Spot detail's header. */
+export function SpotActions({ spot }) {
+  return (
+    <>
+      <FavouriteButton spotId={spot.id} />
+      <MenuButton spot={spot} />
+    </>
+  );
+}

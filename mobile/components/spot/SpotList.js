@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { usePullToSync } from '../../hooks/usePullToSync';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useSpot } from '../../hooks/useSpot';
+import { sizes } from '../../theme';
+import { useContentStyle } from '../ui/Screen';
+import { SpotRow } from './SpotRow';
+
+const ListedSpot = memo(function ListedSpot({ spotId, from }) {
+  const { spot, loading } = useSpot(spotId);
+  if (spot) return <SpotRow spot={spot} from={from} />;
+  // Without a height, the list would mount every row at once to fill the screen.
+  return loading ? <View style={styles.loading} /> : null;
+});
+
+/** Fills a `<Screen scroll={false}>`. `header` and `empty` are elements. */
+export function SpotList({ ids, from, header, empty }) {
+  const { top } = useScreenInsets();
+  return (
+    <FlatList
+      data={ids}
+      keyExtractor={(id) => id}
+      renderItem={({ item }) => <ListedSpot spotId={item} from={from} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={useContentStyle()}
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      progressViewOffset={top}
+      {...usePullToSync()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ loading: { height: sizes.field * 2 } });

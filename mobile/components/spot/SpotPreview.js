@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSpot } from '../../hooks/useSpot';
+import { openSpot } from '../../navigation/openSpot';
+import { colors, space } from '../../theme';
+import { describeSpot } from '../../utils/spotWords';
+import { Button } from '../ui/Button';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { CheckButtons } from './CheckButtons';
+import { LastConfirmed } from './LastConfirmed';
+import { NavigateButton } from './NavigateButton';
+import { StatusTags } from './StatusTags';
+import { TrustBadge } from './TrustBadge';
+
+/** What the map's sheet holds. The sheet gives it its padding. */
+export function SpotPreview({ spotId, from }) {
+  const { t } = useTranslation();
+  const { spot, loading } = useSpot(spotId);
+  if (!spot) return loading ? <Loading /> : <EmptyState title={t('spot.gone')} />;
+  const [firstLine] = (spot.description ?? '').split('\n');
+  const open = () => openSpot(spotId);
+  return (
+    <View testID="spot-preview" style={styles.preview}>
+      <Touchable onPress={open} style={styles.summary}>
+        <Text variant="heading" numberOfLines={2}>
+          {spot.address}
+        </Text>
+        <Text variant="muted">{describeSpot(spot, from)}</Text>
+        <TrustBadge spot={spot} />
+        <LastConfirmed spot={spot} />
+        {Boolean(firstLine) && (
+          <Text variant="muted" color={colors.text} numberOfLines={1}>
+            {firstLine}
+          </Text>
+        )}
+      </Touchable>
+      <StatusTags item={spot} />
+      <CheckButtons spot={spot} />
+      <View style={styles.row}>
+        <NavigateButton spot={spot} style={styles.half} />
+        <Button variant="outline" title={t('spot.details')} onPress={open} style={styles.half} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: space.sm },
+  summary: { gap: space.xs, marginBottom: space.xs },
+  row: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+});

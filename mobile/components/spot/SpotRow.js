@@ -1,0 +1,20 @@
+import { openSpot } from '../../navigation/openSpot';
+import { describeSpot } from '../../utils/spotWords';
+import { kindIcon } from './kindIcon';
+import { TaggedRow } from './TaggedRow';
+import { TrustBadge } from './TrustBadge';
+
+/** A spot in a list, with its distance from `from` if that is given. */
+export function SpotRow({ spot, from, onPress = () => openSpot(spot.id) }) {
+  return (
+    <TaggedRow
+      item={spot}
+      icon={kindIcon(spot.kind)}
+      title={spot.address}
+      detail={describeSpot(spot, from)}
+      onPress={() => onPress(spot)}
+    >
+      <TrustBadge spot={spot} />
+    </TaggedRow>
+  );
+}

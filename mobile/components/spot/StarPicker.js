@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMyTake } from '../../hooks/useMyTake';
+import { withAccount } from '../../navigation/withAccount';
+import { writes } from '../../stores/runtime';
+import { colors, sizes, space } from '../../theme';
+import { IconButton } from '../ui/IconButton';
+import { SectionTitle } from '../ui/SectionTitle';
+
+const STARS = [1, 2, 3, 4, 5];
+
+export function StarPicker({ spotId }) {
+  const { t } = useTranslation();
+  const { stars } = useMyTake(spotId);
+  return (
+    <View>
+      <SectionTitle>{t('spot.rating.yours')}</SectionTitle>
+      <View role="radiogroup" aria-label={t('spot.rating.yours')} style={styles.stars}>
+        {STARS.map((count) => (
+          <IconButton
+            key={count}
+            role="radio"
+            aria-checked={count === stars}
+            label={t('spot.rating.stars', { count })}
+            icon={count <= stars ? 'star' : 'star-outline'}
+            color={count <= stars ? colors.primary : colors.grey}
+            size={sizes.icon + space.sm}
+            onPress={() => withAccount(() => writes.rate(spotId, count))}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stars: { flexDirection: 'row', gap: space.xs, marginLeft: -space.sm },
+});

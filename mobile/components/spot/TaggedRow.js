@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space } from '../../theme';
+import { Row } from '../ui/Row';
+import { StatusTags } from './StatusTags';
+
+/** A Row with the status of its `item` beneath. A tag can be a button, so it stays outside. */
+export function TaggedRow({ item, ...row }) {
+  return (
+    <View style={styles.item}>
+      <Row style={styles.row} {...row} />
+      <StatusTags item={item} style={styles.status} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  row: { borderBottomWidth: 0 },
+  status: { marginLeft: sizes.icon + space.md, marginTop: -space.sm, marginBottom: space.sm },
+});

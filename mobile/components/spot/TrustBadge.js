@@ -1,0 +1,25 @@
+import { assessTrust } from '@free-parking-map/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { space } from '../../theme';
+import { trustTags } from '../../utils/spotWords';
+import { Tag } from '../ui/Tag';
+
+/** How far to trust a spot, in words and colour. It ages while it is on screen. */
+export function TrustBadge({ spot }) {
+  // The words are made outside React, so this redraws them when the language changes.
+  useTranslation();
+  const now = useNow();
+  return (
+    <View style={styles.tags}>
+      {trustTags(assessTrust(spot, now), now).map((tag) => (
+        <Tag key={tag.icon} {...tag} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

@@ -1,0 +1,69 @@
+import { assessTrust, averageRating } from '@free-parking-map/rules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { colors, space } from '../../theme';
+import { formatNumber, formatOneDecimal } from '../../utils/format';
+import { Card } from '../ui/Card';
+import { CountStrip } from '../ui/CountStrip';
+import { Text } from '../ui/Text';
+import { Banner } from './Banner';
+import { CheckButtons } from './CheckButtons';
+import { LastConfirmed } from './LastConfirmed';
+import { TrustBadge } from './TrustBadge';
+
+function explanationKey({ state, sundaysOnly }) {
+  if (state === 'disputed') return 'spot.trust.disputedDetail';
+  return sundaysOnly && state !== 'reportedPaid' ? 'spot.trust.sundaysOnlyDetail' : null;
+}
+
+/** How far to trust the spot and why, with the buttons that change it. */
+export function TrustCard({ spot }) {
+  const { t } = useTranslation();
+  const trust = assessTrust(spot, useNow());
+  const explanation = explanationKey(trust);
+  const average = averageRating(spot);
+  const counts = [
+    { value: formatNumber(spot.confirmFree), label: t('spot.check.free'), color: colors.green },
+    {
+      value: formatNumber(spot.confirmPaid),
+      label: t('spot.check.paidCount'),
+      color: colors.destructive,
+    },
+    average === null
+      ? { value: '–', label: t('spot.rating.none') }
+      : {
+          value: formatOneDecimal(average),
+          label: t('spot.rating.count', { count: spot.ratingCount }),
+        },
+  ];
+  return (
+    <Card testID="trust-card" style={styles.card}>
+      <View style={styles.verdict}>
+        {trust.state === 'reportedPaid' ? (
+          <Banner
+            tone="danger"
+            icon="warning"
+            title={t('spot.trust.reportedPaid')}
+            message={t('spot.trust.reportedPaidDetail')}
+          />
+        ) : (
+          <TrustBadge spot={spot} />
+        )}
+        {explanation && (
+          <Text variant="muted" color={colors.text}>
+            {t(explanation)}
+          </Text>
+        )}
+        <LastConfirmed spot={spot} />
+      </View>
+      <CountStrip counts={counts} />
+      <CheckButtons spot={spot} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  verdict: { gap: space.xs + 2 },
+});

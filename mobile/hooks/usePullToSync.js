@@ -1,0 +1,16 @@
+import { useState } from 'react';
+import { offline, syncNow } from '../stores/runtime';
+import { showError } from '../stores/toast';
+
+/** The props of a RefreshControl that syncs. Syncs that the driver did not ask for stay unseen. */
+export function usePullToSync() {
+  const [refreshing, setRefreshing] = useState(false);
+  async function onRefresh() {
+    setRefreshing(true);
+    await syncNow();
+    setRefreshing(false);
+    const { error } = offline.store.getState();
+    if (error) showError(error);
+  }
+  return { refreshing, onRefresh };
+}

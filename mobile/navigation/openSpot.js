@@ -1,0 +1,5 @@
+import { navigationRef } from './navigationRef';
+
+export function openSpot(spotId) {
+  navigationRef.navigate('SpotDetail', { spotId });
+}

@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { PhotoCarousel } from '../components/photos/PhotoCarousel';
+import { CheckHistory } from '../components/spot/CheckHistory';
+import { CommentComposer } from '../components/spot/CommentComposer';
+import { Comments } from '../components/spot/Comments';
+import { NavigateButton } from '../components/spot/NavigateButton';
+import { Note } from '../components/spot/Note';
+import { ReturnCard } from '../components/spot/ReturnCard';
+import { SpotActions } from '../components/spot/SpotActions';
+import { SpotHeading } from '../components/spot/SpotHeading';
+import { StarPicker } from '../components/spot/StarPicker';
+import { TrustCard } from '../components/spot/TrustCard';
+import { EmptyState, Loading } from '../components/ui/EmptyState';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { usePullToSync } from '../hooks/usePullToSync';
+import { useScreenInsets } from '../hooks/useScreenInsets';
+import { useSpot } from '../hooks/useSpot';
+import { useSyncState } from '../hooks/useSyncState';
+import { closeComposer, useComposer } from '../stores/commentDrafts';
+import { formatDate } from '../utils/format';
+
+/** Above the keyboard while a comment is being written, and the way to the spot otherwise. */
+function Footer({ spot }) {
+  const target = useComposer(({ target }) => (target?.spotId === spot.id ? target : null));
+  useEffect(() => closeComposer, []);
+  if (target) return <CommentComposer key={target.comment?.id} {...target} />;
+  return (
+    <>
+      <ReturnCard />
+      <NavigateButton spot={spot} />
+    </>
+  );
+}
+
+function MissingSpot({ loading }) {
+  const { t } = useTranslation();
+  const { syncing } = useSyncState();
+  const { onRefresh } = usePullToSync();
+  return (
+    <Screen title={t('spot.title')}>
+      {loading || syncing ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon="location-outline"
+          title={t('spot.gone')}
+          message={t('spot.goneDetail')}
+          action={{ title: t('common.retry'), onPress: onRefresh }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Detail({ spot }) {
+  const { t } = useTranslation();
+  const { top } = useScreenInsets();
+  const pullToSync = usePullToSync();
+  const addedBy = t('spot.addedBy', { name: spot.authorName ?? t('spot.formerDriver') });
+  return (
+    <Screen
+      title={t('spot.title')}
+      actions={<SpotActions spot={spot} />}
+      footer={<Footer spot={spot} />}
+      refreshControl={<RefreshControl progressViewOffset={top} {...pullToSync} />}
+    >
+      <PhotoCarousel spot={spot} />
+      <SpotHeading spot={spot} />
+      <TrustCard spot={spot} />
+      <Note icon="information-circle-outline">{t('common.disclaimer.line')}</Note>
+      {Boolean(spot.description) && <Text selectable>{spot.description}</Text>}
+      <Note icon="person-outline">{`${addedBy} · ${formatDate(spot.createdAt)}`}</Note>
+      <CheckHistory checks={spot.checks} />
+      <StarPicker spotId={spot.id} />
+      <Comments spot={spot} />
+    </Screen>
+  );
+}
+
+export function SpotDetailScreen({ route }) {
+  const { spot, loading } = useSpot(route.params.spotId);
+  return spot ? <Detail key={spot.id} spot={spot} /> : <MissingSpot loading={loading} />;
+}

@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import { persistedStore } from './persistedStore';
+import { useSession } from './session';
+
+/** Unsent text: under the spot's id for a new comment, and under the comment's for an edit. */
+export const useCommentDrafts = persistedStore('commentDrafts', { drafts: {} });
+
+/** An undefined `text` forgets the draft. */
+export function setDraft(id, text) {
+  const drafts = { ...useCommentDrafts.getState().drafts, [id]: text };
+  if (text === undefined) delete drafts[id];
+  useCommentDrafts.setState({ drafts });
+}
+
+/** The open comment field: `{ spotId, comment? }`, with the comment when one is being edited. */
+export const useComposer = create(() => ({ target: null }));
+
+export const openComposer = (spotId, comment) =>
+  useComposer.setState({ target: { spotId, comment } });
+export const closeComposer = () => useComposer.setState({ target: null });
+
+/** Drops what was being written into a comment that is now deleted. */
+export function forgetComment(id) {
+  setDraft(id, undefined);
+  if (useComposer.getState().target?.comment?.id === id) closeComposer();
+}
+
+// A guest's draft follows them through Sign-in, but a driver's is not left for the next one.
+useSession.subscribe(({ accountId }, before) => {
+  if (!before.accountId || accountId === before.accountId) return;
+  useCommentDrafts.setState({ drafts: {} });
+  closeComposer();
+});

@@ -1,0 +1,40 @@
+import { isConfirmation } from '@free-parking-map/rules';
+import { create } from 'zustand';
+import { withAccount } from '../navigation/withAccount';
+import { i18n } from '../utils/i18n';
+import { writes } from './runtime';
+import { showError, showToast } from './toast';
+
+// The queue holds a check back for a little longer than this.
+const UNDO_MS = 5000;
+
+/** The check that the driver has just made, while it still has something to offer them. */
+export const useLastCheck = create(() => ({ check: null }));
+
+export function dismissLastCheck() {
+  useLastCheck.setState({ check: null });
+}
+
+function endUndo(opId) {
+  const { check } = useLastCheck.getState();
+  if (check?.opId !== opId) return;
+  useLastCheck.setState({ check: isConfirmation(check) ? null : { ...check, canUndo: false } });
+}
+
+export function checkSpot(spot, verdict) {
+  return withAccount(async () => {
+    const { id: opId } = await writes.check(spot, verdict);
+    useLastCheck.setState({ check: { spotId: spot.id, opId, verdict, canUndo: true } });
+    setTimeout(() => endUndo(opId), UNDO_MS);
+  });
+}
+
+export async function undoCheck({ opId }) {
+  dismissLastCheck();
+  await writes
+    .discard(opId)
+    .then(
+      (isUndone) => showToast(i18n.t(isUndone ? 'spot.check.undone' : 'spot.check.tooLate')),
+      showError,
+    );
+}

@@ -1,0 +1,66 @@
+import { HOUR_MS, moscowClock } from '@free-parking-map/rules';
+import { AppState } from 'react-native';
+import { openRoute } from '../device/navigators';
+import { i18n } from '../utils/i18n';
+import { NAVIGATORS } from '../utils/navigatorLinks';
+import { choose } from './dialog';
+import { persistedStore } from './persistedStore';
+import { offline } from './runtime';
+import { useSettings } from './settings';
+import { showToast } from './toast';
+
+const LATE_TRIP_MS = 2 * HOUR_MS;
+
+/**
+ * The spot that the driver last set out for. The phone often kills the app behind a navigator, so
+ * the trip is kept until the driver has been asked about it, and a fresh start counts as 'back'.
+ */
+export const useTrip = persistedStore(
+  'trip',
+  { trip: null, phase: 'back', asked: false },
+  { partialize: ({ trip, asked }) => ({ trip: asked ? null : trip }) },
+);
+
+export const markTripAsked = () => useTrip.setState({ asked: true });
+export const endTrip = () => useTrip.setState({ trip: null });
+
+AppState.addEventListener('change', (appState) => {
+  const { phase } = useTrip.getState();
+  if (phase === 'leaving' && appState === 'background') useTrip.setState({ phase: 'away' });
+  if (phase === 'away' && appState === 'active') useTrip.setState({ phase: 'back' });
+});
+
+/** A check is dated when it is made, so Monday morning must not answer for Sunday's parking. */
+export function isTripRecent({ startedAt }, now) {
+  const dayOf = (time) => moscowClock(time).toISOString().slice(0, 10);
+  return now - startedAt <= LATE_TRIP_MS || dayOf(now) === dayOf(startedAt);
+}
+
+/** Asks which navigator to use from now on. Gives undefined if the driver cancels. */
+export async function chooseNavigator() {
+  const current = useSettings.getState().navigator;
+  const navigator = await choose({
+    title: i18n.t('spot.navigate.question'),
+    message: i18n.t('spot.navigate.remembered'),
+    options: NAVIGATORS.map((value) => ({
+      value,
+      title: i18n.t(`spot.navigate.${value}`),
+      selected: value === current,
+    })),
+  });
+  if (navigator) useSettings.setState({ navigator });
+  return navigator;
+}
+
+export async function startTrip(spot) {
+  const navigator = useSettings.getState().navigator ?? (await chooseNavigator());
+  if (!navigator) return;
+  const trip = { spotId: spot.id, startedAt: offline.now() };
+  useTrip.setState({ trip, phase: 'leaving', asked: false });
+  try {
+    await openRoute(navigator, spot);
+  } catch {
+    endTrip();
+    showToast(i18n.t('spot.navigate.failed'), { isError: true });
+  }
+}
