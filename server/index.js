@@ -16,6 +16,16 @@ const COMMANDS = {
     summary: "Write the imported district borders into the app's GeoJSON",
     module: './commands/bundleDistricts.js',
   },
+  backup: {
+    usage: 'DIRECTORY',
+    summary: 'Save the database and the photos',
+    module: './commands/backup.js',
+  },
+  restore: {
+    usage: 'DIRECTORY',
+    summary: 'Load a backup into an empty database',
+    module: './commands/restore.js',
+  },
 };
 
 const help = () =>

@@ -1,0 +1,68 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { assessTrust, DAY_MS, TRUST_STATES } from '../../rules/index.js';
+import { addSpot } from '../testing/actions.js';
+import { clientFor } from '../testing/client.js';
+import { startTestServer } from '../testing/testServer.js';
+import { DEMO_SPOTS } from './demoSpots.js';
+import { seedDemo } from './seedDemo.js';
+
+const readSpots = async (api) => (await api.get('/spots').expect(200)).body.spots;
+
+describe('seeding', () => {
+  let server;
+  beforeEach(async () => (server = await startTestServer()));
+  afterEach(() => server.close());
+
+  test('shows every trust state, on any day of the week and after any time away', async () => {
+    for (let start = 0; start < 7; start++) {
+      server.clock.advance(50 * DAY_MS);
+      await seedDemo(server.services);
+      const spots = await readSpots(server.guest);
+      const trust = spots.map((spot) => assessTrust(spot, server.clock.now()));
+      const fresh = trust.filter(({ state }) => state === 'fresh');
+      expect(spots).toHaveLength(DEMO_SPOTS.length);
+      expect(new Set(trust.map(({ state }) => state))).toEqual(new Set(TRUST_STATES));
+      expect(trust.filter(({ sundaysOnly }) => sundaysOnly)).toHaveLength(1);
+      expect(fresh.filter(({ confirmedByAuthor }) => confirmedByAuthor)).toHaveLength(1);
+    }
+  });
+
+  test("labels every spot of its own, and keeps a visitor's", async () => {
+    await seedDemo(server.services);
+    const added = await addSpot(await server.signIn());
+    await seedDemo(server.services);
+    const spots = await readSpots(server.guest);
+    expect(spots.filter(({ address }) => !address.startsWith('DEMO'))).toEqual([added]);
+    expect(spots).toHaveLength(DEMO_SPOTS.length + 1);
+  });
+});
+
+test('the command leaves DATA_DIR and DATABASE_URL alone', async () => {
+  const cwd = await mkdtemp(path.join(os.tmpdir(), 'free-parking-demo-'));
+  const child = spawn(process.execPath, [path.resolve('server/index.js'), 'demo'], {
+    cwd,
+    stdio: ['ignore', 'pipe', 'inherit'],
+    // The database's socket would be in this empty directory, so using it would end the command.
+    env: { PORT: '0', DATA_DIR: 'real', DATABASE_URL: `postgres:///real?host=${cwd}` },
+  });
+  const closed = once(child, 'close');
+  try {
+    let url;
+    for await (const line of createInterface({ input: child.stdout })) {
+      url = line.match(/is at (\S+)/)?.[1];
+      if (url) break;
+    }
+    child.stdout.resume();
+    expect(await readSpots(clientFor(url))).toHaveLength(DEMO_SPOTS.length);
+    expect(await readdir(cwd)).toEqual(['demo-data']);
+  } finally {
+    child.kill();
+    await closed;
+    await rm(cwd, { recursive: true });
+  }
+});
