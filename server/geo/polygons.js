@@ -8,7 +8,6 @@ const UNITS_PER_DEGREE = 1e7;
 const CLEARANCE = 3;
 // About 10 m², below which a part is a leftover of cutting.
 const SLIVER_AREA = 1e5;
-const INNER_PRECISION_DEGREES = 1e-4;
 
 const { Clipper, ClipType, JS, PolyFillType, PolyType } = ClipperLib;
 
@@ -64,11 +63,14 @@ export function polygonOfRegion(region) {
     : { type: 'MultiPolygon', coordinates: parts };
 }
 
-/** A `[lon, lat]` well inside the first part, which the centre of a bent district is not. */
-export function innerPosition(polygon) {
-  const [lon, lat] = polylabel(polygonParts(polygon)[0], INNER_PRECISION_DEGREES);
-  return [lon, lat];
+/** A point well inside the first ring and outside the others, in the rings' own coordinates. */
+export function innerPosition(rings) {
+  const { south, west, north, east } = boxOfPositions(rings[0]);
+  const precision = Math.max(east - west, north - south) / 30;
+  return precision > 0 ? polylabel(rings, precision).slice(0, 2) : rings[0][0];
 }
+
+export const middleOfPolygon = (polygon) => innerPosition(polygonParts(polygon)[0]);
 
 export function boxesMeet(one, other) {
   return (

@@ -1,5 +1,6 @@
-import { distanceMetres, isInMoscow } from '../../rules/index.js';
+import { distanceMetres, isInMoscow, isInRings } from '../../rules/index.js';
 import { measureRing, pointOf } from '../geo/lines.js';
+import { innerPosition } from '../geo/polygons.js';
 import { cleanText } from './tags.js';
 
 // Shops and entrances repeat their building's address. Further apart, it is another house.
@@ -7,9 +8,12 @@ const SAME_HOUSE_METRES = 100;
 // Its houses are numbered across the whole town, without streets.
 const NUMBERED_THROUGH = 'Зеленоград';
 
-/** Where a node or an area is. */
-export const positionOf = ({ position, rings }) =>
-  position ?? (rings[0] && measureRing(rings[0]).centre);
+/** Where a node or an area is. The centre of a bent building lies in its yard, so is not used. */
+export function positionOf({ position, rings }) {
+  if (position || rings.length === 0) return position;
+  const { centre } = measureRing(rings[0]);
+  return isInRings(pointOf(centre), rings) ? centre : innerPosition(rings);
+}
 
 /** Collects one row for each house, at its building if that is mapped. */
 export function createAddressBook() {

@@ -3,7 +3,7 @@ import { districtIdOf, shortName } from '../geo/districtNames.js';
 import { pointOf } from '../geo/lines.js';
 import {
   areaOf,
-  innerPosition,
+  middleOfPolygon,
   polygonOfRegion,
   regionOfPolygon,
   regionOfRings,
@@ -42,7 +42,7 @@ function readDistricts(boundaries, context) {
   for (const boundary of boundaries) {
     const region = regionOfRings(boundary.rings);
     const polygon = polygonOfRegion(region);
-    const okrug = polygon && findOkrug(boundary, pointOf(innerPosition(polygon)), context);
+    const okrug = polygon && findOkrug(boundary, pointOf(middleOfPolygon(polygon)), context);
     if (!okrug) continue;
     const id = found.has(idOf(boundary)) ? `${idOf(boundary)}-${boundary.id}` : idOf(boundary);
     found.set(id, { id, name: shortName(boundary.name), okrug, approximate: false, region });

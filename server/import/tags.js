@@ -91,4 +91,4 @@ export function landmarkKindOf(tags) {
 export const isStreet = (tags) => ROADS.has(tags.highway) && ROADS.get(tags.highway) !== 'path';
 
 /** 1 along the way, -1 against it, 0 for two-way traffic. */
-export const directionOf = (tags) => ({ yes: 1, '-1': -1 })[tags.oneway] ?? 0;
+export const directionOf = (tags) => (tags.oneway === '-1' ? -1 : Number(tags.oneway === 'yes'));

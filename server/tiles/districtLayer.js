@@ -1,22 +1,23 @@
 import { MOSCOW_CENTRE, polygonParts } from '../../rules/index.js';
-import { innerPosition, polygonOfRegion, regionOfPolygon, unite } from '../geo/polygons.js';
+import { middleOfPolygon } from '../geo/polygons.js';
 
-const polygonOfAll = (districts) =>
-  polygonOfRegion(unite(districts.map(({ polygon }) => regionOfPolygon(polygon))));
+const median = (values) => values.toSorted((one, other) => one - other)[values.length >> 1];
 
-/** Adds the city, its okrugs and its districts. Without streets, district names stay up close. */
+/** Adds the city, its okrugs and its districts. Without streets, borders and names stay up close. */
 export function addDistricts(map, districts, { hasStreets }) {
-  map.addPointName('capital', 'Москва', [MOSCOW_CENTRE.lon, MOSCOW_CENTRE.lat]);
-  for (const okrug of new Set(districts.map((district) => district.okrug))) {
-    const polygon = polygonOfAll(districts.filter((district) => district.okrug === okrug));
-    map.addPointName('okrug', okrug, innerPosition(polygon));
-  }
-  for (const { name, polygon } of districts) {
+  const middlesByOkrug = new Map(districts.map(({ okrug }) => [okrug, []]));
+  for (const { name, okrug, polygon } of districts) {
     const rings = polygonParts(polygon).flat();
-    const position = innerPosition(polygon);
+    const middle = middleOfPolygon(polygon);
+    middlesByOkrug.get(okrug).push(middle);
     map.addShape('moscow', rings);
-    map.addShape('border', rings);
-    map.addPointName('district', name, position);
-    if (!hasStreets) map.addPointName('loneDistrict', name, position);
+    map.addShape(hasStreets ? 'border' : 'loneBorder', rings);
+    map.addPointName('district', name, middle);
+    if (!hasStreets) map.addPointName('loneDistrict', name, middle);
   }
+  for (const [okrug, middles] of middlesByOkrug) {
+    const position = [0, 1].map((axis) => median(middles.map((middle) => middle[axis])));
+    map.addPointName('okrug', okrug, position);
+  }
+  map.addPointName('capital', 'Москва', [MOSCOW_CENTRE.lon, MOSCOW_CENTRE.lat]);
 }

@@ -1,6 +1,8 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { Piscina } from 'piscina';
+// Loaded here first, or its libraries are unloaded under other threads when a worker ends.
+import 'sharp';
 import { cellOf } from './cells.js';
 import { readCell, readNames, readPack } from './queries.js';
 import { STYLE_VERSION } from './style.js';

@@ -1,6 +1,6 @@
-import polylabel from 'polylabel';
 import { TILE_ZOOMS } from '../../rules/index.js';
 import { joinLines, measureRing } from '../geo/lines.js';
+import { innerPosition } from '../geo/polygons.js';
 import { createCellWriter, cutLines, cutRings, DETAIL_ZOOM } from './cells.js';
 import { placeLabels } from './placeLabels.js';
 import { boundsOf, measureLine, project, simplifyLine, unitsPerPoint } from './plane.js';
@@ -16,7 +16,7 @@ const TOLERANCE = 0.3;
 const SMALLEST_AREA = 6;
 const LONGEST_NAME = 60;
 
-export const ZOOMS = Array.from(
+const ZOOMS = Array.from(
   { length: TILE_ZOOMS.max - TILE_ZOOMS.min + 1 },
   (_, index) => TILE_ZOOMS.min + index,
 );
@@ -88,8 +88,7 @@ export function createMapBuilder() {
       if (name.length > LONGEST_NAME) return;
       const rings = projectAll(positions);
       const span = Math.sqrt(measureRing(rings[0]).area);
-      const [x, y] = polylabel(rings, Math.max(1, span / 20));
-      wishes[kind].push({ text: wrap(name), point: [x, y], span });
+      wishes[kind].push({ text: wrap(name), point: innerPosition(rings), span });
     },
 
     addLineName(kind, name, positions) {

@@ -52,7 +52,9 @@ export function encodePng(rgba) {
     }
     pixels[index] = nearest;
   }
-  return sharp(rgba, { raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } })
+  return sharp(Buffer.from(rgba.buffer, rgba.byteOffset, rgba.length), {
+    raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 },
+  })
     .removeAlpha()
     .png({ palette: true, dither: 0, effort: 1, compressionLevel: 9 })
     .toBuffer();

@@ -5,25 +5,25 @@ export const STYLE_VERSION = 1;
 
 export const COLOURS = {
   land: '#edece8',
-  city: '#e7e4ea',
-  industry: '#e6e4e4',
+  industry: '#e7e5e2',
   grass: '#dfebd8',
   park: '#d4e7cd',
   wood: '#c8dfc2',
   water: '#b7d8ec',
   parking: '#e0e2ee',
   square: '#f6f5f2',
-  building: '#dcd9d2',
-  buildingEdge: '#cdc9c0',
+  building: '#d9d5cc',
+  buildingEdge: '#c9c4ba',
   road: '#ffffff',
   roadEdge: '#d6d3cb',
-  mainRoad: '#fde9b4',
-  motorway: '#fad791',
+  throughRoad: '#fff6dc',
+  mainRoad: '#fde5a9',
+  motorway: '#f8d184',
   mainRoadEdge: '#e8c887',
   railway: '#b9b6b8',
-  border: '#b3a5d1',
+  border: '#c0b5d9',
   text: '#45434a',
-  faintText: '#67635c',
+  faintText: '#5e5a54',
   districtText: '#5b4d8c',
   parkText: '#3d6b3e',
   waterText: '#2f6288',
@@ -42,7 +42,7 @@ export function atZoom(stops, zoom) {
 
 // Areas and lines are painted in the order given.
 export const AREAS = {
-  moscow: { fill: 'city', from: 8, to: 10 },
+  moscow: { fill: 'square', from: 8, to: 10 },
   industry: { fill: 'industry', from: 12 },
   park: { fill: 'park', from: 9 },
   wood: { fill: 'wood', from: 8 },
@@ -54,25 +54,38 @@ export const AREAS = {
 };
 
 const road = (width, edgeFrom) => ({ stroke: 'road', width, edge: 'roadEdge', edgeFrom });
-const mainRoad = (stroke, width) => ({ stroke, width, edge: 'mainRoadEdge', edgeFrom: 11 });
+const mainRoad = (stroke, width) => ({ stroke, width, edge: 'mainRoadEdge', edgeFrom: 9 });
 
 export const LINES = {
   stream: { stroke: 'water', width: { 14: 0.75, 18: 3 } },
   river: { stroke: 'water', width: { 8: 0.75, 12: 1.5, 15: 3, 18: 8 } },
-  border: { stroke: 'border', width: { 9: 0.3, 11: 0.6, 14: 1 } },
+  border: { stroke: 'border', width: { 11: 0.5, 13: 0.75 }, to: 13 },
+  loneBorder: { stroke: 'border', width: { 8: 0.3, 11: 0.75, 14: 1.5 } },
   runway: { stroke: 'roadEdge', width: { 10: 1, 14: 8, 16: 30 } },
   path: { stroke: 'square', width: { 16: 1, 18: 2.5 } },
   siding: { stroke: 'roadEdge', width: { 16: 0.75, 18: 1.25 } },
   railway: { stroke: 'railway', width: { 11: 0.4, 15: 0.75, 18: 1.5 } },
   tunnel: { stroke: 'square', width: { 13: 1.5, 15: 3.5, 18: 10 } },
   pedestrian: { stroke: 'square', width: { 14: 1.5, 16: 4, 18: 10 } },
-  driveway: road({ 15: 1.75, 16: 3, 17: 5, 18: 9 }, 16),
+  driveway: road({ 15: 2, 16: 3, 17: 5, 18: 9 }, 16),
   street: road({ 13: 1, 14: 2.25, 15: 4.5, 16: 7, 17: 11, 18: 18 }, 15),
   tertiary: road({ 12: 1, 13: 2, 14: 3.75, 15: 6, 16: 9, 17: 14, 18: 23 }, 14),
   link: mainRoad('mainRoad', { 13: 1, 15: 3.5, 16: 5.5, 18: 15 }),
-  secondary: road({ 11: 0.9, 12: 1.6, 13: 3, 14: 4.75, 15: 7, 16: 10.5, 17: 16, 18: 27 }, 13),
-  primary: mainRoad('mainRoad', { 10: 1, 12: 1.75, 13: 3, 15: 7.5, 16: 11, 17: 18, 18: 30 }),
-  motorway: mainRoad('motorway', { 8: 1, 11: 2, 13: 3.5, 15: 8, 16: 12, 17: 19, 18: 32 }),
+  secondary: {
+    ...road({ 11: 0.9, 12: 1.6, 13: 3, 14: 4.75, 15: 7, 16: 10.5, 17: 16, 18: 27 }, 12),
+    stroke: 'throughRoad',
+  },
+  primary: mainRoad('mainRoad', {
+    9: 0.1,
+    10: 0.6,
+    12: 1.75,
+    13: 3,
+    15: 7.5,
+    16: 11,
+    17: 18,
+    18: 30,
+  }),
+  motorway: mainRoad('motorway', { 8: 1.25, 11: 2, 13: 3.5, 15: 8, 16: 12, 17: 19, 18: 32 }),
 };
 export const EDGE_WIDTH = 0.5;
 
@@ -118,7 +131,6 @@ export function labelSize(kind, zoom) {
 }
 
 export function isShapeShown(kind, zoom) {
-  if (LINES[kind]) return atZoom(LINES[kind].width, zoom) > 0;
-  const { from, to = Infinity } = AREAS[kind];
-  return zoom >= from && zoom <= to;
+  const { from, to = Infinity, width } = AREAS[kind] ?? LINES[kind];
+  return zoom <= to && (width ? atZoom(width, zoom) > 0 : zoom >= from);
 }
