@@ -125,3 +125,20 @@ test('a bad upload keeps the avatar', async () => {
   expect((await readProfile(driver)).avatarUrl).toBe(avatarUrl);
   await driver.api.get(avatarUrl).expect(200);
 });
+
+test("a change replayed after a lost answer does not undo one from the driver's other phone", async () => {
+  const driver = await server.signIn();
+  const firstPhone = () => [
+    rename(driver, 'Early bird').set('Idempotency-Key', 'first').expect(200),
+    sendAvatar(driver).set('Idempotency-Key', 'second').expect(200),
+  ];
+  await Promise.all(firstPhone());
+  await rename(driver, 'Night owl').expect(200);
+  const { body: latest } = await sendAvatar(driver).expect(200);
+  const before = await images();
+
+  await Promise.all(firstPhone());
+
+  expect(await readProfile(driver)).toEqual(latest);
+  expect(await images()).toEqual(before);
+});

@@ -1,22 +1,26 @@
 import { publishAuthor } from '../spots/publish.js';
+import { isRepeatedEdit } from '../spots/replay.js';
 import { lockAccount, saveAvatarKey, saveDisplayName } from './profiles.js';
 
-export function renameDriver({ db, now }, accountId, displayName) {
+export function renameDriver({ db, now }, req) {
+  const { displayName } = req.input.body;
   return db.transaction(async (tx) => {
-    const before = await lockAccount(tx, accountId);
-    await saveDisplayName(tx, accountId, displayName);
-    if (displayName !== before.displayName) await publishAuthor(tx, accountId, now());
+    const before = await lockAccount(tx, req.account.id);
+    if (await isRepeatedEdit(tx, req, now())) return;
+    await saveDisplayName(tx, before.id, displayName);
+    if (displayName !== before.displayName) await publishAuthor(tx, before.id, now());
   });
 }
 
-/** A null `image` removes the avatar. */
-export async function replaceAvatar({ db, media }, accountId, image) {
-  const avatarKey = image && (await media.storeAvatar(image));
+/** A request without a file removes the avatar. */
+export async function replaceAvatar({ db, media, now }, req) {
+  const avatarKey = req.file ? await media.storeAvatar(req.file.buffer) : null;
   let unusedKey = avatarKey;
   try {
     unusedKey = await db.transaction(async (tx) => {
-      const before = await lockAccount(tx, accountId);
-      await saveAvatarKey(tx, accountId, avatarKey);
+      const before = await lockAccount(tx, req.account.id);
+      if (await isRepeatedEdit(tx, req, now())) return avatarKey;
+      await saveAvatarKey(tx, before.id, avatarKey);
       return before.avatarKey;
     });
   } finally {

@@ -43,7 +43,7 @@ export function profileRoutes(services) {
       body: profileEditSchema,
       answers: PROFILE,
       async handle(req, res) {
-        await renameDriver(services, req.account.id, req.input.body.displayName);
+        await renameDriver(services, req);
         await answerProfile(req, res);
       },
     },
@@ -69,7 +69,7 @@ export function profileRoutes(services) {
       upload: media.upload,
       answers: { ...PROFILE, 413: 'The file is over 5 MB' },
       async handle(req, res) {
-        await replaceAvatar(services, req.account.id, req.file.buffer);
+        await replaceAvatar(services, req);
         await answerProfile(req, res);
       },
     },
@@ -80,7 +80,7 @@ export function profileRoutes(services) {
       access: 'driver',
       answers: PROFILE,
       async handle(req, res) {
-        await replaceAvatar(services, req.account.id, null);
+        await replaceAvatar(services, req);
         await answerProfile(req, res);
       },
     },
