@@ -9,6 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DraftReminder } from './components/spotForm/DraftReminder';
+import { NamePrompt } from './components/profile/NamePrompt';
+import { SyncNotices } from './components/sync/SyncNotices';
 import { DialogHost } from './components/ui/DialogHost';
 import { EmptyState } from './components/ui/EmptyState';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
@@ -17,6 +20,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
 import { loadPersistedStores } from './stores/persistedStore';
 import { queryClient } from './stores/queryClient';
+import { startRuntime } from './stores/runtime';
 import { useSettings } from './stores/settings';
 import { colors, HEADER_FONT } from './theme';
 import { describeError } from './utils/problems';
@@ -30,6 +34,7 @@ async function loadApp() {
     loadAsync({ [HEADER_FONT]: AdventPro_600SemiBold, ...Ionicons.font }).catch(() => {}),
     loadPersistedStores(),
   ]);
+  await startRuntime();
 }
 
 function LoadedApp() {
@@ -55,7 +60,13 @@ function LoadedApp() {
     );
   }
   if (!disclaimerAccepted) return <DisclaimerScreen />;
-  return <AppNavigator></AppNavigator>;
+  return (
+    <AppNavigator>
+      <SyncNotices />
+      <NamePrompt />
+      <DraftReminder />
+    </AppNavigator>
+  );
 }
 
 export function App() {

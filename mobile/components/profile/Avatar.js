@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { choose } from '../../stores/dialog';
+import { writes } from '../../stores/runtime';
+import { showError } from '../../stores/toast';
+import { colors, radius, sizes, space } from '../../theme';
+import { initialsOf } from '../../utils/initials';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** A round picture, or initials, or a silhouette for a name without letters. */
+function Face({ name, uri, isBusy }) {
+  const initials = initialsOf(name);
+  let content = <Icon name="person" size={sizes.iconLarge} color={colors.title} />;
+  if (isBusy) content = <ActivityIndicator color={colors.title} aria-hidden />;
+  else if (uri)
+    content = <Image testID="avatar" source={{ uri }} aria-hidden style={styles.face} />;
+  else if (initials) {
+    content = (
+      <Text variant="initials" allowFontScaling={false}>
+        {initials}
+      </Text>
+    );
+  }
+  return <View style={styles.face}>{content}</View>;
+}
+
+/** The driver's own avatar, which a tap changes or removes. */
+export function Avatar({ profile: { displayName, avatarUrl, avatarLocalPath } }) {
+  const { t } = useTranslation();
+  const uri = usePhotoUri({ url: avatarUrl, localPath: avatarLocalPath });
+  const pickPhotos = usePhotoPicker();
+  const [isPreparing, setPreparing] = useState(false);
+  const hasAvatar = Boolean(avatarUrl ?? avatarLocalPath);
+
+  const askWhatToDo = () =>
+    choose({
+      title: t('profile.avatar.title'),
+      options: [
+        { value: 'pick', title: t('profile.avatar.replace'), icon: 'camera-outline' },
+        {
+          value: 'remove',
+          title: t('profile.avatar.remove'),
+          icon: 'trash-outline',
+          destructive: true,
+        },
+      ],
+    });
+
+  async function change() {
+    const wish = hasAvatar ? await askWhatToDo() : 'pick';
+    if (wish === 'remove') await writes.setAvatar(null);
+    if (wish !== 'pick') return;
+    const [photo] = await pickPhotos({
+      limit: 1,
+      square: true,
+      onChosen: () => setPreparing(true),
+    });
+    setPreparing(false);
+    if (photo) await writes.setAvatar(photo);
+  }
+
+  return (
+    <Touchable
+      aria-label={t(hasAvatar ? 'profile.avatar.change' : 'profile.avatar.add')}
+      onPress={() => change().catch(showError)}
+    >
+      <Face name={displayName} uri={uri} isBusy={isPreparing} />
+      <View style={styles.badge}>
+        <Icon name="camera" size={sizes.iconSmall} color={colors.onColor} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    width: sizes.avatar,
+    height: sizes.avatar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.mauve,
+  },
+  badge: {
+    position: 'absolute',
+    right: -space.xs,
+    bottom: 0,
+    padding: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+});

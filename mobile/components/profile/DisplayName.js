@@ -1,0 +1,97 @@
+import { profileEditSchema, TEXT_LIMITS } from '@free-parking-map/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { setEditingName, useNamePrompt } from '../../stores/namePrompt';
+import { writes } from '../../stores/runtime';
+import { colors, sizes, space } from '../../theme';
+import { describeError, describeProblem } from '../../utils/problems';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function NameEditor({ profile: { displayName, hasDefaultName } }) {
+  const { t } = useTranslation();
+  const [name, setName] = useState(hasDefaultName ? '' : displayName);
+  const [error, setError] = useState(null);
+
+  const save = useOneAtATime(async () => {
+    const problem = describeProblem(profileEditSchema.shape.displayName, name);
+    if (problem) return setError(problem);
+    try {
+      if (name.trim() !== displayName) await writes.rename(name);
+      setEditingName(false);
+    } catch (failure) {
+      setError(describeError(failure));
+    }
+  });
+
+  return (
+    <View style={styles.editor}>
+      <Field
+        label={t('profile.name.label')}
+        placeholder={displayName}
+        hint={t('profile.name.hint')}
+        error={error}
+        limit={TEXT_LIMITS.displayName.max}
+        value={name}
+        onChangeText={(text) => {
+          setName(text);
+          setError(null);
+        }}
+        onSubmitEditing={save}
+        enterKeyHint="done"
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="nickname"
+        autoCorrect={false}
+      />
+      <View style={styles.buttons}>
+        <Button
+          variant="outline"
+          title={t(hasDefaultName ? 'profile.name.later' : 'common.cancel')}
+          onPress={() => setEditingName(false)}
+          style={styles.button}
+        />
+        <Button title={t('common.save')} onPress={save} style={styles.button} />
+      </View>
+    </View>
+  );
+}
+
+/** The name, which a tap turns into a field. */
+export function DisplayName({ profile }) {
+  const { t } = useTranslation();
+  const isEditing = useNamePrompt((state) => state.isEditing);
+  if (isEditing) return <NameEditor profile={profile} />;
+  return (
+    <Touchable
+      aria-label={t('profile.name.edit', { name: profile.displayName })}
+      onPress={() => setEditingName(true)}
+      style={styles.name}
+    >
+      <Text variant="heading" centred style={styles.words}>
+        {profile.displayName}
+      </Text>
+      <Icon name="pencil" size={sizes.iconSmall} color={colors.primary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {
+    maxWidth: '100%',
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  words: { flexShrink: 1, minWidth: 0 },
+  editor: { alignSelf: 'stretch', gap: space.md, marginVertical: space.md },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/useProfile';
+import { navigationRef, openTab } from '../../navigation/navigationRef';
+import { markAsked, setEditingName, useNamePrompt } from '../../stores/namePrompt';
+import { hideToast, showToast, useToast } from '../../stores/toast';
+
+const OFFER_MS = 10_000;
+
+const watchNavigation = (onChange) => navigationRef.addListener('state', onChange);
+
+/** The tab in view, or null while another screen covers the tabs. */
+function openTabName() {
+  const isAtTabs = navigationRef.isReady() && navigationRef.getRootState()?.routes.length === 1;
+  return isAtTabs ? navigationRef.getCurrentRoute().name : null;
+}
+
+function chooseName() {
+  setEditingName(true);
+  openTab('Profile');
+}
+
+/**
+ * Asks a new driver for a name, once. It waits until they are back on a tab with nothing else to
+ * read, so it never stands in the way of what they signed in for.
+ */
+export function NamePrompt() {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const tab = useSyncExternalStore(watchNavigation, openTabName);
+  const toast = useToast((state) => state.toast);
+  const isDue = useNamePrompt(
+    ({ askedIds }) => Boolean(profile?.hasDefaultName) && !askedIds.includes(profile.id),
+  );
+
+  useEffect(() => {
+    // A resumed action may have opened its screen since this render.
+    if (!isDue || !tab || toast || openTabName() !== tab) return;
+    markAsked(profile.id);
+    if (tab === 'Profile') setEditingName(true);
+    else {
+      showToast(t('profile.name.offer', { name: profile.displayName }), {
+        action: { title: t('profile.name.choose'), onPress: chooseName },
+        durationMs: OFFER_MS,
+      });
+    }
+  }, [isDue, tab, toast, profile, t]);
+
+  // The offer does not follow the driver to another screen.
+  useEffect(
+    () => () => {
+      if (useToast.getState().toast?.action?.onPress === chooseName) hideToast();
+    },
+    [tab],
+  );
+
+  const accountId = profile?.id;
+  useEffect(() => () => accountId && setEditingName(false), [accountId]);
+
+  return null;
+}

@@ -1,0 +1,77 @@
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '../components/profile/RowGroup';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Logo } from '../components/ui/Logo';
+import { Row } from '../components/ui/Row';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { showError, showToast } from '../stores/toast';
+import { sizes, space } from '../theme';
+
+const CREDITS = {
+  osm: 'https://www.openstreetmap.org/copyright',
+  districts: 'https://gis-lab.info/qa/moscow-atd.html',
+  mapbox: 'https://www.mapbox.com/about/maps/',
+  fonts: 'https://openfontlicense.org',
+  icons: 'https://ionic.io/ionicons',
+};
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const { version, extra } = Constants.expoConfig;
+  const stamp = [t('profile.about.version', { version }), extra.build.sha, extra.build.date]
+    .filter(Boolean)
+    .join(' · ');
+  const credits = Object.keys(CREDITS).filter((name) => name !== 'mapbox' || extra.mapboxToken);
+
+  async function copyStamp() {
+    if (await setStringAsync(stamp)) showToast(t('profile.about.copied'));
+  }
+
+  return (
+    <Screen title={t('profile.about.title')}>
+      <View style={styles.brand}>
+        <Logo size={sizes.avatar} />
+        <Text variant="header">{t('common.appName')}</Text>
+        <Text centred>{t('profile.about.description')}</Text>
+      </View>
+      <Card>
+        <Text variant="strong">{t('common.disclaimer.title')}</Text>
+        {['community', 'noGuarantee', 'checkSigns'].map((line) => (
+          <Text key={line}>{t(`common.disclaimer.${line}`)}</Text>
+        ))}
+      </Card>
+      <RowGroup title={t('profile.about.privacyTitle')}>
+        <Text style={styles.paragraph}>{t('profile.about.privacy')}</Text>
+      </RowGroup>
+      <RowGroup title={t('profile.about.creditsTitle')}>
+        {credits.map((name) => (
+          <Row
+            key={name}
+            role="link"
+            title={t(`profile.about.credits.${name}.title`)}
+            detail={t(`profile.about.credits.${name}.detail`)}
+            onPress={() => openURL(CREDITS[name]).catch(showError)}
+          />
+        ))}
+      </RowGroup>
+      <Button
+        compact
+        variant="plain"
+        icon="copy-outline"
+        title={stamp}
+        onPress={() => copyStamp().catch(showError)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: space.sm },
+  paragraph: { marginTop: space.sm },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
+import { AccountRows } from '../components/profile/AccountRows';
+import { AppRows } from '../components/profile/AppRows';
+import { ContributionRows } from '../components/profile/ContributionRows';
+import { ProfileGate } from '../components/profile/ProfileGate';
+import { ProfileSummary } from '../components/profile/ProfileSummary';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { useProfile } from '../hooks/useProfile';
+import { usePullToSync } from '../hooks/usePullToSync';
+import { useScreenInsets } from '../hooks/useScreenInsets';
+import { useSession } from '../stores/session';
+
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { accountId, expired } = useSession();
+  const profile = useProfile();
+  const { top } = useScreenInsets();
+  return (
+    <Screen refreshControl={<RefreshControl progressViewOffset={top} {...usePullToSync()} />}>
+      {expired && profile && (
+        <Card>
+          <Text>{t('profile.expired')}</Text>
+          <Button
+            title={t('profile.signIn.action')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </Card>
+      )}
+      <ProfileGate>{() => <ProfileSummary profile={profile} />}</ProfileGate>
+      {accountId && <ContributionRows />}
+      <AppRows />
+      {accountId && <AccountRows profile={profile} />}
+    </Screen>
+  );
+}

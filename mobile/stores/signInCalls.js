@@ -1,0 +1,46 @@
+import { CODE_LIMITS } from '@free-parking-map/rules';
+import { newId } from '../device/ids';
+import { i18n } from '../utils/i18n';
+import { persistedStore } from './persistedStore';
+import { api } from './runtime';
+import { signIn } from './session';
+
+/**
+ * `deviceId` ties codes to this phone and gives it a limit of its own, out of a stranger's reach.
+ * `sentCode` is kept because a phone may close the app while the driver reads their mail.
+ */
+export const useSignInState = persistedStore('signIn', { deviceId: null, sentCode: null });
+
+function callerFor(email) {
+  if (!useSignInState.getState().deviceId) useSignInState.setState({ deviceId: newId() });
+  return { email, deviceId: useSignInState.getState().deviceId };
+}
+
+/** The address that a code which still works was sent to, or null. */
+export function addressAwaitingCode() {
+  const { sentCode } = useSignInState.getState();
+  return sentCode && Date.now() - sentCode.at < CODE_LIMITS.lifetimeMs ? sentCode.email : null;
+}
+
+export const forgetSentCode = () => useSignInState.setState({ sentCode: null });
+
+export async function requestCode(email) {
+  await api.post('/auth/code', { ...callerFor(email), language: i18n.language });
+  useSignInState.setState({ sentCode: { email, at: Date.now() } });
+}
+
+async function signInThrough(path, email, proof) {
+  const { token } = await api.post(path, { ...callerFor(email), ...proof });
+  await signIn(token);
+  forgetSentCode();
+}
+
+export const signInWithCode = (email, code) => signInThrough('/auth/verify', email, { code });
+
+export const signInWithPassword = (email, password) =>
+  signInThrough('/auth/password', email, { password });
+
+/** The change ends every token, this phone's too, so the new one takes its place. */
+export async function savePassword(passwords) {
+  await signIn((await api.put('/me/password', passwords)).token);
+}

@@ -1,0 +1,25 @@
+import { trustState } from '@free-parking-map/rules';
+
+// Most urgent first.
+const STATES_TO_CHECK = [
+  'reportedPaid',
+  'disputed',
+  'stale',
+  'staleUnconfirmed',
+  'ageing',
+  'ageingUnconfirmed',
+];
+
+/** Orders a driver's pins: disputed and ageing ones, then unsent ones, then the newest. */
+export function rankOwnSpots(pins, now) {
+  const ranked = pins.map(({ id, facts, delivery }) => {
+    const urgency = STATES_TO_CHECK.indexOf(trustState(facts, now));
+    if (urgency >= 0) return { id, rank: urgency, order: facts.since };
+    return { id, rank: STATES_TO_CHECK.length + (delivery ? 0 : 1), order: -facts.since };
+  });
+  ranked.sort((one, other) => one.rank - other.rank || one.order - other.order);
+  return {
+    ids: ranked.map(({ id }) => id),
+    toCheck: ranked.filter(({ rank }) => rank < STATES_TO_CHECK.length).length,
+  };
+}
