@@ -21,7 +21,7 @@ let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
-const images = () => storedFiles(server);
+const images = () => storedFiles(server.services.config.dataDir);
 const report = (driver, type, target, text) =>
   postReport(driver, type, target, { text }).expect(201);
 

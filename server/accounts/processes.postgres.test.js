@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
 import { connectPostgres } from '../db/postgres.js';
-import { sendPhoto } from '../media/testing/photos.js';
+import { sendPhoto, storedFiles } from '../media/testing/photos.js';
 import { addComment, addSpot, postComment } from '../testing/actions.js';
 import { clientFor, newEmail } from '../testing/client.js';
 import { startServerProcess } from '../testing/serverProcess.js';
@@ -79,6 +78,6 @@ test('no write that races a deletion outlives it', async () => {
 
     expect(answers.filter(({ status }) => ![200, 201, 401].includes(status))).toEqual([]);
     expect(await readTables(db)).not.toContain(words);
-    expect((await readdir(storage.env.DATA_DIR, { recursive: true })).join()).not.toContain('.jpg');
+    expect(await storedFiles(storage.env.DATA_DIR)).toEqual([]);
   }
 });

@@ -11,7 +11,7 @@ afterAll(() => server.close());
 
 const readProfile = async ({ api }) => (await api.get('/me').expect(200)).body;
 const rename = ({ api }, displayName) => api.patch('/me').send({ displayName });
-const images = () => storedFiles(server);
+const images = () => storedFiles(server.services.config.dataDir);
 
 test('a new profile has a name that says nothing of the address', async () => {
   const driver = await server.signIn('someone.private@example.org');
