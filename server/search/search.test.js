@@ -97,6 +97,18 @@ describe('while the index is being built', () => {
     ]);
   });
 
+  test('a slow rebuild leaves searches with the earlier data until it is done', async () => {
+    await replaceData({ addresses: longStreet('Лесная улица') });
+    await geocode('Лесная 1');
+    await replaceData({ addresses: longStreet('Полевая улица') });
+    let resume;
+    const resumed = new Promise((resolve) => (resume = resolve));
+    betweenPages(() => resumed);
+    expect(await addressesFor('Лесная 1')).toEqual(['Лесная улица, 1']);
+    resume();
+    expect(await addressesFor('Полевая 1')).toEqual(['Полевая улица, 1']);
+  });
+
   test('a database failure is not remembered', async () => {
     await replaceData({ addresses: longStreet('Лесная улица') });
     betweenPages(() => Promise.reject(new Error('connection lost')));

@@ -1,0 +1,55 @@
+import { REPORT_REASONS } from '@free-parking-map/rules';
+import { Picker } from '@react-native-picker/picker';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, space, type } from '../../theme';
+import { Text } from '../ui/Text';
+
+/** `reason` is '' until the driver chooses, so that no report goes with a reason they did not. */
+export function ReasonPicker({ reason, onChange, error }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <Text variant="section" aria-hidden>
+        {t('moderation.report.reason')}
+      </Text>
+      <View style={styles.pill}>
+        <Picker
+          testID="report-reason"
+          accessibilityLabel={t('moderation.report.reason')}
+          selectedValue={reason}
+          onValueChange={onChange}
+          style={styles.picker}
+          itemStyle={styles.item}
+        >
+          <Picker.Item value="" label={t('moderation.report.chooseReason')} />
+          {REPORT_REASONS.map((value) => (
+            <Picker.Item key={value} value={value} label={t(`moderation.reasons.${value}`)} />
+          ))}
+        </Picker>
+      </View>
+      {Boolean(error) && (
+        <Text role="alert" variant="muted" color={colors.destructive}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs + 2 },
+  pill: {
+    paddingHorizontal: space.md,
+    borderRadius: sizes.field / 2,
+    backgroundColor: colors.field,
+  },
+  picker: {
+    minHeight: sizes.field,
+    borderWidth: 0,
+    backgroundColor: colors.field,
+    color: colors.text,
+    fontSize: type.body.fontSize,
+  },
+  item: { color: colors.text, fontSize: type.body.fontSize },
+});

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { useAddressSearch } from '../../hooks/useAddressSearch';
+import { useSpot } from '../../hooks/useSpot';
+import { openSpot } from '../../navigation/openSpot';
+import { showOnMap } from '../../stores/map';
+import { MAP_ZOOMS } from '../../utils/mapView';
+import { Note } from '../spot/Note';
+import { SpotRow } from '../spot/SpotRow';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { Row } from '../ui/Row';
+import { ResultList } from './ResultList';
+
+const DEBOUNCE_MS = 250;
+const SHORTEST_QUERY = 2;
+const ICONS = { street: 'trail-sign-outline', metro: 'subway-outline' };
+
+function PlaceRow({ place: { address, lat, lon, match } }) {
+  const { t } = useTranslation();
+  function open() {
+    Keyboard.dismiss();
+    showOnMap({ lat, lon, zoom: MAP_ZOOMS.street, label: address });
+  }
+  return (
+    <Row
+      icon={ICONS[match] ?? 'location-outline'}
+      title={address}
+      detail={t(`search.matches.${match}`, '')}
+      onPress={open}
+    />
+  );
+}
+
+function FoundSpot({ spotId }) {
+  const { spot } = useSpot(spotId);
+  function open() {
+    Keyboard.dismiss();
+    openSpot(spotId);
+  }
+  return spot && <SpotRow spot={spot} onPress={open} />;
+}
+
+export function AddressResults({ text }) {
+  const { t } = useTranslation();
+  const typed = text.length >= SHORTEST_QUERY ? text : '';
+  const [settled] = useDebounce(typed, DEBOUNCE_MS);
+  const query = typed && settled;
+  const { places, spots, isLoading, isSavedOnly } = useAddressSearch(query, useIsFocused());
+
+  const sections = [
+    {
+      key: 'places',
+      title: t('search.places'),
+      data: places,
+      keyExtractor: ({ match, address }) => `${match} ${address}`,
+      renderItem: ({ item }) => <PlaceRow place={item} />,
+    },
+    {
+      key: 'spots',
+      title: t('search.spots'),
+      data: spots,
+      renderItem: ({ item }) => <FoundSpot spotId={item.id} />,
+    },
+  ];
+
+  let empty = <EmptyState icon="search-outline" title={t('search.nothing')} />;
+  if (!typed) {
+    empty = (
+      <EmptyState
+        icon="search-outline"
+        title={t('search.prompt')}
+        message={t('search.promptDetail')}
+      />
+    );
+  } else if (isLoading || typed !== query) {
+    empty = <Loading />;
+  }
+
+  return (
+    <ResultList
+      sections={sections.filter(({ data }) => data.length > 0)}
+      ListHeaderComponent={
+        isSavedOnly ? <Note icon="cloud-offline-outline">{t('search.savedOnly')}</Note> : null
+      }
+      ListEmptyComponent={empty}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openSpot } from '../../navigation/openSpot';
+import { radius, sizes } from '../../theme';
+import { viewOfBox } from '../../utils/mapView';
+import { MapCanvas } from '../map/MapCanvas';
+
+/** A small map around `box`. It gives its room to the list on a phone that cannot draw it. */
+export function DistrictMap({ box, pins }) {
+  const [size, setSize] = useState(null);
+  const [isAvailable, setAvailable] = useState(true);
+  if (!isAvailable) return null;
+  const view = size && viewOfBox(box, size);
+  return (
+    <View
+      testID="district-map"
+      style={styles.frame}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {view && (
+        <MapCanvas
+          initialView={{ ...view, zoom: Math.floor(view.zoom) }}
+          pins={pins}
+          onSelect={(spotId) => spotId && openSpot(spotId)}
+          onUnavailable={() => setAvailable(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: sizes.picture, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,44 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { queryClient } from '../stores/queryClient';
+import { api, syncNow } from '../stores/runtime';
+import { useSession } from '../stores/session';
+
+/** One case a target, in the order of each one's newest report. */
+function groupByTarget(reports) {
+  const cases = new Map();
+  for (const report of reports) {
+    const { targetType, targetId, spotId, target } = report;
+    if (!cases.has(targetId))
+      cases.set(targetId, { id: targetId, targetType, spotId, target, reports: [] });
+    cases.get(targetId).reports.push(report);
+  }
+  return [...cases.values()];
+}
+
+/** `state` is 'open' or 'hidden'. Gives the `cases` and the query that loads them. */
+export function useModerationQueue(state) {
+  const { accountId, expired } = useSession();
+  const query = useInfiniteQuery({
+    queryKey: ['moderation', accountId, expired, state],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/moderation/reports', { params: { state, before: pageParam }, signal }),
+    initialPageParam: undefined,
+    getNextPageParam: ({ reports, hasMore }) => (hasMore ? reports.at(-1).id : undefined),
+    // Hidden text stays in memory no longer than it is on screen.
+    gcTime: 0,
+  });
+  const cases = useMemo(
+    () => groupByTarget(query.data?.pages.flatMap(({ reports }) => reports) ?? []),
+    [query.data],
+  );
+  return { cases, query };
+}
+
+/** `action` is 'hide', 'dismiss' or 'restore'. It settles every report on the same target. */
+export async function decide(report, action) {
+  await api.post(`/moderation/reports/${report.id}/${action}`);
+  // The decision stands even if this sync fails; the next one brings it to the map.
+  syncNow().catch(() => {});
+  await queryClient.invalidateQueries({ queryKey: ['moderation'] });
+}

@@ -1,0 +1,33 @@
+export default {
+  field: 'Search',
+  clear: 'Clear the search',
+  tabs: { address: 'Address', district: 'District' },
+  placeholders: { address: 'Street, house or metro', district: 'District or okrug' },
+  prompt: 'Where do you need to park?',
+  promptDetail: 'Type an address or a metro station.',
+  nothing: 'Nothing found – try a street name',
+  savedOnly: "Can't reach the server. Searching only what is saved on this phone.",
+  places: 'Places',
+  spots: 'Spots',
+  matches: {
+    house: 'House',
+    building: 'Same number, another building',
+    nearest: 'Nearest number: this house is not in our data',
+    street: 'Street',
+    metro: 'Metro station',
+  },
+  okrug: '{{name}} okrug',
+  spotCount_one: '{{count}} spot',
+  spotCount_other: '{{count}} spots',
+  district: {
+    approximate: 'District borders are approximate: a spot near one may be listed next door.',
+    showOnMap: 'Open the big map',
+    empty: 'No spots in this district yet',
+    emptyDetail: 'Know one? Add it with "+" on the map.',
+    unknown: 'This district is not on the map',
+  },
+  favourites: {
+    empty: 'Tap the heart on a spot to save it',
+    signIn: 'Sign in to see saved spots',
+  },
+};

@@ -1,0 +1,72 @@
+import { districtBox } from '@free-parking-map/rules';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DistrictMap } from '../components/search/DistrictMap';
+import { Note } from '../components/spot/Note';
+import { SpotList } from '../components/spot/SpotList';
+import { EmptyState } from '../components/ui/EmptyState';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen } from '../components/ui/Screen';
+import { SectionTitle } from '../components/ui/SectionTitle';
+import { useDistricts } from '../hooks/useDistricts';
+import { useNow } from '../hooks/useNow';
+import { usePins } from '../hooks/usePins';
+import { openTab } from '../navigation/navigationRef';
+import { aimMap } from '../stores/map';
+import { space } from '../theme';
+import { mostTrustedFirst } from '../utils/districtList';
+
+function DistrictSpots({ district }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const allPins = usePins();
+  const { id, name, okrug, approximate } = district;
+  const box = useMemo(() => districtBox(district), [district]);
+  const pins = useMemo(() => allPins.filter((pin) => pin.districtId === id), [allPins, id]);
+  const ids = useMemo(() => mostTrustedFirst(pins, now).map((pin) => pin.id), [pins, now]);
+
+  useEffect(() => aimMap({ box }), [box]);
+
+  const summary = [
+    okrug && t('search.okrug', { name: okrug }),
+    t('search.spotCount', { count: ids.length }),
+  ];
+  const header = (
+    <View style={styles.header}>
+      <DistrictMap key={id} box={box} pins={pins} />
+      {approximate && (
+        <Note icon="information-circle-outline">{t('search.district.approximate')}</Note>
+      )}
+      <SectionTitle>{summary.filter(Boolean).join(' · ')}</SectionTitle>
+    </View>
+  );
+  const empty = (
+    <EmptyState title={t('search.district.empty')} message={t('search.district.emptyDetail')} />
+  );
+  const mapButton = (
+    <IconButton
+      icon="map-outline"
+      label={t('search.district.showOnMap')}
+      onPress={() => openTab('Map')}
+    />
+  );
+  return (
+    <Screen title={name} actions={mapButton} scroll={false}>
+      <SpotList ids={ids} header={header} empty={empty} />
+    </Screen>
+  );
+}
+
+export function DistrictScreen({ route }) {
+  const { t } = useTranslation();
+  const district = useDistricts().districts.find(({ id }) => id === route.params.districtId);
+  if (district) return <DistrictSpots district={district} />;
+  return (
+    <Screen title={t('search.tabs.district')}>
+      <EmptyState icon="map-outline" title={t('search.district.unknown')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md } });

@@ -1,0 +1,106 @@
+import { reportSchema, TEXT_LIMITS } from '@free-parking-map/rules';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ReasonPicker } from '../components/moderation/ReasonPicker';
+import { Note } from '../components/spot/Note';
+import { Button } from '../components/ui/Button';
+import { Chip } from '../components/ui/Chip';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Field } from '../components/ui/Field';
+import { Screen } from '../components/ui/Screen';
+import { useActivity } from '../hooks/useActivity';
+import { useCanCheck } from '../hooks/useCanCheck';
+import { useOneAtATime } from '../hooks/useOneAtATime';
+import { useSpot } from '../hooks/useSpot';
+import { goBack } from '../navigation/navigationRef';
+import { withAccount } from '../navigation/withAccount';
+import { confirm } from '../stores/dialog';
+import { writes } from '../stores/runtime';
+import { showToast } from '../stores/toast';
+import { describeProblem } from '../utils/problems';
+
+export function ReportScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { targetType, targetId } = route.params;
+  const spotId = route.params.spotId ?? targetId;
+  const { spot } = useSpot(spotId);
+  const { canCheck } = useCanCheck(spotId);
+  const { reports } = useActivity();
+  const [wasReported] = useState(() => reports.some((report) => report.targetId === targetId));
+  const [reason, setReason] = useState('');
+  const [text, setText] = useState('');
+  const [wantsDispute, setWantsDispute] = useState(false);
+  const [wasTried, setTried] = useState(false);
+  const [isSent, setSent] = useState(false);
+  const textProblem = describeProblem(reportSchema.shape.text, text);
+  const offersDispute = targetType === 'spot' && reason === 'paid_or_forbidden' && spot && canCheck;
+
+  usePreventRemove(Boolean(text.trim()) && !isSent, async ({ data }) => {
+    const isSure = await confirm({
+      title: t('moderation.report.discardQuestion'),
+      confirmTitle: t('moderation.report.discard'),
+      destructive: true,
+    });
+    if (isSure) navigation.dispatch(data.action);
+  });
+
+  // Leaves only after a render without the question above.
+  useEffect(() => {
+    if (isSent) goBack();
+  }, [isSent]);
+
+  const send = useOneAtATime(async () => {
+    setTried(true);
+    if (!reason || textProblem || isSent) return;
+    await withAccount(async () => {
+      // The dispute goes first: the report may hide the spot, and a hidden spot takes no checks.
+      if (offersDispute && wantsDispute) await writes.check(spot, 'paid_or_forbidden');
+      await writes.report({ targetType, targetId, spotId, reason, text });
+      showToast(t('moderation.report.sent'));
+      setSent(true);
+    });
+  });
+
+  const title = t([`moderation.report.titles.${targetType}`, 'moderation.report.titles.spot']);
+  if (wasReported) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="flag-outline" title={t('moderation.report.already')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={title} footer={<Button title={t('moderation.report.send')} onPress={send} />}>
+      <ReasonPicker
+        reason={reason}
+        onChange={setReason}
+        error={wasTried && !reason && t('moderation.report.noReason')}
+      />
+      {offersDispute && (
+        <>
+          <Chip
+            title={t('moderation.report.alsoDispute')}
+            icon={wantsDispute ? 'checkbox' : 'square-outline'}
+            selected={wantsDispute}
+            onPress={() => setWantsDispute(!wantsDispute)}
+            style={styles.offer}
+          />
+          <Note icon="alert-circle-outline">{t('moderation.report.alsoDisputeDetail')}</Note>
+        </>
+      )}
+      <Field
+        label={t('moderation.report.text')}
+        value={text}
+        onChangeText={setText}
+        multiline
+        limit={TEXT_LIMITS.report.max}
+        error={textProblem}
+      />
+      <Note icon="lock-closed-outline">{t('moderation.report.about')}</Note>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ offer: { alignSelf: 'flex-start' } });
