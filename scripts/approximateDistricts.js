@@ -3,9 +3,10 @@
 // several parts has a row for each.
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
-import { MOSCOW_CENTRE } from '../rules/index.js';
+import { distanceMetres, MOSCOW_CENTRE, polygonParts } from '../rules/index.js';
 import { BUNDLE_FILE, writeBundledDistricts } from '../server/geo/bundledDistricts.js';
 import { districtIdOf } from '../server/geo/districtNames.js';
+import { measureRing, pointOf } from '../server/geo/lines.js';
 import {
   boxesMeet,
   intersect,
@@ -14,6 +15,7 @@ import {
   removeOverlaps,
   subtract,
   unite,
+  widen,
 } from '../server/geo/polygons.js';
 
 const LON_SCALE = Math.cos((MOSCOW_CENTRE.lat * Math.PI) / 180);
@@ -21,6 +23,8 @@ const LON_SCALE = Math.cos((MOSCOW_CENTRE.lat * Math.PI) / 180);
 const CORNER = 0.15;
 // Longer than any district, in degrees.
 const FAR = 1;
+// About 5 m.
+const SPIKE_UNITS = 500;
 
 function extentOf({ west, south, east, north }) {
   const across = (east - west) * CORNER;
@@ -59,13 +63,25 @@ function cellOf(part, parts) {
   return subtract(extentOf(part), unite(lost));
 }
 
+const withoutSpikes = (region) => widen(widen(region, -SPIKE_UNITS), SPIKE_UNITS);
+
 const facts = await readFile(new URL('districtFacts.csv', import.meta.url));
 const parts = parse(facts, { columns: true, cast: true });
 const names = [...new Set(parts.map(({ name }) => name))];
 const regions = names.map((name) =>
   unite(parts.filter((part) => part.name === name).map((part) => cellOf(part, parts))),
 );
-const districts = removeOverlaps(regions).map((region, index) => ({
+// Ground that its neighbours all left to each other goes to the nearest centre.
+for (const gap of polygonParts(polygonOfRegion(unite(regions))).flatMap((rings) =>
+  rings.slice(1),
+)) {
+  const metresTo = (part) => distanceMetres(part, pointOf(measureRing(gap).centre));
+  const index = names.indexOf(
+    parts.toSorted((one, other) => metresTo(one) - metresTo(other))[0].name,
+  );
+  regions[index] = unite([regions[index], regionOfRings([gap])]);
+}
+const districts = removeOverlaps(regions.map(withoutSpikes)).map((region, index) => ({
   id: districtIdOf(names[index]),
   name: names[index],
   okrug: parts.find(({ name }) => name === names[index]).okrug,

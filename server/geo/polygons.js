@@ -39,11 +39,12 @@ export const subtract = (region, other) => clip(ClipType.ctDifference, region, o
 export const unite = (regions) => clip(ClipType.ctUnion, regions.flat(), []);
 export const areaOf = (region) => Math.abs(JS.AreaOfPolygons(region));
 
-function widen(region) {
+/** By units of about 1 cm; a negative number narrows. */
+export function widen(region, units) {
   const offset = new ClipperLib.ClipperOffset();
   offset.AddPaths(region, ClipperLib.JoinType.jtMiter, ClipperLib.EndType.etClosedPolygon);
   const widened = [];
-  offset.Execute(widened, CLEARANCE);
+  offset.Execute(widened, units);
   return widened;
 }
 
@@ -86,10 +87,13 @@ export function removeOverlaps(regions) {
   const settled = [];
   for (let region of regions) {
     const box = boxOfPositions(region.flat().map(({ X, Y }) => [X, Y]));
-    for (const earlier of settled) {
-      if (!boxesMeet(box, earlier.box)) continue;
-      const overlap = intersect(region, earlier.region);
-      if (overlap.length > 0) region = subtract(region, widen(earlier.region));
+    const near = settled.filter((earlier) => boxesMeet(box, earlier.box)).map((one) => one.region);
+    // One cut for all neighbours: a second could round a corner back onto the first.
+    if (near.some((other) => intersect(region, other).length > 0)) {
+      region = subtract(
+        region,
+        near.flatMap((other) => widen(other, CLEARANCE)),
+      );
     }
     settled.push({ region, box });
   }

@@ -17,12 +17,16 @@ export function positionOf({ position, rings }) {
 
 /** Collects one row for each house, at its building if that is mapped. */
 export function createAddressBook() {
-  const housesByStreet = new Map();
+  const streets = new Map();
   const rows = [];
 
   function add(address) {
-    if (!housesByStreet.has(address.street)) housesByStreet.set(address.street, new Map());
-    const houses = housesByStreet.get(address.street);
+    if (!streets.has(address.street)) {
+      streets.set(address.street, { name: address.street, houses: new Map() });
+    }
+    const { name, houses } = streets.get(address.street);
+    // A million rows then share a few thousand strings.
+    address.street = name;
     const namesakes = houses.get(address.house) ?? [];
     const same = namesakes.find((other) => distanceMetres(address, other) < SAME_HOUSE_METRES);
     if (!same) {

@@ -4,7 +4,6 @@ import { LABELS, labelSize } from './style.js';
 import { textWidth } from './text.js';
 
 export const ROW_HEIGHT = 1.15;
-const GRID_POINTS = 64;
 
 export const iconRadius = (size) => size * 0.55;
 
@@ -37,16 +36,19 @@ export function boxesOf({ kind, text, zoom, parts: [points] }) {
   return icon ? [around([x, y], iconRadius(size)), ...boxes] : boxes;
 }
 
+// A small integer, which Map finds quickest. Squares too far apart to matter may share one.
+const squareKey = (x, y) => ((x & 0x7fff) << 15) | (y & 0x7fff);
+
 /** Remembers which boxes are taken at one zoom. */
-export function createRoom(zoom) {
+export function createRoom(zoom, gridPoints = 96) {
   const unit = unitsPerPoint(zoom);
   const squares = new Map();
 
   function keysOf(box) {
-    const [left, top, right, bottom] = box.map((edge) => Math.floor(edge / (GRID_POINTS * unit)));
+    const [left, top, right, bottom] = box.map((edge) => Math.floor(edge / (gridPoints * unit)));
     const keys = [];
     for (let x = left; x <= right; x++)
-      for (let y = top; y <= bottom; y++) keys.push(x * 2 ** 21 + y);
+      for (let y = top; y <= bottom; y++) keys.push(squareKey(x, y));
     return keys;
   }
 

@@ -7,7 +7,7 @@ import { textWidth } from './text.js';
 // In points.
 const GAP = 3;
 const REPEAT_EVERY = 280;
-const NAMESAKE_GAP = 150;
+const NAMESAKE_GAP = 135;
 const OVERHANG = 10;
 const ONE_WAY_MIN_LENGTH = 40;
 
@@ -25,43 +25,39 @@ function isReadable(path, length) {
   return distance(path[0], path.at(-1)) >= length * LEAST_STRAIGHTNESS;
 }
 
-function createNamesakeGuard(gap) {
-  const placed = new Map();
-  const keyOf = (text, [x, y], right = 0, down = 0) =>
-    `${Math.floor(x / gap) + right} ${Math.floor(y / gap) + down} ${text}`;
-  const isNearIn = (text, point, right, down) =>
-    placed.get(keyOf(text, point, right, down))?.some((other) => distance(point, other) < gap);
-  return {
-    isNear: (text, point) =>
-      [-1, 0, 1].some((right) => [-1, 0, 1].some((down) => isNearIn(text, point, right, down))),
-    add: (text, point) =>
-      placed.set(keyOf(text, point), [...(placed.get(keyOf(text, point)) ?? []), point]),
-  };
-}
-
 /** `wishes` lists by kind, best first, `{ text, line }` or `{ text, point, span? }`. */
 export function placeLabels(wishes, zoom, onLabel) {
   const unit = unitsPerPoint(zoom);
   const room = createRoom(zoom);
-  const namesakes = createNamesakeGuard(NAMESAKE_GAP * unit);
+  const namesakeRooms = new Map();
 
-  function place(kind, text, points, middle) {
+  /** Keeps a name from standing again close to itself, as on the two sides of a boulevard. */
+  function namesakesOf(kind, text) {
+    const key = `${LABELS[kind].colour} ${text}`;
+    if (!namesakeRooms.has(key)) namesakeRooms.set(key, createRoom(zoom, 4 * NAMESAKE_GAP));
+    const namesakes = namesakeRooms.get(key);
+    return {
+      areNear: ([x, y]) => !namesakes.isFree([[x, y, x, y]], NAMESAKE_GAP),
+      add: ([x, y]) => namesakes.take([[x, y, x, y]]),
+    };
+  }
+
+  function place(kind, text, points) {
     const label = { kind, text, zoom, parts: [points] };
     const boxes = boxesOf(label);
     if (!room.isFree(boxes, GAP)) return false;
     room.take(boxes);
-    namesakes.add(`${LABELS[kind].colour} ${text}`, middle);
     onLabel(label, boxes);
     return true;
   }
-  const isRepeat = (kind, text, point) => namesakes.isNear(`${LABELS[kind].colour} ${text}`, point);
 
   function placeAtPoint(kind, { text, point, span = Infinity }, size) {
     const { weight, icon } = LABELS[kind];
     const width = Math.max(...text.split('\n').map((row) => textWidth(row, weight, size)));
     if (span < width * unit * 0.7) return;
-    const isPlaced = !isRepeat(kind, text, point) && place(kind, text, [point], point);
-    if (!isPlaced && icon) place(kind, '', [point], point);
+    const namesakes = namesakesOf(kind, text);
+    if (!namesakes.areNear(point) && place(kind, text, [point])) namesakes.add(point);
+    else if (icon) place(kind, '', [point]);
   }
 
   function placeAlongLine(kind, { text, line, fullLength }, size) {
@@ -71,14 +67,17 @@ export function placeLabels(wishes, zoom, onLabel) {
     const { length, pointAt, slice } = measureLine(simplifyLine(line, 1.5 * unit));
     const count = Math.max(1, Math.round(length / (REPEAT_EVERY * unit)));
     const slack = Math.max(0, length - width) / 2;
+    const namesakes = isArrow ? undefined : namesakesOf(kind, text);
 
     function tryAt(wanted) {
       const along = Math.min(Math.max(wanted, length / 2 - slack), length / 2 + slack);
-      const path = slice(along - width / 2, along + width / 2);
       const middle = pointAt(along);
-      if (!isReadable(path, width) || (!isArrow && isRepeat(kind, text, middle))) return false;
-      const isBackwards = !isArrow && path[0][0] > path.at(-1)[0];
-      return place(kind, text, isBackwards ? path.reverse() : path, middle);
+      if (namesakes?.areNear(middle)) return false;
+      const path = slice(along - width / 2, along + width / 2);
+      if (!isArrow && path[0][0] > path.at(-1)[0]) path.reverse();
+      if (!isReadable(path, width) || !place(kind, text, path)) return false;
+      namesakes?.add(middle);
+      return true;
     }
 
     for (let stretch = 0; stretch < count; stretch++) {

@@ -5,7 +5,7 @@ import { toMercator } from '../../rules/index.js';
 const WORLD_UNITS = 2 ** 30;
 export const TILE_POINTS = 256;
 
-export const unitsPerTile = (zoom) => WORLD_UNITS / 2 ** zoom;
+export const unitsPerTile = (zoom) => WORLD_UNITS >> zoom;
 export const unitsPerPoint = (zoom) => unitsPerTile(zoom) / TILE_POINTS;
 
 export function project([lon, lat]) {

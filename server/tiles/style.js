@@ -1,4 +1,5 @@
 // The look of the map. Sizes are in screen points, of which a tile has 256 a side.
+import { TILE_ZOOMS } from '../../rules/index.js';
 
 // Raise this with any change to how stored cells are drawn: it renews caches and offline packs.
 export const STYLE_VERSION = 1;
@@ -32,11 +33,10 @@ export const COLOURS = {
 
 /** A value that runs evenly between those given for some zooms, and is 0 before the first. */
 export function atZoom(stops, zoom) {
-  const zooms = Object.keys(stops).map(Number);
-  const below = zooms.findLast((stop) => stop <= zoom);
-  const above = zooms.find((stop) => stop > zoom);
-  if (below === undefined) return 0;
-  if (above === undefined) return stops[below];
+  let [below, above] = [zoom, zoom];
+  while (below > 0 && !stops[below]) below--;
+  while (above <= TILE_ZOOMS.max && !stops[above]) above++;
+  if (below === above || !stops[below] || !stops[above]) return stops[below] ?? 0;
   return stops[below] + ((stops[above] - stops[below]) * (zoom - below)) / (above - below);
 }
 

@@ -17,7 +17,8 @@ function getBundledMap() {
   return bundledMap;
 }
 
-export const drawImportedTile = ({ tile, cell }) => drawTile(tile, cell);
+export const drawImportedTile = ({ tile, cell }) =>
+  drawTile(tile, cell && Buffer.from(cell, 'base64'));
 export const drawBundledTile = async ({ tile }) =>
   drawTile(tile, (await getBundledMap()).cellFor(tile));
 export const planBundledPack = async () => planPack([], (await getBundledMap()).cellFor);
