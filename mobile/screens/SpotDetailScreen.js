@@ -29,7 +29,7 @@ function Footer({ spot }) {
   if (target) return <CommentComposer key={target.comment?.id} {...target} />;
   return (
     <>
-      <ReturnCard />
+      <ReturnCard onlyFor={spot.id} />
       <NavigateButton spot={spot} />
     </>
   );

@@ -8,23 +8,26 @@ import { showError, showToast } from './toast';
 // The queue holds a check back for a little longer than this.
 const UNDO_MS = 5000;
 
-/** The check that the driver has just made, while it still has something to offer them. */
-export const useLastCheck = create(() => ({ check: null }));
+const useStore = create(() => ({ check: null }));
+
+/** The check that the driver has just made of this spot, while it has something to offer them. */
+export const useLastCheck = (spotId) =>
+  useStore(({ check }) => (check?.spotId === spotId ? check : null));
 
 export function dismissLastCheck() {
-  useLastCheck.setState({ check: null });
+  useStore.setState({ check: null });
 }
 
 function endUndo(opId) {
-  const { check } = useLastCheck.getState();
+  const { check } = useStore.getState();
   if (check?.opId !== opId) return;
-  useLastCheck.setState({ check: isConfirmation(check) ? null : { ...check, canUndo: false } });
+  useStore.setState({ check: isConfirmation(check) ? null : { ...check, canUndo: false } });
 }
 
 export function checkSpot(spot, verdict) {
   return withAccount(async () => {
     const { id: opId } = await writes.check(spot, verdict);
-    useLastCheck.setState({ check: { spotId: spot.id, opId, verdict, canUndo: true } });
+    useStore.setState({ check: { spotId: spot.id, opId, verdict, canUndo: true } });
     setTimeout(() => endUndo(opId), UNDO_MS);
   });
 }

@@ -1,7 +1,8 @@
-import { isConfirmation } from '@free-parking-map/rules';
+import { assessTrust, isConfirmation } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCanCheck } from '../../hooks/useCanCheck';
+import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { checkSpot, undoCheck, useLastCheck } from '../../stores/lastCheck';
 import { colors, sizes, space } from '../../theme';
@@ -14,8 +15,10 @@ import { DisputeOffer } from './DisputeOffer';
 export function CheckButtons({ spot }) {
   const { t } = useTranslation();
   const { canCheck, nextCheckAt } = useCanCheck(spot.id);
-  const lastCheck = useLastCheck(({ check }) => (check?.spotId === spot.id ? check : null));
+  const lastCheck = useLastCheck(spot.id);
   const check = useOneAtATime((verdict) => checkSpot(spot, verdict));
+  // A solid green button reads as a verdict, so a doubtful spot does not get one.
+  const isTrusted = assessTrust(spot, useNow()).state === 'fresh';
   const buttonFor = (verdict) => ({
     compact: true,
     title: t(`spot.check.${verdict}`),
@@ -25,12 +28,17 @@ export function CheckButtons({ spot }) {
   return (
     <View style={styles.block}>
       <View style={styles.row}>
-        <Button {...buttonFor('free')} color={colors.green} style={styles.confirm} />
+        <Button
+          {...buttonFor('free')}
+          variant={isTrusted ? 'filled' : 'outline'}
+          color={colors.green}
+          style={[styles.confirm, !isTrusted && styles.hollow]}
+        />
         <Button
           {...buttonFor('paid_or_forbidden')}
           variant="outline"
           color={colors.destructive}
-          style={styles.dispute}
+          style={[styles.dispute, styles.hollow]}
         />
       </View>
       {!canCheck && (
@@ -61,7 +69,8 @@ const styles = StyleSheet.create({
   block: { gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   confirm: { flex: 2 },
-  dispute: { flex: 3, backgroundColor: colors.surface },
+  dispute: { flex: 3 },
+  hollow: { backgroundColor: colors.surface },
   // As high with Undo as without, so that nothing jumps under the thumb when it goes.
   limit: { minHeight: sizes.touch, alignItems: 'center' },
   words: { flex: 1 },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useComments } from '../../hooks/useComments';
-import { openComposer, useCommentDrafts } from '../../stores/commentDrafts';
+import { openComposer, useCommentDrafts, useComposer } from '../../stores/commentDrafts';
 import { colors, radius, sizes, space } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { describeError } from '../../utils/problems';
@@ -16,6 +16,8 @@ import { Comment } from './Comment';
 function Invitation({ spotId }) {
   const { t } = useTranslation();
   const draft = useCommentDrafts(({ drafts }) => drafts[spotId]?.trim());
+  const isOpen = useComposer(({ target }) => target?.spotId === spotId && !target.comment);
+  if (isOpen) return null;
   return (
     <Touchable onPress={() => openComposer(spotId)} style={styles.invitation}>
       <Icon name="chatbubble-outline" color={colors.muted} />

@@ -1,13 +1,13 @@
+import { assessTrust } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
 import { formatDateWithWeekday } from '../../utils/format';
 import { Text } from '../ui/Text';
 
-export function LastConfirmed({ spot: { lastConfirmedAt } }) {
+export function LastConfirmed({ spot }) {
   const { t } = useTranslation();
-  if (!lastConfirmedAt) return null;
-  return (
-    <Text variant="caption">
-      {t('spot.trust.lastConfirmed', { date: formatDateWithWeekday(lastConfirmedAt) })}
-    </Text>
-  );
+  const { confirmed, confirmedByAuthor, since } = assessTrust(spot, useNow());
+  if (!confirmed) return null;
+  const key = confirmedByAuthor ? 'spot.trust.lastConfirmedByAuthor' : 'spot.trust.lastConfirmed';
+  return <Text variant="caption">{t(key, { date: formatDateWithWeekday(since) })}</Text>;
 }

@@ -23,26 +23,28 @@ export function SpotHeading({ spot }) {
       <Text role="heading" aria-level={2} variant="heading" selectable>
         {spot.address}
       </Text>
-      <View style={styles.line}>
-        <Text variant="muted" style={styles.words}>
-          {`${t(`common.kinds.${spot.kind}`)} · `}
+      <View style={[styles.line, styles.wrapping]}>
+        <Text variant="muted">{`${t(`common.kinds.${spot.kind}`)} · `}</Text>
+        <View style={styles.line}>
           <Text variant="muted">{coordinates}</Text>
-        </Text>
-        <IconButton
-          icon="copy-outline"
-          label={t('spot.copy')}
-          color={colors.primary}
-          size={sizes.iconSmall + 2}
-          onPress={copy}
-        />
+          <IconButton
+            icon="copy-outline"
+            label={t('spot.copy')}
+            color={colors.primary}
+            size={sizes.iconSmall + 2}
+            onPress={copy}
+            style={styles.copy}
+          />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The copy button's target is taller than its line of text.
-  heading: { gap: space.xs, marginBottom: -space.md },
-  line: { flexDirection: 'row', alignItems: 'center', marginTop: -space.md },
-  words: { flexShrink: 1 },
+  heading: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  // Its target is taller than its line of text.
+  copy: { marginVertical: -space.md },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
 import { openSpot } from '../../navigation/openSpot';
 import { colors, space } from '../../theme';
@@ -18,13 +19,14 @@ import { TrustBadge } from './TrustBadge';
 export function SpotPreview({ spotId, from }) {
   const { t } = useTranslation();
   const { spot, loading } = useSpot(spotId);
+  const isAsking = useReturnQuestion(spotId);
   if (!spot) return loading ? <Loading /> : <EmptyState title={t('spot.gone')} />;
   const [firstLine] = (spot.description ?? '').split('\n');
   const open = () => openSpot(spotId);
   return (
     <View testID="spot-preview" style={styles.preview}>
       <Touchable onPress={open} style={styles.summary}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={2} style={styles.address}>
           {spot.address}
         </Text>
         <Text variant="muted">{describeSpot(spot, from)}</Text>
@@ -37,6 +39,7 @@ export function SpotPreview({ spotId, from }) {
         )}
       </Touchable>
       <StatusTags item={spot} />
+      {isAsking && <Text variant="strong">{t('spot.returned.question')}</Text>}
       <CheckButtons spot={spot} />
       <View style={styles.row}>
         <NavigateButton spot={spot} style={styles.half} />
@@ -49,6 +52,8 @@ export function SpotPreview({ spotId, from }) {
 const styles = StyleSheet.create({
   preview: { gap: space.sm },
   summary: { gap: space.xs, marginBottom: space.xs },
+  // Clear of the sheet's close button.
+  address: { marginRight: space.xl },
   row: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1 },
 });

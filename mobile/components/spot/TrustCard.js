@@ -24,7 +24,11 @@ export function TrustCard({ spot }) {
   const explanation = explanationKey(trust);
   const average = averageRating(spot);
   const counts = [
-    { value: formatNumber(spot.confirmFree), label: t('spot.check.free'), color: colors.green },
+    {
+      value: formatNumber(spot.confirmFree),
+      label: t('spot.check.freeCount'),
+      color: colors.green,
+    },
     {
       value: formatNumber(spot.confirmPaid),
       label: t('spot.check.paidCount'),

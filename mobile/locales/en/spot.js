@@ -31,10 +31,12 @@ export default {
     sundaysOnly: 'Confirmed on Sundays only',
     sundaysOnlyDetail: 'Much paid street parking is free on Sundays. It may be paid on other days.',
     lastConfirmed: 'Last confirmed {{date}}',
+    lastConfirmedByAuthor: 'Last confirmed {{date}}, by the author',
   },
   check: {
     free: 'Still free',
     paid_or_forbidden: 'Now paid or forbidden',
+    freeCount: 'Still free',
     paidCount: 'Paid or forbidden',
     nextAt: 'From {{time}}',
     undo: 'Undo',
@@ -95,5 +97,9 @@ export default {
     twoGis: '2GIS',
     system: 'System maps',
   },
-  returned: { question: 'Was it still free?', dismiss: "Don't answer" },
+  returned: {
+    question: 'Was it still free?',
+    saved: 'Saved: {{verdict}}',
+    dismiss: "Don't answer",
+  },
 };

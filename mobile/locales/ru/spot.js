@@ -19,9 +19,9 @@ export default {
     reportedPaid: 'сообщают, что платно',
   },
   trust: {
-    fresh: 'Бесплатно: подтверждено {{ago}}',
-    ageing: 'Пора проверить: подтверждено {{ago}}',
-    stale: 'Устарело: подтверждено {{ago}}',
+    fresh: 'Было бесплатно {{ago}}',
+    ageing: 'Пора проверить: было бесплатно {{ago}}',
+    stale: 'Устарело: было бесплатно {{ago}}',
     unconfirmed: 'Добавлено {{ago}}, ещё не подтверждено',
     disputed: 'Платно или запрещено: отмечено {{ago}}',
     reportedPaid: 'Сообщают, что платно',
@@ -31,12 +31,14 @@ export default {
     sundaysOnly: 'Подтверждали только по воскресеньям',
     sundaysOnlyDetail:
       'По воскресеньям на многих платных улицах парковка бесплатна. В другие дни может быть платно.',
-    lastConfirmed: 'Последнее подтверждение: {{date}}',
+    lastConfirmed: 'Подтверждено: {{date}}',
+    lastConfirmedByAuthor: 'Подтверждено автором: {{date}}',
   },
   check: {
     free: 'Всё ещё бесплатно',
     paid_or_forbidden: 'Теперь платно или запрещено',
-    paidCount: 'Платно или запрещено',
+    freeCount: 'Бесплатно',
+    paidCount: 'Платно, запрет',
     nextAt: 'С {{time}}',
     undo: 'Отменить',
     undone: 'Проверка отменена',
@@ -98,5 +100,9 @@ export default {
     twoGis: '2ГИС',
     system: 'Карты телефона',
   },
-  returned: { question: 'Там всё ещё бесплатно?', dismiss: 'Не отвечать' },
+  returned: {
+    question: 'Там всё ещё бесплатно?',
+    saved: 'Сохранено: {{verdict}}',
+    dismiss: 'Не отвечать',
+  },
 };
