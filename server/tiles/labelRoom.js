@@ -1,5 +1,5 @@
 // The room that labels take. A label is `{ kind, text, zoom, parts: [its point or its line] }`.
-import { measureLine, overlap, pad, unitsPerPoint } from './plane.js';
+import { measureLine, pad, unitsPerPoint } from './plane.js';
 import { LABELS, labelSize } from './style.js';
 import { textWidth } from './text.js';
 
@@ -52,17 +52,23 @@ export function createRoom(zoom, gridPoints = 96) {
     return keys;
   }
 
-  const isTaken = (box) =>
-    keysOf(box).some((key) => squares.get(key)?.some((taken) => overlap(box, taken)));
+  // A square lists the edges of its boxes in one flat array: a city has millions of them.
+  function meets([left, top, right, bottom], edges = []) {
+    for (let at = 0; at < edges.length; at += 4) {
+      const isAbreast = left < edges[at + 2] && edges[at] < right;
+      if (isAbreast && top < edges[at + 3] && edges[at + 1] < bottom) return true;
+    }
+    return false;
+  }
+
+  const isTaken = (box) => keysOf(box).some((key) => meets(box, squares.get(key)));
 
   return {
     isFree: (boxes, gap) => !boxes.some((box) => isTaken(pad(box, gap * unit))),
     take(boxes) {
       for (const box of boxes) {
-        for (const key of keysOf(box)) {
-          if (!squares.has(key)) squares.set(key, []);
-          squares.get(key).push(box);
-        }
+        const edges = box.map(Math.round);
+        for (const key of keysOf(box)) squares.set(key, squares.get(key)?.concat(edges) ?? edges);
       }
     },
   };

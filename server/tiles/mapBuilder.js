@@ -37,6 +37,7 @@ export function createMapBuilder() {
     for (const { kind, text, lines } of namedLines.values()) {
       for (const line of joinLines(lines)) wishes[kind].push(lineWish(text, line));
     }
+    namedLines.clear();
   }
 
   function addLabel(label, boxes) {
