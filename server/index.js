@@ -12,7 +12,7 @@ const COMMANDS = {
     module: './commands/import.js',
   },
   'districts:bundle': {
-    usage: '',
+    usage: '[FILE]',
     summary: "Write the imported district borders into the app's GeoJSON",
     module: './commands/bundleDistricts.js',
   },
