@@ -7,7 +7,7 @@ export const PASSWORD = 'длинный пароль';
 
 /** A spot of `author`'s, with a comment and a photo of theirs, and a report on it. */
 export async function makeScene(author, reporter) {
-  const spot = await addSpot(author);
+  const spot = await addSpot(author, { allowDuplicate: true });
   return {
     spot,
     comment: await addComment(author, spot),
