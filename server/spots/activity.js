@@ -5,28 +5,27 @@ import { ACTIVITY_ITEMS_SHOWN } from './limits.js';
 import { loadSpots } from './spotView.js';
 
 const SPOT_REMAINS = "(SELECT status FROM spots WHERE spots.id = spot_id) <> 'deleted'";
+const OWN_HIDDEN = "WHERE author_id = $1 AND status = 'hidden' ORDER BY created_at DESC";
+
+const LISTS = [
+  `SELECT spot_id AS "spotId", stars, updated_at AS "updatedAt" FROM ratings
+   WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY updated_at DESC`,
+  `SELECT id, spot_id AS "spotId", verdict, created_at AS "createdAt", accepted_at FROM checks
+   WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY created_at DESC, accepted_at DESC`,
+  `${SELECT_COMMENTS} WHERE author_id = $1 AND status <> 'deleted' ${NEWEST_COMMENTS_FIRST}`,
+  `SELECT id, target_type AS "targetType", target_id AS "targetId" FROM reports
+   WHERE reporter_id = $1 ORDER BY created_at DESC`,
+  `SELECT id FROM spots ${OWN_HIDDEN}`,
+  `SELECT * FROM photos ${OWN_HIDDEN}`,
+];
 
 /** What a driver has done, which the feed leaves out because it is theirs alone to know. */
 export async function readActivity(db, account, now) {
-  const list = (sql) => db.query(`${sql} LIMIT ${ACTIVITY_ITEMS_SHOWN}`, [account.id]);
-  const ratings = await list(
-    `SELECT spot_id AS "spotId", stars, updated_at AS "updatedAt" FROM ratings
-     WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY updated_at DESC`,
+  // All at once: on a busy server each query waits its turn for a connection.
+  const [ratings, checks, comments, reports, hiddenSpots, hiddenPhotos] = await Promise.all(
+    LISTS.map((sql) => db.query(`${sql} LIMIT ${ACTIVITY_ITEMS_SHOWN}`, [account.id])),
   );
-  const checks = await list(
-    `SELECT id, spot_id AS "spotId", verdict, created_at AS "createdAt", accepted_at FROM checks
-     WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY created_at DESC, accepted_at DESC`,
-  );
-  const comments = await list(
-    `${SELECT_COMMENTS} WHERE author_id = $1 AND status <> 'deleted' ${NEWEST_COMMENTS_FIRST}`,
-  );
-  const reports = await list(
-    `SELECT id, target_type AS "targetType", target_id AS "targetId" FROM reports
-     WHERE reporter_id = $1 ORDER BY created_at DESC`,
-  );
-  const OWN_HIDDEN = "WHERE author_id = $1 AND status = 'hidden' ORDER BY created_at DESC";
-  const hiddenSpotIds = (await list(`SELECT id FROM spots ${OWN_HIDDEN}`)).map(({ id }) => id);
-  const hiddenPhotos = await list(`SELECT * FROM photos ${OWN_HIDDEN}`);
+  const hiddenSpotIds = hiddenSpots.map(({ id }) => id);
   return {
     ratings,
     checks: checks.map(({ accepted_at: acceptedAt, ...check }) => ({
