@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MINUTE_MS } from './limits.js';
-import { codeSchema, emailSchema, idSchema, passwordSchema } from './schemas.js';
+import { MINUTE_MS, TEXT_LIMITS } from './limits.js';
+import { codeSchema, emailSchema, idSchema, passwordSchema, textSchema } from './schemas.js';
 
 export const CODE_LIMITS = { digits: 6, lifetimeMs: 10 * MINUTE_MS, wrongTries: 5 };
 
@@ -20,4 +20,16 @@ export const passwordSignInSchema = callerSchema.extend({ password: triedPasswor
 export const passwordChangeSchema = z.object({
   password: passwordSchema,
   currentPassword: triedPasswordSchema.optional(),
+});
+
+// Line breaks, controls and changes of writing direction would garble the text around a name.
+const DISRUPTIVE = /[\p{Cc}\u2028-\u202E\u2066-\u2069]/u;
+// The last five are letters and signs that are drawn as nothing.
+const VISIBLE = /[^\p{Cf}\p{Z}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
+
+export const profileEditSchema = z.object({
+  displayName: textSchema(TEXT_LIMITS.displayName).refine(
+    (name) => VISIBLE.test(name) && !DISRUPTIVE.test(name),
+    { message: 'must be one line of visible characters', params: { problem: 'badCharacter' } },
+  ),
 });

@@ -83,5 +83,3 @@ export const reportSchema = z.object({
   reason: z.enum(REPORT_REASONS),
   text: textSchema(TEXT_LIMITS.report).optional(),
 });
-
-export const profileEditSchema = z.object({ displayName: textSchema(TEXT_LIMITS.displayName) });

@@ -43,24 +43,36 @@ export function createLimits(db, digest) {
     ]),
   );
 
-  return {
-    /** Stops at the first budget that has run out, so that a refused call drains no later one. */
-    async spend(budgets) {
-      try {
-        for (const [name, ...owner] of budgets) await limiters[name].consume(digest(...owner));
-      } catch (error) {
-        if (!(error instanceof RateLimiterRes)) throw error;
-        throw new Refusal('rate_limited', 'Too many attempts. Try again later.', {
-          retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
-        });
-      }
-    },
+  /** Stops at the first budget that has run out, so that a refused call drains no later one. */
+  async function spend(budgets) {
+    try {
+      for (const [name, ...owner] of budgets) await limiters[name].consume(digest(...owner));
+    } catch (error) {
+      if (!(error instanceof RateLimiterRes)) throw error;
+      throw new Refusal('rate_limited', 'Too many attempts. Try again later.', {
+        retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000),
+      });
+    }
+  }
 
-    async refund(budgets) {
-      for (const [name, ...owner] of budgets) await limiters[name].reward(digest(...owner));
-    },
+  async function refund(budgets) {
+    for (const [name, ...owner] of budgets) await limiters[name].reward(digest(...owner));
+  }
 
-    // The library keeps its windows by the system clock.
-    sweep: () => limiters.writes.clearExpired(Date.now()),
-  };
+  /** Gives what `isRight` does. Only a wrong guess costs, but it pays first, or a burst would pass. */
+  async function guess(budgets, isRight) {
+    await spend(budgets);
+    let outcome;
+    try {
+      outcome = await isRight();
+    } finally {
+      if (outcome !== false) await refund(budgets);
+    }
+    return outcome;
+  }
+
+  // The library keeps its windows by the system clock.
+  const sweep = () => limiters.writes.clearExpired(Date.now());
+
+  return { spend, refund, guess, sweep };
 }

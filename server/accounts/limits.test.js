@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '../../rules/index.js';
+import { jest } from '@jest/globals';
+import { HOUR_MS, Refusal } from '../../rules/index.js';
 import { findCode, newEmail } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { HOURLY_LIMITS, networkOf } from './limits.js';
@@ -110,6 +111,17 @@ test('a right password does not count', async () => {
   await leaveOne('emailFromNetwork');
   await post('/auth/password', HOME, { email, password: PASSWORD }).expect(200);
   await post('/auth/password', HOME, { email, password: PASSWORD }).expect(200);
+});
+
+test('a password that the server was too busy to compare does not count', async () => {
+  const phone = await driverOnPhone();
+  await post('/auth/password', HOME, { ...phone, password: 'a slip' }).expect(401);
+  await leaveOne('knownDevice');
+  jest
+    .spyOn(server.services.accounts.passwords, 'matches')
+    .mockRejectedValueOnce(new Refusal('rate_limited', 'Busy'));
+  await post('/auth/password', HOME, { ...phone, password: PASSWORD }).expect(429);
+  await post('/auth/password', HOME, { ...phone, password: PASSWORD }).expect(200);
 });
 
 test('writes are limited for each account, and reads are not', async () => {

@@ -7,12 +7,9 @@ const wrongPassword = (message) => new Refusal('forbidden', message, { field: 'c
 /** A token alone is not enough: whoever picks up an unlocked phone must not take the account. */
 async function proveOwner({ accounts: { limits, passwords }, now }, account, currentPassword) {
   if (currentPassword && account.passwordHash) {
-    const budgets = [['currentPassword', account.id]];
-    await limits.spend(budgets);
-    if (!(await passwords.matches(currentPassword, account.passwordHash))) {
-      throw wrongPassword('The current password is wrong.');
-    }
-    return limits.refund(budgets);
+    const isRight = () => passwords.matches(currentPassword, account.passwordHash);
+    if (await limits.guess([['currentPassword', account.id]], isRight)) return;
+    throw wrongPassword('The current password is wrong.');
   }
   const hasRecentCode = account.codeAt && now() - account.codeAt <= PASSWORD_RECOVERY_MS;
   if (!hasRecentCode) {

@@ -31,7 +31,7 @@ test('a new profile has a name that says nothing of the address', async () => {
 
 test('a name is trimmed, counted in code points and kept as typed', async () => {
   const driver = await server.signIn();
-  for (const name of ['Ёж', '🚗'.repeat(40), "<b>'; -- $1"]) {
+  for (const name of ['Ёж', '👩‍🔧 на «Ниве»', '🚗'.repeat(40), "<b>'; -- $1"]) {
     const { body } = await rename(driver, `  ${name} `).expect(200);
     expect(body).toMatchObject({ displayName: name, hasDefaultName: false });
   }
@@ -39,15 +39,22 @@ test('a name is trimmed, counted in code points and kept as typed', async () => 
   expect((await readProfile(driver)).displayName).toBe("<b>'; -- $1");
 });
 
-test.each([[' я '], ['🚗'], ['x'.repeat(41)], ['a\0b'], [null], [12]])(
-  'the name %j is refused and changes nothing',
-  async (name) => {
-    const driver = await server.signIn();
-    const before = await readProfile(driver);
-    await rename(driver, name).expect(400);
-    expect(await readProfile(driver)).toEqual(before);
-  },
-);
+test.each([
+  [' я '],
+  ['🚗'],
+  ['x'.repeat(41)],
+  ['a\0b'],
+  ['two\nlines'],
+  ['\u200B\u3164'],
+  ['ab\u202E'],
+  [null],
+  [12],
+])('the name %j is refused and changes nothing', async (name) => {
+  const driver = await server.signIn();
+  const before = await readProfile(driver);
+  await rename(driver, name).expect(400);
+  expect(await readProfile(driver)).toEqual(before);
+});
 
 test('only the name can be changed', async () => {
   const driver = await server.signIn();

@@ -61,14 +61,11 @@ export function createSignIn(services, { codes, devices, limits, passwords, toke
     },
 
     async byPassword(caller, password) {
-      // Spent before the comparison, or guesses sent all at once would all be let through.
-      const budgets = await budgetsOf('password', caller);
-      await limits.spend(budgets);
       const profile = await findProfileByEmail(db, caller.email);
-      if (!(await passwords.matches(password, profile?.passwordHash))) {
+      const isRight = () => passwords.matches(password, profile?.passwordHash);
+      if (!(await limits.guess(await budgetsOf('password', caller), isRight))) {
         throw new Refusal('unauthorized', 'The e-mail address or the password is wrong.');
       }
-      await limits.refund(budgets);
       await db.transaction(async (tx) => {
         await lockAccount(tx, profile.id);
         await devices.remember(tx, profile, caller.deviceId, now());
