@@ -64,7 +64,7 @@ export const HEADER_FONT = 'AdventPro_600SemiBold';
 
 export const type = {
   header: { fontFamily: HEADER_FONT, fontSize: 22, letterSpacing: 0.5, color: colors.title },
-  initials: { fontSize: 34, lineHeight: 42, fontWeight: '700', color: colors.title },
+  initials: { fontSize: 30, lineHeight: 38, fontWeight: '700', color: colors.title },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '600', color: colors.text },
   body: { fontSize: 16, lineHeight: 22, color: colors.text },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600', color: colors.text },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { AccountRows } from '../components/profile/AccountRows';
 import { AppRows } from '../components/profile/AppRows';
 import { ContributionRows } from '../components/profile/ContributionRows';
@@ -13,6 +13,7 @@ import { useProfile } from '../hooks/useProfile';
 import { usePullToSync } from '../hooks/usePullToSync';
 import { useScreenInsets } from '../hooks/useScreenInsets';
 import { useSession } from '../stores/session';
+import { space } from '../theme';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
@@ -30,10 +31,14 @@ export function ProfileScreen({ navigation }) {
           />
         </Card>
       )}
-      <ProfileGate>{() => <ProfileSummary profile={profile} />}</ProfileGate>
+      <View style={styles.top}>
+        <ProfileGate>{() => <ProfileSummary profile={profile} />}</ProfileGate>
+      </View>
       {accountId && <ContributionRows />}
       <AppRows />
       {accountId && <AccountRows profile={profile} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ top: { gap: space.lg } });

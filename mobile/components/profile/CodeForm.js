@@ -6,7 +6,7 @@ import { useSecondsLeft } from '../../hooks/useSecondsLeft';
 import { useServerCall } from '../../hooks/useServerCall';
 import { requestCode, useSignInState } from '../../stores/signInCalls';
 import { showToast } from '../../stores/toast';
-import { space, type } from '../../theme';
+import { sizes, space, type } from '../../theme';
 import { describeRefusal, describeSendFailure, readCode } from '../../utils/signInWords';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -69,13 +69,20 @@ export function CodeForm({ email, submitTitle, onCode, children }) {
       />
       <View>
         <Button title={submitTitle} busy={verify.isPending} onPress={submit} />
-        <Button
-          variant="plain"
-          title={t(secondsLeft ? 'profile.code.resendIn' : 'profile.code.resend', { secondsLeft })}
-          disabled={secondsLeft > 0}
-          busy={resend.isPending}
-          onPress={() => resend.run()}
-        />
+        {secondsLeft > 0 ? (
+          <View style={styles.countdown}>
+            <Text variant="muted" centred>
+              {t('profile.code.resendIn', { secondsLeft })}
+            </Text>
+          </View>
+        ) : (
+          <Button
+            variant="plain"
+            title={t('profile.code.resend')}
+            busy={resend.isPending}
+            onPress={() => resend.run()}
+          />
+        )}
         {children}
       </View>
     </>
@@ -83,5 +90,6 @@ export function CodeForm({ email, submitTitle, onCode, children }) {
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.button, justifyContent: 'center' },
   digits: { fontSize: type.heading.fontSize, letterSpacing: space.sm },
 });

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.touch,
     minWidth: sizes.touch,
+    marginTop: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useSyncState } from '../../hooks/useSyncState';
@@ -24,6 +25,7 @@ export function ProfileGate({ children }) {
         action={{
           title: t('profile.signIn.action'),
           variant: 'filled',
+          style: styles.signIn,
           onPress: () => navigate('SignIn'),
         }}
       />
@@ -39,3 +41,5 @@ export function ProfileGate({ children }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ signIn: { alignSelf: 'stretch' } });

@@ -86,7 +86,7 @@ export default {
     short: 'The code has six digits',
     wrong: 'This code is wrong or no longer works. Check it, or ask for a new one.',
     resend: 'Send a new code',
-    resendIn: 'New code in {{secondsLeft}} s',
+    resendIn: 'You can ask for a new code in {{secondsLeft}} s',
     resent: 'A new code is on its way',
   },
   password: {
@@ -132,7 +132,7 @@ export default {
       'Places in Moscow where drivers have parked without paying, added and checked by drivers. It works without a connection.',
     privacyTitle: 'What others see',
     privacy:
-      'Your display name appears on your spots and comments. Your address and favourites are private, and so is who checked or rated a spot, except that a check of your own spot is marked as the author’s. Photos lose their location data.',
+      'Your display name appears on your spots and comments. Your e-mail address and favourites are private, and so is who checked or rated a spot, except that a check of your own spot is marked as the author’s. Photos lose their location data.',
     creditsTitle: 'Data and credits',
     credits: {
       osm: {

@@ -1,0 +1,157 @@
+import { storedFiles } from '../server/media/testing/photos.js';
+import { addComment, addPhoto, addSpot } from '../server/testing/actions.js';
+import { newEmail } from '../server/testing/client.js';
+import { expect, test } from './fixtures.js';
+import { answer, field, openProfile, row } from './profileScreen.js';
+
+const PASSWORD = 'мой жёлтый двор у метро, третий подъезд слева';
+
+test('acceptance check 12: Account deletion', async ({ openPhone, server, storage }) => {
+  const driver = await server.signIn();
+  const spot = await addSpot(driver);
+  await addComment(driver, spot, { text: 'Room for three cars' });
+  await addPhoto(driver, spot);
+  const phone = await openProfile(openPhone, driver);
+  const second = await openPhone();
+  await second.page.goto(`/spot/${spot.id}`);
+  await expect(second.text('Added by Night owl')).toBeVisible();
+  await expect(second.text('Room for three cars')).toBeVisible();
+  await expect(second.page.locator('img[src^="blob:"]').first()).toBeAttached();
+
+  await row(phone, 'Delete account').click();
+  await expect(phone.text('Kept: your spots')).toBeVisible();
+  await answer(phone, 'Cancel');
+  await driver.api.get('/me').expect(200);
+  await row(phone, 'Delete account').click();
+  await answer(phone, 'Delete for good');
+  await expect(phone.text('Your account has been deleted')).toBeVisible();
+  await expect(phone.text('You are browsing as a guest')).toBeVisible();
+
+  await second.page.reload();
+  await phone.page.goto(`/spot/${spot.id}`);
+  for (const device of [second, phone]) {
+    await expect(device.text('Added by Former driver')).toBeVisible();
+    await expect(device.text(spot.address)).toBeVisible();
+    await expect(device.text(/Room for three cars|Night owl/)).toHaveCount(0);
+    await expect(device.page.locator('img[src^="blob:"]')).toHaveCount(0);
+  }
+  expect(await storedFiles(storage.DATA_DIR)).toEqual([]);
+});
+
+test("the driver's other phone forgets a deleted account", async ({ openPhone, server }) => {
+  const driver = await server.signIn();
+  const phone = await openProfile(openPhone, driver);
+  phone.expectFailure(/status of 401/);
+  await driver.api.delete('/me').expect(204);
+  await phone.page.reload();
+  await expect(phone.text('You are browsing as a guest')).toBeVisible();
+});
+
+test('offline, a deletion fails in words and deletes nothing', async ({ openPhone, server }) => {
+  const driver = await server.signIn();
+  const phone = await openProfile(openPhone, driver);
+  await phone.goOffline();
+  await row(phone, 'Delete account').click();
+  await answer(phone, 'Delete for good');
+  await expect(phone.text("Can't reach the server")).toBeVisible();
+  await expect(phone.text('Night owl')).toBeVisible();
+  await driver.api.get('/me').expect(200);
+});
+
+test('a new driver gets past slips and a restart, and is asked for a name once', async ({
+  openPhone,
+  server,
+}) => {
+  const email = newEmail();
+  const phone = await openPhone();
+  phone.expectFailure(/status of 401/);
+  await phone.tab('Profile').click();
+  await phone.button('Sign in').click();
+  await field(phone, 'E-mail').fill('driv\u0435r@example.org');
+  await phone.button('Send me a code').click();
+  await expect(phone.text('has a Cyrillic letter')).toBeVisible();
+  await phone.expectAccessible();
+  await field(phone, 'E-mail').fill(` ${email.toUpperCase()} `);
+  await phone.button('Send me a code').click();
+  const code = await server.readCode(email);
+  await expect(phone.text(/a new code in \d+ s/)).toBeVisible();
+
+  await phone.page.reload();
+  await field(phone, 'Code from the e-mail').fill(code === '000000' ? '000001' : '000000');
+  await expect(phone.text('This code is wrong')).toBeVisible();
+  await phone.expectAccessible();
+  await field(phone, 'Code from the e-mail').fill(`Your sign-in code: ${code}, for 10 minutes`);
+
+  await phone.button('Choose a name').click();
+  await field(phone, 'Display name').fill('Я');
+  await phone.button('Save').click();
+  await expect(phone.text('Use at least 2 characters')).toBeVisible();
+  await phone.button('Later').click();
+  await phone.page.reload();
+  await expect(row(phone, /^Driver \d{4}: change name/)).toBeVisible();
+  await expect(field(phone, 'Display name')).toHaveCount(0);
+});
+
+test('a password is set, used, changed and recovered', async ({ openPhone, server }) => {
+  const driver = await server.signIn();
+  const phone = await openProfile(openPhone, driver);
+  phone.expectFailure(/status of 40[13]/);
+  const save = () => phone.button('Save password').click();
+  const signInWith = (password) =>
+    server.guest.post('/auth/password').send({ email: driver.email, password });
+
+  await row(phone, 'Password').click();
+  await field(phone, 'New password').fill(PASSWORD);
+  await save();
+  await expect(phone.text('Password saved')).toBeVisible();
+  await driver.api.get('/me').expect(401);
+
+  await row(phone, 'Sign out').click();
+  await answer(phone, 'Sign out');
+  await phone.button('Sign in').click();
+  await phone.button('Use a password').click();
+  await field(phone, 'E-mail').fill(driver.email);
+  await field(phone, 'Password').fill(`${PASSWORD}!`);
+  await field(phone, 'Password').press('Enter');
+  await expect(phone.text('The address or the password is wrong')).toBeVisible();
+  await field(phone, 'Password').fill(PASSWORD);
+  await field(phone, 'Password').press('Enter');
+  await expect(phone.text('Night owl')).toBeVisible();
+
+  await row(phone, 'Password').click();
+  await field(phone, 'Current password').fill('a slip');
+  await field(phone, 'New password').fill('second password');
+  await save();
+  await expect(phone.text('This is not your current password')).toBeVisible();
+  await phone.expectAccessible();
+  await field(phone, 'Current password').fill(PASSWORD);
+  await save();
+  await expect(phone.text('Night owl')).toBeVisible();
+  await signInWith('second password').expect(200);
+
+  await row(phone, 'Password').click();
+  await phone.button('I forgot my password').click();
+  await field(phone, 'New password').fill('third password');
+  await save();
+  await field(phone, 'Code from the e-mail').fill(await server.readCode(driver.email));
+  await expect(phone.text('Night owl')).toBeVisible();
+  await signInWith('third password').expect(200);
+});
+
+test('a deletion that meets a 401 goes through Sign-in and finishes', async ({
+  openPhone,
+  server,
+}) => {
+  const driver = await server.signIn();
+  const phone = await openProfile(openPhone, driver);
+  phone.expectFailure(/status of 401/);
+  await row(phone, 'Delete account').click();
+  await driver.api.put('/me/password').send({ password: PASSWORD }).expect(200);
+  await answer(phone, 'Delete for good');
+
+  await expect(field(phone, 'E-mail')).toHaveValue(driver.email);
+  await phone.completeSignIn(driver.email);
+
+  await expect(phone.text('Your account has been deleted')).toBeVisible();
+  expect((await driver.api.get('/me')).body.error.accountDeleted).toBe(true);
+});
