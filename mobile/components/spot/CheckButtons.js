@@ -10,6 +10,7 @@ import { formatDateTime } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { DisputeOffer } from './DisputeOffer';
+import { FailureTag } from './FailureTag';
 
 /** Both verdicts, one tap each; then the daily limit, a moment to undo, and a dispute's offer. */
 export function CheckButtons({ spot }) {
@@ -41,6 +42,7 @@ export function CheckButtons({ spot }) {
           style={[styles.dispute, styles.hollow]}
         />
       </View>
+      <FailureTag items={spot.checks} />
       {!canCheck && (
         <View style={[styles.row, styles.limit]}>
           <View aria-live="polite" style={styles.words}>

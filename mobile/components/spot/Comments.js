@@ -34,10 +34,8 @@ function Invitation({ spotId }) {
 export function Comments({ spot }) {
   const { t } = useTranslation();
   const { comments, hasOlder, loadOlder, isLoading, error } = useComments(spot);
-  const title = [
-    t('spot.comments.title'),
-    spot.commentCount > 0 && formatNumber(spot.commentCount),
-  ];
+  const count = hasOlder ? spot.commentCount : comments.length;
+  const title = [t('spot.comments.title'), count > 0 && formatNumber(count)];
   return (
     <View style={styles.section}>
       <SectionTitle>{title.filter(Boolean).join(' · ')}</SectionTitle>

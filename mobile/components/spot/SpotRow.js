@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { openSpot } from '../../navigation/openSpot';
 import { describeSpot } from '../../utils/spotWords';
 import { kindIcon } from './kindIcon';
@@ -6,6 +7,8 @@ import { TrustBadge } from './TrustBadge';
 
 /** A spot in a list, with its distance from `from` if that is given. */
 export function SpotRow({ spot, from, onPress = () => openSpot(spot.id) }) {
+  // The words are made outside React, so this redraws them when the language changes.
+  useTranslation();
   return (
     <TaggedRow
       item={spot}

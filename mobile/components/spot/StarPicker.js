@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useActivity } from '../../hooks/useActivity';
 import { useMyTake } from '../../hooks/useMyTake';
 import { withAccount } from '../../navigation/withAccount';
 import { writes } from '../../stores/runtime';
 import { colors, sizes, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { SectionTitle } from '../ui/SectionTitle';
+import { FailureTag } from './FailureTag';
 
 const STARS = [1, 2, 3, 4, 5];
 
 export function StarPicker({ spotId }) {
   const { t } = useTranslation();
   const { stars } = useMyTake(spotId);
+  const { ratings } = useActivity();
   return (
     <View>
       <SectionTitle>{t('spot.rating.yours')}</SectionTitle>
@@ -29,6 +32,7 @@ export function StarPicker({ spotId }) {
           />
         ))}
       </View>
+      <FailureTag items={ratings.filter((rating) => rating.spotId === spotId)} />
     </View>
   );
 }
