@@ -126,6 +126,7 @@ export function createNameIndex() {
         other.rank - one.rank ||
         one.start - other.start ||
         isStationFirst(other, typed) - isStationFirst(one, typed) ||
+        Boolean(one.name.area) - Boolean(other.name.area) ||
         other.name.entries.length - one.name.entries.length,
     );
   }

@@ -56,7 +56,8 @@ export function ReportScreen({ route, navigation }) {
     if (!reason || textProblem || isSent) return;
     await withAccount(async () => {
       // The dispute goes first: the report may hide the spot, and a hidden spot takes no checks.
-      if (offersDispute && wantsDispute) await writes.check(spot, 'paid_or_forbidden');
+      if (offersDispute && wantsDispute)
+        await writes.check(spot, 'paid_or_forbidden', { canUndo: false });
       await writes.report({ targetType, targetId, spotId, reason, text });
       showToast(t('moderation.report.sent'));
       setSent(true);

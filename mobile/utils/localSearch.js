@@ -23,9 +23,8 @@ export async function indexPackNames(names, districts) {
   const index = createAddressIndex();
   const locate = createDistrictLocator(districts);
   const whereabouts = createWhereabouts(districts);
-  await visitInSlices(
-    names.filter(({ kind }) => kind === 'street' || kind === 'metro'),
-    (place) => index.addPlace(place, whereabouts({ districtId: locate(place) })),
+  await visitInSlices(names, (place) =>
+    index.addPlace(place, whereabouts({ districtId: locate(place) })),
   );
   return index;
 }

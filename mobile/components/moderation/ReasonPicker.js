@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   pill: {
     paddingHorizontal: space.md,
     borderRadius: sizes.field / 2,
+    overflow: 'hidden',
     backgroundColor: colors.field,
   },
   picker: {
