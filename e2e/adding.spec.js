@@ -25,7 +25,6 @@ async function start(openPhone, options) {
 const liveSpots = async (server) =>
   (await syncFrom(server.guest)).spots.filter(({ status }) => status === 'active');
 const photoCounts = async (server) => (await liveSpots(server)).map(({ photos }) => photos.length);
-const slides = (page) => page.getByRole('button', { name: /^Open photo/ });
 
 async function openEditor(phone) {
   await phone.button('More actions').click();
@@ -45,7 +44,8 @@ test('acceptance check 2: Add a spot', async ({ openPhone, server }) => {
 
   await expect(phone.text(ADDRESS)).toBeVisible();
   await expect(phone.text('55.72412, 37.56341')).toBeVisible();
-  await expect(slides(page)).toHaveCount(2);
+  await expect(phone.button('Open photo 1 of 2')).toBeVisible();
+  await expect(page.locator('img[alt^="Photo "]')).toHaveCount(2);
   await expect.poll(() => photoCounts(server)).toEqual([2]);
   const [spot] = await liveSpots(server);
   expect(spot).toMatchObject({ ...PLACE, address: ADDRESS, kind: 'courtyard' });
@@ -64,6 +64,7 @@ test('acceptance check 3: Outside Moscow', async ({ openPhone, server }) => {
   await expect(phone.button('Save')).toBeHidden();
   await expect(form.address).toHaveValue(ADDRESS);
 
+  phone.expectFailure(/status of 404.*\/tiles\//);
   await form.coordinates.fill('55.9, 37.9995');
   await expect(phone.text(OUTSIDE)).toBeHidden();
   await expect(async () => {
@@ -106,9 +107,9 @@ test('from the kerb it takes four taps, and a double tap makes one spot', async 
   await form.next();
   await form.kind('Street').click();
   await phone.button('Save').evaluate((button) => [button.click(), button.click()]);
-  await expect(phone.text(ADDRESS)).toBeVisible();
+  await expect(phone.button('Still free')).toBeVisible();
   await expect(phone.text('pending', { exact: true })).toBeHidden();
-  expect(await liveSpots(server)).toMatchObject([{ ...PLACE, address: ADDRESS }]);
+  await expect.poll(() => liveSpots(server)).toMatchObject([{ ...PLACE, address: ADDRESS }]);
 });
 
 test('five photos added offline survive a reload and arrive once', async ({
@@ -143,7 +144,11 @@ test('five photos added offline survive a reload and arrive once', async ({
 test('a photo leaves the browser upright, small and without metadata', async ({ openPhone }) => {
   const { phone, page, form } = await start(openPhone);
   await form.reachDetails();
-  const heic = { name: 'a.heic', mimeType: 'image/heic', buffer: Buffer.from('....ftypheic') };
+  const heic = {
+    name: 'a.HEIC',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from('....ftypheic'),
+  };
   await form.pickFiles([heic, ...(await cameraFiles(1))]);
   await expect(phone.text('HEIC photos cannot be read here')).toBeVisible();
   await expect(form.previews).toHaveCount(1);
@@ -188,6 +193,7 @@ test('a pending spot can be edited, and another deleted', async ({ openPhone, se
   await form.kind('Near a park').click();
   await form.addPhotos(1);
   await form.save();
+  await expect(phone.button('Save')).toBeHidden();
   await expect(phone.text('Новый адрес')).toBeVisible();
   await phone.button('Back').click();
 
@@ -237,8 +243,9 @@ test('a duplicate that only the server finds asks later, and keeps the photos', 
   await addSpot(await server.signIn(), { ...northOf(PLACE, 10), address: 'Соседний двор' });
   phone.expectFailure(/status of 409/);
   await phone.goOnline();
-  await expect(phone.text('Соседний двор · Courtyard · 10 m away')).toBeVisible();
-  await phone.button('Continue').click();
+  const question = phone.page.getByRole('dialog', { name: 'Same place?' });
+  await expect(question).toContainText('Соседний двор');
+  await phone.button('It is a different place').click();
   await expect.poll(async () => (await photoCounts(server)).sort()).toEqual([0, 2]);
 });
 
@@ -254,13 +261,18 @@ test('any driver adds a photo to a spot, and deletes only their own', async ({
   await form.pickFiles(await cameraFiles(1));
   await expect.poll(() => photoCounts(server)).toEqual([2]);
 
-  await phone.button('Open photo 1 of 2').click();
+  await page.mouse.move(340, 130);
+  await page.mouse.down();
+  await page.mouse.move(40, 130, { steps: 10 });
+  await page.mouse.up();
+  await phone.button('Open photo 2 of 2').click();
+  await phone.button('Previous photo').click();
   await expect(phone.button('Report photo')).toBeVisible();
   await expect(phone.button('Delete photo')).toBeHidden();
   await phone.expectAccessible();
   await phone.button('Next photo').click();
   await phone.button('Delete photo').click();
   await phone.button('Delete').click();
-  await expect(slides(page)).toHaveCount(1);
+  await expect(phone.button('Open photo 1 of 1')).toBeVisible();
   await expect.poll(() => photoCounts(server)).toEqual([1]);
 });

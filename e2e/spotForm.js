@@ -33,7 +33,7 @@ export function spotForm(phone) {
     description: field('Description'),
     kind: (name) => page.getByRole('radio', { name }),
     previews: page.getByRole('button', { name: /^Remove photo/ }),
-    open: () => phone.button('Add spot').click(),
+    open: () => phone.button('Add a spot').click(),
     next: () => phone.button('Next').click(),
     save: () => phone.button('Save').click(),
 

@@ -3,7 +3,6 @@ import { fitPhoto } from './photoFit';
 
 // expo-image-manipulator's web build resamples pixel by pixel in JavaScript, freezing the page.
 export async function drawJpeg(asset, options) {
-  URL.revokeObjectURL(asset.uri);
   const upright = await createImageBitmap(asset.file);
   const { crop, size } = fitPhoto(upright, options);
   const canvas = new OffscreenCanvas(size.width, size.height);

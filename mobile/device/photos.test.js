@@ -3,7 +3,8 @@ import { fileSystem } from '../testing/doubles/fileSystem';
 import { heldBitmaps } from '../testing/doubles/imageManipulator';
 import { picker } from '../testing/doubles/imagePicker';
 import { files } from './files';
-import { chooseFromGallery, keepPhoto, takePhoto } from './photos';
+import { chooseFromGallery, takePhoto } from './imagePicker';
+import { keepPhoto } from './photos';
 
 beforeEach(() => {
   fileSystem.reset();

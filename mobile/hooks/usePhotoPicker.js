@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
-import { chooseFromGallery, keepPhoto, takeInterruptedPick, takePhoto } from '../device/photos';
+import { chooseFromGallery, takeInterruptedPick, takePhoto } from '../device/imagePicker';
+import { keepPhoto } from '../device/photos';
 import { choose, confirm } from '../stores/dialog';
 import { showToast } from '../stores/toast';
 import { i18n } from '../utils/i18n';

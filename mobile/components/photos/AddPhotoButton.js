@@ -10,7 +10,8 @@ import { showToast } from '../../stores/toast';
 import { colors } from '../../theme';
 import { Button } from '../ui/Button';
 
-export function AddPhotoButton({ spot, style }) {
+/** `onAdded` is called once at least one photo is queued. */
+export function AddPhotoButton({ spot, title, onAdded, style }) {
   const { t } = useTranslation();
   const pickPhotos = usePhotoPicker();
   const [isPreparing, setPreparing] = useState(false);
@@ -23,6 +24,7 @@ export function AddPhotoButton({ spot, style }) {
       const limit = Math.min(perNewSpot, room);
       const photos = await pickPhotos({ limit, onChosen: () => setPreparing(true) });
       for (const photo of photos) await writes.addPhoto(spot.id, photo);
+      if (photos.length > 0) onAdded?.();
     });
     setPreparing(false);
   });
@@ -32,7 +34,7 @@ export function AddPhotoButton({ spot, style }) {
       compact
       variant="outline"
       icon="camera-outline"
-      title={t('adding.photos.add')}
+      title={title ?? t('adding.photos.add')}
       busy={isPreparing}
       onPress={addPhotos}
       style={[styles.button, style]}

@@ -16,6 +16,7 @@ import { PhotoImage } from './PhotoImage';
 import { PhotoStatus } from './PhotoStatus';
 
 const SWIPE_POINTS = 10;
+const FLICK_SECONDS = 0.15;
 
 // Only a sideways drag turns the photos, so that the page still scrolls from here.
 function swipeSidewaysOnly(gesture) {
@@ -55,6 +56,10 @@ function Slides({ photos, onOpen }) {
       keyExtractor={({ id }) => id}
       renderItem={renderSlide}
       loop={false}
+      overscrollEnabled={false}
+      // By page, a slow drag springs back however far it went.
+      snapMode="nearest"
+      snapMomentum={FLICK_SECONDS}
       renderWindowSize={5}
       onConfigurePanGesture={swipeSidewaysOnly}
       onScrollStart={() => (wasSwiped.current = true)}

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePins } from '../../hooks/usePins';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { colors, sizes, space } from '../../theme';
 import { MapCanvas } from '../map/MapCanvas';
 import { IconButton } from '../ui/IconButton';
@@ -14,13 +14,13 @@ const INSETS = { top: 0, bottom: space.lg };
 /** The map under the crosshair, with the other spots on it. `placement` is `usePinPlacement`'s. */
 export function PinMap({ draft, placement, hasMap, onHasMap }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const { top } = useScreenInsets();
   const allPins = usePins();
   const pins = useMemo(() => allPins.filter(({ id }) => id !== draft.id), [allPins, draft.id]);
   const aimHint = !draft.isTouched && t('adding.map.aim');
 
   return (
-    // Apple Maps centres on the part inside the safe area, which must be where the crosshair is.
+    // Below the header, since Apple Maps moves its centre when it reaches under the status bar.
     <View style={[styles.area, { marginTop: top }]}>
       <View
         style={styles.map}
@@ -63,9 +63,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     justifyContent: 'center',
-    paddingTop: sizes.header,
     paddingHorizontal: sizes.touch + space.xl,
     backgroundColor: colors.field,
   },
-  locate: { position: 'absolute', top: sizes.header + space.md, left: space.md },
+  locate: { position: 'absolute', top: space.md, left: space.md },
 });

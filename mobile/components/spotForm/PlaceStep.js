@@ -36,6 +36,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   const lookup = useAddressLookup(draft, editor, { enabled: hasPin });
   const nearby = useSpots(duplicates.ids).spots;
   const asksSamePlace = duplicates.needsAnswer && hasPin && hasValidPosition(draft);
+  const insists = asksSamePlace && isChecked;
 
   async function goOn({ isAnswered = !asksSamePlace }) {
     Keyboard.dismiss();
@@ -73,6 +74,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
           ref={sheet}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.fields}
+          onContentSizeChange={() => insists && sheet.current.scrollToEnd()}
         >
           {banner}
           <AddressField
@@ -99,7 +101,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
               onContinue={continueAnyway}
             />
           )}
-          {asksSamePlace && isChecked && (
+          {insists && (
             <Text role="alert" variant="muted" color={colors.destructive}>
               {t('adding.samePlace.answerFirst')}
             </Text>
@@ -112,7 +114,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
 
 const styles = StyleSheet.create({
   sheet: {
-    maxHeight: '64%',
+    maxHeight: '62%',
     paddingTop: space.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

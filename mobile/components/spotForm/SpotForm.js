@@ -7,7 +7,7 @@ import { useSpotDraft } from '../../hooks/useSpotDraft';
 import { goBack } from '../../navigation/navigationRef';
 import { openSpot } from '../../navigation/openSpot';
 import { withAccount } from '../../navigation/withAccount';
-import { showOnMap } from '../../stores/map';
+import { showOnMap, useMapStore } from '../../stores/map';
 import { colors } from '../../theme';
 import { MAP_ZOOMS } from '../../utils/mapView';
 import { IconButton } from '../ui/IconButton';
@@ -19,6 +19,8 @@ import { saveDraft } from './saveDraft';
 /** Opens the new spot, with its pin waiting on the map behind. */
 function showNewSpot({ id, position }) {
   showOnMap({ ...position, zoom: MAP_ZOOMS.street, spotId: id });
+  // The driver did not choose this view, so their next spot starts at their location again.
+  useMapStore.setState({ movedAt: null });
   openSpot(id);
 }
 
