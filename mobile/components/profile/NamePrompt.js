@@ -6,6 +6,8 @@ import { markAsked, setEditingName, useNamePrompt } from '../../stores/namePromp
 import { hideToast, showToast, useToast } from '../../stores/toast';
 
 const OFFER_MS = 10_000;
+// On the other tabs a toast would cover the search field or the first favourite.
+const TABS_TO_ASK_ON = ['Map', 'Profile'];
 
 const watchNavigation = (onChange) => navigationRef.addListener('state', onChange);
 
@@ -35,7 +37,7 @@ export function NamePrompt() {
 
   useEffect(() => {
     // A resumed action may have opened its screen since this render.
-    if (!isDue || !tab || toast || openTabName() !== tab) return;
+    if (!isDue || !TABS_TO_ASK_ON.includes(tab) || toast || openTabName() !== tab) return;
     markAsked(profile.id);
     if (tab === 'Profile') setEditingName(true);
     else {
