@@ -16,3 +16,11 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `freeparkingmap:/${path}`,
 }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('./doubles/asyncStorage').createAsyncStorage(require('react-native').Platform.OS),
+);
+jest.mock('@react-native-community/netinfo', () => require('./doubles/netInfo'));
+jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
+jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
+jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
+jest.mock('expo-image-manipulator', () => require('./doubles/imageManipulator'));

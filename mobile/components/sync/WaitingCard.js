@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSpot } from '../../hooks/useSpot';
+import { openSpot } from '../../navigation/openSpot';
+import { confirm } from '../../stores/dialog';
+import { writes } from '../../stores/runtime';
+import { showError, showToast } from '../../stores/toast';
+import { colors, space } from '../../theme';
+import { formatDateTime } from '../../utils/format';
+import { contentOf, reasonOf, titleOf } from '../../utils/opWords';
+import { SamePlaceCard } from '../spotForm/SamePlaceCard';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { StateTag } from './StateTag';
+
+/** One unsent op: what it is, why it waits, and what the driver can do about it. */
+export function WaitingCard({ op, situation }) {
+  const { t } = useTranslation();
+  const { spot } = useSpot(op.spotId);
+  const content = contentOf(op);
+  const canRetry = op.state !== 'duplicate' && op.attempts > 0;
+
+  async function discard() {
+    const count = writes.dependantsOf(op.id).length;
+    const agreed = await confirm({
+      title: t('sync.discard.title'),
+      message: count > 0 ? t('sync.discard.withDependants', { count }) : t('sync.discard.alone'),
+      confirmTitle: t('sync.discard.action'),
+      destructive: true,
+    });
+    if (agreed && !(await writes.discard(op.id))) showToast(t('sync.discard.tooLate'));
+  }
+
+  return (
+    <Card testID="waiting-op" style={styles.card}>
+      <View style={styles.row}>
+        <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
+          {titleOf(op)}
+        </Text>
+        <StateTag state={op.state} />
+      </View>
+      {op.createdAt && (
+        <Text variant="muted">
+          {[spot?.address, formatDateTime(op.createdAt)].filter(Boolean).join(' · ')}
+        </Text>
+      )}
+      {Boolean(content) && <Text selectable>{content}</Text>}
+      <Text variant="muted" color={op.state === 'failed' ? colors.destructive : undefined}>
+        {reasonOf(op, situation)}
+      </Text>
+      {op.state === 'duplicate' && (
+        <SamePlaceCard
+          spots={op.duplicates}
+          place={op.payload}
+          onOpen={({ id }) => openSpot(id)}
+          onContinue={() => writes.confirmDuplicate(op.id).catch(showError)}
+        />
+      )}
+      <View style={styles.row}>
+        {canRetry && (
+          <Button
+            compact
+            title={t('sync.waiting.retry')}
+            style={styles.button}
+            onPress={() => writes.retry(op.id).catch(showError)}
+          />
+        )}
+        <Button
+          compact
+          variant="outline"
+          color={colors.destructive}
+          title={t('sync.discard.action')}
+          style={styles.button}
+          onPress={() => discard().catch(showError)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  button: { flex: 1 },
+});

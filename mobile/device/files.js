@@ -1,0 +1,81 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { downloadError, rejectAsFull } from './errors';
+import { newId } from './ids';
+
+// iOS moves the documents directory on an update, so only relative paths are ever stored.
+const fileAt = (path) => new File(Paths.document, path);
+const directoryAt = (path) => new Directory(Paths.document, path);
+
+// A download reports a full disk and a broken connection alike, so the room left decides.
+const NEARLY_FULL_BYTES = 10 * 1024 * 1024;
+
+async function moveInto(source, path) {
+  try {
+    const target = fileAt(path);
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await source.move(target, { overwrite: true });
+  } catch (cause) {
+    rejectAsFull(cause);
+  }
+}
+
+function rejectDownload(cause) {
+  if (cause.name === 'AbortError') throw cause;
+  const status = Number(/response has status:? (\d+)/.exec(cause.message)?.[1]) || undefined;
+  if (!status && Paths.availableDiskSpace < NEARLY_FULL_BYTES) rejectAsFull(cause);
+  throw downloadError(status, cause);
+}
+
+function listFiles(directory, path) {
+  return directory.list().flatMap((entry) => {
+    const entryPath = `${path}/${entry.name}`;
+    return entry instanceof Directory
+      ? listFiles(entry, entryPath)
+      : [{ path: entryPath, bytes: entry.size }];
+  });
+}
+
+/** Files that the app keeps, by paths relative to its documents directory. */
+export const files = {
+  /** Moves a file out of the cache, which the system may purge. */
+  keep: (sourceUri, path) => moveInto(new File(sourceUri), path),
+
+  /** Gives the size. The file appears whole and valid, or not at all. */
+  async download(url, path, { headers, signal, isValid } = {}) {
+    const partName = `${newId()}.part`;
+    const part = new File(Paths.cache, partName);
+    try {
+      await File.downloadFileAsync(url, part, { headers, signal }).catch(rejectDownload);
+      if (isValid && !isValid(await part.bytes())) throw downloadError();
+      const { size } = part;
+      await moveInto(part, path);
+      return size;
+    } finally {
+      // A moved File points at its new place.
+      const leftover = new File(Paths.cache, partName);
+      if (leftover.exists) leftover.delete();
+    }
+  },
+
+  exists: async (path) => fileAt(path).exists,
+
+  async list(path) {
+    const directory = directoryAt(path);
+    return directory.exists ? listFiles(directory, path.replace(/\/$/, '')) : [];
+  },
+
+  async remove(path) {
+    [fileAt(path), directoryAt(path)].find((entry) => entry.exists)?.delete();
+  },
+
+  async uri(path) {
+    const file = fileAt(path);
+    return file.exists ? file.uri : null;
+  },
+
+  /** The native tile layer takes neither a scheme nor percent-encoding. */
+  plainPath: (path) => decodeURIComponent(fileAt(path).uri.replace(/^file:\/\//, '')),
+
+  /** A JPEG as a FormData value. */
+  uploadPart: async (path) => ({ uri: fileAt(path).uri, name: 'photo.jpg', type: 'image/jpeg' }),
+};

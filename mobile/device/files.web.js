@@ -1,0 +1,69 @@
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { downloadError, rejectAsFull } from './errors';
+
+const blobs = createStore('free-parking-map-files', 'files');
+// An object URL pins its blob until it is revoked, so only the most recent ones are kept.
+const MAX_OBJECT_URLS = 1000;
+const objectUrls = new Map();
+
+const asDirectory = (path) => path.replace(/\/?$/, '/');
+const inside = (path) => IDBKeyRange.bound(asDirectory(path), `${asDirectory(path)}\uffff`);
+
+function revoke(path) {
+  if (objectUrls.has(path)) URL.revokeObjectURL(objectUrls.get(path));
+  objectUrls.delete(path);
+}
+
+async function save(path, blob) {
+  await set(path, blob, blobs).catch(rejectAsFull);
+  revoke(path);
+}
+
+function rejectDownload(cause) {
+  throw cause.name === 'AbortError' ? cause : downloadError(undefined, cause);
+}
+
+export const files = {
+  keep: async (sourceUri, path) => save(path, await (await fetch(sourceUri)).blob()),
+
+  async download(url, path, { headers, signal, isValid } = {}) {
+    const response = await fetch(url, { headers, signal }).catch(rejectDownload);
+    if (!response.ok) throw downloadError(response.status);
+    const blob = await response.blob().catch(rejectDownload);
+    if (isValid && !isValid(new Uint8Array(await blob.arrayBuffer()))) throw downloadError();
+    await save(path, blob);
+    return blob.size;
+  },
+
+  exists: async (path) =>
+    (await blobs('readonly', (store) => promisifyRequest(store.count(path)))) > 0,
+
+  async list(path) {
+    const [paths, found] = await blobs('readonly', (store) =>
+      Promise.all(
+        [store.getAllKeys(inside(path)), store.getAll(inside(path))].map(promisifyRequest),
+      ),
+    );
+    return paths.map((filePath, index) => ({ path: filePath, bytes: found[index].size }));
+  },
+
+  async remove(path) {
+    await Promise.all([del(path, blobs), del(inside(path), blobs)]);
+    for (const known of [...objectUrls.keys()]) {
+      if (known === path || known.startsWith(asDirectory(path))) revoke(known);
+    }
+  },
+
+  async uri(path) {
+    const blob = await get(path, blobs);
+    if (!blob) return null;
+    const url = objectUrls.get(path) ?? URL.createObjectURL(blob);
+    objectUrls.delete(path);
+    objectUrls.set(path, url);
+    if (objectUrls.size > MAX_OBJECT_URLS) revoke(objectUrls.keys().next().value);
+    return url;
+  },
+
+  uploadPart: async (path) =>
+    new File([await get(path, blobs)], 'photo.jpg', { type: 'image/jpeg' }),
+};

@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+// NetInfo would probe a Google address. Only our own server's answer counts, and the app asks it.
+NetInfo.configure({ useNativeReachability: false, reachabilityShouldRun: () => false });
+
+export const network = {
+  /** Calls `listener({ onWifi })` now and whenever the connection changes. */
+  watch: (listener) =>
+    NetInfo.addEventListener(({ type, details }) =>
+      listener({ onWifi: type === 'wifi' && !details?.isConnectionExpensive }),
+    ),
+  watchForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};

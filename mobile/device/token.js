@@ -1,0 +1,24 @@
+import * as SecureStore from 'expo-secure-store';
+import { storage } from './storage';
+
+const TOKEN_KEY = 'token';
+// The iOS keychain outlives an uninstall and this mark does not, so a reinstall starts signed out.
+const MARK_KEY = 'hasToken';
+
+export const tokenStore = {
+  async read() {
+    if (!(await storage.get(MARK_KEY))) return null;
+    // Android loses the key to its entries when, say, the screen lock changes.
+    return SecureStore.getItemAsync(TOKEN_KEY).catch(() => null);
+  },
+  async write(token) {
+    await SecureStore.setItemAsync(TOKEN_KEY, token);
+    await storage.set(MARK_KEY, 'true');
+  },
+  async clear() {
+    await storage.remove([MARK_KEY]);
+    await SecureStore.deleteItemAsync(TOKEN_KEY);
+  },
+  /** Hears of a sign-in or sign-out in another running copy of the app. A phone runs only one. */
+  watch: () => () => {},
+};

@@ -1,0 +1,91 @@
+import { trustFacts } from '@free-parking-map/rules';
+import { parseOrNull, readEach } from '../records';
+
+// A segment is three stored values that never change, each with one row a spot. The small `pins`
+// are read at launch, `addresses` for a search, and `details` only for spots that are opened.
+const PARTS = ['pins', 'addresses', 'details'];
+const MAX_ROWS = 100;
+const MAX_CHARACTERS = 200_000;
+
+export const SEGMENT_PREFIX = 'copy/segment/';
+const keyOf = (segmentId, part) => `${SEGMENT_PREFIX}${segmentId}/${part}`;
+export const keysOf = ({ id }) => PARTS.map((part) => keyOf(id, part));
+
+export const isSmall = ({ rows, bytes }) => rows < MAX_ROWS / 2 && bytes < MAX_CHARACTERS / 2;
+
+export function pinOf(spot) {
+  const { id, lat, lon, kind, districtId, authorId } = spot;
+  return { id, lat, lon, kind, districtId, authorId, facts: trustFacts(spot), segment: '', row: 0 };
+}
+
+export const rowOf = (spot) => ({
+  pin: pinOf(spot),
+  address: spot.address,
+  details: JSON.stringify(spot),
+});
+
+function encodePin({ id, lat, lon, kind, districtId, authorId, facts }) {
+  const { since, confirmed, disputed, votes } = facts;
+  return [id, lat, lon, kind, districtId, authorId, since, +confirmed, +disputed, votes];
+}
+
+// By index, since destructuring an array runs an iterator, which is slow without a JIT.
+const decodePin = (cells) => ({
+  id: cells[0],
+  lat: cells[1],
+  lon: cells[2],
+  kind: cells[3],
+  districtId: cells[4],
+  authorId: cells[5],
+  facts: { since: cells[6], confirmed: cells[7] === 1, disputed: cells[8] === 1, votes: cells[9] },
+  segment: '',
+  row: 0,
+});
+
+function groupRows(rows) {
+  const groups = [];
+  let characters = Infinity;
+  for (const row of rows) {
+    characters += row.details.length;
+    if (characters > MAX_CHARACTERS || groups.at(-1).length === MAX_ROWS) {
+      groups.push([]);
+      characters = row.details.length;
+    }
+    groups.at(-1).push(row);
+  }
+  return groups;
+}
+
+/** New segments for `rows`: each one's manifest entry, pins and storage entries. */
+export function packSegments(rows, newId) {
+  return groupRows(rows).map((group) => {
+    const pins = group.map((row) => row.pin);
+    const texts = [
+      JSON.stringify(pins.map(encodePin)),
+      JSON.stringify(group.map((row) => row.address)),
+      // JSON has no raw line breaks, so one spot can be parsed without its neighbours.
+      group.map((row) => row.details).join('\n'),
+    ];
+    const bytes = new TextEncoder().encode(texts.join('')).length;
+    const segment = { id: newId().slice(-12), rows: group.length, bytes, dead: [] };
+    return { segment, pins, entries: keysOf(segment).map((key, part) => [key, texts[part]]) };
+  });
+}
+
+const DECODERS = {
+  pins(text) {
+    const rows = parseOrNull(text);
+    return Array.isArray(rows) && rows.every(Array.isArray) ? rows.map(decodePin) : null;
+  },
+  addresses: parseOrNull,
+  details: (text) => text?.split('\n'),
+};
+
+/** For each segment, the rows of one part, or null where it is damaged. */
+export async function readPart(storage, segments, part) {
+  const keys = segments.map(({ id }) => keyOf(id, part));
+  return (await readEach(storage, keys)).map((text, index) => {
+    const rows = DECODERS[part](text);
+    return Array.isArray(rows) && rows.length === segments[index].rows ? rows : null;
+  });
+}

@@ -1,0 +1,98 @@
+import { nextCheckTime } from '@free-parking-map/rules';
+import { hasId, overlayComments, tagged } from './items';
+
+export const NO_ACTIVITY = {
+  ratings: [],
+  checks: [],
+  comments: [],
+  reports: [],
+  hidden: { spots: [], comments: [], photos: [] },
+};
+
+const deletedSpotIds = (ops) =>
+  new Set(
+    ops.filter((op) => op.kind === 'deleteSpot' && op.state !== 'failed').map((op) => op.spotId),
+  );
+
+function checkOf(op) {
+  const { id, verdict, createdAt } = op.payload;
+  // Until the server has said when the next check may come, the time of this one stands in.
+  const estimate = new Date(nextCheckTime(Date.parse(createdAt))).toISOString();
+  const nextCheckAt = op.state === 'failed' ? createdAt : (op.result?.nextCheckAt ?? estimate);
+  return tagged({ id, spotId: op.spotId, verdict, createdAt, nextCheckAt }, op);
+}
+
+function withOp(activity, op, author) {
+  const { spotId, payload } = op;
+  const { checks, ratings, reports } = activity;
+  switch (op.kind) {
+    case 'check':
+      return hasId(checks, payload.id)
+        ? activity
+        : { ...activity, checks: [checkOf(op), ...checks] };
+    case 'rating': {
+      const rating = tagged({ spotId, stars: payload.stars, updatedAt: op.createdAt }, op);
+      return { ...activity, ratings: [rating, ...ratings.filter((old) => old.spotId !== spotId)] };
+    }
+    case 'report': {
+      const { id, targetType, targetId } = payload;
+      if (reports.some((report) => report.targetId === targetId)) return activity;
+      return { ...activity, reports: [tagged({ id, targetType, targetId }, op), ...reports] };
+    }
+    default:
+      return { ...activity, comments: overlayComments(activity.comments, op, author) };
+  }
+}
+
+export function overlayActivity(snapshot, ops, author) {
+  const stored = snapshot?.activity ?? NO_ACTIVITY;
+  return ops.reduce((activity, op) => withOp(activity, op, author), stored);
+}
+
+/** Newest first. */
+export function overlayFavoriteIds(snapshot, ops) {
+  const stored = [...(snapshot?.favorites ?? [])].sort((one, other) =>
+    one.createdAt < other.createdAt ? -1 : 1,
+  );
+  const ids = new Set(stored.map(({ spotId }) => spotId));
+  for (const { spotId, payload } of ops.filter(({ kind }) => kind === 'favorite')) {
+    if (payload.isFavorite) ids.add(spotId);
+    else ids.delete(spotId);
+  }
+  deletedSpotIds(ops).forEach((id) => ids.delete(id));
+  return [...ids].reverse();
+}
+
+/** The profile with a pending name or avatar, or null before the account's first sync. */
+export function overlayProfile(snapshot, ops) {
+  if (!snapshot) return null;
+  return ops.reduce((profile, op) => {
+    if (op.kind === 'rename')
+      return tagged({ ...profile, ...op.payload, hasDefaultName: false }, op);
+    if (op.kind !== 'avatar') return profile;
+    return tagged({ ...profile, avatarUrl: null, avatarLocalPath: op.payload.path }, op);
+  }, snapshot.profile);
+}
+
+/** The server's counts, with what the overlay added to or took from the lists behind them. */
+export function overlayCounts({ profile, activity: stored }, activity, spotCount) {
+  const { confirmations, comments } = profile.counts;
+  return {
+    spots: spotCount,
+    confirmations: confirmations + activity.checks.length - stored.checks.length,
+    comments: comments + activity.comments.length - stored.comments.length,
+  };
+}
+
+/** The driver's own rating of a spot, and when (ms) they may next check it. */
+export function takeIn(activity, spotId) {
+  const times = activity.checks
+    .filter((check) => check.spotId === spotId && check.nextCheckAt)
+    .map((check) => Date.parse(check.nextCheckAt));
+  return {
+    stars: activity.ratings.find((rating) => rating.spotId === spotId)?.stars ?? null,
+    nextCheckAt: times.length > 0 ? Math.max(...times) : null,
+  };
+}
+
+export const myTake = (snapshot, ops, spotId) => takeIn(overlayActivity(snapshot, ops, {}), spotId);

@@ -1,0 +1,69 @@
+import { DAY_MS } from '@free-parking-map/rules';
+import { jwtDecode } from 'jwt-decode';
+import { createLocks } from '../device/locks';
+import { largeRecord } from './records';
+
+export const GUEST = { token: null, accountId: null, role: null, expired: false, snapshot: null };
+export const SNAPSHOT_PREFIX = 'account/';
+
+function claimsOf(token) {
+  try {
+    return jwtDecode(token);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Who is signed in, with the `snapshot` of their profile, favourites and activity from the last
+ * sync. The two change together, so one account never sees another's data.
+ */
+export function createSession({ storage, newId, tokenStore, onChange }) {
+  const lock = createLocks();
+  const inTurn = (task) => lock('session', task);
+  const snapshotOf = (accountId) => largeRecord({ storage, newId }, SNAPSHOT_PREFIX + accountId);
+  let current = GUEST;
+
+  function change(next) {
+    current = next;
+    return onChange();
+  }
+
+  async function adopt(token) {
+    const claims = claimsOf(token);
+    if (!claims?.sub) return change(GUEST);
+    const snapshot = await snapshotOf(claims.sub).read();
+    const expired = current.expired && token === current.token;
+    return change({ token, accountId: claims.sub, role: claims.role, expired, snapshot });
+  }
+
+  const store = (token) => tokenStore.write(token).then(() => adopt(token));
+
+  return {
+    current: () => current,
+    load: () => inTurn(async () => adopt(await tokenStore.read())),
+    signIn: (token) => inTurn(() => store(token)),
+
+    signOut: () =>
+      inTurn(async () => {
+        const { accountId } = current;
+        await tokenStore.clear();
+        await change(GUEST);
+        if (accountId) await snapshotOf(accountId).remove();
+      }),
+
+    /** A 401 for a token that has since been replaced says nothing about the present one. */
+    expire: (token) =>
+      inTurn(() => token === current.token && change({ ...current, expired: true })),
+
+    isDueForRenewal: (now) => now - claimsOf(current.token).iat * 1000 > DAY_MS,
+    renew: (oldToken, token) => inTurn(() => oldToken === current.token && store(token)),
+
+    saveSnapshot: (accountId, snapshot) =>
+      inTurn(async () => {
+        if (accountId !== current.accountId) return;
+        await snapshotOf(accountId).write(snapshot);
+        await change({ ...current, snapshot });
+      }),
+  };
+}

@@ -1,0 +1,30 @@
+import { readDistrictCollection } from '@free-parking-map/rules';
+import districtCollection from '@free-parking-map/rules/districts.geo.json';
+import { useStore } from 'zustand';
+import { http } from '../api/http';
+import { files } from '../device/files';
+import { newId } from '../device/ids';
+import { network } from '../device/network';
+import { storage } from '../device/storage';
+import { tokenStore } from '../device/token';
+import { createEngine } from '../offline/engine';
+
+export const offline = createEngine({
+  storage,
+  files,
+  tokenStore,
+  network,
+  http,
+  newId,
+  bundledDistricts: readDistrictCollection(districtCollection),
+  timers: {
+    now: () => Date.now(),
+    setTimeout: (task, ms) => setTimeout(task, ms),
+    clearTimeout: (timer) => clearTimeout(timer),
+  },
+});
+
+export const { writes, api, syncNow, clearSpotCopy, readSpotAddresses } = offline;
+export const startRuntime = offline.start;
+
+export const useOffline = (selector) => useStore(offline.store, selector);

@@ -1,0 +1,51 @@
+const ANDROID_VALUE_BYTES = 2 * 1024 * 1024;
+
+/**
+ * AsyncStorage with each platform's weak points: Android cannot read a value of over 2 MB, and
+ * iOS writes the pairs of a multiSet one by one. `disk` is the test's handle on it:
+ * `writesLeft` counts down to a full disk, and `beforeWrite(key)` may throw or wait.
+ */
+export function createAsyncStorage(platform) {
+  const disk = { values: new Map(), writesLeft: Infinity, bytesWritten: 0, beforeWrite: null };
+
+  async function write(pairs) {
+    await disk.beforeWrite?.(pairs[0][0]);
+    if (pairs.some(([, value]) => typeof value !== 'string')) throw new Error('Not a string');
+    if (disk.writesLeft < pairs.length) throw new Error('database or disk is full (code 13)');
+    disk.writesLeft -= pairs.length;
+    for (const [key, value] of pairs) {
+      disk.bytesWritten += Buffer.byteLength(value);
+      // Through UTF-8, as on a phone, where half of a surrogate pair does not survive.
+      disk.values.set(key, Buffer.from(value).toString());
+    }
+  }
+
+  async function erase(keys) {
+    await disk.beforeWrite?.(keys[0]);
+    keys.forEach((key) => disk.values.delete(key));
+  }
+
+  function read(key) {
+    const value = disk.values.get(key) ?? null;
+    if (platform === 'android' && value && Buffer.byteLength(value) > ANDROID_VALUE_BYTES) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return value;
+  }
+
+  const inBatches = (apply) => async (items) => {
+    if (items.length === 0) throw new Error('The array must not be empty');
+    for (const batch of platform === 'ios' ? items.map((item) => [item]) : [items])
+      await apply(batch);
+  };
+
+  return {
+    disk,
+    getItem: async (key) => read(key),
+    multiGet: async (keys) => keys.map((key) => [key, read(key)]),
+    setItem: (key, value) => write([[key, value]]),
+    multiSet: inBatches(write),
+    multiRemove: inBatches(erase),
+    getAllKeys: async () => [...disk.values.keys()],
+  };
+}
