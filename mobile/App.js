@@ -18,6 +18,7 @@ import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { AppNavigator } from './navigation/AppNavigator';
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
+import { startPack } from './stores/pack';
 import { loadPersistedStores } from './stores/persistedStore';
 import { queryClient } from './stores/queryClient';
 import { startRuntime } from './stores/runtime';
@@ -35,6 +36,7 @@ async function loadApp() {
     loadPersistedStores(),
   ]);
   await startRuntime();
+  await startPack();
 }
 
 function LoadedApp() {

@@ -25,6 +25,7 @@ module.exports = ({ config }) => {
     ],
     extra: {
       apiUrl: process.env.EXPO_PUBLIC_API_URL || undefined,
+      mapboxStyleUrl: process.env.EXPO_PUBLIC_MAPBOX_STYLE_URL || undefined,
       mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN || undefined,
       fakeServer: ['1', 'true'].includes(process.env.EXPO_PUBLIC_FAKE_SERVER),
       hasGoogleMapsKey: Boolean(googleMapsKey),

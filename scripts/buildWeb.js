@@ -5,6 +5,7 @@ import { mkdir, open, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import dotenv from 'dotenv';
 import { waitForLock } from 'fs-native-extensions';
+import { addServiceWorker, SERVICE_WORKER_SOURCE } from './addServiceWorker.js';
 import { ROOT, runExpo } from './expo.js';
 
 const DIST = path.join(ROOT, 'dist');
@@ -25,6 +26,7 @@ async function hashInputs() {
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   const hash = createHash('sha256')
     .update(JSON.stringify(settings.sort()))
+    .update(await readFile(SERVICE_WORKER_SOURCE))
     .update(await readFile(path.join(ROOT, 'package-lock.json')));
   for (const directory of ['mobile', 'rules']) {
     for await (const file of sourceFiles(path.join(ROOT, directory))) {
@@ -37,6 +39,7 @@ async function hashInputs() {
 async function build() {
   const unfinished = `${WEB}.new`;
   await runExpo(['export', '--platform', 'web', '--output-dir', unfinished]);
+  await addServiceWorker(unfinished);
   await rm(WEB, { recursive: true, force: true });
   await rename(unfinished, WEB);
 }

@@ -24,3 +24,5 @@ jest.mock('expo-file-system', () => require('./doubles/fileSystem'));
 jest.mock('expo-secure-store', () => require('./doubles/secureStore'));
 jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-image-manipulator', () => require('./doubles/imageManipulator'));
+jest.mock('expo-location', () => require('./doubles/location'));
+jest.mock('react-native-maps', () => require('./doubles/maps'));

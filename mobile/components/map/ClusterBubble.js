@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../../theme';
+import { Text } from '../ui/Text';
+import { PIN } from './pinLooks';
+
+const shortCount = (count) => (count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`);
+
+/** Never takes a trust colour, and is marked "!" when any spot in it is disputed. */
+export function ClusterBubble({ count, disputed }) {
+  return (
+    <View aria-hidden collapsable={false} style={styles.frame}>
+      <View style={styles.bubble}>
+        <Text variant="tag" color={colors.onColor} allowFontScaling={false}>
+          {shortCount(count)}
+        </Text>
+      </View>
+      {disputed > 0 && (
+        <View style={styles.badge}>
+          <Text
+            variant="caption"
+            color={colors.onColor}
+            allowFontScaling={false}
+            style={styles.mark}
+          >
+            !
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const round = (side) => ({
+  width: side,
+  height: side,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.pill,
+});
+
+const styles = StyleSheet.create({
+  frame: round(PIN.frame),
+  bubble: {
+    ...round(PIN.bubble + 2 * PIN.ring),
+    borderWidth: PIN.ring,
+    borderColor: colors.mauve,
+    backgroundColor: colors.primary,
+  },
+  badge: {
+    ...round(PIN.badge),
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    backgroundColor: colors.destructive,
+  },
+  mark: { fontWeight: '700' },
+});

@@ -1,0 +1,174 @@
+import { isInBox } from '@free-parking-map/rules';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { useTileSources } from '../../hooks/useTileSources';
+import { colors, sizes } from '../../theme';
+import { markersInView, pinsInCluster } from '../../utils/clusters';
+import {
+  boxOfPoints,
+  boxOfView,
+  clampZoom,
+  MAP_ZOOMS,
+  raiseView,
+  viewOfBox,
+} from '../../utils/mapView';
+import { NO_FILTERS } from '../../utils/pinFilters';
+import { filterIndex, indexPins } from '../../utils/pinIndex';
+import { Attribution } from './Attribution';
+import { canDrawMap, MapSurface } from './MapSurface';
+import { drawFix, drawMarker, drawPlace } from './markerDrawings';
+
+const READY_TIMEOUT_MS = 12 * 1000;
+const NO_PINS = [];
+
+/**
+ * The street map with clustered pins. `insets` are the heights that a header and a card cover.
+ * `fix` marks the driver, and `place` an address that was searched for.
+ * `onSelect` gets a spot's id, or null for a tap beside the pins. `onOpenStack` gets the place of
+ * spots that no zoom would part. `onUnavailable` says that this phone cannot draw the map, and
+ * `onReady` that it does after all.
+ */
+export function MapCanvas({
+  ref,
+  initialView,
+  pins = NO_PINS,
+  filters = NO_FILTERS,
+  selectedId,
+  fix,
+  place,
+  insets = {},
+  style,
+  ...handlers
+}) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { top = 0, bottom = 0 } = insets;
+  const rise = (bottom - top) / 2;
+  const sources = useTileSources();
+  const surface = useRef(null);
+  const latest = useRef(null);
+  // Where the map is going, until it gets there.
+  const heading = useRef(null);
+  const windowSize = useWindowDimensions();
+  const [size, setSize] = useState(windowSize);
+  const [view, setView] = useState({ ...initialView, zoom: clampZoom(initialView.zoom) });
+  const [isReady, setReady] = useState(false);
+  const [waitingView, setWaitingView] = useState(null);
+
+  const index = useMemo(() => indexPins(pins, now), [pins, now]);
+  const shown = useMemo(
+    () => filterIndex(index, filters, selectedId),
+    [index, filters, selectedId],
+  );
+  const markers = useMemo(
+    () => markersInView(shown, { box: boxOfView(view, size), zoom: view.zoom }),
+    [shown, view, size],
+  );
+  const drawings = useMemo(
+    () =>
+      [
+        ...markers.map((marker) => drawMarker(marker, t)),
+        fix && drawFix(fix, t),
+        place && drawPlace(place),
+      ].filter(Boolean),
+    [markers, fix, place, t],
+  );
+
+  useEffect(() => {
+    latest.current = handlers;
+  });
+
+  useEffect(() => {
+    if (isReady) return undefined;
+    const giveUp = () => latest.current.onUnavailable?.();
+    const timer = setTimeout(giveUp, canDrawMap() ? READY_TIMEOUT_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isReady]);
+
+  useEffect(() => {
+    if (isReady && waitingView) surface.current.show(waitingView);
+  }, [isReady, waitingView]);
+
+  function moveTo({ lat, lon, zoom = view.zoom }) {
+    const target = { lat, lon, zoom: clampZoom(zoom) };
+    heading.current = target;
+    // A native map drops what it is told before it is ready.
+    if (isReady) surface.current.show(target);
+    else setWaitingView(target);
+  }
+
+  function viewToFit(box) {
+    const clear = (points) => Math.max(sizes.touch, points - 2 * sizes.touch);
+    const room = { width: clear(size.width), height: clear(size.height - top - bottom) };
+    return viewOfBox(box, room);
+  }
+
+  function moveClearOfInsets(target, zoom) {
+    moveTo(raiseView({ ...target, zoom: clampZoom(Math.floor(zoom)) }, rise));
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveTo,
+    fitBox(box) {
+      const target = viewToFit(box);
+      moveClearOfInsets(target, target.zoom);
+    },
+    /** Moves the map only if a header or a card covers `point`. */
+    keepInView(point) {
+      const from = heading.current ?? view;
+      const height = Math.max(0, size.height - top - bottom - sizes.touch);
+      const clear = boxOfView(raiseView(from, -rise), { width: size.width, height });
+      if (!isInBox(point, clear)) moveTo(raiseView({ ...point, zoom: from.zoom }, rise));
+    },
+  }));
+
+  function openCluster(cluster) {
+    const target = viewToFit(boxOfPoints(pinsInCluster(shown, cluster)));
+    const isStack = target.zoom > MAP_ZOOMS.max + 2 || view.zoom > MAP_ZOOMS.max - 0.5;
+    if (isStack && handlers.onOpenStack)
+      handlers.onOpenStack({ lat: cluster.lat, lon: cluster.lon });
+    else moveClearOfInsets(target, Math.max(target.zoom, Math.round(view.zoom) + 1));
+  }
+
+  function settle({ byGesture, ...next }) {
+    heading.current = null;
+    setView(next);
+    handlers.onViewChange?.({ ...next, box: boxOfView(next, size), byGesture });
+  }
+
+  // A screen under another one may be laid out with no size.
+  function measure({ nativeEvent: { layout } }) {
+    if (layout.width > 0 && layout.height > 0)
+      setSize({ width: layout.width, height: layout.height });
+  }
+
+  if (!canDrawMap()) return <View style={[styles.map, style]} />;
+  return (
+    <View style={[styles.map, style]} onLayout={measure}>
+      <MapSurface
+        ref={surface}
+        label={t('map.label')}
+        view={view}
+        size={size}
+        sources={sources}
+        drawings={drawings}
+        onReady={() => {
+          setReady(true);
+          handlers.onReady?.();
+        }}
+        onSettle={settle}
+        onPress={() => handlers.onSelect?.(null)}
+        onMarkerPress={(marker) =>
+          marker.count ? openCluster(marker) : handlers.onSelect?.(marker.id)
+        }
+      />
+      <Attribution showsMapbox={sources.isMapbox} bottom={bottom} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
+});

@@ -1,0 +1,87 @@
+import { isInMoscow, trustState } from '@free-parking-map/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMyLocation } from '../../hooks/useMyLocation';
+import { useNow } from '../../hooks/useNow';
+import { usePins } from '../../hooks/usePins';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useSyncState } from '../../hooks/useSyncState';
+import { aimMap, CITY_VIEW, useMapStore } from '../../stores/map';
+import { colors, space } from '../../theme';
+import { passesFilters } from '../../utils/pinFilters';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Tag } from '../ui/Tag';
+import { DataBadge } from './DataBadge';
+import { FilterChips } from './FilterChips';
+
+/** Says why the map has no pins, where the badge does not. */
+function EmptyMapHint() {
+  const { t } = useTranslation();
+  const pins = usePins();
+  const now = useNow();
+  const filters = useMapStore((state) => state.filters);
+  const isAway = useMapStore((state) => !isInMoscow(state.view));
+  const { lastSyncedAt } = useSyncState();
+  const hasPins = useMemo(
+    () => pins.some((pin) => passesFilters(filters, pin.kind, trustState(pin.facts, now))),
+    [pins, filters, now],
+  );
+  if (isAway)
+    return <Button compact title={t('map.backToMoscow')} onPress={() => aimMap(CITY_VIEW)} />;
+  if (hasPins || !lastSyncedAt) return null;
+  const title = t(pins.length > 0 ? 'map.filters.noMatch' : 'map.noSpots');
+  return <Tag tone="info" title={title} style={styles.hint} />;
+}
+
+/** What floats over the top of the map. */
+export function MapControls({ onLocate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top } = useScreenInsets();
+  const isLocating = useMyLocation().status === 'locating';
+  const place = useMapStore((state) => state.place);
+  return (
+    <View style={[styles.controls, { top }]}>
+      <FilterChips />
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <IconButton
+            raised
+            icon={isLocating ? 'ellipsis-horizontal' : 'navigate'}
+            color={colors.locate}
+            label={t('map.myLocation')}
+            aria-busy={isLocating}
+            onPress={onLocate}
+          />
+          <IconButton
+            raised
+            icon="list"
+            color={colors.primary}
+            label={t('map.nearby.title')}
+            onPress={() => navigation.navigate('Nearby', place ?? undefined)}
+          />
+        </View>
+        <View style={[styles.column, styles.notices]}>
+          <DataBadge />
+          <EmptyMapHint />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', left: 0, right: 0, gap: space.xs, pointerEvents: 'box-none' },
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+  column: { gap: space.sm, pointerEvents: 'box-none' },
+  notices: { flex: 1, alignItems: 'flex-end' },
+  hint: { alignSelf: 'flex-end', pointerEvents: 'none' },
+});

@@ -1,0 +1,53 @@
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { Marker } from 'react-native-maps';
+
+// Drawn by `npm run pins:draw`.
+const PIN_ICONS = {
+  fresh: require('../../assets/pins/fresh.png'),
+  ageing: require('../../assets/pins/ageing.png'),
+  stale: require('../../assets/pins/stale.png'),
+  freshUnconfirmed: require('../../assets/pins/freshUnconfirmed.png'),
+  ageingUnconfirmed: require('../../assets/pins/ageingUnconfirmed.png'),
+  staleUnconfirmed: require('../../assets/pins/staleUnconfirmed.png'),
+  disputed: require('../../assets/pins/disputed.png'),
+  reportedPaid: require('../../assets/pins/reportedPaid.png'),
+};
+const SNAPSHOT_MS = 500;
+
+/**
+ * Android shows a snapshot of a marker's views, and takes one every frame while it tracks them, so
+ * plain pins are bundled icons there. On iOS the `image` prop silently draws nothing.
+ */
+export function NativeMarker({ drawing, onPress }) {
+  const { lat, lon, side, anchorY, marker } = drawing;
+  const isAndroid = Platform.OS === 'android';
+  const image = isAndroid ? PIN_ICONS[drawing.plainState] : undefined;
+  const [isTracking, setTracking] = useState(isAndroid && !image);
+
+  useEffect(() => {
+    if (!isTracking) return undefined;
+    const timer = setTimeout(setTracking, SNAPSHOT_MS, false);
+    return () => clearTimeout(timer);
+  }, [isTracking]);
+
+  return (
+    <Marker
+      coordinate={{ latitude: lat, longitude: lon }}
+      anchor={{ x: 0.5, y: anchorY }}
+      centerOffset={{ x: 0, y: side * (0.5 - anchorY) }}
+      image={image}
+      tracksViewChanges={isTracking}
+      zIndex={drawing.zIndex}
+      opacity={drawing.opacity}
+      accessible
+      accessibilityRole={marker ? 'button' : 'image'}
+      accessibilityLabel={drawing.label}
+      testID={drawing.testID}
+      stopPropagation
+      onPress={() => marker && onPress(marker)}
+    >
+      {image ? null : drawing.content}
+    </Marker>
+  );
+}

@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMyLocation } from '../../hooks/useMyLocation';
+import { useNow } from '../../hooks/useNow';
+import { usePins } from '../../hooks/usePins';
+import { changeFilters, useMapStore } from '../../stores/map';
+import { space } from '../../theme';
+import { nearestPinIds } from '../../utils/nearestPins';
+import { hasFilters, NO_FILTERS } from '../../utils/pinFilters';
+import { SpotList } from '../spot/SpotList';
+import { Chip } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { FilterChips } from './FilterChips';
+
+function NothingListed({ hasPins, filters }) {
+  const { t } = useTranslation();
+  if (!hasPins) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={t('map.nearby.empty')}
+        message={t('map.nearby.emptyHint')}
+      />
+    );
+  }
+  if (!hasFilters(filters))
+    return <EmptyState icon="checkmark-circle-outline" title={t('map.nearby.allChecked')} />;
+  const action = { title: t('map.filters.reset'), onPress: () => changeFilters(NO_FILTERS) };
+  return <EmptyState icon="funnel-outline" title={t('map.filters.noMatch')} action={action} />;
+}
+
+/** The spots nearest to the driver, or to `place` (the map's centre by default), under the map's filters. */
+export function NearestSpots({ place, header }) {
+  const { t } = useTranslation();
+  const pins = usePins();
+  const now = useNow();
+  const { fix, locate } = useMyLocation();
+  const filters = useMapStore((state) => state.filters);
+  const centre = useMapStore((state) => state.view);
+  const [wantsFix, setWantsFix] = useState(
+    () => !place && fix?.doubtful === false && !useMapStore.getState().movedAt,
+  );
+  const [needsCheck, setNeedsCheck] = useState(false);
+  const isFromFix = wantsFix && Boolean(fix);
+  const origin = isFromFix ? fix : (place ?? centre);
+  const ids = useMemo(
+    () => nearestPinIds(pins, origin, { filters, needsCheck, now }),
+    [pins, origin, filters, needsCheck, now],
+  );
+
+  function toggleNeedsCheck() {
+    // No spot is both confirmed and in need of a check.
+    if (!needsCheck && filters.confirmedOnly) changeFilters({ confirmedOnly: false });
+    setNeedsCheck(!needsCheck);
+  }
+
+  const choices = (
+    <View>
+      {header}
+      <View role="radiogroup" aria-label={t('map.nearby.origin')} style={styles.row}>
+        <Chip
+          role="radio"
+          icon="navigate-outline"
+          title={t('map.nearby.fromMe')}
+          selected={isFromFix}
+          onPress={async () => setWantsFix(Boolean(await locate()))}
+        />
+        <Chip
+          role="radio"
+          icon="locate-outline"
+          title={place ? (place.label ?? t('map.nearby.thisPoint')) : t('map.nearby.fromCentre')}
+          selected={!isFromFix}
+          style={styles.origin}
+          onPress={() => setWantsFix(false)}
+        />
+      </View>
+      <View style={styles.edgeToEdge}>
+        <FilterChips inset={space.gutter}>
+          <Chip
+            icon="help-circle-outline"
+            title={t('map.nearby.needsCheck')}
+            selected={needsCheck}
+            onPress={toggleNeedsCheck}
+          />
+        </FilterChips>
+      </View>
+    </View>
+  );
+  const empty = <NothingListed hasPins={pins.length > 0} filters={filters} />;
+  return <SpotList ids={ids} from={origin} header={choices} empty={empty} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  origin: { maxWidth: '100%' },
+  edgeToEdge: { marginHorizontal: -space.gutter },
+});

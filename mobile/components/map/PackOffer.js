@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../hooks/useConnection';
+import { usePackState } from '../../hooks/usePackState';
+import { useSyncState } from '../../hooks/useSyncState';
+import { useMapStore } from '../../stores/map';
+import { downloadOfflineData } from '../../stores/pack';
+import { showError } from '../../stores/toast';
+import { colors, shadows, space } from '../../theme';
+import { formatBytes } from '../../utils/format';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+/** Offers the download after the first sync, until the driver answers. */
+export function PackOffer() {
+  const { t } = useTranslation();
+  const isAnswered = useMapStore((state) => state.packOffered);
+  const { offer, tilesState } = usePackState();
+  const { lastSyncedAt } = useSyncState();
+  const { online } = useConnection();
+  if (isAnswered || !online || !lastSyncedAt || !offer || tilesState !== 'none') return null;
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text variant="strong">{t('map.offer.title')}</Text>
+        <Text variant="muted">
+          {offer.hasStreets
+            ? t('map.offer.size', { size: formatBytes(offer.bytes) })
+            : t('map.data.noStreets')}
+        </Text>
+      </View>
+      <View style={styles.answers}>
+        <Button
+          compact
+          variant="outline"
+          title={t('map.offer.decline')}
+          style={styles.half}
+          onPress={() => useMapStore.setState({ packOffered: true })}
+        />
+        <Button
+          compact
+          title={t('map.offer.accept')}
+          style={styles.half}
+          onPress={() => downloadOfflineData().catch(showError)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.md, backgroundColor: colors.surface, ...shadows.floating },
+  answers: { flexDirection: 'row', gap: space.sm },
+  half: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, shadows } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { PIN, PIN_LOOKS } from './pinLooks';
+
+export const pinFrame = (selected) => Math.round(PIN.frame * (selected ? PIN.selectedScale : 1));
+
+/** The drawing of a spot in one of the rules' TRUST_STATES. Whatever holds it gives it a name. */
+export function Pin({ state, selected }) {
+  const { fill, ring, ink, letter, badge } = PIN_LOOKS[state];
+  const side = pinFrame(selected);
+  return (
+    <View aria-hidden collapsable={false} style={[styles.frame, { width: side, height: side }]}>
+      <View style={[styles.pin, selected && styles.selected]}>
+        <View style={styles.shadow} />
+        <View style={[styles.point, { backgroundColor: ring }]} />
+        <View style={[styles.bubble, { backgroundColor: fill, borderColor: ring }]}>
+          <Text color={ink} allowFontScaling={false} style={styles.letter}>
+            {letter}
+          </Text>
+        </View>
+        {badge && (
+          <View style={styles.badge}>
+            <Icon name={badge} size={PIN.badgeIcon} color={colors.onColor} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' };
+const round = (side) => ({ width: side, height: side, borderRadius: radius.pill });
+const bubbleBox = { ...round(PIN.bubble), position: 'absolute', bottom: PIN.pointDrop };
+
+const styles = StyleSheet.create({
+  frame: centred,
+  pin: { width: PIN.frame, height: PIN.frame, alignItems: 'center' },
+  selected: { transform: [{ scale: PIN.selectedScale }] },
+  shadow: { ...bubbleBox, ...shadows.control },
+  bubble: { ...bubbleBox, ...centred, borderWidth: PIN.ring },
+  point: {
+    position: 'absolute',
+    // A square turned by 45° reaches this much lower than its box.
+    bottom: (PIN.point * (Math.SQRT2 - 1)) / 2,
+    width: PIN.point,
+    height: PIN.point,
+    transform: [{ rotate: '45deg' }],
+  },
+  letter: { fontSize: PIN.letter, fontWeight: '700' },
+  badge: {
+    ...round(PIN.badge),
+    ...centred,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    backgroundColor: colors.title,
+  },
+});

@@ -1,0 +1,92 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { colors, radius, shadows, sizes, space } from '../../theme';
+import { SpotPreview } from '../spot/SpotPreview';
+import { IconButton } from '../ui/IconButton';
+
+// The library's own handle and background are named in English and announced as sliders.
+const Background = ({ style }) => <View style={[style, styles.background]} />;
+const Handle = () => <View style={styles.handle} />;
+
+/** `onHeight` gets how much of the screen the sheet covers. */
+export function PreviewSheet({ spotId, from, onClose, onHeight }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useScreenInsets();
+  const maxHeight = useWindowDimensions().height - top - 2 * sizes.touch;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return undefined;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <BottomSheet
+      enablePanDownToClose
+      maxDynamicContentSize={maxHeight}
+      // As one accessible element it would hide its buttons from VoiceOver.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="region"
+          aria-label={t('map.preview')}
+          style={[styles.content, { paddingBottom: bottom + space.md }]}
+          onLayout={({ nativeEvent }) =>
+            onHeight(Math.min(maxHeight, nativeEvent.layout.height + space.lg))
+          }
+        >
+          <SpotPreview key={spotId} spotId={spotId} from={from} />
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color={colors.muted}
+            style={styles.close}
+            onPress={onClose}
+          />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+    ...shadows.floating,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: sizes.logo,
+    height: space.xs,
+    marginTop: space.sm,
+    marginBottom: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.mauve,
+  },
+  content: {
+    width: '100%',
+    maxWidth: sizes.content,
+    alignSelf: 'center',
+    paddingTop: space.sm,
+    paddingHorizontal: space.gutter,
+  },
+  close: { position: 'absolute', top: 0, right: space.xs },
+});

@@ -1,0 +1,20 @@
+import { useStore } from 'zustand';
+import { pack } from '../stores/pack';
+
+function tilesStateOf({ installed, unfinished, progress, error }) {
+  if (progress) return 'downloading';
+  if (error || unfinished) return 'failed';
+  return installed ? 'ready' : 'none';
+}
+
+/** The pack's store, with the spec's `tilesState`: 'none', 'downloading', 'ready' or 'failed'. */
+export function usePackState() {
+  const state = useStore(pack.store);
+  const { installed, offer, progress } = state;
+  return {
+    ...state,
+    tilesState: tilesStateOf(state),
+    percent: progress?.total ? Math.floor((100 * progress.done) / progress.total) : 0,
+    hasUpdate: Boolean(installed && offer) && offer.version !== installed.version,
+  };
+}

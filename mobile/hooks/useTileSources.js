@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { useStore } from 'zustand';
+import { mapboxTileUrl, PROBE_AGAIN_MS, probeMapbox } from '../api/mapbox';
+import { packDir } from '../offline/pack/tileFiles';
+import { pack } from '../stores/pack';
+import { api } from '../stores/runtime';
+import { useConnection } from './useConnection';
+
+/** Mapbox's URL template while it serves tiles, otherwise null. */
+function useMapboxUrl(isOnline) {
+  const url = mapboxTileUrl(Constants.expoConfig?.extra ?? {});
+  const holdsFor = ({ state }) => PROBE_AGAIN_MS[state.data] ?? false;
+  const { data } = useQuery({
+    queryKey: ['mapbox', url],
+    queryFn: () => probeMapbox(url),
+    enabled: Boolean(url) && isOnline,
+    staleTime: (query) => holdsFor(query) || Infinity,
+    refetchInterval: holdsFor,
+  });
+  return isOnline && data === 'works' ? url : null;
+}
+
+/** The layers to draw: the pack at the bottom and, while the server answers, an online one above. */
+export function useTileSources() {
+  const isOnline = useConnection().online !== false;
+  // Part of a first pack is better than no map.
+  const version = useStore(pack.store, (state) => (state.installed ?? state.unfinished)?.version);
+  const revision = useStore(pack.store, (state) => state.revision);
+  const mapboxUrl = useMapboxUrl(isOnline);
+  const ownUrl = api.url('/tiles/{z}/{x}/{y}.png');
+  return {
+    pack: version ? { dir: packDir(version), key: `${version}/${revision}` } : null,
+    ownUrl,
+    onlineUrl: isOnline ? (mapboxUrl ?? ownUrl) : null,
+    isMapbox: Boolean(mapboxUrl),
+  };
+}

@@ -1,0 +1,188 @@
+// The offline map. Each version has a folder of its own, and the stored record moves to it only
+// once every file is there, so the pack in use survives whatever happens to an update.
+import { createStore } from 'zustand/vanilla';
+import { fetchManifest, tilesAroundPlaces, tilesOfManifest } from './manifest';
+import { downloadNames, keepOnlyNames, readNames } from './names';
+import { downloadTiles, keepOnlyPacks, packDir, PACKS_DIR, tilePath } from './tileFiles';
+
+const RECORD_KEY = 'pack:record';
+const NO_RECORD = { installed: null, unfinished: null };
+const TILES_PER_REPORT = 10;
+
+function parseRecord(text) {
+  try {
+    return { ...NO_RECORD, ...JSON.parse(text) };
+  } catch {
+    return NO_RECORD;
+  }
+}
+
+/** `device` is `{ api, files, storage, now }`. */
+export function createPack(device) {
+  const { api, files, storage, now } = device;
+  /**
+   * `installed` is the whole pack in use and `unfinished` a download that has yet to end; both are
+   * stored. `offer` is what the server has. `revision` rises when the files in use change.
+   */
+  const store = createStore(() => ({
+    ...NO_RECORD,
+    offer: null,
+    progress: null,
+    error: null,
+    revision: 0,
+  }));
+  const { getState, setState } = store;
+  const filesChanged = () => setState(({ revision }) => ({ revision: revision + 1 }));
+  let lastJob = Promise.resolve();
+  let stopper = new AbortController();
+
+  /** Jobs run one at a time, so that none writes into a folder that another removes. */
+  function enqueue(job) {
+    const { signal } = stopper;
+    const result = lastJob.then(() => job(signal));
+    lastJob = result.catch(() => {});
+    return result;
+  }
+
+  function stopJobs() {
+    stopper.abort();
+    stopper = new AbortController();
+    setState({ progress: null });
+  }
+
+  async function saveRecord(changes) {
+    const { installed, unfinished } = { ...getState(), ...changes };
+    await storage.set(RECORD_KEY, JSON.stringify({ installed, unfinished }));
+    setState(changes);
+  }
+
+  async function refreshOffer(signal) {
+    const manifest = await fetchManifest(api, signal);
+    const { version, hasStreets, bytes, tileCount } = manifest;
+    setState({ offer: { version, hasStreets, bytes, tileCount } });
+    return manifest;
+  }
+
+  async function fetchVersion(manifest, { places, onMobileData }, signal) {
+    const { version, hasStreets } = manifest;
+    const sizes = await keepOnlyPacks(files, [version, getState().installed?.version]);
+    await saveRecord({ unfinished: { version, onMobileData } });
+    const tiles = [...tilesOfManifest(manifest), ...tilesAroundPlaces(hasStreets ? places : [])];
+    const missing = tiles.filter((tile) => !sizes.has(tilePath(packDir(version), tile)));
+    const held = [...sizes].filter(([path]) => path.startsWith(`${packDir(version)}/`));
+    let done = tiles.length - missing.length;
+    let bytes = held.reduce((sum, [, size]) => sum + size, 0);
+    const report = () =>
+      signal.aborted || setState({ progress: { done, total: tiles.length, bytes } });
+    function onTile(size) {
+      bytes += size;
+      if (++done % TILES_PER_REPORT === 0) report();
+    }
+    report();
+    await downloadTiles(device, { version, tiles: missing, signal, onTile });
+    bytes += await downloadNames(device, version, signal);
+    const tileCount = held.length + missing.length;
+    return { version, hasStreets, tileCount, bytes, firstTile: tiles[0], downloadedAt: now() };
+  }
+
+  async function install(options, signal) {
+    let manifest = await refreshOffer(signal);
+    let installed;
+    // An import during the download leaves a mix of two maps, which is not called ready.
+    while (installed?.version !== manifest.version) {
+      installed = await fetchVersion(manifest, options, signal);
+      manifest = await refreshOffer(signal);
+    }
+    await saveRecord({ installed, unfinished: null });
+    await removeUnused();
+  }
+
+  async function removeUnused() {
+    const version = getState().installed?.version;
+    await keepOnlyPacks(files, [version]);
+    await keepOnlyNames(storage, version);
+  }
+
+  return {
+    store,
+
+    async open() {
+      stopJobs();
+      await lastJob;
+      const record = parseRecord(await storage.get(RECORD_KEY));
+      const { version, firstTile } = record.installed ?? {};
+      // A restored backup may bring the record without the files.
+      const isThere = firstTile && (await files.exists(tilePath(packDir(version), firstTile)));
+      setState({
+        ...record,
+        installed: isThere ? record.installed : null,
+        offer: null,
+        error: null,
+      });
+    },
+
+    checkServer: () => refreshOffer(),
+
+    /** Downloads, resumes or updates. Never rejects: a failure's code is kept as `error`. */
+    download(options) {
+      if (getState().progress) return lastJob;
+      stopJobs();
+      setState({ error: null, progress: { done: 0, total: 0, bytes: 0 } });
+      return enqueue(async (signal) => {
+        const error = await install(options, signal).then(
+          () => null,
+          ({ code }) => code ?? 'unknown',
+        );
+        if (!signal.aborted) setState({ progress: null, error });
+        filesChanged();
+      });
+    },
+
+    /** Stops, and keeps what has come for the next download. */
+    pause: stopJobs,
+
+    cancel() {
+      stopJobs();
+      return enqueue(async () => {
+        // Files go first: on a full disk the record could not be written before.
+        await removeUnused();
+        await saveRecord({ unfinished: null, error: null });
+      });
+    },
+
+    /** Adds the closer zooms around `places` to the pack in use. */
+    deepen(places) {
+      return enqueue(async (signal) => {
+        const { installed } = getState();
+        if (!installed?.hasStreets) return;
+        const { version } = installed;
+        let { bytes, tileCount } = installed;
+        const tiles = [];
+        for (const tile of tilesAroundPlaces(places)) {
+          if (!(await files.exists(tilePath(packDir(version), tile)))) tiles.push(tile);
+        }
+        function onTile(size) {
+          bytes += size;
+          tileCount++;
+        }
+        await downloadTiles(device, { version, tiles, signal, onTile }).finally(async () => {
+          if (tileCount === installed.tileCount) return;
+          await saveRecord({ installed: { ...installed, bytes, tileCount } });
+          filesChanged();
+        });
+      });
+    },
+
+    clear() {
+      stopJobs();
+      return enqueue(async () => {
+        await storage.remove([RECORD_KEY]);
+        setState({ ...NO_RECORD, error: null });
+        await files.remove(PACKS_DIR);
+        await keepOnlyNames(storage);
+      });
+    },
+
+    readNames: (version) => readNames(storage, version),
+  };
+}

@@ -1,0 +1,79 @@
+// What the pack and the photo cache do by themselves as the connection and the spots change.
+
+async function readExisting(offline, ids) {
+  return [...(await offline.readSpots(ids)).values()].filter(Boolean);
+}
+
+/** The spots that get closer zooms and their photos ahead: favourites and the driver's own. */
+export function readKeptSpots(offline) {
+  const { favoriteIds, mySpotIds } = offline.store.getState();
+  return readExisting(offline, [...new Set([...favoriteIds, ...mySpotIds])]);
+}
+
+/** Runs `task` now, or once more after the run that is under way. The next change retries a failure. */
+function coalesced(task) {
+  let last = Promise.resolve();
+  let isWaiting = false;
+  return () => {
+    if (isWaiting) return;
+    isWaiting = true;
+    last = last
+      .then(() => {
+        isWaiting = false;
+        return task();
+      })
+      .catch(() => {});
+  };
+}
+
+/** Gives the function that stops it. */
+export function keepUpToDate({ offline, pack, photoCache }) {
+  const device = offline.store.getState;
+
+  const followConnection = coalesced(async () => {
+    const places = await readKeptSpots(offline);
+    const { online, onWifi } = device();
+    const { unfinished, progress, error } = pack.store.getState();
+    const mayDownload = onWifi || unfinished?.onMobileData;
+    if (!online) return;
+    if (unfinished && progress && !mayDownload) pack.pause();
+    if (unfinished && mayDownload && error !== 'storage_full') {
+      pack.download({ places, onMobileData: unfinished.onMobileData });
+    } else await pack.checkServer();
+  });
+
+  const dropWithdrawn = coalesced(async () => {
+    // Before a whole sync, a spot that is missing may only be yet to come.
+    const isWhole = () => Boolean(device().summary.lastSyncedAt) && !device().syncing;
+    if (isWhole()) await photoCache.dropWithdrawn((ids) => readExisting(offline, ids), isWhole);
+    await photoCache.want(await readKeptSpots(offline));
+    fetchAhead();
+  });
+
+  const fetchAhead = coalesced(async () => {
+    const { online, onWifi } = device();
+    const { installed } = pack.store.getState();
+    // On mobile data, only for a driver who has asked for offline data.
+    if (!online || !(onWifi || installed)) return;
+    await Promise.all([photoCache.fetchAhead(), pack.deepen(await readKeptSpots(offline))]);
+  });
+
+  const forgetAccount = coalesced(photoCache.dropUnattached);
+  const stops = [
+    offline.store.subscribe((state, before) => {
+      const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
+      const { accountId } = before.session;
+      if (accountId && accountId !== state.session.accountId) forgetAccount();
+      if (changed('online', 'onWifi')) followConnection();
+      if (changed('online', 'onWifi', 'syncing', 'spotsVersion', 'favoriteIds', 'mySpotIds')) {
+        dropWithdrawn();
+      }
+    }),
+    pack.store.subscribe(({ progress, error }, before) => {
+      if (before.progress && !progress && !error) fetchAhead();
+    }),
+  ];
+  followConnection();
+  dropWithdrawn();
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,124 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DataBadge } from '../components/map/DataBadge';
+import { MapCanvas } from '../components/map/MapCanvas';
+import { MapControls } from '../components/map/MapControls';
+import { NearestSpots } from '../components/map/NearestSpots';
+import { PackOffer } from '../components/map/PackOffer';
+import { PreviewSheet } from '../components/map/PreviewSheet';
+import { ReturnCard } from '../components/spot/ReturnCard';
+import { Header } from '../components/ui/Header';
+import { IconButton } from '../components/ui/IconButton';
+import { Text } from '../components/ui/Text';
+import { useMapCamera } from '../hooks/useMapCamera';
+import { useMyLocation } from '../hooks/useMyLocation';
+import { usePins } from '../hooks/usePins';
+import { useScreenInsets } from '../hooks/useScreenInsets';
+import { withAccount } from '../navigation/withAccount';
+import { selectSpot, useMapStore } from '../stores/map';
+import { colors, sizes, space } from '../theme';
+
+const closePreview = () => selectSpot(null);
+
+function ListInPlaceOfMap({ place }) {
+  const { t } = useTranslation();
+  const header = (
+    <View>
+      <Text variant="muted">{t('map.unavailable')}</Text>
+      <DataBadge />
+      <ReturnCard />
+    </View>
+  );
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.list]}>
+      <NearestSpots key={place?.label} place={place ?? undefined} header={header} />
+    </View>
+  );
+}
+
+export function MapScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useScreenInsets();
+  const pins = usePins();
+  const { fix } = useMyLocation();
+  const filters = useMapStore((state) => state.filters);
+  const place = useMapStore((state) => state.place);
+  const selectedId = useMapStore((state) => state.selectedId);
+  const [initialView] = useState(() => useMapStore.getState().view);
+  const [isUnavailable, setUnavailable] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const { canvas, rememberView, goToMyLocation } = useMapCamera();
+  const selected =
+    selectedId && !isUnavailable ? pins.find(({ id }) => id === selectedId) : undefined;
+  const covered = selected ? Math.max(bottom, sheetHeight) : bottom;
+  const { lat, lon } = selected ?? {};
+
+  useEffect(() => {
+    if (lat !== undefined) canvas.current.keepInView({ lat, lon });
+  }, [canvas, lat, lon, covered]);
+
+  const addSpot = () => withAccount(() => navigation.navigate('SpotForm'));
+  return (
+    <View style={styles.screen}>
+      <Header
+        actions={
+          <IconButton
+            icon="add"
+            size={sizes.icon + space.sm}
+            label={t('map.addSpot')}
+            onPress={addSpot}
+          />
+        }
+      />
+      <MapCanvas
+        ref={canvas}
+        initialView={initialView}
+        pins={pins}
+        filters={filters}
+        selectedId={selectedId}
+        fix={fix}
+        place={place}
+        insets={{ top: top + sizes.touch, bottom: covered }}
+        onViewChange={rememberView}
+        onSelect={selectSpot}
+        onOpenStack={(point) => navigation.navigate('Nearby', point)}
+        onUnavailable={() => setUnavailable(true)}
+        onReady={() => setUnavailable(false)}
+      />
+      {isUnavailable ? (
+        <ListInPlaceOfMap place={place} />
+      ) : (
+        <MapControls onLocate={goToMyLocation} />
+      )}
+      {!isUnavailable && !selected && (
+        <View style={[styles.cards, { bottom: bottom + space.xl }]}>
+          <PackOffer />
+          <ReturnCard />
+        </View>
+      )}
+      {selected && (
+        <PreviewSheet
+          spotId={selected.id}
+          from={fix?.doubtful ? undefined : (fix ?? undefined)}
+          onClose={closePreview}
+          onHeight={setSheetHeight}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  list: { backgroundColor: colors.surface },
+  cards: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.content,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    pointerEvents: 'box-none',
+  },
+});

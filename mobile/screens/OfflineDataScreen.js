@@ -1,0 +1,111 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { DataCard } from '../components/offlineData/DataCard';
+import { PackCard } from '../components/offlineData/PackCard';
+import { Button } from '../components/ui/Button';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { usePackState } from '../hooks/usePackState';
+import { useSyncState } from '../hooks/useSyncState';
+import { confirm } from '../stores/dialog';
+import { clearOfflineData, downloadOfflineData, pack, photoCache } from '../stores/pack';
+import { showError } from '../stores/toast';
+import { colors } from '../theme';
+import { formatBytes, formatDateTime, formatNumber } from '../utils/format';
+import { describeError } from '../utils/problems';
+
+function SpotsCard() {
+  const { t } = useTranslation();
+  const { spotCount, bytes, lastSyncedAt, syncing, error } = useSyncState();
+  const age = lastSyncedAt
+    ? t('map.data.syncedAt', { time: formatDateTime(lastSyncedAt) })
+    : t('map.data.neverSynced');
+  return (
+    <DataCard
+      testID="spots-card"
+      icon="location-outline"
+      title={t('map.data.spots')}
+      summary={t('map.data.spotCount', {
+        count: spotCount,
+        number: formatNumber(spotCount),
+        size: formatBytes(bytes),
+      })}
+      notes={[syncing ? t('map.data.syncing') : age]}
+      problem={error && describeError(error)}
+      isReady={Boolean(lastSyncedAt)}
+    />
+  );
+}
+
+function PhotosCard() {
+  const { t } = useTranslation();
+  const { wanted, saved, bytes } = useStore(photoCache.store);
+  return (
+    <DataCard
+      testID="photos-card"
+      icon="image-outline"
+      title={t('map.data.photos')}
+      summary={
+        wanted ? t('map.data.photoCount', { saved, count: wanted }) : t('map.data.photosHint')
+      }
+      notes={[bytes > 0 && t('map.data.photoBytes', { size: formatBytes(bytes) })]}
+      isReady={wanted > 0 && saved === wanted}
+    />
+  );
+}
+
+export function OfflineDataScreen() {
+  const { t } = useTranslation();
+  const { progress, unfinished } = usePackState();
+  const [isAsking, setAsking] = useState(false);
+
+  useEffect(() => {
+    // With no answer, the card says that the size is unknown.
+    pack.checkServer().catch(() => {});
+  }, []);
+
+  async function download() {
+    setAsking(true);
+    await downloadOfflineData().catch(showError);
+    setAsking(false);
+  }
+
+  async function clear() {
+    const isSure = await confirm({
+      title: t('map.data.clearTitle'),
+      message: t('map.data.clearMessage'),
+      confirmTitle: t('map.data.clear'),
+      destructive: true,
+    });
+    if (isSure) await clearOfflineData().catch(showError);
+  }
+
+  return (
+    <Screen title={t('map.data.title')}>
+      <SpotsCard />
+      <PackCard />
+      <PhotosCard />
+      {!progress && <Button title={t('map.data.download')} busy={isAsking} onPress={download} />}
+      {Boolean(progress ?? unfinished) && (
+        <Button
+          variant="outline"
+          title={t('map.data.cancel')}
+          onPress={() => pack.cancel().catch(showError)}
+        />
+      )}
+      <View>
+        <Button
+          variant="plain"
+          color={colors.destructive}
+          title={t('map.data.clear')}
+          onPress={clear}
+        />
+        <Text variant="muted" centred>
+          {t('map.data.clearHint')}
+        </Text>
+      </View>
+    </Screen>
+  );
+}
