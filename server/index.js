@@ -32,7 +32,7 @@ const help = () =>
   [
     'Usage: free-parking-map [COMMAND]\n',
     ...Object.entries(COMMANDS).map(
-      ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(22)}${summary}`,
+      ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(25)}${summary}`,
     ),
   ].join('\n');
 

@@ -5,7 +5,12 @@ const STATUS_WORDS =
 
 /** «район Арбат» is «Арбат», and «Южный административный округ» is «Южный». */
 export function shortName(name) {
-  return name.replace(STATUS_WORDS, '').replace(/\s+/g, ' ').trim() || name;
+  return (
+    name
+      .replace(STATUS_WORDS, '')
+      .replace(/[\s"«»]+/g, ' ')
+      .trim() || name
+  );
 }
 
 /** Made from the name, so that the bundled districts and every import agree on it. */

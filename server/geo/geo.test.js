@@ -1,7 +1,7 @@
 import { findOverlaps } from '../testing/districtOverlaps.js';
 import { createNeighbourhood, importInto, NEIGHBOURHOOD } from '../testing/neighbourhood.js';
 import { startTestServer } from '../testing/testServer.js';
-import { districtIdOf } from './districtNames.js';
+import { districtIdOf, shortName } from './districtNames.js';
 
 const METRE = 1 / 111_195;
 
@@ -84,4 +84,8 @@ test.each([
   ['Фили-Давыдково', 'fili-davydkovo'],
 ])('the id of «%s» stays %s, which saved spots refer to', (name, id) => {
   expect(districtIdOf(name)).toBe(id);
+});
+
+test('a short name has neither status words nor quotation marks', () => {
+  expect(shortName('поселение "Мосрентген"')).toBe('Мосрентген');
 });

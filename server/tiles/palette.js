@@ -15,6 +15,9 @@ const BLENDS = [
   ['border', 'land', 1],
 ];
 
+// About a fifteenth of the way from black to white.
+const PASSABLE_ERROR = 900;
+
 const channelsOf = (name) => [...Buffer.from(COLOURS[name].slice(1), 'hex')];
 
 function shadesBetween([from, to, count]) {
@@ -28,29 +31,36 @@ function shadesBetween([from, to, count]) {
 
 const PALETTE = [...Object.keys(COLOURS).map(channelsOf), ...BLENDS.flatMap(shadesBetween)];
 const PIXELS = new Uint32Array(Uint8Array.from(PALETTE.flatMap((rgb) => [...rgb, 255])).buffer);
-const nearestPixels = new Map();
+const matches = new Map();
 
-function findNearest(pixel) {
+/** The nearest colour, and the others that could pass for this pixel. */
+function findMatch(pixel) {
   const [red, green, blue] = new Uint8Array(Uint32Array.of(pixel).buffer);
   const errors = PALETTE.map(([r, g, b]) => {
     const [dr, dg, db] = [r - red, g - green, b - blue];
     // A wrong hue along an edge shows more than a wrong brightness.
     return (dr + dg + db) ** 2 / 3 + 2 * ((dr - dg) ** 2 + (dg - db) ** 2 + (db - dr) ** 2);
   });
-  return PIXELS[errors.indexOf(Math.min(...errors))];
+  const least = Math.min(...errors);
+  const passable = least === 0 ? [] : PIXELS.filter((_, index) => errors[index] < PASSABLE_ERROR);
+  return { nearest: PIXELS[errors.indexOf(least)], passable: [...passable] };
 }
 
-/** Overwrites `rgba`. */
+/** Overwrites `rgba`. A pixel on a faint edge repeats a neighbour, which compresses far better. */
 export function encodePng(rgba) {
   const pixels = new Uint32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
-  let [previous, nearest] = [];
+  let [previous, match] = [];
   for (let index = 0; index < pixels.length; index++) {
     if (pixels[index] !== previous) {
       previous = pixels[index];
-      if (!nearestPixels.has(previous)) nearestPixels.set(previous, findNearest(previous));
-      nearest = nearestPixels.get(previous);
+      if (!matches.has(previous)) matches.set(previous, findMatch(previous));
+      match = matches.get(previous);
     }
-    pixels[index] = nearest;
+    const { nearest, passable } = match;
+    if (passable.length === 0) pixels[index] = nearest;
+    else if (passable.includes(pixels[index - 1])) pixels[index] = pixels[index - 1];
+    else if (passable.includes(pixels[index + 1])) pixels[index] = pixels[index + 1];
+    else pixels[index] = nearest;
   }
   return sharp(Buffer.from(rgba.buffer, rgba.byteOffset, rgba.length), {
     raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 },
