@@ -72,7 +72,7 @@ export function findHouse(text) {
 function partGap(one, other) {
   if (one === other) return 0;
   const apart = Math.abs((parseInt(one, 10) || 1) - (parseInt(other, 10) || 1));
-  return 1 + Math.min(apart, 9) / 10;
+  return 1 + apart / (apart + 10);
 }
 
 const OTHER_NUMBER_GAP = 10;

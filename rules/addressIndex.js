@@ -10,6 +10,10 @@ const MOST_RESULTS = 10;
 const WIDEST_GAP = 100;
 const SAME_STREET_METRES = 1000;
 
+// Without a town's name, a street beyond the border would pass for Moscow's.
+const areaLabel = ({ area, isOutside, kind }) =>
+  area || (isOutside && kind === 'street' ? 'Подмосковье' : '');
+
 const median = (values) => values.sort((one, other) => one - other)[values.length >> 1];
 
 /** Of `points`, the nearest to the middle of `crowd`. A stray house does not move a median. */
@@ -64,7 +68,9 @@ export function createAddressIndex() {
   }
 
   const resultOf = (name, { lat, lon, number }, match) => ({
-    address: [...new Set([name.area, labels.get(name), number?.label])].filter(Boolean).join(', '),
+    address: [...new Set([areaLabel(name), labels.get(name), number?.label])]
+      .filter(Boolean)
+      .join(', '),
     lat,
     lon,
     match,
