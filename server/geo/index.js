@@ -41,6 +41,7 @@ export async function createGeo({ db }) {
 
   return {
     version,
+    bundledVersion: bundled.version,
     currentDistricts,
 
     /** Inside a transaction, the answer stays true until it commits. */

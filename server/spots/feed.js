@@ -1,10 +1,13 @@
 import { epochTag, writeCursor } from './cursor.js';
 import { FEED_PAGE_BYTES, FEED_PAGE_SPOTS } from './limits.js';
 
+/** All that an empty delta needs, in one query, since that is by far the commonest call. */
 async function readHead(db) {
-  const [row] = await db.query('SELECT epoch, position, updated_at FROM feed');
-  const { epoch, position } = row;
-  return { epoch, tag: epochTag(epoch), position, time: row.updated_at.getTime() };
+  const [{ epoch, position, updated_at: updatedAt, version }] = await db.query(
+    'SELECT epoch, position, updated_at, (SELECT version FROM geo_import) FROM feed',
+  );
+  const time = updatedAt.getTime();
+  return { epoch, tag: epochTag(epoch), position, time, importVersion: version };
 }
 
 /** Times never fall as positions rise, so a time names a position. */
@@ -56,7 +59,7 @@ const entryJson = (row) =>
 
 /** One page of changes as JSON text, joined from the stored entries without parsing them. */
 export async function readFeedPage({ db, geo, now }, cursor) {
-  const [head, districtsVersion] = await Promise.all([readHead(db), geo.version()]);
+  const head = await readHead(db);
   const { position, reset } = await findStart(db, cursor, head);
   const rows = position < head.position ? await readEntries(db, position) : [];
   const last = rows.at(-1);
@@ -69,7 +72,7 @@ export async function readFeedPage({ db, geo, now }, cursor) {
     reset,
     serverTime: new Date(now()),
     epoch: head.epoch,
-    districtsVersion,
+    districtsVersion: head.importVersion ?? geo.bundledVersion,
   });
   return `{"spots":[${rows.map(entryJson).join(',')}],${rest.slice(1)}`;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../rules/index.js';
 import { addComment, addPhoto, addSpot, postCheck, syncFrom } from '../testing/actions.js';
+import { importInto } from '../testing/neighbourhood.js';
 import { startTestServer } from '../testing/testServer.js';
 import { FEED_PAGE_BYTES, FEED_PAGE_SPOTS } from './limits.js';
 import { publishSpots } from './publish.js';
@@ -88,6 +89,14 @@ test('a clock that steps back hides no change', async () => {
   server.clock.advance(HOUR_MS);
   expect((await sync(cursor)).spots).toEqual([after]);
   expect((await sync(before.updatedAt)).spots).toEqual([after]);
+});
+
+test('an import changes the districts’ version', async () => {
+  const before = await sync();
+  await importInto(server.services);
+  const { version } = (await server.guest.get('/districts')).body;
+  expect(version).not.toBe(before.districtsVersion);
+  expect((await sync(before.syncedAt)).districtsVersion).toBe(version);
 });
 
 describe('a plain ISO time', () => {
