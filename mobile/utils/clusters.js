@@ -4,7 +4,7 @@ import { curveCode, GRID, GRID_BITS } from './pinIndex.js';
 export const MAX_MARKERS = 150;
 const CELL_POINTS = 76;
 /** Markers whose centres are closer than this would cover each other. */
-export const MARKER_GAP_POINTS = 44;
+const MARKER_GAP_POINTS = 44;
 
 function firstRankFrom({ codes, count }, code) {
   let low = 0;

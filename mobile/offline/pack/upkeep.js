@@ -64,7 +64,9 @@ export function keepUpToDate({ offline, pack, photoCache }) {
       const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
       const { accountId } = before.session;
       if (accountId && accountId !== state.session.accountId) forgetAccount();
-      if (changed('online', 'onWifi')) followConnection();
+      // A short outage can stop a download without the app ever counting as offline.
+      const isRetryDue = changed('now') && pack.store.getState().error === 'network';
+      if (changed('online', 'onWifi') || isRetryDue) followConnection();
       if (changed('online', 'onWifi', 'syncing', 'spotsVersion', 'favoriteIds', 'mySpotIds')) {
         dropWithdrawn();
       }
