@@ -1,0 +1,216 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@free-parking-map/rules';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { randomUUID } from 'node:crypto';
+import { AppState } from 'react-native';
+import { signOut } from '../stores/session';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+  sync,
+} from '../testing/renderApp';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `freeparkingmap:/${path}`,
+  openURL: jest.fn(),
+}));
+
+const FREE = 'Still free';
+const PAID = 'Now paid or forbidden';
+const QUESTION = 'Was it still free?';
+
+const button = (name) => screen.getByRole('button', { name });
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const open = (spot) => navigate('SpotDetail', { spotId: spot.id });
+const ago = (ms) => new Date(Date.now() - ms).toISOString();
+const check = (driver, spot, verdict, createdAt) =>
+  driver.call('POST', `/spots/${spot.id}/checks`, { id: randomUUID(), verdict, createdAt });
+
+async function press(name, role = 'button') {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await pass(0);
+}
+
+/** Moves the clock as a sleeping phone sees it, and lets the app's next tick come. */
+async function sleep(ms) {
+  jest.setSystemTime(Date.now() + ms);
+  await pass(MINUTE_MS);
+}
+
+async function goThrough(...appStates) {
+  for (const appState of appStates) {
+    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+    await act(async () => listeners.forEach(([, listener]) => listener(appState)));
+  }
+}
+
+async function openAsDriver(spot = addSpot(), driver = addDriver()) {
+  await renderApp({ driver });
+  await open(spot);
+  return spot;
+}
+
+async function setOut() {
+  await press('Navigate');
+  await press('Yandex Maps');
+}
+
+function expectLimited() {
+  expect(screen.getByText('You can check again tomorrow')).toBeOnTheScreen();
+  expect(button(FREE)).toBeDisabled();
+  expect(button(PAID)).toBeDisabled();
+}
+
+beforeEach(() => {
+  // A Sunday, at noon in Moscow.
+  jest.useFakeTimers({ now: Date.parse('2027-01-03T09:00:00Z') });
+  openURL.mockReset().mockResolvedValue(true);
+});
+
+test('acceptance check 5: Rating', async () => {
+  const spot = await openAsDriver();
+  expect(screen.getByText('No ratings')).toBeOnTheScreen();
+  await press('4 stars', 'radio');
+  addDriver().call('PUT', `/spots/${spot.id}/rating`, { stars: 2 });
+  await press('5 stars', 'radio');
+  await sync();
+  expect(screen.getByText('3.5')).toBeOnTheScreen();
+  expect(screen.getByText('2 ratings')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: '5 stars' })).toBeChecked();
+});
+
+test('acceptance check 6: Check limit', async () => {
+  const spot = await openAsDriver();
+  await press(FREE);
+  expectLimited();
+  await pass(MINUTE_MS);
+  expect(fakeServer.db.checks).toHaveLength(1);
+
+  await restartApp();
+  await open(spot);
+  await sleep(23 * HOUR_MS);
+  expectLimited();
+  await sleep(HOUR_MS);
+  expect(button(FREE)).toBeEnabled();
+});
+
+test("a check on the driver's other phone starts the limit here", async () => {
+  const [spot, driver] = [addSpot(), addDriver()];
+  check(driver, spot, 'free');
+  await openAsDriver(spot, driver);
+  expectLimited();
+});
+
+test('a check can be undone for five seconds, and no longer', async () => {
+  await openAsDriver();
+  await press(PAID);
+  await pass(4500);
+  await press('Undo');
+  await pass(MINUTE_MS);
+  expect(fakeServer.db.checks).toEqual([]);
+  expect(screen.queryByRole('button', { name: 'Add a comment' })).toBeNull();
+
+  await press(PAID);
+  await pass(5000);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  await pass(MINUTE_MS);
+  expect(fakeServer.db.checks).toMatchObject([{ verdict: 'paid_or_forbidden' }]);
+  expect(button('Photo of the sign')).toBeOnTheScreen();
+});
+
+test('"Reported paid" lapses offline, and the history names nobody', async () => {
+  const author = addDriver({ displayName: 'The author' });
+  const spot = addSpot({ createdAt: ago(100 * DAY_MS) }, author);
+  for (const driver of [author, addDriver(), addDriver()]) {
+    check(driver, spot, 'paid_or_forbidden', ago(60 * DAY_MS - HOUR_MS));
+  }
+  await openAsDriver(spot);
+  await setOnline(false);
+  expect(screen.getByText('Reported paid')).toBeOnTheScreen();
+  const history = within(screen.getByTestId('check-history'));
+  expect(history.getAllByText(/^Wednesday,? 4 Nov 2026$/)).toHaveLength(3);
+  expect(history.getByText(`${PAID} · by the author`)).toBeOnTheScreen();
+  expect(history.queryByText(/Test driver|The author/)).toBeNull();
+
+  await sleep(2 * HOUR_MS);
+  expect(screen.queryByText('Reported paid')).toBeNull();
+  expect(screen.getByText('Found paid or forbidden 60 days ago')).toBeOnTheScreen();
+});
+
+describe('the question after a trip', () => {
+  test('waits until the driver has left the app and come back', async () => {
+    await openAsDriver();
+    await setOut();
+    // iOS goes inactive for its own "Open in…" prompt.
+    await goThrough('inactive', 'active');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    await goThrough('background', 'active');
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+    await open(addSpot());
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('survives a kill, and is asked once', async () => {
+    await openAsDriver();
+    await setOut();
+    await restartApp();
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+    await restartApp();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test("is not asked on Monday about Sunday's parking", async () => {
+    await openAsDriver();
+    await setOut();
+    await goThrough('background');
+    await sleep(13 * HOUR_MS);
+    await goThrough('active');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('is not asked when no navigator opened', async () => {
+    openURL.mockRejectedValue(new Error('Unable to open URL'));
+    await openAsDriver();
+    await setOut();
+    expect(screen.getByText(/Copy the coordinates instead/)).toBeOnTheScreen();
+    await goThrough('background', 'active');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+});
+
+describe('the comment field', () => {
+  const field = () => screen.getByLabelText('Your comment');
+
+  test('keeps its text through a refusal and a kill', async () => {
+    const spot = await openAsDriver();
+    await press('Write a comment');
+    await press('Send');
+    expect(screen.getByText('Fill this in')).toBeOnTheScreen();
+    await userEvent.paste(field(), '🚗'.repeat(1001));
+    await press('Send');
+    expect(screen.getByText('Use at most 1000 characters')).toBeOnTheScreen();
+
+    await restartApp();
+    await open(spot);
+    await press(/Continue your comment/);
+    expect(field()).toHaveDisplayValue('🚗'.repeat(1001));
+    await userEvent.paste(field(), '🚗'.repeat(1000));
+    await press('Send');
+    expect(fakeServer.db.comments).toMatchObject([{ text: '🚗'.repeat(1000) }]);
+  });
+
+  test("does not show one driver's draft to the next", async () => {
+    await openAsDriver();
+    await press('Write a comment');
+    await userEvent.paste(field(), 'Код от шлагбаума');
+    await act(signOut);
+    expect(screen.queryByText('Код от шлагбаума')).toBeNull();
+    expect(button('Write a comment')).toBeOnTheScreen();
+  });
+});
