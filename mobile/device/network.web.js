@@ -8,7 +8,11 @@ export const network = {
   watch(listener) {
     const report = () => listener({ onWifi: navigator.connection?.type === 'wifi' });
     report();
-    return listen(window, ['online', 'offline'], report);
+    const stops = [
+      listen(window, ['online', 'offline'], report),
+      navigator.connection && listen(navigator.connection, ['change'], report),
+    ];
+    return () => stops.forEach((stop) => stop?.());
   },
   watchForeground: (listener) =>
     listen(document, ['visibilitychange'], () => !document.hidden && listener()),

@@ -1,7 +1,106 @@
-import { render, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { resetStores } from 'zustand';
+import { createFakeServer } from '../api/fakeServer';
+import { FAKE_CODE } from '../api/fakeServer/accounts';
+import { http } from '../api/http';
 import { App } from '../App';
+import { tokenStore } from '../device/token';
+import { navigationRef } from '../navigation/navigationRef';
+import { queryClient } from '../stores/queryClient';
+import { offline } from '../stores/runtime';
+import { useSettings } from '../stores/settings';
+import { fileSystem } from './doubles/fileSystem';
+import { setConnection } from './doubles/netInfo';
+import { keychain } from './doubles/secureStore';
+import { seedingFor } from './seed';
 
-export async function renderApp() {
-  render(<App />);
-  await screen.findByRole('button', { name: 'I understand' });
+// The first and last bytes of each format, which is all that the app checks.
+const JPEG = [0xff, 0xd8, 0xff, 0xe0, 0xff, 0xd9];
+const PNG = [...Buffer.from('89504e470d0a1a0a0000000049454e44ae426082', 'hex')];
+
+/** New for each test. A test may replace any of its `routes`, such as 'GET /reverse'. */
+export const fakeServer = { codeFor: () => FAKE_CODE };
+export const { addDriver, addSpot } = seedingFor(() => fakeServer);
+
+let isOnline;
+let view;
+
+function whileOnline(answer) {
+  return async (...args) => {
+    if (!isOnline) throw new Error('Network Error');
+    return answer(...args);
+  };
 }
+
+http.defaults.adapter = whileOnline((config) => fakeServer.adapter(config));
+
+beforeEach(() => {
+  Object.assign(fakeServer, createFakeServer({ newId: randomUUID }));
+  isOnline = true;
+  setConnection('wifi');
+  AsyncStorage.disk.values.clear();
+  keychain.entries.clear();
+  fileSystem.reset();
+  fileSystem.serve = whileOnline((url) => ({ status: 200, bytes: /\.png/.test(url) ? PNG : JPEG }));
+});
+
+/** Lets pending promises, and so every call to the doubles, finish. */
+const settle = () => act(() => new Promise(jest.requireActual('node:timers').setImmediate));
+
+async function closeApp() {
+  view?.unmount();
+  view = undefined;
+  AsyncStorage.disk.writesLeft = Infinity;
+  await settle();
+  // Resetting a persisted store writes to the disk, which closing an app does not.
+  const stored = new Map(AsyncStorage.disk.values);
+  await offline.stop();
+  resetStores();
+  queryClient.clear();
+  await settle();
+  AsyncStorage.disk.values = stored;
+}
+
+afterEach(closeApp);
+
+async function openApp() {
+  view = render(<App />);
+  await settle();
+  await screen.findAllByRole('button', {}, { timeout: 30_000 });
+  await settle();
+}
+
+export async function setOnline(online, connection = online ? 'wifi' : 'none') {
+  isOnline = online;
+  act(() => setConnection(connection));
+  await settle();
+}
+
+/**
+ * The whole app on the fake server, after its first sync. `driver` is signed in, and `fresh`
+ * stops at the disclaimer.
+ */
+export async function renderApp({ driver, fresh, online = true, language = 'en' } = {}) {
+  useSettings.setState({ disclaimerAccepted: !fresh, language });
+  if (driver) await tokenStore.write(driver.token);
+  await setOnline(online);
+  await openApp();
+}
+
+/** Closes the app and opens it again, with only what it had stored. */
+export async function restartApp() {
+  await closeApp();
+  await openApp();
+}
+
+export async function navigate(name, params) {
+  act(() => navigationRef.navigate(name, params));
+  await settle();
+}
+
+export const sync = () => act(() => offline.syncNow());
+
+// Waiting is by condition, so only a failing test meets this limit, however slow the machine.
+configure({ asyncUtilTimeout: 15_000 });

@@ -26,3 +26,14 @@ jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-image-manipulator', () => require('./doubles/imageManipulator'));
 jest.mock('expo-location', () => require('./doubles/location'));
 jest.mock('react-native-maps', () => require('./doubles/maps'));
+jest.mock('zustand', () => require('./doubles/zustand'));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      version: '1.0.0',
+      extra: { apiUrl: 'https://api.example.org', hasGoogleMapsKey: true, build: {} },
+    },
+  },
+}));

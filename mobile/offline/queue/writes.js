@@ -126,7 +126,7 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
 
     deleteSpot: (id) => erase('deleteSpot', id, id),
 
-    async check({ id: spotId, lat, lon }, verdict) {
+    async check({ id: spotId, lat, lon }, verdict, { canUndo = true } = {}) {
       const payload = parseInput(checkSchema, {
         id: newId(),
         verdict,
@@ -145,7 +145,7 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
         const older = unsent.filter((other) => other.kind === 'check' && other.spotId === spotId);
         op = {
           ...make('check', spotId, payload),
-          wait: { from: timers.now(), ms: UNDO_HOLD_MS },
+          ...(canUndo && { wait: { from: timers.now(), ms: UNDO_HOLD_MS } }),
           displaced: older.map(({ displaced, ...other }) => other),
         };
         return { put: [op], remove: older };
