@@ -14,11 +14,7 @@ export function useLeaveGuard(draft, editor) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [exit, setExit] = useState(null);
-  // The guard is lifted by a render, so the navigation has to wait for one.
   const leaveBy = (navigate) => setExit({ navigate });
-  useEffect(() => {
-    exit?.navigate();
-  }, [exit]);
 
   const askAndLeaveBy = useOneAtATime(async (navigate) => {
     if (!hasUnsavedWork(editor.read())) return leaveBy(navigate);
@@ -39,6 +35,11 @@ export function useLeaveGuard(draft, editor) {
     if (isBack && draft.step === 2) editor.adjust({ step: 1 });
     else askAndLeaveBy(() => navigation.dispatch(action));
   });
+
+  // The guard is lifted by a render and its effects, so the navigation comes after them.
+  useEffect(() => {
+    exit?.navigate();
+  }, [exit]);
 
   return { close: () => askAndLeaveBy(goBack), leaveBy, isLeaving: Boolean(exit) };
 }
