@@ -30,7 +30,7 @@ function replaceData({ addresses = [], places = [] }) {
 const geocode = async (q) =>
   (await server.guest.get('/geocode').query({ q }).expect(200)).body.results;
 const addressesFor = async (q) => (await geocode(q)).map(({ address }) => address);
-const inKhamovniki = (street, house) => ({ street, house, district_id: 'khamovniki' });
+const inKhamovniki = (street, house) => ({ street, house, district_id: 'hamovniki' });
 
 test('before any import there are no results', async () => {
   expect(await geocode('Усачёва 29')).toEqual([]);
@@ -39,7 +39,7 @@ test('before any import there are no results', async () => {
 test('a guest finds houses and stations, and each import replaces what is found', async () => {
   await replaceData({
     addresses: [{ ...inKhamovniki('улица Усачёва', '29 к2'), lat: 55.72412, lon: 37.56341 }],
-    places: [{ kind: 'metro', name: 'Спортивная', district_id: 'khamovniki' }],
+    places: [{ kind: 'metro', name: 'Спортивная', district_id: 'hamovniki' }],
   });
   expect(await geocode('ул. усачева, д. 29, корп. 2')).toEqual([
     { address: 'улица Усачёва, 29 к2', lat: 55.72412, lon: 37.56341, match: 'house' },

@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fill, press } from '../testing/forms';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+  sync,
+} from '../testing/renderApp';
+
+const EMPTY = 'Tap the heart on a spot to save it';
+
+const openTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
+
+test('acceptance check 11: Guest action', async () => {
+  const spot = addSpot();
+  const driver = addDriver();
+  await renderApp();
+  await navigate('SpotDetail', { spotId: spot.id });
+
+  await press('Add to favourites');
+  await fill('E-mail', driver.email);
+  await press('Send me a code');
+  await fill('Code from the e-mail', fakeServer.codeFor(driver.email));
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+  await press('Back');
+  openTab('Favourites');
+
+  expect(await screen.findByText(spot.address)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(driver.call('GET', '/favorites').favorites).toMatchObject([{ spotId: spot.id }]),
+  );
+});
+
+test('favourites from another device show offline with their badge, until the spot is deleted', async () => {
+  const [author, driver] = [addDriver(), addDriver()];
+  const spot = addSpot({}, author);
+  driver.call('PUT', `/favorites/${spot.id}`);
+  await renderApp({ driver });
+  await sync();
+  await setOnline(false);
+  await restartApp();
+  openTab('Favourites');
+  expect(await screen.findByText(spot.address)).toBeOnTheScreen();
+  expect(screen.getByText(/not yet confirmed$/)).toBeOnTheScreen();
+
+  author.call('DELETE', `/spots/${spot.id}`);
+  await setOnline(true);
+  await sync();
+  expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
+});
