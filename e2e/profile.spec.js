@@ -69,11 +69,18 @@ test('a name and an avatar changed offline survive a restart, and are sent', asy
   await expect(phone.page.getByTestId('avatar')).toBeVisible();
   await expect(row(phone, /^Waiting to send/)).toContainText('2');
 
+  const download = phone.page.waitForResponse(/\/avatars\//);
   await phone.goOnline();
+  await download;
   await expect(phone.text('pending')).toHaveCount(0);
   await expect.poll(readAvatarUrl).not.toBeNull();
   expect((await readSpot(server.guest, spot)).authorName).toBe('Early bird');
+  await expect(phone.page.getByTestId('avatar')).toBeVisible();
+  await phone.goOffline();
+  await phone.page.reload();
+  await expect(phone.page.getByTestId('avatar')).toBeVisible();
 
+  await phone.goOnline();
   await phone.button('Change avatar').click();
   await answer(phone, 'Remove picture');
   await expect(phone.button('Add an avatar')).toContainText('EB');

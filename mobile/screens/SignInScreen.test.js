@@ -1,0 +1,102 @@
+import { Refusal } from '@free-parking-map/rules';
+import { screen } from '@testing-library/react-native';
+import { keychain } from '../testing/doubles/secureStore';
+import { fieldOf, fill, press, see } from '../testing/forms';
+import { addDriver, fakeServer, navigate, renderApp, restartApp } from '../testing/renderApp';
+
+const CODE = 'Code from the e-mail';
+const EMAIL = 'driver@example.org';
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Gives a function that lists the bodies sent to this route from now on. */
+function watch(route) {
+  const spy = jest.spyOn(fakeServer.routes, route);
+  return () => spy.mock.calls.map(([, { body }]) => body);
+}
+
+async function openSignIn() {
+  await navigate('Tabs', { screen: 'Profile' });
+  await press('Sign in');
+}
+
+async function askForCode() {
+  await renderApp();
+  await openSignIn();
+  await fill('E-mail', ' Driver@Example.org ');
+  await press('Send me a code');
+}
+
+test('a pasted code signs in after a restart, with the device that asked for it', async () => {
+  const [asked, tried] = [watch('POST /auth/code'), watch('POST /auth/verify')];
+  await askForCode();
+  await fieldOf(CODE);
+  await restartApp();
+  await openSignIn();
+  expect((await fieldOf(CODE)).props).toMatchObject({
+    autoComplete: 'one-time-code',
+    inputMode: 'numeric',
+  });
+
+  await fill(CODE, `Your sign-in code: ${fakeServer.codeFor(EMAIL)}`);
+
+  await see(/Member since/);
+  expect(asked()).toEqual([{ email: EMAIL, language: 'en', deviceId: expect.any(String) }]);
+  expect(tried()).toMatchObject([{ email: EMAIL, deviceId: asked()[0].deviceId }]);
+  expect([...keychain.entries.values()]).toEqual([...fakeServer.db.tokens.keys()]);
+});
+
+test('a wrong code is tried once, and a new one is offered after a minute', async () => {
+  const [asked, tried] = [watch('POST /auth/code'), watch('POST /auth/verify')];
+  await askForCode();
+  await fill(CODE, '111111');
+  await see(/This code is wrong/);
+  await fill(CODE, '1111111');
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+
+  const realNow = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 60_000);
+  await press('Send a new code');
+
+  await see(/a new code in \d+ s/);
+  expect([asked().length, tried().length]).toEqual([2, 1]);
+  expect(screen.queryByText(/This code is wrong/)).toBeNull();
+});
+
+test('a refusal is explained, keeps the address, and leaves the password as a way in', async () => {
+  addDriver({ email: EMAIL, displayName: 'Night owl' }).call('PUT', '/me/password', {
+    password: ' мой двор ',
+  });
+  fakeServer.routes['POST /auth/code'] = () => {
+    throw new Refusal('rate_limited', 'Too many', { retryAfterSeconds: 600 });
+  };
+  await askForCode();
+  await see('Too many tries. Try again in 10 min.');
+
+  await press('Use a password');
+  await fill('Password', ' мой двор ');
+  await press('Sign in');
+
+  expect(await see('Night owl')).toBeTruthy();
+});
+
+test('a new driver is asked for a name once, when back on the map', async () => {
+  await renderApp();
+  await navigate('About');
+  await navigate('SignIn');
+  await fill('E-mail', EMAIL);
+  await press('Send me a code');
+  await fill(CODE, fakeServer.codeFor(EMAIL));
+  await see('What others see');
+  expect(screen.queryByText(/Others see you as/)).toBeNull();
+
+  await press('Back');
+  await press('Choose a name');
+  await press('Later');
+  await restartApp();
+
+  expect(screen.queryByText(/Others see you as/)).toBeNull();
+  await navigate('Tabs', { screen: 'Profile' });
+  await see(/^Driver \d+$/);
+  expect(screen.queryByLabelText('Display name')).toBeNull();
+});
