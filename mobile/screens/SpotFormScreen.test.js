@@ -8,7 +8,14 @@ import { fileSystem } from '../testing/doubles/fileSystem';
 import { picker } from '../testing/doubles/imagePicker';
 import { gps, resetGps } from '../testing/doubles/location';
 import { dragMapTo, mapView } from '../testing/doubles/maps';
-import { addDriver, addSpot, navigate, renderApp, restartApp } from '../testing/renderApp';
+import {
+  addDriver,
+  addSpot,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '../testing/renderApp';
 
 const HERE = { lat: 55.72412, lon: 37.56341 };
 const north = (metres) => ({ ...HERE, lat: HERE.lat + metres / 111_195 });
@@ -227,6 +234,18 @@ test('bad input and a failed save are explained, and the form keeps its contents
   await screen.findByText(/the phone is out of space/);
   await press('Save');
   await expectOnServer([{ description: '🚗'.repeat(500), photos: [{ status: 'ready' }] }]);
+});
+
+test('an unsent photo shows how far its upload has come', async () => {
+  await start();
+  await setOnline(false);
+  await reachDetails();
+  await addPhotos(1);
+  await press('Save');
+  await screen.findByRole('button', { name: 'Still free' });
+  const { id } = offline.store.getState().pendingOps.find(({ kind }) => kind === 'photo');
+  act(() => offline.store.setState({ progress: { [id]: 0.4 } }));
+  expect(screen.getByRole('progressbar', { name: 'Sending 40%' })).toBeOnTheScreen();
 });
 
 test('a refused camera leads to the system settings', async () => {
