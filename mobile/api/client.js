@@ -20,6 +20,9 @@ function readAnswer({ status, data }) {
  * error that has a `code`. `onAnswer` hears of each sign that our own server is working.
  */
 export function createClient({ http, timers, signal: lifetime, onAnswer }) {
+  const open = new Set();
+  lifetime.addEventListener('abort', () => open.forEach((abort) => abort()));
+
   return async function request({
     method,
     path,
@@ -39,8 +42,9 @@ export function createClient({ http, timers, signal: lifetime, onAnswer }) {
       timer = timers.setTimeout(abort, TIMEOUT_MS);
       onProgress?.(progress ?? 0);
     }
-    const signals = signal ? [lifetime, signal] : [lifetime];
-    signals.forEach((one) => (one.aborted ? abort() : one.addEventListener('abort', abort)));
+    if (lifetime.aborted || signal?.aborted) abort();
+    open.add(abort);
+    signal?.addEventListener('abort', abort);
 
     try {
       const response = await http
@@ -60,7 +64,8 @@ export function createClient({ http, timers, signal: lifetime, onAnswer }) {
       return answer;
     } finally {
       timers.clearTimeout(timer);
-      signals.forEach((one) => one.removeEventListener('abort', abort));
+      open.delete(abort);
+      signal?.removeEventListener('abort', abort);
     }
   };
 }

@@ -7,13 +7,15 @@ const DEVICES = 3;
 const pickFrom = (items, number) => items[number % items.length];
 
 /**
- * Each gives `[subject, value, write]`, or nothing if it does not apply. A subject is one thing
- * that a driver can set, named as `observe` names it; an undefined value means "gone".
+ * Each gives `[subject, value, write, photoSubject?]`, or nothing if it does not apply. A subject is
+ * one thing that a driver can set, as `observe` names it; an undefined value means "gone".
  */
 const WRITES = {
   createSpot({ device, mark }) {
     const spot = newSpot({ description: mark });
-    return [`spot ${spot.id}`, mark, (writes) => writes.createSpot(spot, [device.takePhoto()])];
+    const photo = device.takePhoto();
+    const write = (writes) => writes.createSpot(spot, [photo]);
+    return [`spot ${spot.id}`, mark, write, `photo ${spot.id} ${photo.id}`];
   },
   editSpot: ({ ownSpot: spot, mark }) =>
     spot && [`spot ${spot.id}`, mark, (writes) => writes.editSpot(spot.id, { description: mark })],
@@ -121,7 +123,7 @@ async function play(step, mark, { devices, drivers, ledger }) {
   const { session, pins, activity } = device.state();
   const spots = pins.filter(({ authorId }) => drivers.some(({ id }) => id === authorId));
   const { accountId } = session;
-  const [subject, value, write] =
+  const [subject, value, write, photoSubject] =
     (accountId &&
       WRITES[action]({
         device,
@@ -137,10 +139,14 @@ async function play(step, mark, { devices, drivers, ledger }) {
     [];
   if (!write) return;
   const entry = { accountId, device, subject, value, isSaved: false };
-  ledger.push(entry);
+  const entries = [
+    entry,
+    ...(photoSubject ? [{ ...entry, subject: photoSubject, value: true }] : []),
+  ];
+  ledger.push(...entries);
   await device.unlessKilled(
     write(device.writes).then(
-      () => (entry.isSaved = true),
+      () => entries.forEach((saved) => (saved.isSaved = true)),
       (error) => expect(error.code).toBe('check_too_soon'),
     ),
   );
@@ -216,6 +222,10 @@ export async function simulate(backend, steps) {
     }
   }
   const stuck = flagged.filter((op) => op.state === 'pending');
-  const failedSpotIds = flagged.filter((op) => op.state !== 'pending').map((op) => op.spotId);
+  const failed = flagged.filter((op) => op.state !== 'pending');
+  const failedSpotIds = failed.map((op) => op.spotId);
+  failed.forEach((op) =>
+    expect(['not_found', 'check_too_soon', 'network']).toContain(op.lastError),
+  );
   expect(stuck.filter((op) => !failedSpotIds.includes(op.spotId))).toEqual([]);
 }

@@ -1,0 +1,45 @@
+import { fileSystem } from '../testing/doubles/fileSystem';
+import { files } from './files';
+
+const URL = 'https://api.example.org/tile.png';
+
+beforeEach(() => fileSystem.reset());
+
+test('a kept file survives a cache purge and a move of the documents directory', async () => {
+  await files.keep(fileSystem.addToCache('picked.jpg', [1, 2, 3]), 'outbox/one.jpg');
+  fileSystem.purgeCache();
+  fileSystem.moveDocuments();
+  expect(await files.list('outbox')).toEqual([{ path: 'outbox/one.jpg', bytes: 3 }]);
+  expect((await files.uploadPart('outbox/one.jpg')).uri).toBe(
+    `${fileSystem.documents}outbox/one.jpg`,
+  );
+  expect(files.plainPath('outbox')).toMatch(/^\/container \d+\/Documents\/outbox$/);
+});
+
+test.each([
+  ['an error status', { status: 404 }, { status: 404 }],
+  ['a cut connection', { status: 200, bytes: [9], cutOff: true }, { code: 'network' }],
+  ["a captive portal's page", { status: 200, bytes: [60] }, { code: 'network' }],
+])('a download that meets %s leaves the old file and nothing else', async (name, answer, error) => {
+  fileSystem.serve = async () => ({ status: 200, bytes: [9, 9] });
+  expect(await files.download(URL, 'tiles/1/2/3')).toBe(2);
+  fileSystem.serve = async () => answer;
+  const isValid = (bytes) => bytes[0] === 9;
+  await expect(files.download(URL, 'tiles/1/2/3', { isValid })).rejects.toMatchObject(error);
+  expect([...fileSystem.files.values()]).toEqual([Uint8Array.of(9, 9)]);
+});
+
+test('a download on a full disk says so', async () => {
+  fileSystem.serve = async () => ({ status: 200, bytes: [9] });
+  fileSystem.isFull = true;
+  await expect(files.download(URL, 'tiles/1')).rejects.toMatchObject({ code: 'storage_full' });
+});
+
+test('remove takes a file, a directory, or nothing', async () => {
+  for (const path of ['a/one', 'a/b/two', 'ab/three']) {
+    await files.keep(fileSystem.addToCache('picked', [1]), path);
+  }
+  for (const path of ['a/one', 'a/b', 'missing']) await files.remove(path);
+  expect(await files.list('a')).toEqual([]);
+  expect(await files.exists('ab/three')).toBe(true);
+});
