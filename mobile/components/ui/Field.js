@@ -22,6 +22,7 @@ export function Field({
   onFocus,
   onBlur,
   style,
+  inputStyle,
   ...props
 }) {
   const [focused, setFocused] = useState(false);
@@ -55,7 +56,7 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, multiline && styles.lines]}
+          style={[styles.input, multiline && styles.lines, inputStyle]}
           {...props}
         />
         {trailing}

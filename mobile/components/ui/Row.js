@@ -5,10 +5,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A hairline row with a chevron. `value` stands at the right; `children` go under the title. */
-export function Row({ icon, title, detail, value, destructive, children, ...props }) {
+export function Row({ icon, title, detail, value, destructive, children, style, ...props }) {
   const color = destructive ? colors.destructive : undefined;
   return (
-    <Touchable style={styles.row} {...props}>
+    <Touchable style={[styles.row, style]} {...props}>
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.words}>
         <Text color={color}>{title}</Text>
