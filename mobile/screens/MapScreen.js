@@ -52,6 +52,8 @@ export function MapScreen({ navigation }) {
   const selected =
     selectedId && !isUnavailable ? pins.find(({ id }) => id === selectedId) : undefined;
   const covered = selected ? Math.max(bottom, sheetHeight) : bottom;
+  // A selected pin stays clear of the chips and the badge, with its own height to spare.
+  const controlRows = selected ? 3 : 1;
   const { lat, lon } = selected ?? {};
 
   useEffect(() => {
@@ -79,7 +81,7 @@ export function MapScreen({ navigation }) {
         selectedId={selectedId}
         fix={fix}
         place={place}
-        insets={{ top: top + sizes.touch, bottom: covered }}
+        insets={{ top: top + controlRows * sizes.touch, bottom: covered }}
         onViewChange={rememberView}
         onSelect={selectSpot}
         onOpenStack={(point) => navigation.navigate('Nearby', point)}

@@ -10,9 +10,8 @@ export const NOTICE_MS = 7000;
 // A driver has moved on by then, so distances from the old position would mislead.
 const FIX_LIFE_MS = 5 * 60 * 1000;
 
-export const useLocationStore = create(() => ({ fix: null, status: 'idle' }));
+export const useLocationStore = create(() => ({ fix: null, status: 'idle', lastTrusted: null }));
 
-let lastTrusted = null;
 let expiry;
 
 async function findFix(ask) {
@@ -23,8 +22,8 @@ async function findFix(ask) {
   useLocationStore.setState({ status: 'locating' });
   const position = await readPosition({ ask });
   if (!position) return { status: 'unavailable' };
-  const doubt = fixDoubt(position, lastTrusted);
-  if (!doubt) lastTrusted = position;
+  const doubt = fixDoubt(position, useLocationStore.getState().lastTrusted);
+  if (!doubt) useLocationStore.setState({ lastTrusted: position });
   return { status: 'located', fix: { ...position, doubt, doubtful: Boolean(doubt) } };
 }
 

@@ -1,0 +1,108 @@
+import { MOSCOW_CENTRE } from '@free-parking-map/rules';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { gps, resetGps } from '../testing/doubles/location';
+import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
+import { addSpot, renderApp, restartApp, setOnline } from '../testing/renderApp';
+
+const OSTANKINO = { lat: 55.81, lon: 37.61 };
+const press = (name, role = 'button') =>
+  act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+beforeEach(() => {
+  resetGps();
+  maps.becomesReady = true;
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe('with the clock in hand', () => {
+  beforeEach(() =>
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] }),
+  );
+  afterEach(() => jest.useRealTimers());
+
+  test('a map that never becomes ready gives way to the list', async () => {
+    maps.becomesReady = false;
+    const spot = addSpot();
+    await renderApp();
+    expect(screen.queryByText(spot.address)).toBeNull();
+    await wait(12_000);
+    expect(await screen.findByText(spot.address)).toBeTruthy();
+  });
+
+  test('a slow fix does not move a map that the driver has moved', async () => {
+    Object.assign(gps, { status: 'granted', lastKnown: MOSCOW_CENTRE });
+    await renderApp();
+    await press('My location');
+    dragMapTo(OSTANKINO);
+    await wait(10_000);
+    expect(screen.getByTestId('my-location')).toBeTruthy();
+    expect(mapView()).toMatchObject(near(OSTANKINO));
+  });
+
+  test('"My location" goes to the driver, and does not follow a jump', async () => {
+    Object.assign(gps, { answer: 'granted', position: OSTANKINO });
+    await renderApp();
+    await press('My location');
+    expect(mapView()).toEqual({ ...near(OSTANKINO), zoom: expect.closeTo(16) });
+    gps.position = { lat: 55.97, lon: 37.41 };
+    await press('My location');
+    expect(screen.getByText(/has jumped/)).toBeTruthy();
+    expect(mapView()).toMatchObject(near(OSTANKINO));
+  });
+});
+
+test('acceptance check 1: First launch', async () => {
+  addSpot();
+  await renderApp({ fresh: true, online: false });
+  await press('I understand');
+  expect(await screen.findByText('No offline data yet')).toBeTruthy();
+  expect(screen.queryAllByTestId(/^(pin-|cluster)/)).toEqual([]);
+});
+
+test('a cluster zooms in, and a pin opens its preview', async () => {
+  const [spot] = [addSpot(), addSpot()];
+  await renderApp();
+  await press('2 spots');
+  await act(async () => void fireEvent.press(screen.getByTestId(`pin-${spot.id}`)));
+  expect(within(await screen.findByTestId('spot-preview')).getByText(spot.address)).toBeTruthy();
+});
+
+test('the view and the filters outlive the app', async () => {
+  const street = addSpot({ ...OSTANKINO, kind: 'street' });
+  addSpot({ ...OSTANKINO, kind: 'park', allowDuplicate: true });
+  await renderApp();
+  dragMapTo({ ...OSTANKINO, zoom: 15 });
+  await press('Street', 'checkbox');
+  await restartApp();
+  expect(mapView()).toEqual({ ...near(OSTANKINO), zoom: expect.closeTo(15) });
+  expect(screen.getByTestId(`pin-${street.id}`)).toBeTruthy();
+});
+
+test('location is asked for at the first tap, and a refusal leaves the city in view', async () => {
+  await renderApp();
+  expect(gps.asked).toBe(0);
+  await press('My location');
+  expect(screen.getByText(/Location is not allowed/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeTruthy();
+  expect(mapView()).toMatchObject(near(MOSCOW_CENTRE));
+});
+
+test('without a Google key, Android lists the spots and iOS draws the map', async () => {
+  jest.replaceProperty(Constants.expoConfig.extra, 'hasGoogleMapsKey', false);
+  const spot = addSpot();
+  await renderApp();
+  const isAndroid = Platform.OS === 'android';
+  await waitFor(() => expect(screen.queryByText(spot.address) !== null).toBe(isAndroid));
+  expect(screen.queryByTestId('map') === null).toBe(isAndroid);
+});
+
+test('offline with no pack, the badge says so and leads to Offline data', async () => {
+  await renderApp();
+  await setOnline(false);
+  await press(/^Offline · no map downloaded · synced just now/);
+  expect(screen.getByText('Not downloaded')).toBeTruthy();
+});

@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Image } from 'react-native';
+import { fileSystem } from '../testing/doubles/fileSystem';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+  sync,
+} from '../testing/renderApp';
+import { createTileServer } from '../testing/tileServer';
+
+let tiles;
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+};
+const packIsReady = () => within(screen.getByTestId('pack-card')).findByLabelText('Ready');
+const photoFiles = () => [...fileSystem.files.keys()].filter((uri) => uri.includes('/photos/'));
+
+function addFavouriteWithPhoto(driver) {
+  const author = addDriver();
+  const spot = addSpot({}, author);
+  const form = new FormData();
+  form.append('id', randomUUID());
+  form.append('spotId', spot.id);
+  const photo = author.call('POST', '/photos', form);
+  driver.call('PUT', `/favorites/${spot.id}`);
+  return { spot, photo, author };
+}
+
+beforeEach(() => {
+  tiles = createTileServer();
+  fileSystem.serve = tiles.serve;
+  for (const path of ['/tiles/pack.json', '/tiles/names.json']) {
+    fakeServer.routes[`GET ${path}`] = () => tiles.get(path);
+  }
+});
+
+test('acceptance check 8: Offline read', async () => {
+  const driver = addDriver();
+  const { spot } = addFavouriteWithPhoto(driver);
+  await renderApp({ driver });
+  await press('Download');
+  await navigate('OfflineData');
+  await packIsReady();
+  await screen.findByText('1 of 1 photo of favourites and your spots');
+
+  tiles.answer = () => Promise.reject(new Error('Airplane mode'));
+  await setOnline(false);
+  fileSystem.moveDocuments();
+  await restartApp();
+  const { tileCachePath } = screen.getByTestId('pack-layer').props;
+  expect(fileSystem.files.has(encodeURI(`file://${tileCachePath}/10/618/320`))).toBe(true);
+  expect(screen.queryByTestId('online-layer')).toBeNull();
+
+  await navigate('SpotDetail', { spotId: spot.id });
+  expect(await screen.findByText(spot.address)).toBeTruthy();
+  const shown = () => screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
+  await waitFor(() => expect(shown().some((uri) => photoFiles().includes(uri))).toBe(true));
+});
+
+test('the size shows beforehand, and mobile data needs a yes', async () => {
+  await renderApp();
+  await setOnline(true, 'cellular');
+  await navigate('OfflineData');
+  await screen.findByText('About 2.5 MB to download');
+  await press('Download / Update');
+  await press('Cancel');
+  expect(tiles.downloads).toEqual([]);
+  await press('Download / Update');
+  await press('Download anyway');
+  expect(await packIsReady()).toBeTruthy();
+});
+
+test('a download begun on Wi-Fi waits on mobile data, and resumes by itself', async () => {
+  tiles.answer = (url, count) => (count > 10 ? { status: 503 } : undefined);
+  await renderApp();
+  await press('Download');
+  await navigate('OfflineData');
+  await screen.findByText(/^Stopped/);
+  await setOnline(true, 'cellular');
+  Object.assign(tiles, { answer: () => undefined, downloads: [] });
+  await restartApp();
+  await navigate('OfflineData');
+  await screen.findByText(/^Paused/);
+  expect(tiles.downloads).toEqual([]);
+  await setOnline(true, 'wifi');
+  await packIsReady();
+  expect(tiles.downloads).toHaveLength(21);
+});
+
+test('a pack with no streets says so, and an import offers an update', async () => {
+  tiles.hasStreets = false;
+  await renderApp();
+  await press('Not now');
+  await navigate('OfflineData');
+  await press('Download / Update');
+  await packIsReady();
+  expect(screen.getByText(/no street data yet/)).toBeTruthy();
+  Object.assign(tiles, { version: 'second', hasStreets: true });
+  await restartApp();
+  await navigate('OfflineData');
+  expect(await screen.findByText('An update is available, about 2.5 MB')).toBeTruthy();
+});
+
+test("a deleted photo's file is gone after the next sync", async () => {
+  const driver = addDriver();
+  const { photo, author } = addFavouriteWithPhoto(driver);
+  await renderApp({ driver });
+  await waitFor(() => expect(photoFiles()).toHaveLength(2));
+  author.call('DELETE', `/photos/${photo.id}`);
+  await sync();
+  await waitFor(() => expect(photoFiles()).toEqual([]));
+});
+
+test('"Clear" removes the map, spots and photos', async () => {
+  const driver = addDriver();
+  addFavouriteWithPhoto(driver);
+  await renderApp({ driver });
+  await press('Download');
+  await navigate('OfflineData');
+  await packIsReady();
+  await setOnline(false);
+  await press('Clear');
+  await act(
+    async () => void fireEvent.press(screen.getAllByRole('button', { name: 'Clear' }).at(-1)),
+  );
+  await screen.findByText('Not downloaded');
+  await screen.findByText(/^0 spots/);
+  expect(fileSystem.files.size).toBe(0);
+});
