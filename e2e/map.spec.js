@@ -42,7 +42,8 @@ test('acceptance check 8: Offline read', async ({ openPhone, server }) => {
   await expect(phone.text('1 of 1 photo of favourites and your spots')).toBeVisible();
   await expect(phone.text(/no street data yet/)).toBeVisible();
   await phone.expectAccessible();
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const workerState = async () => (await navigator.serviceWorker.getRegistration())?.active?.state;
+  await expect.poll(() => page.evaluate(workerState)).toBe('activated');
 
   phone.expectFailure(/ERR_(CONNECTION|EMPTY_RESPONSE|FAILED)/);
   await server.stop('SIGKILL');
