@@ -54,13 +54,15 @@ async function closeApp() {
   view = undefined;
   AsyncStorage.disk.writesLeft = Infinity;
   await settle();
-  // Resetting a persisted store writes to the disk, which closing an app does not.
+  // Resetting the stores writes to the disk and clears caches, which closing an app does not.
   const stored = new Map(AsyncStorage.disk.values);
+  const storedFiles = new Map(fileSystem.files);
   await offline.stop();
   resetStores();
   queryClient.clear();
   await settle();
   AsyncStorage.disk.values = stored;
+  fileSystem.files = storedFiles;
 }
 
 afterEach(closeApp);
