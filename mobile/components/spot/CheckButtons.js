@@ -1,6 +1,7 @@
 import { assessTrust, isConfirmation } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useActivity } from '../../hooks/useActivity';
 import { useCanCheck } from '../../hooks/useCanCheck';
 import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
@@ -15,6 +16,7 @@ import { FailureTag } from './FailureTag';
 /** Both verdicts, one tap each; then the daily limit, a moment to undo, and a dispute's offer. */
 export function CheckButtons({ spot }) {
   const { t } = useTranslation();
+  const myChecks = useActivity().checks.filter(({ spotId }) => spotId === spot.id);
   const { canCheck, nextCheckAt } = useCanCheck(spot.id);
   const lastCheck = useLastCheck(spot.id);
   const check = useOneAtATime((verdict) => checkSpot(spot, verdict));
@@ -42,7 +44,7 @@ export function CheckButtons({ spot }) {
           style={[styles.dispute, styles.hollow]}
         />
       </View>
-      <FailureTag items={spot.checks} />
+      <FailureTag items={myChecks} />
       {!canCheck && (
         <View style={[styles.row, styles.limit]}>
           <View aria-live="polite" style={styles.words}>

@@ -45,7 +45,9 @@ function withCheck(spot, op, { author }) {
   const { verdict, createdAt, lat, lon } = op.payload;
   // The feed's checks have no ids, but a time to the millisecond tells them apart.
   const isThere = spot.checks.some((one) => one.createdAt === createdAt && one.verdict === verdict);
-  if (isThere || !checkApplies(op.payload, spot)) return spot;
+  // A refused confirmation must not turn a pin green. A refused dispute errs on the safe side.
+  const isRefused = op.state === 'failed' && isConfirmation(op.payload);
+  if (isThere || isRefused || !checkApplies(op.payload, spot)) return spot;
   const isElsewhere = isConfirmation(op.payload) && (lat !== spot.lat || lon !== spot.lon);
   const byAuthor = spot.authorId === author.authorId;
   const check = tagged({ verdict, createdAt, byAuthor, ...(isElsewhere && { lat, lon }) }, op);

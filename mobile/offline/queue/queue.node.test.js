@@ -97,6 +97,19 @@ test('a 500 is retried after 5 s, 30 s, 2 min and 10 min, then waits for Retry',
   expect(texts()).toEqual(['Unlucky']);
 });
 
+test('a confirmation that failed no longer counts, and is still flagged', async () => {
+  const { id } = spots[1];
+  const isConfirmed = () => phone.state().pins.find((pin) => pin.id === id).facts.confirmed;
+  phone.link = onCalls(/^POST/, LINKS.serverError);
+  await phone.writes.check(await phone.spot(id), 'free');
+  await phone.settle();
+  expect(isConfirmed()).toBe(true);
+  await phone.advance(HOUR_MS);
+  expect(isConfirmed()).toBe(false);
+  expect(await phone.spot(id)).toMatchObject({ confirmFree: 0, lastConfirmedAt: null });
+  expect(phone.state().activity.checks).toMatchObject([{ delivery: { state: 'failed' } }]);
+});
+
 test("one account's work is neither sent as another nor shown to it", async () => {
   await goOffline();
   await phone.writes.createSpot(newSpot());
