@@ -2,7 +2,7 @@ import { chmod, mkdir, readdir } from 'node:fs/promises';
 import { SetupError } from '../config.js';
 import { copySecret, listImages, mirrorImages, readImageKeys } from './files.js';
 import { writeManifest } from './manifest.js';
-import { openDatabaseAt } from './openAt.js';
+import { openDatabase } from '../db/index.js';
 import { listMigrations, listTables, saveTable } from './tables.js';
 
 async function prepareDirectory(directory) {
@@ -37,7 +37,7 @@ async function saveRowsAndImages(db, dataDir, directory) {
 
 /** Saves one moment of the database with its images, and gives the manifest. Migrates nothing. */
 export async function backUp(config, log, directory) {
-  const db = await openDatabaseAt(config, log, 0);
+  const db = await openDatabase(config, log, 0);
   try {
     if ((await listMigrations(db)).length === 0) {
       throw new SetupError('This database has never been used. Check DATABASE_URL and DATA_DIR.');

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { SetupError } from '../config.js';
 import { copyImages, copySecret, listImages } from './files.js';
 import { readManifest } from './manifest.js';
-import { openDatabaseAt } from './openAt.js';
+import { openDatabase } from '../db/index.js';
 import { listMigrations, listTables, loadTable, lockTables } from './tables.js';
 
 const damaged = (what) =>
@@ -51,7 +51,7 @@ export async function restore(config, log, directory) {
   if (imageFiles !== manifest.imageFiles) {
     throw damaged(`it has ${imageFiles} of ${manifest.imageFiles} image files`);
   }
-  const db = await openDatabaseAt(config, log, parseInt(manifest.migrations.at(-1), 10));
+  const db = await openDatabase(config, log, parseInt(manifest.migrations.at(-1), 10));
   try {
     await db.transaction(async (tx) => {
       const tables = await listTables(tx);

@@ -4,8 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
 
-async function administer(sql) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function administer(serverUrl, sql) {
+  const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(sql).finally(() => client.end());
 }
@@ -23,11 +23,13 @@ export async function createTestStorage({ embedded = !process.env.TEST_DATABASE_
     if (template) await cp(template, dataDir, { recursive: true });
     return { env: { DATA_DIR: dataDir, DATABASE_URL: '' }, remove: removeDir };
   }
+  const serverUrl = process.env.TEST_DATABASE_URL;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
-  const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name });
+  await administer(serverUrl, `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
+  const url = Object.assign(new URL(serverUrl), { pathname: name });
   return {
     env: { DATA_DIR: dataDir, DATABASE_URL: url.href },
-    remove: () => Promise.all([removeDir(), administer(`DROP DATABASE ${name} WITH (FORCE)`)]),
+    remove: () =>
+      Promise.all([removeDir(), administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`)]),
   };
 }
