@@ -26,6 +26,16 @@ export const EMPTY_VIEW = {
 
 const keepIfSame = (previous, next) => (isSameJson(previous, next) ? previous : next);
 
+// The feed goes on while an expired session leaves the driver's hidden spots as they were.
+const newerOf = (hidden, stored) =>
+  !hidden || stored?.updatedAt > hidden.updatedAt ? stored : hidden;
+
+/** A spot under review must not look safe, even to its author. */
+function ownPinOf(spot) {
+  const pin = { ...pinOf(spot), delivery: spot.delivery };
+  return spot.status === 'hidden' ? { ...pin, facts: { ...pin.facts, disputed: true } } : pin;
+}
+
 /** What screens see: the copy and the account's snapshot, with the account's ops laid over them. */
 export function createView({ store, copy, queue, session, districts, clock, signal }) {
   const lock = createLocks();
@@ -51,7 +61,10 @@ export function createView({ store, copy, queue, session, districts, clock, sign
     const { hidden } = activity;
     const { districtIdAt } = districts;
     const entries = [...opsBySpot].map(([id, ops]) => {
-      const base = hidden.spots.find((spot) => spot.id === id) ?? stored.get(id);
+      const base = newerOf(
+        hidden.spots.find((spot) => spot.id === id),
+        stored.get(id),
+      );
       const context = { author, districtIdAt, stars: takeIn(activity, id).stars };
       const spot = overlaySpot(withHiddenItems(base, hidden), ops, context);
       return [id, keepIfSame(overlaid.get(id), spot)];
@@ -63,7 +76,7 @@ export function createView({ store, copy, queue, session, districts, clock, sign
   function currentPins(accountId) {
     const ownPins = [...overlaid].flatMap(([id, spot]) => {
       const stored = copy.pins.get(id);
-      const pin = spot && { ...pinOf(spot), delivery: spot.delivery };
+      const pin = spot && ownPinOf(spot);
       const isSame = pin && stored && isSameJson({ ...stored, segment: '', row: 0 }, pin);
       return isSame || (!pin && !stored) ? [] : [[id, pin]];
     });

@@ -64,7 +64,9 @@ test('discarding a new spot warns of what depends on it', async () => {
   await press('Discard', within(screen.getAllByTestId('waiting-op')[0]));
   expect(screen.getByText(/1 more unsent change depends on it/)).toBeOnTheScreen();
   await press('Discard');
+  await setOnline(true);
   expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  expect(fakeServer.db.spots.map(({ id }) => id)).toEqual([spot.id]);
 });
 
 test('a duplicate that only the server finds asks "Same place?"', async () => {

@@ -110,6 +110,44 @@ test('a confirmation that failed no longer counts, and is still flagged', async 
   expect(phone.state().activity.checks).toMatchObject([{ delivery: { state: 'failed' } }]);
 });
 
+test('discarding a comment that arrived unanswered takes it off the server', async () => {
+  await goOffline();
+  await phone.writes.comment(spots[1].id, 'Regretted');
+  await driver.call('POST', `/spots/${spots[1].id}/comments`, ops()[0].payload);
+  await phone.writes.discard(ops()[0].id);
+  await reconnect();
+  expect((await phone.spot(spots[1].id)).comments).toEqual([]);
+  expect(ops()).toEqual([]);
+});
+
+test('discarding the edits of an unsent comment sends its first words', async () => {
+  await goOffline();
+  await phone.writes.comment(spots[1].id, 'First');
+  const comment = { id: ops()[0].payload.id, spotId: spots[1].id };
+  await phone.writes.editComment(comment, 'Second');
+  await phone.writes.editComment(comment, 'Third');
+  await phone.writes.discard(ops()[1].id);
+  await reconnect();
+  expect(texts()).toEqual(['First']);
+});
+
+test("a hidden spot's pin is not safe, and its restored version wins", async () => {
+  const [{ id }] = spots;
+  const row = backend.db.spots.find((spot) => spot.id === id);
+  const report = { targetType: 'spot', targetId: id, reason: 'paid_or_forbidden' };
+  for (const reporter of [stranger, await backend.signIn(), await backend.signIn()]) {
+    await reporter.call('POST', '/reports', { ...report, id: newSpot().id });
+  }
+  await phone.sync();
+  expect(phone.state().pins.find((pin) => pin.id === id).facts.disputed).toBe(true);
+
+  phone.link = onCalls(/^GET \/me/, LINKS.serverError);
+  row.status = 'active';
+  await stranger.call('PUT', `/spots/${id}/rating`, { stars: 1 });
+  await phone.sync();
+  expect(await phone.spot(id)).toMatchObject({ status: 'active', ratingCount: 1 });
+});
+
 test("one account's work is neither sent as another nor shown to it", async () => {
   await goOffline();
   await phone.writes.createSpot(newSpot());

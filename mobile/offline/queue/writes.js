@@ -1,6 +1,7 @@
 import {
   checkSchema,
   commentEditSchema,
+  ERROR_STATUS,
   isInMoscow,
   newSpotSchema,
   parseInput,
@@ -12,7 +13,7 @@ import {
   spotEditSchema,
 } from '@free-parking-map/rules';
 import { myTake } from '../overlay/account';
-import { createdId, dependantsAmong, isUnsent } from './kinds';
+import { createdId, dependantsAmong, isUnsent, OP_KINDS } from './kinds';
 import { afresh, remainingWait } from './schedule';
 
 // The offer to undo lasts five seconds, and a tap at its very end must still be in time.
@@ -34,6 +35,18 @@ function amended(fields, changes) {
 
 const withoutUndefined = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+/** The ops to store so that nothing of a discarded `op` is, or stays, published. */
+function takeBack(op, { unsent, make }) {
+  if (op.unedited) {
+    const creates = unsent.filter((other) => createdId(other) === op.unedited.id);
+    return creates.map((create) => afresh({ ...create, payload: op.unedited }));
+  }
+  // Unless the server refused it, a create may have arrived unanswered.
+  const wasRefused = op.state !== 'pending' && ERROR_STATUS[op.lastError] < 500;
+  const id = createdId(op);
+  return id && !wasRefused ? [make(OP_KINDS[op.kind].undoneBy, op.spotId, { id })] : [];
+}
 
 /** Everything that a driver can change. Each write resolves once it is on disk and in view. */
 export function createWrites({ queue, session, copy, sender, clock, timers, newId, view }) {
@@ -82,7 +95,9 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
       );
       const merged = [...earlier.map((op) => op.payload), changes].reduce(amended);
       const amend = (op) => afresh({ ...op, payload: amended(op.payload, changes) });
-      return { put: [...creates.map(amend), make(kind, spotId, merged)], remove: earlier };
+      const unedited = earlier[0]?.unedited ?? creates[0]?.payload;
+      const op = { ...make(kind, spotId, merged), unedited };
+      return { put: [...creates.map(amend), op], remove: earlier };
     });
 
   /** The deletion is sent even for an unsent item, whose create may have arrived unanswered. */
@@ -93,9 +108,9 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
     }));
 
   const changeOp = (opId, plan) =>
-    change(({ unsent }) => {
+    change(({ unsent, make }) => {
       const op = unsent.find(({ id }) => id === opId);
-      return op && plan(op, dependantsAmong(unsent, op));
+      return op && plan(op, dependantsAmong(unsent, op), { unsent, make });
     });
 
   return {
@@ -188,11 +203,11 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
     /** Gives false if the op has been sent, or is on its way. */
     async discard(opId) {
       let wasWaiting = false;
-      await changeOp(opId, (op, dependants) => {
+      await changeOp(opId, (op, dependants, context) => {
         wasWaiting = sender.recall(op);
         if (!wasWaiting) return {};
         const isUndo = op.attempts === 0 && remainingWait(op, timers.now()) > 0;
-        return { remove: [op, ...dependants], put: isUndo ? op.displaced : [] };
+        return { remove: [op, ...dependants], put: isUndo ? op.displaced : takeBack(op, context) };
       });
       return wasWaiting;
     },
