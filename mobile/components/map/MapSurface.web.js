@@ -1,4 +1,5 @@
 import 'leaflet/dist/leaflet.css';
+import { MOSCOW_BOX } from '@free-parking-map/rules';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { MapContainer, TileLayer, useMapEvents } from 'react-leaflet';
 import { MAP_ZOOMS } from '../../utils/mapView';
@@ -8,6 +9,10 @@ import { PackLayer } from './PackLayer.web';
 const MOVE_SECONDS = 0.35;
 // The stacking context keeps Leaflet's panes under the app's own controls.
 const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'transparent' };
+const TILED_AREA = [
+  [MOSCOW_BOX.south, MOSCOW_BOX.west],
+  [MOSCOW_BOX.north, MOSCOW_BOX.east],
+];
 
 export const canDrawMap = () => true;
 
@@ -69,7 +74,13 @@ export function MapSurface({ view, sources, drawings, onMarkerPress, ...camera }
       <Camera {...camera} />
       {pack && <PackLayer key={pack.key} dir={pack.dir} />}
       {onlineUrl && (
-        <TileLayer key={onlineUrl} url={onlineUrl} zIndex={2} updateWhenZooming={false} />
+        <TileLayer
+          key={onlineUrl}
+          url={onlineUrl}
+          bounds={TILED_AREA}
+          zIndex={2}
+          updateWhenZooming={false}
+        />
       )}
       {drawings.map((drawing) => (
         <LeafletMarker key={drawing.id} drawing={drawing} onPress={onMarkerPress} />
