@@ -1,16 +1,18 @@
-// Standard XYZ tiles. Each covers 256 points of the screen and has twice as many pixels a side.
-export const TILE_SIZE_PX = 512;
+// Standard XYZ tiles. A side is measured in points of the screen, and in pixels of the image.
+export const TILE_POINTS = 256;
+export const TILE_SIZE_PX = 2 * TILE_POINTS;
 export const TILE_ZOOMS = { min: 8, max: 18 };
 
-/** Web Mercator, from 0 to 1 eastwards and southwards. */
-export function toMercator({ lat, lon }) {
-  const northing = Math.asinh(Math.tan((lat * Math.PI) / 180));
-  return { x: (lon + 180) / 360, y: (1 - northing / Math.PI) / 2 };
-}
+const RADIANS = Math.PI / 180;
 
-export function tileAt(point, z) {
-  const { x, y } = toMercator(point);
-  return { z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z) };
+// Web Mercator: the world is a square from 0 to 1, eastwards and southwards.
+export const xOfLon = (lon) => lon / 360 + 0.5;
+export const yOfLat = (lat) => 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI);
+export const lonOfX = (x) => (x - 0.5) * 360;
+export const latOfY = (y) => Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
+
+export function tileAt({ lat, lon }, z) {
+  return { z, x: Math.floor(xOfLon(lon) * 2 ** z), y: Math.floor(yOfLat(lat) * 2 ** z) };
 }
 
 /** The north-western and the south-eastern tile of a box. */

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { TILE_SIZE_PX, toMercator } from '../../rules/index.js';
+import { TILE_SIZE_PX, xOfLon, yOfLat } from '../../rules/index.js';
 import { COLOURS } from '../tiles/style.js';
 
 // The PNG encoder drops the lowest bit of each channel.
@@ -23,8 +23,8 @@ export async function readTile(png) {
   return {
     column: (x) => range.map((y) => colourAt(x, y)),
     row: (y) => range.map((x) => colourAt(x, y)),
-    colourOf(point, z) {
-      const { x, y } = toMercator(point);
+    colourOf({ lat, lon }, z) {
+      const [x, y] = [xOfLon(lon), yOfLat(lat)];
       return colourAt(...[x, y].map((share) => Math.floor(((share * 2 ** z) % 1) * TILE_SIZE_PX)));
     },
   };

@@ -1,16 +1,14 @@
 // The map's own plane: Web Mercator in whole units, eight to a pixel at the deepest zoom.
 import simplify from 'simplify-js';
-import { toMercator } from '../../rules/index.js';
+import { TILE_POINTS, xOfLon, yOfLat } from '../../rules/index.js';
 
 const WORLD_UNITS = 2 ** 30;
-export const TILE_POINTS = 256;
 
 export const unitsPerTile = (zoom) => WORLD_UNITS >> zoom;
 export const unitsPerPoint = (zoom) => unitsPerTile(zoom) / TILE_POINTS;
 
 export function project([lon, lat]) {
-  const { x, y } = toMercator({ lat, lon });
-  return [Math.round(x * WORLD_UNITS), Math.round(y * WORLD_UNITS)];
+  return [Math.round(xOfLon(lon) * WORLD_UNITS), Math.round(yOfLat(lat) * WORLD_UNITS)];
 }
 
 /** `[left, top, right, bottom]` around lists of points. */
