@@ -31,6 +31,7 @@ function pairWords(name, typed) {
   const pair = (word, at, likeness) => {
     fit.paired[at] = word;
     fit.score += FOUND[word.role] * likeness;
+    fit.isRespelt ||= likeness === LIKENESS.misspelt && word.role === 'key';
     fit.first = Math.min(fit.first, at);
     fit.last = Math.max(fit.last, at);
   };
@@ -180,6 +181,8 @@ export function fitName(name, typed) {
     areas.length > 0 && !isInArea && !isTownUnknown,
     // "Тверская улица, 5" is a whole name, and not the first half of "Тверская-Ямская".
     lacksLastKey && near.typeWords.length > 0 && found,
+    // "Таманская" may be a slip for "Таганская", or a street that the data lacks.
+    fit.isRespelt,
   ].filter(Boolean).length;
   if (doubts > (name.isCommon ? 0 : 1)) return null;
   const score =

@@ -1,4 +1,4 @@
-import { isOneSlipApart, stemOf } from './addressText.js';
+import { isOneSlipApart, isSignForm, stemOf } from './addressText.js';
 import { remember } from './collections.js';
 
 /** How well a typed word stands for a known one. */
@@ -47,7 +47,12 @@ export function createLexicon() {
       const longer = byStart.get(startKey(typed))?.filter((word) => word.startsWith(typed));
       note(longer, LIKENESS.unfinished);
     }
-    note(byStem.get(stemOf(typed)), LIKENESS.inflected);
+    // "Кедровой" is a form of "Кедровая", but "Кедрова" for it is at best a slip.
+    for (const word of byStem.get(stemOf(typed)) ?? []) {
+      const isSlip =
+        isSignForm(typed) && isSignForm(word) && !(isUnfinished && word.startsWith(typed));
+      readings.set(word, isSlip ? LIKENESS.misspelt : LIKENESS.inflected);
+    }
     if (isKnown) readings.set(typed, LIKENESS.same);
     return readings;
   }

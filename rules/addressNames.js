@@ -8,10 +8,18 @@ import { remember } from './collections.js';
 const OUTSIDE_PENALTY = 0.45;
 const SAME_SCORE = 0.01;
 const SHORTEST_CUT = 4;
+const TOWN_MARKERS = ['г', 'город'];
 
 const spellingOf = ({ text, number }) => (number === undefined ? text : String(number));
 const isKey = ({ role }) => role === 'key';
 const isOwn = ({ role }) => role !== 'type' && role !== 'filler';
+
+/** "г. Тула" is a town though the data has none such, but "Москва г Тверская" names none. */
+function isCalledTown(typed, at) {
+  const [before, marker, word] = [typed[at - 2], typed[at - 1], typed[at]];
+  const startsPhrase = before?.phrase !== word.phrase && marker?.phrase === word.phrase;
+  return isKey(word) && startsPhrase && TOWN_MARKERS.includes(marker.text);
+}
 
 /** The words that a query is compared with, and the name's types apart from them. */
 function describeName(words, kind) {
@@ -91,7 +99,8 @@ export function createNameIndex() {
     const standsApart = ({ phrase }) =>
       keys.every((key) => key.phrase !== phrase || areaWords.has(key.text));
     typed.forEach((word, at) => {
-      word.isArea = areaWords.has(word.text) && (word === keys[0] || standsApart(word));
+      const isKnownArea = areaWords.has(word.text) && (word === keys[0] || standsApart(word));
+      word.isArea = isKnownArea || isCalledTown(typed, at);
       word.readings = readingsOf(word, typed[at + 1]);
     });
     const last = typed.at(-1);

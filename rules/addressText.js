@@ -24,6 +24,9 @@ export function stemOf(word) {
   return stem.length >= 3 ? stem : word;
 }
 
+/** Whether a word ends as it would on a street sign, and so is not a declined form of another. */
+export const isSignForm = (word) => /(?:[ая]я|[ыи]й|[ое]е|а)$/.test(word);
+
 /** Whether one letter added, dropped or changed, or two swapped, turns `one` into `other`. */
 export function isOneSlipApart(one, other) {
   if (Math.abs(one.length - other.length) > 1) return false;
