@@ -1,8 +1,72 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { renderApp } from './testing/renderApp';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { NamePrompt } from './components/profile/NamePrompt';
+import { AboutScreen } from './screens/AboutScreen';
+import { FavouritesScreen } from './screens/FavouritesScreen';
+import { press, see } from './testing/forms';
+import { navigate, renderApp } from './testing/renderApp';
+
+jest.mock('./components/profile/NamePrompt');
+jest.mock('./screens/AboutScreen');
+jest.mock('./screens/FavouritesScreen');
+
+const CRASHED = 'This screen could not be shown';
+
+function breakRendering(component) {
+  // React reports each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  component.mockImplementation(() => {
+    throw new Error('A render error');
+  });
+}
+
+async function expectMap() {
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(screen.queryByText(CRASHED)).toBeNull();
+}
+
+afterEach(() => {
+  console.error.mockRestore?.();
+  [NamePrompt, AboutScreen, FavouritesScreen].forEach((component) => component.mockReset());
+});
 
 test('the disclaimer comes first and leads to the map', async () => {
   await renderApp({ fresh: true });
   await userEvent.press(screen.getByRole('button', { name: 'I understand' }));
-  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+  await expectMap();
+});
+
+test('a render error in a screen leads back to the map', async () => {
+  await renderApp();
+  breakRendering(AboutScreen);
+  await navigate('About');
+  await see(CRASHED);
+  await press('Back to the map');
+  await expectMap();
+});
+
+test('a render error in one tab leaves the others working', async () => {
+  await renderApp();
+  breakRendering(FavouritesScreen);
+  fireEvent.press(screen.getByRole('tab', { name: 'Favourites' }));
+  await see(CRASHED);
+  fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+  await expectMap();
+});
+
+test('a render error outside every screen offers to open the app again', async () => {
+  breakRendering(NamePrompt);
+  await renderApp();
+  await see(CRASHED);
+  NamePrompt.mockReset();
+  await press('Back to the map');
+  await expectMap();
+});
+
+test('storage that cannot be read at the start offers another try', async () => {
+  const reading = jest.spyOn(AsyncStorage, 'getAllKeys').mockRejectedValueOnce(new Error('Busy'));
+  await renderApp();
+  reading.mockRestore();
+  await press('Try again');
+  await expectMap();
 });
