@@ -37,6 +37,8 @@ function whileOnline(answer) {
 http.defaults.adapter = whileOnline((config) => fakeServer.adapter(config));
 
 beforeEach(() => {
+  // The whole app runs on real timers, so it rightly updates between a test's steps.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Object.assign(fakeServer, createFakeServer({ newId: randomUUID }));
   isOnline = true;
   setConnection('wifi');

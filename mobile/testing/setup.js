@@ -37,3 +37,13 @@ jest.mock('expo-constants', () => ({
     },
   },
 }));
+
+// React reports faults such as a repeated key only in the console, so a report fails the test.
+beforeEach(() => {
+  jest.spyOn(console, 'error');
+});
+afterEach(() => {
+  const reports = console.error.mock.calls;
+  console.error.mockRestore();
+  expect(reports).toEqual([]);
+});
