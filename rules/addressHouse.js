@@ -68,6 +68,10 @@ export function findHouse(text) {
   return readHouse(text, 0) ?? readHouse(text, start);
 }
 
+/** The same for every spelling of one house: "6к1", "6 к1" and "6, корпус 1". */
+export const houseKey = ({ number, lastNumber, letter, second, block, building, isPlot }) =>
+  [number, lastNumber, letter, second, block, building, isPlot].join();
+
 // A house with no block or building stands nearest to the first one.
 function partGap(one, other) {
   if (one === other) return 0;

@@ -1,4 +1,4 @@
-import { findHouse, houseGap, matchOfGap } from './addressHouse.js';
+import { findHouse, houseGap, houseKey, matchOfGap } from './addressHouse.js';
 import { createNameIndex, fitsWithHouse } from './addressNames.js';
 import { foldText } from './addressText.js';
 import { readWords } from './addressWords.js';
@@ -15,6 +15,12 @@ const areaLabel = ({ area, isOutside, kind }) =>
   area || (isOutside && kind === 'street' ? 'Подмосковье' : '');
 
 const median = (values) => values.sort((one, other) => one - other)[values.length >> 1];
+
+function firstOfEach(items, keyOf) {
+  const firsts = new Map();
+  for (const item of items) remember(firsts, keyOf(item), () => item);
+  return [...firsts.values()];
+}
 
 /** Of `points`, the nearest to the middle of `crowd`. A stray house does not move a median. */
 function mostCentral(points, crowd) {
@@ -96,7 +102,8 @@ export function createAddressIndex() {
     if (sameNumber.length === 0) return nearest?.gap <= WIDEST_GAP ? [nearest] : [];
     // Whoever typed "29к2" and can have it is not offered "29 с2".
     const exact = sameNumber.filter(({ gap }) => matchOfGap(gap) === 'house');
-    return exact.length > 0 && (house.block || house.building || house.letter) ? exact : sameNumber;
+    const isPrecise = exact.length > 0 && (house.block || house.building || house.letter);
+    return firstOfEach(isPrecise ? exact : sameNumber, ({ entry }) => houseKey(entry.number));
   }
 
   function houseResults(fits) {
@@ -129,10 +136,7 @@ export function createAddressIndex() {
       withHouse.length > 0
         ? houseResults(withHouse)
         : fits.slice(0, MOST_RESULTS).map(({ name }) => placeResult(name));
-    const seen = new Set();
-    return results
-      .filter(({ address, match }) => !seen.has(match + address) && seen.add(match + address))
-      .slice(0, MOST_RESULTS);
+    return firstOfEach(results, ({ address, match }) => match + address).slice(0, MOST_RESULTS);
   }
 
   return { addPlace, addHouse, search };

@@ -2,7 +2,19 @@ import fc from 'fast-check';
 import { createAddressIndex } from './addressIndex.js';
 
 const HOUSES = {
-  'улица Усачёва': ['29 к2', '29 с2', '29 к3', '9', '15', '15А', '10', '12', '3-5 с1'],
+  'улица Усачёва': [
+    '29 к2',
+    '29 с2',
+    '29 к3',
+    '29к2',
+    '29, корпус 3',
+    '9',
+    '15',
+    '15А',
+    '10',
+    '12',
+    '3-5 с1',
+  ],
   'Комсомольский проспект': ['42', 'вл45', '7/5 с1'],
   'Комсомольская площадь': ['3'],
   'Ленинградский проспект': ['14 к1'],
@@ -138,7 +150,7 @@ test('a result carries the position of its house', () => {
   ]);
 });
 
-test('a bare number lists its buildings, and none of them as the house itself', () => {
+test('a bare number lists each of its buildings once, and none of them as the house itself', () => {
   expect(found('Усачёва 29')).toEqual([
     'building: улица Усачёва, 29 с2',
     'building: улица Усачёва, 29 к2',
