@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -41,6 +49,13 @@ function prebuild(platform, env) {
   return { find, read: (ending) => readFileSync(find(ending), 'utf8') };
 }
 
+/** Gradle merges these into the app's manifest, permissions and all. */
+const libraryManifests = () =>
+  Object.keys(JSON.parse(readFileSync(path.join(ROOT, 'package-lock.json'))).packages)
+    .map((directory) => path.join(ROOT, directory, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((file) => readFileSync(file, 'utf8'));
+
 const meanColour = async (file) =>
   (await sharp(file).stats()).channels.slice(0, 3).map(({ mean }) => mean);
 
@@ -56,15 +71,19 @@ describe('Android', () => {
   });
 
   test('asks only for the permissions in use', () => {
-    const asked = android
-      .read('main/AndroidManifest.xml')
-      .match(/<uses-permission [^>]*>/g)
-      .filter((tag) => !tag.includes('tools:node="remove"'))
-      .map((tag) => tag.match(/permission\.(\w+)/)[1]);
+    const tags = [android.read('main/AndroidManifest.xml'), ...libraryManifests()]
+      .join()
+      .match(/<uses-permission\s[^>]*>/g);
+    const nameOf = (tag) => tag.match(/permission\.(\w+)/)[1];
+    const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
+    const asked = [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name));
     // The camera needs the last one before Android 10.
     expect(asked.sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'CAMERA',
       'INTERNET',
       'WRITE_EXTERNAL_STORAGE',
     ]);
@@ -77,6 +96,10 @@ describe('Android', () => {
     expect(android.read('gradle.properties')).toContain('AsyncStorage_db_size_in_MB=1024');
     expect(android.read('values-b+ru/strings.xml')).toContain('Бесплатные парковки');
     expect(android.read('app/build.gradle')).not.toContain('A release needs');
+  });
+
+  test("the system's pickers stay light, like the app, on a phone in dark mode", () => {
+    expect(android.read('values/strings.xml')).toMatch(/user_interface_style"[^>]*>light</);
   });
 
   test.each(['xxxhdpi/splashscreen_logo.png', 'xxxhdpi/ic_launcher.webp'])(
