@@ -7,7 +7,7 @@ const PNG_FOOT = '0000000049454e44ae426082';
 export const tileBytes = (mark) =>
   Buffer.concat([Buffer.from(PNG_HEAD, 'hex'), Buffer.from(mark), Buffer.from(PNG_FOOT, 'hex')]);
 
-export const JPEG_BYTES = Buffer.from('ffd8000000000000ffd9', 'hex');
+const JPEG_BYTES = Buffer.from('ffd8000000000000ffd9', 'hex');
 
 /** A pack of 31 tiles. `answer(url, count)` may stand in for a download's answer. */
 export function createTileServer() {
