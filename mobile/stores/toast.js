@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import { describeError } from '../utils/problems';
 
-export const useToast = create(() => ({ toast: null }));
+/** `floor` is set by a screen that wants toasts at its foot: how far above the edge they stand. */
+export const useToast = create(() => ({ toast: null, floor: null }));
 
 /** `action` is `{ title, onPress }`. */
 export function showToast(message, { action, durationMs = 4000, isError } = {}) {

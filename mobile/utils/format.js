@@ -13,7 +13,8 @@ function formatter(Format, options) {
 /** Takes ms or an ISO string. Moscow time, since the weekday there decides what is free. */
 function moscowFormatter(options) {
   const format = formatter(Intl.DateTimeFormat, { ...options, timeZone: 'UTC' });
-  return (time) => format(moscowClock(new Date(time).getTime()));
+  // Russian's «г.» after the year says nothing, and would wrap onto a line of its own.
+  return (time) => format(moscowClock(new Date(time).getTime())).replace(/\sг\./, '');
 }
 
 const DATE = { day: 'numeric', month: 'short', year: 'numeric' };

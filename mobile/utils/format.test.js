@@ -12,7 +12,7 @@ test.each([
   [90, '3 месяца назад'],
 ])('%i days reads "%s" in Russian', (days, words) => {
   applyLanguage('ru');
-  expect(formatAgo(0, days * DAY_MS)).toBe(words);
+  expect(formatAgo(0, days * DAY_MS)).toBe(words.replace(' ', '\u00a0'));
 });
 
 test('a time ahead of the clock is "just now"', () => {
@@ -24,8 +24,18 @@ test("the weekday is Moscow's, wherever the phone is", () => {
   expect(formatDateWithWeekday('2027-01-02T21:00:00Z')).toContain('Sunday');
 });
 
-test('distances and sizes are rounded to what a driver needs', () => {
-  expect([29.4, 347, 996, 1540].map(formatDistance)).toEqual(['29 m', '350 m', '1 km', '1.5 km']);
+test('a Russian date ends with its year', () => {
   applyLanguage('ru');
-  expect([0, 1, 3_140_000].map(formatBytes)).toEqual(['0 КБ', '1 КБ', '3,1 МБ']);
+  expect(formatDateWithWeekday('2027-08-05T09:00:00Z')).toBe('четверг, 5 авг. 2027');
+});
+
+test('distances and sizes are rounded to what a driver needs, and keep their unit on the line', () => {
+  expect([29.4, 347, 996, 1540].map(formatDistance)).toEqual([
+    '29\u00a0m',
+    '350\u00a0m',
+    '1\u00a0km',
+    '1.5\u00a0km',
+  ]);
+  applyLanguage('ru');
+  expect([0, 1, 3_140_000].map(formatBytes)).toEqual(['0\u00a0КБ', '1\u00a0КБ', '3,1\u00a0МБ']);
 });

@@ -11,7 +11,9 @@ const paid = (days) => ({ ...free(days), verdict: 'paid_or_forbidden' });
 function tagsOf(checks, addedDaysAgo = 400) {
   const lastConfirmedAt = checks.find(({ verdict }) => verdict === 'free')?.createdAt ?? null;
   const spot = { checks, lastConfirmedAt, createdAt: daysAgo(addedDaysAgo) };
-  return trustTags(assessTrust(spot, NOW), NOW).map(({ tone, title }) => `${tone}: ${title}`);
+  return trustTags(assessTrust(spot, NOW), NOW).map(
+    ({ tone, title }) => `${tone}: ${title.replaceAll('\u00a0', ' ')}`,
+  );
 }
 
 beforeEach(() => applyLanguage('en'));
@@ -60,6 +62,6 @@ test.each(['en', 'ru'])('every state has words of its own for a pin in %s', (lan
 
 test('a summary has the kind, the distance if known, and the rating', () => {
   const spot = { kind: 'courtyard', lat: 55.75, lon: 37.6, ratingSum: 8, ratingCount: 2 };
-  expect(describeSpot(spot, { lat: 55.753, lon: 37.6 })).toBe('Courtyard · 330 m · ★ 4.0 (2)');
+  expect(describeSpot(spot, { lat: 55.753, lon: 37.6 })).toBe('Courtyard · 330\u00a0m · ★ 4.0 (2)');
   expect(describeSpot({ ...spot, ratingSum: 0, ratingCount: 0 })).toBe('Courtyard · No ratings');
 });

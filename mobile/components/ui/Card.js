@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, shadows, space } from '../../theme';
 
-export function Card({ style, ...props }) {
-  return <View style={[styles.card, style]} {...props} />;
+/** `floating` is for a card over the map. */
+export function Card({ floating, style, ...props }) {
+  return <View style={[styles.card, floating && styles.floating, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -11,5 +12,11 @@ const styles = StyleSheet.create({
     padding: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.card,
+  },
+  floating: {
+    gap: space.sm,
+    padding: space.md,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
   },
 });

@@ -4,15 +4,20 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A choice that is on or off. `role` is 'checkbox', 'radio' or 'tab'. */
-export function Chip({ title, icon, selected, role = 'checkbox', style, ...props }) {
+/** A choice that is on or off. `role` is 'checkbox', 'radio' or 'tab'; `titleLines` cuts a long title. */
+export function Chip({ title, titleLines, icon, selected, role = 'checkbox', style, ...props }) {
   const ink = selected ? colors.onColor : colors.text;
   const state = { [role === 'tab' ? 'aria-selected' : 'aria-checked']: Boolean(selected) };
   return (
     <Touchable role={role} aria-label={title} style={[styles.target, style]} {...state} {...props}>
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={sizes.iconSmall} color={ink} />}
-        <Text variant="muted" color={ink} style={selected && styles.selectedTitle}>
+        <Text
+          variant="muted"
+          color={ink}
+          numberOfLines={titleLines}
+          style={[styles.title, selected && styles.selectedTitle]}
+        >
           {title}
         </Text>
       </View>
@@ -35,5 +40,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  title: { flexShrink: 1 },
   selectedTitle: { fontWeight: '600' },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, sizes, space, type } from '../../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, TEXT_SCALES } from './Text';
 
 /**
  * A pill field with its label, and its error or hint beneath. `limit` shows a counter and never
@@ -47,6 +47,7 @@ export function Field({
           aria-label={label}
           value={value}
           multiline={multiline}
+          maxFontSizeMultiplier={TEXT_SCALES.page}
           placeholderTextColor={colors.muted}
           onFocus={(event) => {
             setFocused(true);
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     borderColor: colors.field,
     backgroundColor: colors.field,
   },
-  box: { borderRadius: radius.card },
+  box: { paddingVertical: space.md, borderRadius: radius.card },
   focused: { borderColor: colors.primary },
   wrong: { borderColor: colors.destructive },
   input: {
@@ -115,7 +116,12 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  lines: { minHeight: sizes.field * 2, paddingVertical: space.md, textAlignVertical: 'top' },
+  lines: {
+    minHeight: type.body.lineHeight * 4,
+    paddingVertical: 0,
+    lineHeight: type.body.lineHeight,
+    textAlignVertical: 'top',
+  },
   notes: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },
   note: { flex: 1 },
 });

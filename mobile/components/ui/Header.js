@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../navigation/navigationRef';
-import { colors, sizes, space } from '../../theme';
+import { colors, sizes, space, type } from '../../theme';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -31,8 +31,8 @@ export function Header({ title, onBack = goBack, actions }) {
       <Text
         role="heading"
         variant="header"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
         style={styles.title}
       >
         {title ?? t('common.appName')}
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   logo: { marginHorizontal: space.md - 2 },
-  title: { flex: 1 },
+  title: { flex: 1, lineHeight: type.header.fontSize + 2 },
 });

@@ -1,17 +1,31 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radius, shadows, sizes } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** `label` is the accessible name. `raised` makes it a round white map button. */
-export function IconButton({ icon, label, color = colors.title, size, raised, style, ...props }) {
+/** `label` is the accessible name. `raised` makes it a round white map button, and `busy` a spinner. */
+export function IconButton({
+  icon,
+  label,
+  color = colors.title,
+  size,
+  raised,
+  busy,
+  style,
+  ...props
+}) {
   return (
     <Touchable
       aria-label={label}
+      aria-busy={busy}
       style={[styles.button, raised && styles.raised, style]}
       {...props}
     >
-      <Icon name={icon} color={color} size={size} />
+      {busy ? (
+        <ActivityIndicator color={color} aria-hidden />
+      ) : (
+        <Icon name={icon} color={color} size={size} />
+      )}
     </Touchable>
   );
 }

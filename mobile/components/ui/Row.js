@@ -4,14 +4,29 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A hairline row with a chevron. `value` stands at the right; `children` go under the title. */
-export function Row({ icon, title, detail, value, destructive, children, style, ...props }) {
+/**
+ * A hairline row with a chevron. `value` stands at the right, `children` go under the title, and
+ * `titleLines` cuts a long one.
+ */
+export function Row({
+  icon,
+  title,
+  titleLines,
+  detail,
+  value,
+  destructive,
+  children,
+  style,
+  ...props
+}) {
   const color = destructive ? colors.destructive : undefined;
   return (
     <Touchable style={[styles.row, style]} {...props}>
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.words}>
-        <Text color={color}>{title}</Text>
+        <Text color={color} numberOfLines={titleLines}>
+          {title}
+        </Text>
         {Boolean(detail) && <Text variant="muted">{detail}</Text>}
         {children}
       </View>

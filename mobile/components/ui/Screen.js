@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useFieldInView } from '../../hooks/useFieldInView';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { colors, sizes, space } from '../../theme';
 import { Header } from './Header';
@@ -19,6 +21,7 @@ export function useContentStyle() {
  * `useScreenInsets`. A `footer` stays at the bottom.
  */
 export function Screen({
+  ref,
   title,
   onBack,
   actions,
@@ -29,9 +32,18 @@ export function Screen({
 }) {
   const { bottom } = useScreenInsets();
   const contentStyle = useContentStyle();
+  const fieldInView = useFieldInView(ref);
+  const [pageHeight, setPageHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     // Android draws edge to edge, so it no longer shrinks the window for the keyboard either.
-    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'web'} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS !== 'web'}
+      // The keyboard covers the home bar, so a footer need not keep clear of both.
+      keyboardVerticalOffset={footer ? -bottom : 0}
+      style={styles.screen}
+    >
       <Header title={title} onBack={onBack} actions={actions} />
       {scroll ? (
         <ScrollView
@@ -41,6 +53,12 @@ export function Screen({
             styles.spaced,
             Boolean(footer) && styles.aboveFooter,
           ]}
+          ref={fieldInView.ref}
+          onLayout={(event) => {
+            setPageHeight(event.nativeEvent.layout.height);
+            fieldInView.onLayout(event);
+          }}
+          onContentSizeChange={(width, height) => setContentHeight(height)}
           {...scrollProps}
         >
           {children}
@@ -49,7 +67,14 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.column, styles.footer, { paddingBottom: bottom + space.md }]}>
+        <View
+          style={[
+            styles.column,
+            styles.footer,
+            contentHeight > pageHeight + 1 && styles.overContent,
+            { paddingBottom: bottom + space.md },
+          ]}
+        >
           {footer}
         </View>
       )}
@@ -69,5 +94,6 @@ const styles = StyleSheet.create({
   },
   spaced: { gap: space.lg },
   aboveFooter: { paddingBottom: space.lg },
-  footer: { gap: space.sm, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: 'transparent' },
+  overContent: { borderTopColor: colors.hairline },
 });

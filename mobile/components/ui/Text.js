@@ -1,10 +1,17 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { type } from '../../theme';
+
+/** How far the system may enlarge text. Text that floats over a map cannot scroll, so gets less. */
+export const TEXT_SCALES = { page: 2, overlay: 1.3 };
+
+export const TextScaleLimit = createContext(TEXT_SCALES.page);
 
 /** `variant` names a style in the theme's `type`. */
 export function Text({ variant = 'body', color, centred, style, ...props }) {
   return (
     <NativeText
+      maxFontSizeMultiplier={useContext(TextScaleLimit)}
       style={[type[variant], color && { color }, centred && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -6,9 +6,9 @@ import { colors, radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** Under the header, where neither the keyboard nor a sheet covers it. */
+/** Under the header, where the keyboard cannot cover it, unless the screen has set a floor. */
 export function ToastHost() {
-  const toast = useToast((state) => state.toast);
+  const { toast, floor } = useToast();
   const { top } = useScreenInsets();
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.lane, { top }]}>
+    <View style={[styles.lane, floor === null ? { top } : { bottom: floor }]}>
       <View role="alert" style={[styles.toast, toast.isError && styles.error]}>
         <View style={styles.message}>
           <Text variant="muted" color={colors.onColor}>
@@ -33,6 +33,7 @@ export function ToastHost() {
             variant="plain"
             color={colors.onColor}
             title={toast.action.title}
+            style={styles.action}
             onPress={() => {
               hideToast();
               toast.action.onPress();
@@ -47,12 +48,13 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   lane: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    left: space.lg,
+    right: space.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
+    width: '100%',
     maxWidth: sizes.content,
     flexDirection: 'row',
     alignItems: 'center',
@@ -61,9 +63,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     ...shadows.floating,
   },
+  action: { maxWidth: '50%' },
   error: { backgroundColor: colors.destructive },
   message: {
-    flexShrink: 1,
+    flex: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     pointerEvents: 'none',

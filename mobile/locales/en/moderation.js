@@ -31,8 +31,10 @@ export default {
     targets: { spot: 'Spot', comment: 'Comment', photo: 'Photo' },
     reportedPhoto: 'Reported photo',
     isHidden: 'Hidden from drivers',
+    reportCount_one: '{{count}} report',
+    reportCount_other: '{{count}} reports',
     openSpot: 'Open the spot',
-    actions: { hide: 'Hide', dismiss: 'Dismiss', restore: 'Restore' },
+    actions: { hide: 'Hide', keepHidden: 'Keep hidden', dismiss: 'Dismiss', restore: 'Restore' },
     done: { hide: 'Hidden until restored', dismiss: 'Reports dismissed', restore: 'Restored' },
   },
 };

@@ -24,6 +24,8 @@ export default {
     showOnMap: 'Open the big map',
     empty: 'No spots in this district yet',
     emptyDetail: 'Know one? Add it with "+" on the map.',
+    toSearch: 'Go to Search',
+    asAddress: 'Search as an address',
     unknown: 'This district is not on the map',
   },
   favourites: {

@@ -50,12 +50,15 @@ export default {
     tooLate: 'It is already on its way to the server.',
   },
   duplicate: {
-    question: 'Your spot has not been sent yet: there is already one within 30 m, at {{address}}.',
+    question:
+      'Your spot has not been sent yet: there is already one within 30\u00a0m, at {{address}}.',
     compare: 'Compare them',
     continue: 'It is a different place',
     later: 'Later',
   },
   failed: 'A change was not sent. It is still on this phone.',
+  notLoaded: 'The spots are not on this phone yet',
+  load: 'Load the spots',
   show: 'Show',
   expired: 'Sign in again. Your unsent changes are kept.',
   storageFull: 'Spots are not up to date: the phone is out of space. Free some and refresh.',
