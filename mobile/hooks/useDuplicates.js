@@ -1,5 +1,5 @@
-import { findDuplicates } from '@free-parking-map/rules';
 import { useMemo } from 'react';
+import { duplicatePins } from '../utils/nearestPins';
 import { hasNewPosition } from '../utils/spotDraft';
 import { usePins } from './usePins';
 
@@ -9,7 +9,7 @@ export function useDuplicates(draft) {
   const { id, position, acceptedDuplicateIds } = draft;
   const applies = hasNewPosition(draft);
   const ids = useMemo(
-    () => (applies ? findDuplicates({ id, ...position }, pins).map((pin) => pin.id) : []),
+    () => (applies ? duplicatePins({ id, ...position }, pins).map((pin) => pin.id) : []),
     [applies, id, position, pins],
   );
   return { ids, needsAnswer: ids.some((one) => !acceptedDuplicateIds.includes(one)) };

@@ -1,7 +1,7 @@
-import { isInMoscow, MINUTE_MS } from '@free-parking-map/rules';
+import { isInMoscow, MINUTE_MS, xOfLon, yOfLat } from '@free-parking-map/rules';
 import { useEffect, useRef, useState } from 'react';
 import { useMapStore } from '../stores/map';
-import { MAP_ZOOMS, worldPoints, xOfLon, yOfLat } from '../utils/mapView';
+import { MAP_ZOOMS, worldPoints } from '../utils/mapView';
 import { positionOf } from '../utils/spotDraft';
 import { useMyLocation } from './useMyLocation';
 

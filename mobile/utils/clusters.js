@@ -1,118 +1,106 @@
-import { latOfY, lonOfX, worldPoints, xOfLon, yOfLat } from './mapView.js';
-import { curveCode, GRID, GRID_BITS } from './pinIndex.js';
+import { trustState } from '@free-parking-map/rules';
+import { combined, createLayer } from './clusterLayer.js';
+import { worldPoints } from './mapView.js';
+import { GRID_BITS, gridOf, UNITS_PER_WORLD } from './pinGrid.js';
+import { isDisputed, totalPins } from './pinTotals.js';
 
 export const MAX_MARKERS = 150;
 const CELL_POINTS = 76;
 /** Markers whose centres are closer than this would cover each other. */
 const MARKER_GAP_POINTS = 44;
+// A phone reports a slightly different zoom after each pan, and those must share a layer.
+const LAYERS_PER_ZOOM = 4;
 
-function firstRankFrom({ codes, count }, code) {
-  let low = 0;
-  let high = count;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (codes[middle] < code) low = middle + 1;
-    else high = middle;
+function pinMarker({ id, lat, lon, kind, delivery }, state, selected) {
+  return { id, lat, lon, kind, state, unsent: Boolean(delivery), selected };
+}
+
+/** The map's markers for those of `pins` that pass `filters`. */
+export function createClusters(pins, filters) {
+  const grid = gridOf(pins);
+  const { sorted } = grid;
+  const layers = new Map();
+  let totals;
+  let judgedAt;
+  let selection = { id: undefined, rank: -1 };
+
+  function layerAt(step, cellBits, unitsPerPoint) {
+    const name = `${step}/${cellBits}`;
+    if (!layers.has(name)) {
+      layers.set(name, createLayer(grid, totals, cellBits, MARKER_GAP_POINTS * unitsPerPoint));
+    }
+    return layers.get(name);
   }
-  return low;
-}
 
-/** The cells that touch a stretch of one axis, and one more each side for markers on the edge. */
-function cellRange(from, to, cellBits) {
-  const side = 2 ** cellBits;
-  return [
-    Math.max(0, Math.floor(from / side) - 1),
-    Math.min(2 ** (GRID_BITS - cellBits) - 1, Math.floor(to / side) + 1),
-  ];
-}
-
-/** One group for each grid cell in `box` that holds pins, row by row. */
-function groupByCell(shown, box, cellBits) {
-  const unitX = (lon) => (xOfLon(lon) - GRID.left) * GRID.unitsPerWorld;
-  const unitY = (lat) => (yOfLat(lat) - GRID.top) * GRID.unitsPerWorld;
-  const [firstColumn, lastColumn] = cellRange(unitX(box.west), unitX(box.east), cellBits);
-  const [firstRow, lastRow] = cellRange(unitY(box.north), unitY(box.south), cellBits);
-  const groups = [];
-  for (let row = firstRow; row <= lastRow; row++) {
-    for (let column = firstColumn; column <= lastColumn; column++) {
-      const code = curveCode(column << cellBits, row << cellBits);
-      const from = firstRankFrom(shown, code);
-      const to = firstRankFrom(shown, code + (1 << (2 * cellBits)));
-      if (from === to) continue;
-      const count = to - from;
-      groups.push({
-        key: `${cellBits}/${column}/${row}`,
-        row,
-        runs: [[from, to]],
-        count,
-        x: (shown.xTotals[to] - shown.xTotals[from]) / count,
-        y: (shown.yTotals[to] - shown.yTotals[from]) / count,
-        disputed: shown.disputeTotals[to] - shown.disputeTotals[from],
-      });
+  function groupsIn(box, zoom, limit) {
+    const step = Math.round(zoom * LAYERS_PER_ZOOM) / LAYERS_PER_ZOOM;
+    const unitsPerPoint = UNITS_PER_WORLD / worldPoints(step);
+    const idealBits = Math.round(Math.log2(CELL_POINTS * unitsPerPoint));
+    // A large screen has room for more cells than the map can draw, so its cells grow.
+    for (let cellBits = Math.min(GRID_BITS, Math.max(0, idealBits)); ; cellBits++) {
+      const groups = layerAt(step, cellBits, unitsPerPoint)(box);
+      if (groups.length <= limit) return groups;
     }
   }
-  return groups;
-}
 
-function findOverlapped(groups, { row, x, y }, gap) {
-  for (let at = groups.length - 1; at >= 0 && groups[at].row >= row - 1; at--) {
-    const other = groups[at];
-    if ((other.x - x) ** 2 + (other.y - y) ** 2 < gap * gap) return other;
-  }
-  return undefined;
-}
+  const passes = (rank) => totals.counts[rank + 1] > totals.counts[rank];
 
-/** Joins groups that a cell border parted but whose markers would cover each other. */
-function joinOverlapping(groups, gap) {
-  const joined = [];
-  for (const group of groups) {
-    const other = findOverlapped(joined, group, gap);
-    if (!other) {
-      joined.push(group);
-      continue;
+  function pinsIn({ cells, apart }) {
+    const found = [];
+    for (let at = 0; at < cells.length; at++) {
+      for (let rank = cells[at].from; rank < cells[at].to; rank++) {
+        if (rank !== apart && passes(rank)) found.push(sorted[rank]);
+      }
     }
-    const share = group.count / (other.count + group.count);
-    other.x += (group.x - other.x) * share;
-    other.y += (group.y - other.y) * share;
-    other.count += group.count;
-    other.disputed += group.disputed;
-    other.runs.push(...group.runs);
+    return found;
   }
-  return joined;
-}
 
-function pinMarker({ pins, states, selected }, at) {
-  const { id, lat, lon, kind, delivery } = pins[at];
-  return { id, lat, lon, kind, state: states[at], unsent: !!delivery, selected: at === selected };
-}
+  function setApart(groups, rank) {
+    const pin = sorted[rank];
+    const disputed = isDisputed(pin, judgedAt) ? -1 : 0;
+    const removal = { lat: pin.lat, lon: pin.lon, count: -1, disputed, cells: [] };
+    return groups.flatMap((group) => {
+      if (!group.cells.some(({ from, to }) => rank >= from && rank < to)) return group;
+      return group.count === 1 ? [] : { ...combined(group, removal), apart: rank };
+    });
+  }
 
-function markerOf(shown, { key, runs, count, x, y, disputed }) {
-  if (count === 1) return pinMarker(shown, shown.positions[runs[0][0]]);
-  const lat = latOfY(GRID.top + y / GRID.unitsPerWorld);
-  const lon = lonOfX(GRID.left + x / GRID.unitsPerWorld);
-  return { id: key, lat, lon, count, disputed, runs };
-}
-
-/**
- * The markers for a view of `shown` (from filterIndex), never more than MAX_MARKERS. A pin has
- * its trust `state`. A cluster has a `count`, and `disputed` says how many of those are disputed.
- */
-export function markersInView(shown, { box, zoom }) {
-  const unitsPerPoint = GRID.unitsPerWorld / worldPoints(zoom);
-  const selected = shown.selected < 0 ? [] : [pinMarker(shown, shown.selected)];
-  const idealBits = Math.round(Math.log2(CELL_POINTS * unitsPerPoint));
-  // A large screen has room for more cells than the map can draw, so its cells grow.
-  for (let cellBits = Math.min(GRID_BITS, Math.max(0, idealBits)); ; cellBits++) {
-    const cells = groupByCell(shown, box, cellBits);
-    const groups = joinOverlapping(cells, MARKER_GAP_POINTS * unitsPerPoint);
-    if (groups.length + selected.length <= MAX_MARKERS) {
-      return [...groups.map((group) => markerOf(shown, group)), ...selected];
+  function markerOf(group) {
+    if (group.count > 1) return group;
+    if (group.judgedAt !== judgedAt) {
+      const pin = pinsIn(group)[0];
+      const state = trustState(pin.facts, judgedAt);
+      if (state !== group.marker?.state) group.marker = pinMarker(pin, state, false);
+      group.judgedAt = judgedAt;
     }
+    return group.marker;
   }
-}
 
-export function pinsInCluster({ pins, positions }, cluster) {
-  return cluster.runs.flatMap(([from, to]) =>
-    Array.from(positions.subarray(from, to), (at) => pins[at]),
-  );
+  return {
+    pinsIn,
+
+    /**
+     * Never more than MAX_MARKERS. A pin has its trust `state` at `now`. A cluster has a `count`,
+     * and `disputed` says how many of those are disputed. The selected pin is in no cluster.
+     * A marker that has not changed is the same object as before, so it need not be drawn again.
+     */
+    markersIn(box, zoom, { now, selectedId }) {
+      if (now !== judgedAt && !totals?.holdAt(now)) {
+        totals = totalPins(sorted, filters, now);
+        layers.clear();
+      }
+      judgedAt = now;
+      if (selectedId !== selection.id) {
+        const rank = selectedId ? sorted.findIndex(({ id }) => id === selectedId) : -1;
+        selection = { id: selectedId, rank };
+      }
+      // One place is kept for the selected pin, so that a tap never regroups the others.
+      const groups = groupsIn(box, zoom, MAX_MARKERS - 1);
+      const { rank } = selection;
+      if (rank < 0) return groups.map(markerOf);
+      const others = passes(rank) ? setApart(groups, rank) : groups;
+      const pin = sorted[rank];
+      return [...others.map(markerOf), pinMarker(pin, trustState(pin.facts, now), true)];
+    },
+  };
 }

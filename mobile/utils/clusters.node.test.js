@@ -1,10 +1,18 @@
-import { DAY_MS, isInBox, MOSCOW_BOX, MOSCOW_CENTRE, SPOT_KINDS } from '@free-parking-map/rules';
+import {
+  DAY_MS,
+  findDuplicates,
+  isInBox,
+  MINUTE_MS,
+  MOSCOW_BOX,
+  MOSCOW_CENTRE,
+  SPOT_KINDS,
+  trustState,
+} from '@free-parking-map/rules';
 import fc from 'fast-check';
-import { markersInView, MAX_MARKERS, pinsInCluster } from './clusters';
-import { boxOfView, viewOfBox } from './mapView';
-import { nearestPinIds } from './nearestPins';
-import { NO_FILTERS } from './pinFilters';
-import { filterIndex, indexPins } from './pinIndex';
+import { createClusters, MAX_MARKERS } from './clusters';
+import { boxOfView, clampZoom, viewOfBox } from './mapView';
+import { duplicatePins, nearestPinIds } from './nearestPins';
+import { NO_FILTERS, passesFilters } from './pinFilters';
 
 const NOW = Date.UTC(2026, 5, 1);
 const PHONE = { width: 430, height: 932 };
@@ -21,15 +29,20 @@ const pinsAt = (points) =>
   }));
 
 function draw(pins, view, { size = PHONE, filters = NO_FILTERS, selectedId, now = NOW } = {}) {
-  const shown = filterIndex(indexPins(pins, now), filters, selectedId);
-  const markers = markersInView(shown, { box: boxOfView(view, size), zoom: view.zoom });
-  const idsOf = (marker) =>
-    (marker.count ? pinsInCluster(shown, marker) : [marker]).map(({ id }) => id);
-  return { markers, idsOf };
+  const clusters = createClusters(pins, filters);
+  return { markers: clusters.markersIn(boxOfView(view, size), view.zoom, { now, selectedId }) };
 }
 
 const between = (min, max) =>
   fc.integer({ min: 0, max: 1e6 }).map((step) => min + ((max - min) * step) / 1e6);
+const daysAgo = (max) => fc.nat(max).map((days) => NOW - days * DAY_MS);
+const anyTimes = fc.array(daysAgo(70), { maxLength: 5 });
+const anyFacts = fc.record({
+  since: daysAgo(40),
+  confirmed: fc.constantFrom(true, true, false),
+  disputed: fc.constantFrom(false, false, true),
+  votes: fc.option(fc.record({ free: anyTimes, paid: anyTimes }), { freq: 2 }),
+});
 const anyPins = fc
   .constantFrom(0.001, 0.02, 0.3)
   .chain((spread) =>
@@ -38,38 +51,88 @@ const anyPins = fc
         lat: between(MOSCOW_CENTRE.lat - spread, MOSCOW_CENTRE.lat + spread),
         lon: between(MOSCOW_CENTRE.lon - spread, MOSCOW_CENTRE.lon + spread),
         kind: fc.constantFrom(...SPOT_KINDS),
-        facts: fc.constantFrom(FRESH, DISPUTED),
+        facts: anyFacts,
       }),
       { maxLength: 400, size: 'max' },
     ),
   )
   .map(pinsAt);
 
-test('each spot in view is in exactly one marker, whose counts are true', () => {
-  const property = fc.property(
-    anyPins,
-    between(9, 18),
-    fc.subarray(SPOT_KINDS),
-    (pins, zoom, kinds) => {
-      const view = { ...MOSCOW_CENTRE, zoom };
-      const { markers, idsOf } = draw(pins, view, { filters: { kinds, confirmedOnly: false } });
-      const byId = new Map(pins.map((pin) => [pin.id, pin]));
-      const passing = pins.filter(({ kind }) => kinds.length === 0 || kinds.includes(kind));
-      const inView = passing.filter((pin) => isInBox(pin, boxOfView(view, PHONE)));
-      const drawn = new Set(markers.flatMap(idsOf));
+const anyMoves = fc.array(
+  fc.record({
+    north: between(-1, 1),
+    east: between(-1, 1),
+    zoomBy: fc.constantFrom(0, 0, 0, 0.001, 1, -1),
+    days: fc.constantFrom(0, 0, 0.01, 1, 9, -3),
+    selected: fc.option(fc.nat(400), { freq: 2 }),
+  }),
+  { minLength: 1, maxLength: 8 },
+);
 
-      expect(markers.flatMap(idsOf)).toHaveLength(drawn.size);
-      expect(inView.filter(({ id }) => !drawn.has(id))).toEqual([]);
-      expect(passing.filter(({ id }) => drawn.has(id))).toHaveLength(drawn.size);
-      for (const cluster of markers.filter(({ count }) => count)) {
-        const members = idsOf(cluster).map((id) => byId.get(id));
-        expect(cluster.state).toBeUndefined();
-        expect(cluster.count).toBe(members.length);
-        expect(cluster.disputed).toBe(members.filter(({ facts }) => facts.disputed).length);
-      }
-    },
+function expectTrueMarkers(pins, filters, clusters, { view, now, selectedId }) {
+  const box = boxOfView(view, PHONE);
+  const markers = clusters.markersIn(box, view.zoom, { now, selectedId });
+  const stateOf = ({ facts }) => trustState(facts, now);
+  const passing = pins.filter(
+    (pin) => pin.id === selectedId || passesFilters(filters, pin.kind, stateOf(pin)),
   );
-  fc.assert(property, { seed: 1, numRuns: 60 });
+  const membersOf = (marker) =>
+    marker.count ? clusters.pinsIn(marker) : pins.filter(({ id }) => id === marker.id);
+  const drawn = new Set(markers.flatMap(membersOf));
+
+  expect(markers.flatMap(membersOf)).toHaveLength(drawn.size);
+  expect(new Set(markers.map(({ id }) => id)).size).toBe(markers.length);
+  expect(passing.filter((pin) => isInBox(pin, box) && !drawn.has(pin))).toEqual([]);
+  expect(passing.filter((pin) => drawn.has(pin))).toHaveLength(drawn.size);
+  for (const marker of markers) {
+    const members = membersOf(marker);
+    const mean = (axis) => members.reduce((sum, pin) => sum + pin[axis], 0) / members.length;
+    const disputed = members.filter((pin) => /disputed|reportedPaid/.test(stateOf(pin))).length;
+    expect(marker).toMatchObject({
+      lat: expect.closeTo(mean('lat'), 7),
+      lon: expect.closeTo(mean('lon'), 7),
+      ...(members.length > 1
+        ? { count: members.length, disputed }
+        : { state: stateOf(members[0]), selected: marker.id === selectedId }),
+    });
+  }
+}
+
+test('as the map moves and time passes, each spot in view is in exactly one true marker', () => {
+  const anyFilters = fc.record({ kinds: fc.subarray(SPOT_KINDS), confirmedOnly: fc.boolean() });
+  const walk = (pins, zoom, filters, moves) => {
+    const clusters = createClusters(pins, filters);
+    let [view, now] = [{ ...MOSCOW_CENTRE, zoom }, NOW];
+    for (const { north, east, zoomBy, days, selected } of moves) {
+      const step = 200 / 2 ** view.zoom;
+      const zoomed = clampZoom(view.zoom + zoomBy);
+      view = { lat: view.lat + north * step, lon: view.lon + east * step, zoom: zoomed };
+      now += days * DAY_MS;
+      expectTrueMarkers(pins, filters, clusters, { view, now, selectedId: pins[selected]?.id });
+    }
+  };
+  expect.hasAssertions();
+  fc.assert(fc.property(anyPins, between(9, 18), anyFilters, anyMoves, walk), {
+    seed: 1,
+    numRuns: 80,
+  });
+});
+
+test('a marker stays the same object through a pan and a minute', () => {
+  const clusters = createClusters(pinsAt([{}, {}, { lat: 55.78 }]), NO_FILTERS);
+  const at = (lon, now) =>
+    clusters.markersIn(boxOfView({ ...MOSCOW_CENTRE, lon, zoom: 12 }, PHONE), 12, { now });
+  const [before, after] = [at(37.6, NOW), at(37.63, NOW + MINUTE_MS)];
+  expect(after.filter((marker) => before.includes(marker))).toHaveLength(2);
+});
+
+test('the duplicate check finds what a scan of every pin does', () => {
+  const isLikeScan = (pins) => {
+    for (const place of [...pins.slice(0, 20), MOSCOW_CENTRE, { lat: 59.9, lon: 30.3 }]) {
+      expect(new Set(duplicatePins(place, pins))).toEqual(new Set(findDuplicates(place, pins)));
+    }
+  };
+  fc.assert(fc.property(anyPins, isLikeScan), { seed: 1, numRuns: 20 });
 });
 
 test.each([PHONE, { width: 3840, height: 2160 }])(

@@ -1,10 +1,21 @@
-import { isSamePlace, trustState } from '@free-parking-map/rules';
+import {
+  boxAround,
+  findDuplicates,
+  isSamePlace,
+  SAME_PLACE_METRES,
+  trustState,
+} from '@free-parking-map/rules';
 import { passesFilters } from './pinFilters.js';
+import { pinsAround } from './pinGrid.js';
 
 const LISTED = 50;
 // A sort key holds the pin's position in the input below its distance, within a double's 53 bits.
 const POSITIONS = 2 ** 22;
 const DECIMETRES_PER_DEGREE = 1111950;
+
+/** The pins close enough to `place` to ask "Same place?", nearest first. */
+export const duplicatePins = (place, pins) =>
+  findDuplicates(place, pinsAround(pins, boxAround(place, SAME_PLACE_METRES)));
 
 /**
  * The ids of the pins nearest to `origin`, nearest first: fifty, and beyond that all those at

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useTileSources } from '../../hooks/useTileSources';
 import { colors, sizes } from '../../theme';
-import { markersInView, pinsInCluster } from '../../utils/clusters';
+import { createClusters } from '../../utils/clusters';
 import {
   boxOfPoints,
   boxOfView,
@@ -15,13 +15,18 @@ import {
   viewOfBox,
 } from '../../utils/mapView';
 import { NO_FILTERS } from '../../utils/pinFilters';
-import { filterIndex, indexPins } from '../../utils/pinIndex';
 import { Attribution } from './Attribution';
 import { canDrawMap, MapSurface } from './MapSurface';
 import { drawFix, drawMarker, drawPlace } from './markerDrawings';
 
 const READY_TIMEOUT_MS = 12 * 1000;
 const NO_PINS = [];
+
+/** Roughly: Leaflet rounds the zoom, and Apple Maps shifts its centre for the status bar. */
+function isSameView(one, other) {
+  const middle = boxOfView(one, { width: 2 * sizes.touch, height: 2 * sizes.touch });
+  return Math.abs(one.zoom - other.zoom) <= 0.5 && isInBox(other, middle);
+}
 
 /**
  * The street map with clustered pins. `insets` are the heights that a header and a card cover.
@@ -55,16 +60,11 @@ export function MapCanvas({
   const [size, setSize] = useState(windowSize);
   const [view, setView] = useState({ ...initialView, zoom: clampZoom(initialView.zoom) });
   const [isReady, setReady] = useState(false);
-  const [waitingView, setWaitingView] = useState(null);
 
-  const index = useMemo(() => indexPins(pins, now), [pins, now]);
-  const shown = useMemo(
-    () => filterIndex(index, filters, selectedId),
-    [index, filters, selectedId],
-  );
+  const clusters = useMemo(() => createClusters(pins, filters), [pins, filters]);
   const markers = useMemo(
-    () => markersInView(shown, { box: boxOfView(view, size), zoom: view.zoom }),
-    [shown, view, size],
+    () => clusters.markersIn(boxOfView(view, size), view.zoom, { now, selectedId }),
+    [clusters, view, size, now, selectedId],
   );
   const drawings = useMemo(
     () =>
@@ -87,16 +87,18 @@ export function MapCanvas({
     return () => clearTimeout(timer);
   }, [isReady]);
 
-  useEffect(() => {
-    if (isReady && waitingView) surface.current.show(waitingView);
-  }, [isReady, waitingView]);
-
   function moveTo({ lat, lon, zoom = view.zoom }) {
     const target = { lat, lon, zoom: clampZoom(zoom) };
     heading.current = target;
-    // A native map drops what it is told before it is ready.
     if (isReady) surface.current.show(target);
-    else setWaitingView(target);
+  }
+
+  // A native map drops what it is told before it is ready, and Android's gets ready anew each time
+  // its screen comes back into view.
+  function becomeReady() {
+    setReady(true);
+    if (heading.current) surface.current.show(heading.current);
+    handlers.onReady?.();
   }
 
   function viewToFit(box) {
@@ -115,17 +117,20 @@ export function MapCanvas({
       const target = viewToFit(box);
       moveClearOfInsets(target, target.zoom);
     },
-    /** Moves the map only if a header or a card covers `point`. */
+    /** Moves the map only if `point` is at its edge, or a header or a card covers it. */
     keepInView(point) {
       const from = heading.current ?? view;
       const height = Math.max(0, size.height - top - bottom - sizes.touch);
-      const clear = boxOfView(raiseView(from, -rise), { width: size.width, height });
+      const clear = boxOfView(raiseView(from, -rise), {
+        width: size.width - 2 * sizes.touch,
+        height,
+      });
       if (!isInBox(point, clear)) moveTo(raiseView({ ...point, zoom: from.zoom }, rise));
     },
   }));
 
   function openCluster(cluster) {
-    const target = viewToFit(boxOfPoints(pinsInCluster(shown, cluster)));
+    const target = viewToFit(boxOfPoints(clusters.pinsIn(cluster)));
     const isStack = target.zoom > MAP_ZOOMS.max + 2 || view.zoom > MAP_ZOOMS.max - 0.5;
     if (isStack && handlers.onOpenStack)
       handlers.onOpenStack({ lat: cluster.lat, lon: cluster.lon });
@@ -133,7 +138,8 @@ export function MapCanvas({
   }
 
   function settle({ byGesture, ...next }) {
-    heading.current = null;
+    // A map also settles on its way, when it is resized or a move is cut short by the next.
+    if (byGesture || (heading.current && isSameView(next, heading.current))) heading.current = null;
     setView(next);
     handlers.onViewChange?.({ ...next, box: boxOfView(next, size), byGesture });
   }
@@ -154,10 +160,7 @@ export function MapCanvas({
         size={size}
         sources={sources}
         drawings={drawings}
-        onReady={() => {
-          setReady(true);
-          handlers.onReady?.();
-        }}
+        onReady={becomeReady}
         onSettle={settle}
         onPress={() => handlers.onSelect?.(null)}
         onMarkerPress={(marker) =>
