@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import sharp from 'sharp';
 import { PHOTO_LIMITS } from '../../rules/index.js';
 import { plainImage, storedFiles } from '../media/testing/photos.js';
@@ -148,4 +149,16 @@ test("a change replayed after a lost answer does not undo one from the driver's 
 
   expect(await readProfile(driver)).toEqual(latest);
   expect(await images()).toEqual(before);
+});
+
+test('an avatar stays when its commit succeeds but is never confirmed', async () => {
+  const driver = await server.signIn();
+  const { transaction } = server.db;
+  jest.spyOn(server.db, 'transaction').mockImplementationOnce(async (work) => {
+    await transaction(work);
+    throw new Error('Connection terminated unexpectedly');
+  });
+  await sendAvatar(driver).set('Idempotency-Key', 'once').expect(500);
+  const { body } = await sendAvatar(driver).set('Idempotency-Key', 'once').expect(200);
+  await driver.api.get(body.avatarUrl).expect(200);
 });

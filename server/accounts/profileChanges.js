@@ -1,3 +1,4 @@
+import { Refusal } from '../../rules/index.js';
 import { publishAuthor } from '../spots/publish.js';
 import { isRepeatedEdit } from '../spots/replay.js';
 import { lockAccount, saveAvatarKey, saveDisplayName } from './profiles.js';
@@ -15,15 +16,18 @@ export function renameDriver({ db, now }, req) {
 /** A request without a file removes the avatar. */
 export async function replaceAvatar({ db, media, now }, req) {
   const avatarKey = req.file ? await media.storeAvatar(req.file.buffer) : null;
-  let unusedKey = avatarKey;
-  try {
-    unusedKey = await db.transaction(async (tx) => {
+  const remove = (key) => media.removeFiles(key ? [key] : []);
+  const unusedKey = await db
+    .transaction(async (tx) => {
       const before = await lockAccount(tx, req.account.id);
       if (await isRepeatedEdit(tx, req, now())) return avatarKey;
       await saveAvatarKey(tx, before.id, avatarKey);
       return before.avatarKey;
+    })
+    .catch(async (error) => {
+      // After any other failure the commit may have happened, so the sweep decides.
+      if (error instanceof Refusal) await remove(avatarKey);
+      throw error;
     });
-  } finally {
-    if (unusedKey) await media.removeFiles([unusedKey]);
-  }
+  await remove(unusedKey);
 }
