@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/index.js';
 import { lockSpot } from '../spots/access.js';
 import { publishLockedSpot } from '../spots/publish.js';
+import { findReport } from './reports.js';
 import { reviewVisibility } from './targets.js';
 
 const ON_TARGET = 'WHERE target_type = $1 AND target_id = $2';
@@ -24,7 +25,7 @@ export const DECISIONS = {
 
 /** Applies one of DECISIONS to a report's target, and settles every report on that target. */
 export async function decide({ tx, account, now }, reportId, { state, sql }) {
-  const [report] = await tx.query('SELECT * FROM reports WHERE id = $1', [reportId]);
+  const report = await findReport(tx, reportId);
   if (!report) throw new Refusal('not_found', 'There is no such report.');
   await lockSpot(tx, report.spot_id);
   const target = [report.target_type, report.target_id];

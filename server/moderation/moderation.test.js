@@ -199,3 +199,21 @@ test('the queue pages through reports of one moment', async () => {
   const listed = [...first.reports, ...second.reports].filter(({ spotId }) => spotId === spot.id);
   expect([listed.length, new Set(listed.map(({ id }) => id)).size]).toEqual([250, 250]);
 });
+
+test('a page after a withdrawn report is refused, not taken for the end of the queue', async () => {
+  const leaving = await server.signIn();
+  const [report] = await reportBy([leaving], 'spot', await addSpot(owner));
+  await leaving.api.delete('/me').expect(204);
+  const { body } = await moderator.api.get('/moderation/reports').query({ before: report.id });
+  expect(body.error).toMatchObject({ code: 'invalid', field: 'before' });
+});
+
+test('a reporter never learns which moderator decided', async () => {
+  const spot = await addSpot(owner);
+  const [report] = await reportBy([stranger], 'spot', spot);
+  await decide(report, 'dismiss');
+  for (const id of [report.id, randomUUID()]) {
+    const { body } = await postReport(stranger, 'spot', spot, { id }).expect(200);
+    expect(body).toMatchObject({ id: report.id, handledBy: null });
+  }
+});

@@ -1,7 +1,8 @@
+import { Refusal } from '../../rules/index.js';
 import { photoView } from '../media/photoView.js';
 import { commentView, SELECT_COMMENTS } from '../spots/commentView.js';
 import { loadSpots } from '../spots/spotView.js';
-import { reportView } from './reports.js';
+import { findReport, reportView } from './reports.js';
 import { TARGETS } from './targets.js';
 
 const REPORTS_PER_PAGE = 200;
@@ -27,14 +28,13 @@ async function loadTargets(db, reports, now) {
     ...new Set(reports.filter((row) => row.target_type === type).map((row) => row.target_id)),
   ];
   const byId = (items) => new Map(items.map((item) => [item.id, item]));
-  const comments = await db.query(`${SELECT_COMMENTS} WHERE id = ANY($1::uuid[])`, [
-    idsOf('comment'),
-  ]);
-  const photos = await db.query('SELECT * FROM photos WHERE id = ANY($1::uuid[])', [
-    idsOf('photo'),
+  const [spots, comments, photos] = await Promise.all([
+    loadSpots(db, idsOf('spot'), now),
+    db.query(`${SELECT_COMMENTS} WHERE id = ANY($1::uuid[])`, [idsOf('comment')]),
+    db.query('SELECT * FROM photos WHERE id = ANY($1::uuid[])', [idsOf('photo')]),
   ]);
   return {
-    spot: byId(await loadSpots(db, idsOf('spot'), now)),
+    spot: byId(spots),
     comment: byId(comments.map(commentView)),
     photo: byId(photos.map(photoView)),
   };
@@ -48,11 +48,16 @@ export async function readQueue(db, { state, before = null }, now) {
      ORDER BY created_at DESC, id DESC LIMIT ${REPORTS_PER_PAGE + 1}`,
     [before],
   );
+  // A report is withdrawn when its reporter deletes their account.
+  if (rows.length === 0 && before && !(await findReport(db, before))) {
+    throw new Refusal('invalid', 'before: there is no such report', { field: 'before' });
+  }
   const page = rows.slice(0, REPORTS_PER_PAGE);
   const targets = await loadTargets(db, page, now);
   return {
     reports: page.map((row) => ({
       ...reportView(row),
+      handledBy: row.handled_by,
       target: targets[row.target_type].get(row.target_id),
     })),
     hasMore: rows.length > REPORTS_PER_PAGE,

@@ -4,6 +4,7 @@ import { publishLockedSpot } from '../spots/publish.js';
 import { findReplay } from '../spots/replay.js';
 import { findTarget, reviewVisibility } from './targets.js';
 
+/** A report as its reporter sees it, who is not told which moderator decided. */
 export function reportView(row) {
   return {
     id: row.id,
@@ -14,9 +15,13 @@ export function reportView(row) {
     reason: row.reason,
     text: row.text,
     state: row.state,
-    handledBy: row.handled_by,
+    handledBy: null,
     createdAt: row.created_at.toISOString(),
   };
+}
+
+export async function findReport(db, id) {
+  return (await db.query('SELECT * FROM reports WHERE id = $1', [id]))[0];
 }
 
 /** A hidden target still takes reports: the driver saw it before it left their phone. */
