@@ -15,7 +15,7 @@ let db;
 beforeAll(async () => {
   storage = await createTestStorage();
   servers = await Promise.all([1, 2].map(() => startServerProcess(storage.env)));
-  db = connectPostgres(storage.env.DATABASE_URL, console);
+  db = await connectPostgres(storage.env.DATABASE_URL, console);
 });
 afterAll(async () => {
   await Promise.all([db.close(), ...servers.map((server) => server.stop())]);

@@ -20,10 +20,10 @@ export async function createGeo({ db }) {
   const bundled = await readBundledDistricts();
   let loaded;
 
-  const version = async (tx = db) => (await readImportVersion(tx)) ?? bundled.version;
+  const version = async (tx = db.shared) => (await readImportVersion(tx)) ?? bundled.version;
 
   /** Another process may import at any time, so every use asks the database for the version. */
-  async function currentDistricts(tx = db) {
+  async function currentDistricts(tx = db.shared) {
     const known = loaded;
     if (known?.version === (await version(tx))) return known;
     const imported = await readImportedDistricts(tx);
@@ -45,7 +45,7 @@ export async function createGeo({ db }) {
     currentDistricts,
 
     /** Inside a transaction, the answer stays true until it commits. */
-    async districtIdAt(point, tx = db) {
+    async districtIdAt(point, tx) {
       await holdDistricts(tx);
       return (await currentDistricts(tx)).locate(point);
     },

@@ -1,3 +1,5 @@
+import { asList } from '../db/sql.js';
+
 export async function readImportVersion(db) {
   const [row] = await db.query('SELECT version FROM geo_import');
   return row?.version;
@@ -6,8 +8,7 @@ export async function readImportVersion(db) {
 /** One statement, so that the version and the districts come from the same import. */
 export async function readImportedDistricts(db) {
   const [row] = await db.query(
-    `SELECT version, (SELECT coalesce(json_agg(districts), '[]') FROM districts) AS districts
-     FROM geo_import`,
+    `SELECT version, ${asList('SELECT * FROM districts')} AS districts FROM geo_import`,
   );
   return row;
 }

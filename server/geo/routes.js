@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { positionSchema } from '../../rules/index.js';
+import { answerKeptJson } from '../http/keptJson.js';
 
 const degrees = (range) =>
   z
@@ -17,10 +18,10 @@ export function geoRoutes({ geo }) {
       access: 'public',
       summary: 'List the districts with their borders',
       answers: { 200: '`{ districts, approximate, version }`' },
-      async handle(req, res) {
+      handle: answerKeptJson(geo.version, async () => {
         const { districts, approximate, version } = await geo.currentDistricts();
-        res.json({ districts, approximate, version });
-      },
+        return { districts, approximate, version };
+      }),
     },
     {
       method: 'get',

@@ -44,6 +44,7 @@ test('a spot placed by the old borders while an import runs ends up in its new d
   await api.post('/spots').send(spot).expect(201);
   let importing;
   await server.db.transaction(async (tx) => {
+    await tx.allowPauses();
     const oldId = await server.services.geo.districtIdAt(IN_NEW_ARBAT, tx);
     expect(oldId).not.toBe('arbat');
     importing = importInto(importer);

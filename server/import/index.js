@@ -65,6 +65,7 @@ async function prepare(pbf, currentDistricts, progress) {
 /** Replaces the geographic data with that of an open extract, wholly or not at all. */
 export async function importExtract({ db, geo, now }, pbf, progress) {
   const result = await db.transaction(async (tx) => {
+    await tx.allowPauses();
     await takeImportTurn(tx);
     const { districts } = await geo.currentDistricts(tx);
     const { contents, summary } = await prepare(pbf, districts, progress);

@@ -1,4 +1,4 @@
-import { createDistrictLocator } from '../../rules/index.js';
+import { createDistrictLocator, MINUTE_MS } from '../../rules/index.js';
 import { publishSpots } from '../spots/publish.js';
 
 const ROWS_PER_STATEMENT = 5000;
@@ -41,6 +41,8 @@ async function replaceCells(tx, cells, progress) {
 }
 
 async function reassignSpots(tx, districts, now) {
+  // From here on drivers' writes wait, so a stopped import must not hold on for good.
+  await tx.allowPauses(MINUTE_MS);
   // With holdDistricts, this leaves no moment at which a spot is saved by the old borders.
   await tx.query('LOCK TABLE spots IN EXCLUSIVE MODE');
   const locate = createDistrictLocator(districts);

@@ -2,7 +2,7 @@ import { Refusal } from '../../rules/index.js';
 
 const SPOT_COLUMNS = 'id, author_id, lat, lon, address, district_id, kind, description, status';
 
-export function canSeeHidden(authorId, account) {
+function canSeeHidden(authorId, account) {
   return Boolean(account) && (account.id === authorId || account.role === 'moderator');
 }
 

@@ -1,3 +1,4 @@
+import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
 import { nextCheckAfter } from './checks.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
@@ -7,37 +8,47 @@ import { loadSpots } from './spotView.js';
 const SPOT_REMAINS = "(SELECT status FROM spots WHERE spots.id = spot_id) <> 'deleted'";
 const OWN_HIDDEN = "WHERE author_id = $1 AND status = 'hidden' ORDER BY created_at DESC";
 
-const LISTS = [
-  `SELECT spot_id AS "spotId", stars, updated_at AS "updatedAt" FROM ratings
-   WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY updated_at DESC`,
-  `SELECT id, spot_id AS "spotId", verdict, created_at AS "createdAt", accepted_at FROM checks
-   WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY created_at DESC, accepted_at DESC`,
-  `${SELECT_COMMENTS} WHERE author_id = $1 AND status <> 'deleted' ${NEWEST_COMMENTS_FIRST}`,
-  `SELECT id, target_type AS "targetType", target_id AS "targetId" FROM reports
-   WHERE reporter_id = $1 ORDER BY created_at DESC`,
-  `SELECT id FROM spots ${OWN_HIDDEN}`,
-  `SELECT * FROM photos ${OWN_HIDDEN}`,
-];
+const LISTS = {
+  ratings: `SELECT spot_id, stars, updated_at FROM ratings
+    WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY updated_at DESC`,
+  checks: `SELECT id, spot_id, verdict, created_at, accepted_at FROM checks
+    WHERE user_id = $1 AND ${SPOT_REMAINS} ORDER BY created_at DESC, accepted_at DESC`,
+  comments: `${SELECT_COMMENTS}
+    WHERE author_id = $1 AND status <> 'deleted' ${NEWEST_COMMENTS_FIRST}`,
+  reports: `SELECT id, target_type AS "targetType", target_id AS "targetId" FROM reports
+    WHERE reporter_id = $1 ORDER BY created_at DESC`,
+  hidden_spots: `SELECT id FROM spots ${OWN_HIDDEN}`,
+  hidden_photos: `SELECT * FROM photos ${OWN_HIDDEN}`,
+};
+
+const SELECT_LISTS = `SELECT ${Object.entries(LISTS).map(
+  ([name, sql]) => `${asList(`${sql} LIMIT ${ACTIVITY_ITEMS_SHOWN}`)} AS ${name}`,
+)}`;
 
 /** What a driver has done, which the feed leaves out because it is theirs alone to know. */
 export async function readActivity(db, account, now) {
-  // All at once: on a busy server each query waits its turn for a connection.
-  const [ratings, checks, comments, reports, hiddenSpots, hiddenPhotos] = await Promise.all(
-    LISTS.map((sql) => db.query(`${sql} LIMIT ${ACTIVITY_ITEMS_SHOWN}`, [account.id])),
-  );
-  const hiddenSpotIds = hiddenSpots.map(({ id }) => id);
+  const [lists] = await db.query(SELECT_LISTS, [account.id]);
+  const comments = lists.comments.map(commentView);
+  const hiddenSpotIds = lists.hidden_spots.map(({ id }) => id);
   return {
-    ratings,
-    checks: checks.map(({ accepted_at: acceptedAt, ...check }) => ({
-      ...check,
-      nextCheckAt: nextCheckAfter(acceptedAt),
+    ratings: lists.ratings.map((row) => ({
+      spotId: row.spot_id,
+      stars: row.stars,
+      updatedAt: new Date(row.updated_at),
     })),
-    comments: comments.map(commentView),
-    reports,
+    checks: lists.checks.map((row) => ({
+      id: row.id,
+      spotId: row.spot_id,
+      verdict: row.verdict,
+      createdAt: new Date(row.created_at),
+      nextCheckAt: nextCheckAfter(new Date(row.accepted_at)),
+    })),
+    comments,
+    reports: lists.reports,
     hidden: {
       spots: await loadSpots(db, hiddenSpotIds, now),
-      comments: comments.filter(({ status }) => status === 'hidden').map(commentView),
-      photos: hiddenPhotos.map(photoView),
+      comments: comments.filter(({ status }) => status === 'hidden'),
+      photos: lists.hidden_photos.map(photoView),
     },
   };
 }

@@ -21,58 +21,64 @@ async function positionAt(db, time, head) {
   return first ? first.feed_position - 1 : head.position;
 }
 
+// The entries are joined as bytes and sent in base64. As text, decoding them from UTF-8 and
+// encoding them again would be most of the server's work under load.
+const SELECT_PAGE = `
+  SELECT max(feed_position) AS position, max(updated_at) AS updated_at,
+    (SELECT updated_at FROM spots WHERE feed_position <= $1
+     ORDER BY feed_position DESC LIMIT 1) AS previous_update,
+    encode(string_agg(
+      substr(convert_to(feed_entry, 'UTF8'), 1, octet_length(feed_entry) - 1) || convert_to(
+        ',"updatedAt":"' || to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS')
+          || 'Z"}', 'UTF8'),
+      ',' ORDER BY feed_position), 'base64') AS entries
+  FROM (
+    SELECT feed_position, updated_at, feed_entry,
+      sum(octet_length(feed_entry)) OVER (ORDER BY feed_position ROWS UNBOUNDED PRECEDING)
+        - octet_length(feed_entry) AS bytes_before
+    FROM spots WHERE feed_position > $1 ORDER BY feed_position LIMIT ${FEED_PAGE_SPOTS}
+  ) page WHERE bytes_before < ${FEED_PAGE_BYTES}`;
+
 /**
- * Whether the cursor comes from a past that this database shares. One put back from a copy with
- * its old epoch is either behind the cursor, or has since filled its positions at later times.
+ * The next `entries` after `position` with commas between them, the cursor at their `end`, and
+ * the time of the change before them.
  */
-async function isFromThisHistory(db, cursor, head) {
-  if (cursor.tag !== head.tag || cursor.position > head.position) return false;
-  if (cursor.position === head.position) return cursor.time === head.time;
-  const [last] = await db.query(
-    'SELECT updated_at FROM spots WHERE feed_position <= $1 ORDER BY feed_position DESC LIMIT 1',
-    [cursor.position],
-  );
-  return !last || last.updated_at.getTime() <= cursor.time;
+async function readAfter(db, position, head) {
+  const [page] = position < head.position ? await db.query(SELECT_PAGE, [position]) : [];
+  if (!page?.entries) return { entries: Buffer.alloc(0), end: head, previousTime: head.time };
+  return {
+    entries: Buffer.from(page.entries, 'base64'),
+    end: { tag: head.tag, position: page.position, time: page.updated_at.getTime() },
+    previousTime: page.previous_update?.getTime() ?? 0,
+  };
 }
 
-async function findStart(db, cursor, head) {
-  if (!cursor) return { position: 0, reset: false };
-  if (!cursor.tag) return { position: await positionAt(db, cursor.time, head), reset: false };
-  const isKnown = await isFromThisHistory(db, cursor, head);
-  return { position: isKnown ? cursor.position : 0, reset: !isKnown };
+/**
+ * Nothing if the cursor comes from a past that this database does not share. One put back from a
+ * copy with its old epoch is either behind the cursor, or has since filled its positions at later
+ * times.
+ */
+async function readAfterCursor(db, cursor, head) {
+  if (!cursor) return readAfter(db, 0, head);
+  if (!cursor.tag) return readAfter(db, await positionAt(db, cursor.time, head), head);
+  if (cursor.tag !== head.tag || cursor.position > head.position) return undefined;
+  if (cursor.position === head.position && cursor.time !== head.time) return undefined;
+  const page = await readAfter(db, cursor.position, head);
+  return page.previousTime <= cursor.time ? page : undefined;
 }
 
-function readEntries(db, position) {
-  return db.query(
-    `SELECT feed_position, updated_at, feed_entry FROM (
-       SELECT feed_position, updated_at, feed_entry,
-         sum(octet_length(feed_entry)) OVER (ORDER BY feed_position ROWS UNBOUNDED PRECEDING)
-           - octet_length(feed_entry) AS bytes_before
-       FROM spots WHERE feed_position > $1 ORDER BY feed_position LIMIT ${FEED_PAGE_SPOTS}
-     ) page WHERE bytes_before < ${FEED_PAGE_BYTES} ORDER BY feed_position`,
-    [position],
-  );
-}
-
-const entryJson = (row) =>
-  `${row.feed_entry.slice(0, -1)},"updatedAt":"${row.updated_at.toISOString()}"}`;
-
-/** One page of changes as JSON text, joined from the stored entries without parsing them. */
+/** One page of changes as the bytes of its JSON, made without parsing the stored entries. */
 export async function readFeedPage({ db, geo, now }, cursor) {
-  const head = await readHead(db);
-  const { position, reset } = await findStart(db, cursor, head);
-  const rows = position < head.position ? await readEntries(db, position) : [];
-  const last = rows.at(-1);
-  const end = last
-    ? { tag: head.tag, position: last.feed_position, time: last.updated_at.getTime() }
-    : head;
+  const head = await readHead(db.shared);
+  const page = await readAfterCursor(db, cursor, head);
+  const { entries, end } = page ?? (await readAfter(db, 0, head));
   const rest = JSON.stringify({
     syncedAt: writeCursor(end),
     hasMore: end.position < head.position,
-    reset,
+    reset: !page,
     serverTime: new Date(now()),
     epoch: head.epoch,
     districtsVersion: head.importVersion ?? geo.bundledVersion,
   });
-  return `{"spots":[${rows.map(entryJson).join(',')}],${rest.slice(1)}`;
+  return Buffer.concat([Buffer.from('{"spots":['), entries, Buffer.from(`],${rest.slice(1)}`)]);
 }

@@ -20,9 +20,8 @@ export async function lockDriverSpots(tx, accountId) {
   await lockSpots(tx, ids);
 }
 
-/** The last step of deleting an account, once its profile has been emptied. */
+/** The last step of deleting an account, once its profile is empty and its spots are locked. */
 export async function forgetDriver(tx, accountId, now, alsoPublishSpotIds) {
-  await lockDriverSpots(tx, accountId);
   const named = await findSpotsNaming(tx, accountId);
   await eraseComments(tx, 'author_id', accountId);
   await tx.query('DELETE FROM favorites WHERE user_id = $1', [accountId]);

@@ -1,11 +1,11 @@
 import { COMMENTS_PER_PAGE, RECENT_CHECKS_MS } from '../../rules/index.js';
+import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
 import { seenByViewer, spotAsSeenBy, viewerValues } from './access.js';
 import { summariseChecks } from './checkSummary.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
 import { RECENT_CHECKS_SHOWN } from './limits.js';
 
-const asList = (rows) => `(SELECT coalesce(json_agg(item), '[]') FROM (${rows}) item)`;
 const asMs = (time) => `(extract(epoch FROM ${time}) * 1000)::bigint`;
 const CHECK_FIELDS = 'verdict, lat, lon, user_id = spots.author_id AS "byAuthor"';
 const SEEN_COMMENTS = `WHERE spot_id = spots.id AND ${seenByViewer('comments')}`;
@@ -32,8 +32,10 @@ const SELECT_SPOTS = `
   FROM spots, LATERAL (
     SELECT coalesce(sum(stars), 0) AS rating_sum, count(*) AS rating_count
     FROM ratings WHERE spot_id = spots.id
-  ) rated
-  WHERE id = ANY($3::uuid[])`;
+  ) rated`;
+// PostgreSQL keeps the plan for one id, and makes a new one for each list.
+const SELECT_ONE = `${SELECT_SPOTS} WHERE id = $3`;
+const SELECT_MANY = `${SELECT_SPOTS} WHERE id = ANY($3::uuid[])`;
 
 function spotView(row, now) {
   return {
@@ -58,23 +60,23 @@ function spotView(row, now) {
   };
 }
 
-/**
- * Whole spots in the order of `spotIds`, whatever their own status. Hidden comments and photos
- * are in them only as far as `viewer` may see those.
- */
-export async function loadSpots(db, spotIds, now, viewer) {
-  if (spotIds.length === 0) return [];
-  const rows = await db.query(SELECT_SPOTS, [
-    ...viewerValues(viewer),
-    spotIds,
-    new Date(now - RECENT_CHECKS_MS),
-  ]);
-  const byId = new Map(rows.map((row) => [row.id, spotView(row, now)]));
-  return spotIds.flatMap((id) => byId.get(id) ?? []);
+async function selectSpots(db, [sql, wanted], now, viewer) {
+  const recentSince = new Date(now - RECENT_CHECKS_MS);
+  const rows = await db.query(sql, [...viewerValues(viewer), wanted, recentSince]);
+  return rows.map((row) => spotView(row, now));
 }
 
+/** A whole spot, whatever its status, with the hidden comments and photos that `viewer` may see. */
 export async function loadSpot(db, spotId, now, viewer) {
-  return (await loadSpots(db, [spotId], now, viewer))[0];
+  return (await selectSpots(db, [SELECT_ONE, spotId], now, viewer))[0];
+}
+
+/** Whole spots in the order of `spotIds`, with no hidden comments or photos. */
+export async function loadSpots(db, spotIds, now) {
+  if (spotIds.length === 0) return [];
+  const spots = await selectSpots(db, [SELECT_MANY, spotIds], now);
+  const byId = new Map(spots.map((spot) => [spot.id, spot]));
+  return spotIds.flatMap((id) => byId.get(id) ?? []);
 }
 
 /** The spot for the answer to a replayed write, which succeeds even if the spot is gone. */

@@ -3,6 +3,8 @@ import path from 'node:path';
 import { Piscina } from 'piscina';
 // Loaded here first, or its libraries are unloaded under other threads when a worker ends.
 import 'sharp';
+import { remember } from '../../rules/collections.js';
+import { Refusal } from '../../rules/index.js';
 import { cellOf } from './cells.js';
 import { readCell, readNames, readPack } from './queries.js';
 import { STYLE_VERSION } from './style.js';
@@ -12,10 +14,12 @@ export { tileRoutes } from './routes.js';
 
 const MAX_THREADS = 4;
 const IDLE_MS = 60_000;
+// Each waiting tile holds its cell in memory, and this many outlast any client's patience.
+const MAX_WAITING = 2000;
 
 const styled = (dataVersion) => `${dataVersion}-${STYLE_VERSION}`;
 
-export function createTiles({ config, db, geo, log }) {
+export function createTiles({ config, db, geo, log }, maxWaiting = MAX_WAITING) {
   const cache = createTileCache(path.join(config.dataDir, 'tiles'), log);
   const workers = new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
@@ -24,46 +28,47 @@ export function createTiles({ config, db, geo, log }) {
     idleTimeout: IDLE_MS,
   });
   const drawing = new Map();
-  let bundledPack;
+  const bundledVersion = styled(geo.bundledVersion);
 
   const currentVersion = async () => styled(await geo.version());
 
-  async function draw(tile, versionAsked) {
+  async function draw(tile) {
     const imported = await readCell(db, cellOf(tile));
     const name = imported ? 'drawImportedTile' : 'drawBundledTile';
     const png = Buffer.from(await workers.run({ tile, cell: imported?.cell }, { name }));
-    const version = imported ? styled(imported.version) : versionAsked;
+    const version = imported ? styled(imported.version) : bundledVersion;
     await cache.write(version, tile, png);
     return { version, png };
   }
 
   return {
+    version: currentVersion,
+
     async tile(tile) {
       const version = await currentVersion();
       const png = await cache.read(version, tile);
       if (png) return { version, png };
       const key = `${version}/${tile.z}/${tile.x}/${tile.y}`;
-      if (!drawing.has(key))
-        drawing.set(
-          key,
-          draw(tile, version).finally(() => drawing.delete(key)),
-        );
-      return drawing.get(key);
+      return remember(drawing, key, () => {
+        if (drawing.size >= maxWaiting) {
+          throw new Refusal('rate_limited', 'The server is busy drawing tiles. Try again later.');
+        }
+        return draw(tile).finally(() => drawing.delete(key));
+      });
     },
 
     async pack() {
-      const version = await currentVersion();
       const imported = await readPack(db);
-      if (imported)
+      if (imported) {
         return { version: styled(imported.version), hasStreets: true, ...imported.pack };
-      bundledPack ??= await workers.run(null, { name: 'planBundledPack' });
-      return { version, hasStreets: false, ...bundledPack };
+      }
+      const pack = await workers.run(null, { name: 'planBundledPack' });
+      return { version: bundledVersion, hasStreets: false, ...pack };
     },
 
     async names() {
-      const version = await currentVersion();
       const imported = await readNames(db);
-      if (!imported) return { version, names: [] };
+      if (!imported) return { version: bundledVersion, names: [] };
       return { version: styled(imported.version), names: imported.names };
     },
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cornerTiles, MOSCOW_BOX, Refusal, TILE_ZOOMS } from '../../rules/index.js';
+import { answerKeptJson } from '../http/keptJson.js';
 
 const tileNumber = z
   .string()
@@ -22,7 +23,7 @@ export function tileRoutes({ tiles }) {
       answers: {
         200: '`{ version, hasStreets, bytes, tileCount, zooms: { z: [[y, firstX, lastX]] } }`',
       },
-      handle: async (req, res) => res.json(await tiles.pack()),
+      handle: answerKeptJson(tiles.version, tiles.pack),
     },
     {
       method: 'get',
@@ -30,7 +31,7 @@ export function tileRoutes({ tiles }) {
       access: 'public',
       summary: 'List streets and metro stations for offline search',
       answers: { 200: '`{ version, names: [{ name, kind, lat, lon }] }`' },
-      handle: async (req, res) => res.json(await tiles.names()),
+      handle: answerKeptJson(tiles.version, tiles.names),
     },
     {
       method: 'get',
@@ -43,6 +44,7 @@ export function tileRoutes({ tiles }) {
         200: 'A 512 px PNG, with its version in `X-Tiles-Version`',
         304: 'The tile has not changed',
         404: 'The tile is outside the Moscow box or the drawn zooms',
+        429: 'Too many tiles are waiting to be drawn',
       },
       async handle(req, res) {
         const { params: tile, query } = req.input;

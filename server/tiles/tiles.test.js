@@ -5,6 +5,7 @@ import { cornerTiles, MOSCOW_BOX, tileAt, tilesInBox } from '../../rules/index.j
 import { importInto, NEIGHBOURHOOD } from '../testing/neighbourhood.js';
 import { readTile } from '../testing/pixels.js';
 import { startTestServer } from '../testing/testServer.js';
+import { createTiles } from './index.js';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -127,4 +128,16 @@ describe('after an import', () => {
     const streets = names.filter(({ kind }) => kind === 'street').map(({ name }) => name);
     expect(streets).toEqual(['Берёзовый переулок', 'Кленовая улица']);
   });
+});
+
+test('past its limit of waiting tiles the server refuses, and then recovers', async () => {
+  const tiles = createTiles(server.services, 2);
+  const wanted = [0, 1, 2].map((step) => ({ z: 18, x: CENTRE.x * 8 + step, y: CENTRE.y * 8 }));
+  try {
+    const outcomes = await Promise.allSettled(wanted.map(tiles.tile));
+    expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['rate_limited']);
+    expect((await tiles.tile(wanted[2])).png.length).toBeGreaterThan(0);
+  } finally {
+    await tiles.close();
+  }
 });
