@@ -4,6 +4,8 @@ import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { SetupError } from '../config.js';
 
+export const SECRET_FILE = 'jwt-secret';
+
 /** A link appears whole or not at all, and the first of several starting processes wins. */
 async function generateSecret(file) {
   const draft = `${file}.${randomUUID()}`;
@@ -21,7 +23,7 @@ async function generateSecret(file) {
 /** JWT_SECRET, or the secret kept in the data directory, which the first start makes. */
 export async function loadSecret({ jwtSecret, dataDir }) {
   if (jwtSecret) return jwtSecret;
-  const file = path.join(dataDir, 'jwt-secret');
+  const file = path.join(dataDir, SECRET_FILE);
   if (!existsSync(file)) await generateSecret(file);
   const secret = (await readFile(file, 'utf8')).trim();
   if (!secret) throw new SetupError(`${file} is empty. Delete it, and a new secret will be made.`);

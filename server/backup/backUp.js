@@ -1,8 +1,8 @@
 import { chmod, mkdir, readdir } from 'node:fs/promises';
 import { SetupError } from '../config.js';
-import { copySecret, listImages, mirrorImages, readImageKeys } from './files.js';
-import { writeManifest } from './manifest.js';
 import { openDatabase } from '../db/index.js';
+import { copySecret, mirrorImages, readImages } from './files.js';
+import { writeManifest } from './manifest.js';
 import { listMigrations, listTables, saveTable } from './tables.js';
 
 async function prepareDirectory(directory) {
@@ -17,22 +17,23 @@ async function prepareDirectory(directory) {
 function saveSnapshot(db, directory) {
   return db.transaction(async (tx) => {
     await tx.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY');
+    await tx.allowPauses();
     const rows = {};
     for (const table of await listTables(tx)) rows[table] = await saveTable(tx, table, directory);
-    return { migrations: await listMigrations(tx), rows, keys: await readImageKeys(tx) };
+    return { migrations: await listMigrations(tx), rows, images: await readImages(tx) };
   });
 }
 
-/** Starts over if a driver deletes an image between the snapshot and the copying of its file. */
-async function saveRowsAndImages(db, dataDir, directory) {
-  const { keys, ...snapshot } = await saveSnapshot(db, directory);
-  await mirrorImages(dataDir, directory, keys);
-  const saved = await listImages(directory);
-  const savedKeys = new Set(saved.map(({ key }) => key));
-  const missing = [...keys].filter((key) => !savedKeys.has(key));
-  const keysNow = await readImageKeys(db);
-  if (missing.some((key) => !keysNow.has(key))) return saveRowsAndImages(db, dataDir, directory);
-  return { ...snapshot, imageFiles: saved.length, missingImages: missing.length };
+/** Starts over if a driver deletes an image between the snapshot and the copying of its files. */
+export async function saveRowsAndImages(db, dataDir, directory) {
+  const { images, ...snapshot } = await saveSnapshot(db, directory);
+  const saved = await mirrorImages(dataDir, directory, [...images.values()].flat());
+  const missing = [...images.keys()].filter((key) =>
+    images.get(key).some((file) => !saved.has(file)),
+  );
+  const imagesNow = await readImages(db);
+  if (missing.some((key) => !imagesNow.has(key))) return saveRowsAndImages(db, dataDir, directory);
+  return { ...snapshot, imageFiles: saved.size, missingImages: missing.length };
 }
 
 /** Saves one moment of the database with its images, and gives the manifest. Migrates nothing. */

@@ -107,7 +107,7 @@ test('a damaged, unfinished or later backup restores nothing', async () => {
   const manifest = (copy) => path.join(copy, 'backup.json');
   const faults = [
     ['not a finished backup', (copy) => rm(manifest(copy))],
-    ['2 of 3 image', async (copy) => rm(path.join(copy, (await listImages(copy))[0].file))],
+    ['2 of 3 image', async (copy) => rm(path.join(copy, (await listImages(copy))[0]))],
     ['1 of 2 rows', (copy) => edit(comments(copy), (text) => text.split('\n')[0])],
     ['damaged.*comments', (copy) => edit(comments(copy), (text) => text.slice(0, -9))],
     ['damaged.*comments', (copy) => rm(comments(copy))],

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { SetupError } from '../config.js';
+import { openDatabase } from '../db/index.js';
 import { copyImages, copySecret, listImages } from './files.js';
 import { readManifest } from './manifest.js';
-import { openDatabase } from '../db/index.js';
 import { listMigrations, listTables, loadTable, lockTables } from './tables.js';
 
 const damaged = (what) =>
@@ -54,6 +54,7 @@ export async function restore(config, log, directory) {
   const db = await openDatabase(config, log, parseInt(manifest.migrations.at(-1), 10));
   try {
     await db.transaction(async (tx) => {
+      await tx.allowPauses();
       const tables = await listTables(tx);
       await lockTables(tx, tables);
       await refuseUsedDatabase(tx, tables);

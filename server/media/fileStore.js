@@ -8,7 +8,8 @@ export const ORPHAN_AGE_MS = 15 * MINUTE_MS;
 
 const SUFFIXES = { full: '.jpg', thumbnail: '.thumbnail.jpg' };
 
-const relativePath = (storageKey, variant) =>
+export const IMAGES_DIR = 'photos';
+export const imageFile = (storageKey, variant) =>
   path.join(storageKey.slice(0, 2), storageKey + SUFFIXES[variant]);
 
 /**
@@ -17,8 +18,8 @@ const relativePath = (storageKey, variant) =>
  * that table, not by the directory: started on the wrong database, it deletes nothing.
  */
 export function createFileStore({ config, db, log, now }) {
-  const root = path.join(config.dataDir, 'photos');
-  const fullPath = (storageKey, variant) => path.join(root, relativePath(storageKey, variant));
+  const root = path.join(config.dataDir, IMAGES_DIR);
+  const fullPath = (storageKey, variant) => path.join(root, imageFile(storageKey, variant));
 
   /** Never fails the request whose transaction has committed: the sweep tries again. */
   async function remove(storageKeys) {
@@ -62,7 +63,7 @@ export function createFileStore({ config, db, log, now }) {
 
   /** A browser may keep the file but must ask each time, so that a hide takes effect at once. */
   function send(res, storageKey, variant) {
-    res.sendFile(relativePath(storageKey, variant), {
+    res.sendFile(imageFile(storageKey, variant), {
       root,
       cacheControl: false,
       acceptRanges: false,
