@@ -113,7 +113,27 @@ test('clipped ways and broken relations leave the rest, and the current district
   expect((await get('/districts')).districts).toEqual(districts);
 });
 
+/** Blocks as osmium writes them: nodes, tagged ways, bare ways, and relations that use those. */
+function sortedBlocks(relationCount) {
+  const extract = createExtract();
+  const outlines = Array.from({ length: 60 }, (_, index) => outline(55.7 + index / 1000, 37.5));
+  extract.way(outline(55.6, 37.5), { building: 'yes', ...address('Главная улица', '1') });
+  const outers = outlines.map((ring) => extract.way(ring));
+  for (let left = relationCount; left > 0; left--) {
+    extract.relation({ outer: outers.slice(left - 1, left) }, { type: 'site' });
+  }
+  const [nodes, ways, relations] = extract.blocks();
+  const blocks = [nodes, ways.slice(0, 1), ways.slice(1), relations.slice(0, 8000)];
+  if (relationCount > 8000) blocks.push(relations.slice(8000));
+  return [headerBlock(), ...blocks.map((block) => dataBlock(block))];
+}
+
+test.each([8000, 8001])('a whole file with %i relations is not taken for a cut one', async (n) => {
+  expect(await load(Buffer.concat(sortedBlocks(n)))).toMatchObject({ addresses: 1 });
+});
+
 describe('a failed import changes nothing', () => {
+  const cutAfter = (count) => Buffer.concat(sortedBlocks(8001).slice(0, count + 1));
   const whole = createNeighbourhood().toBuffer();
   const [nodes] = createNeighbourhood().blocks();
   const withHeader = (block) => Buffer.concat([headerBlock(), block]);
@@ -139,6 +159,9 @@ describe('a failed import changes nothing', () => {
     ['is cut off', whole.subarray(0, -1)],
     ['is cut off', whole.subarray(0, headerBlock().length + 2)],
     ['nodes but no ways', withHeader(dataBlock(nodes))],
+    ['no relations, and 240 nodes and ways', cutAfter(2)],
+    ['no relations, and 60 nodes and ways', cutAfter(3)],
+    ['ends with a full block', cutAfter(4)],
     ['is damaged', Buffer.from(whole).fill(7, whole.length - 40, whole.length - 20)],
     ['is damaged', Buffer.concat([whole, Buffer.from('trailing text')])],
     ['zstd compression', withHeader(dataBlock(nodes, 'zstd_data'))],

@@ -1,6 +1,7 @@
 import { boxOfPositions, isInBox, isInRings, MOSCOW_BOX } from '../../rules/index.js';
 import { isClosed, joinLines, largestFirst, pointOf } from '../geo/lines.js';
 import { boxesMeet } from '../geo/polygons.js';
+import { createCutCheck } from './cutCheck.js';
 import { createNodeStore } from './nodeStore.js';
 import { areaKindOf, isGate } from './tags.js';
 
@@ -68,7 +69,7 @@ export async function readExtract(pbf, onElement, progress) {
   const streetOfHouse = new Map();
   const wayBlocks = new Set();
   const taggedNodes = [];
-  let bareNodeCount = 0;
+  const cutCheck = createCutCheck(pbf);
 
   const emit = ({ type, id, tags }, shape) => {
     const street = streetOfHouse.get(`${type}${id}`);
@@ -76,7 +77,6 @@ export async function readExtract(pbf, onElement, progress) {
   };
 
   function readNode(node) {
-    if (!node.tags) bareNodeCount++;
     if (!isInBox(node, NODE_BOX)) return;
     nodes.add(node);
     if (!node.tags || !isInBox(node, MOSCOW_BOX)) return;
@@ -111,15 +111,13 @@ export async function readExtract(pbf, onElement, progress) {
   }
 
   for (const block of progress.over('Reading nodes', pbf.blocks)) {
-    for (const element of await pbf.readElements(block)) {
+    const elements = await pbf.readElements(block);
+    cutCheck.readBlock(elements);
+    for (const element of elements) {
       if (element.type === 'node') readNode(element);
       else if (element.type === 'relation') readRelation(element);
       else wayBlocks.add(block);
     }
-  }
-  // Untagged nodes exist only for ways, so this file ends exactly between two blocks.
-  if (bareNodeCount > 0 && wayBlocks.size === 0) {
-    throw pbf.refuse('is cut off: it has nodes but no ways. Download it again');
   }
   for (const node of taggedNodes) emit(node, { position: [node.lon, node.lat] });
   for (const block of progress.over('Reading ways', [...wayBlocks])) {
@@ -127,6 +125,7 @@ export async function readExtract(pbf, onElement, progress) {
       if (element.type === 'way') readWay(element);
     }
   }
+  cutCheck.finish(nodes.countUnused());
 
   const boundaries = [];
   for (const relation of relations) {
