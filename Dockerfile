@@ -1,11 +1,12 @@
-FROM node:20-bookworm-slim AS web
+FROM node:24-bookworm-slim AS web
 WORKDIR /app
 COPY . .
 RUN npm ci --ignore-scripts
 ARG EXPO_PUBLIC_MAPBOX_TOKEN
+ARG EXPO_PUBLIC_MAPBOX_STYLE_URL
 RUN npm run build
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 WORKDIR /app
 COPY package.json package-lock.json ./
 RUN npm ci --omit=dev --workspaces=false --ignore-scripts && npm cache clean --force

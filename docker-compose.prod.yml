@@ -26,6 +26,7 @@ services:
       context: .
       args:
         EXPO_PUBLIC_MAPBOX_TOKEN: ${EXPO_PUBLIC_MAPBOX_TOKEN:-}
+        EXPO_PUBLIC_MAPBOX_STYLE_URL: ${EXPO_PUBLIC_MAPBOX_STYLE_URL:-}
     init: true
     stop_grace_period: 15s
     environment:
@@ -34,6 +35,8 @@ services:
       SMTP_URL: ${SMTP_URL:?Set SMTP_URL}
       MAIL_FROM: ${MAIL_FROM:?Set MAIL_FROM}
       MODERATOR_EMAILS: ${MODERATOR_EMAILS:-}
+      CORS_ORIGINS: ${CORS_ORIGINS:-}
+      LOG_LEVEL: ${LOG_LEVEL:-}
       TRUSTED_PROXIES: 1
     volumes:
       - files:/data
