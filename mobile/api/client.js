@@ -35,11 +35,14 @@ export function createClient({ http, timers, signal: lifetime, onAnswer }) {
   }) {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    // The timeout of axios would cover a whole upload, however well it was going.
+    // The timeout of axios would cover a whole photo or page, however well it was going.
     let timer = timers.setTimeout(abort, TIMEOUT_MS);
-    function onUploadProgress({ progress }) {
+    function restartTimer() {
       timers.clearTimeout(timer);
       timer = timers.setTimeout(abort, TIMEOUT_MS);
+    }
+    function onUploadProgress({ progress }) {
+      restartTimer();
       onProgress?.(progress ?? 0);
     }
     if (lifetime.aborted || signal?.aborted) abort();
@@ -56,6 +59,7 @@ export function createClient({ http, timers, signal: lifetime, onAnswer }) {
           headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
           signal: controller.signal,
           validateStatus: null,
+          onDownloadProgress: restartTimer,
           ...(body instanceof FormData && { onUploadProgress }),
         })
         .catch((cause) => Promise.reject(noAnswer({ cause })));

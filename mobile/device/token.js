@@ -17,7 +17,8 @@ export const tokenStore = {
   },
   async clear() {
     await storage.remove([MARK_KEY]);
-    await SecureStore.deleteItemAsync(TOKEN_KEY);
+    // Without the mark the token is never read, so a broken keystore cannot block a sign-out.
+    await SecureStore.deleteItemAsync(TOKEN_KEY).catch(() => {});
   },
   /** Hears of a sign-in or sign-out in another running copy of the app. A phone runs only one. */
   watch: () => () => {},

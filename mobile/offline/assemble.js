@@ -49,9 +49,8 @@ export function assemble(device, store, signal) {
       ),
     onChange(online, previous) {
       store.setState({ online });
-      if (!online || previous !== false) return;
-      parts.sender.wake();
-      syncNow();
+      if (online && parts.isReady) parts.sender.wake();
+      if (online && previous === false) syncNow();
     },
   });
   parts.clock = createClock(parts);

@@ -6,6 +6,7 @@ const CLOCK_KEY = 'clock';
 /** The device's clock, corrected by the last known server time. */
 export function createClock({ storage, timers }) {
   let known = { offset: 0, serverTime: 0 };
+  let setBackBy = 0;
 
   return {
     async load() {
@@ -13,11 +14,12 @@ export function createClock({ storage, timers }) {
     },
 
     now() {
-      // Time cannot be earlier than the server last said, so the device's clock was set back.
-      if (timers.now() + known.offset < known.serverTime - MINUTE_MS) {
-        known = { ...known, offset: known.serverTime - timers.now() };
-      }
-      return timers.now() + known.offset;
+      const time = timers.now() + known.offset;
+      // Time cannot be earlier than the server last said, unless the device's clock was set back.
+      const earliest = known.serverTime - MINUTE_MS;
+      if (time >= earliest) setBackBy = 0;
+      else if (time + setBackBy < earliest) setBackBy = known.serverTime - time;
+      return time + setBackBy;
     },
 
     /** The answer's travel time is not added, so this clock never runs ahead of the server's. */

@@ -36,5 +36,5 @@ export function createReachability({ askHealth, timers, signal, onChange }) {
 
   signal.addEventListener('abort', () => timers.clearTimeout(timer));
 
-  return { probe, noteAnswer: () => heed(++issued, true), isOffline: () => online === false };
+  return { probe, noteAnswer: () => heed(++issued, true), isOnline: () => online === true };
 }

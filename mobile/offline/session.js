@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import { createLocks } from '../device/locks';
 import { largeRecord } from './records';
 
-export const GUEST = { token: null, accountId: null, role: null, expired: false, snapshot: null };
+const GUEST = { token: null, accountId: null, role: null, expired: false, snapshot: null };
 export const SNAPSHOT_PREFIX = 'account/';
 
 function claimsOf(token) {

@@ -9,10 +9,7 @@ export const NO_ACTIVITY = {
   hidden: { spots: [], comments: [], photos: [] },
 };
 
-const deletedSpotIds = (ops) =>
-  new Set(
-    ops.filter((op) => op.kind === 'deleteSpot' && op.state !== 'failed').map((op) => op.spotId),
-  );
+const standing = (ops, kind) => ops.filter((op) => op.kind === kind && op.state !== 'failed');
 
 function checkOf(op) {
   const { id, verdict, createdAt } = op.payload;
@@ -55,11 +52,11 @@ export function overlayFavoriteIds(snapshot, ops) {
     one.createdAt < other.createdAt ? -1 : 1,
   );
   const ids = new Set(stored.map(({ spotId }) => spotId));
-  for (const { spotId, payload } of ops.filter(({ kind }) => kind === 'favorite')) {
+  for (const { spotId, payload } of standing(ops, 'favorite')) {
     if (payload.isFavorite) ids.add(spotId);
     else ids.delete(spotId);
   }
-  deletedSpotIds(ops).forEach((id) => ids.delete(id));
+  standing(ops, 'deleteSpot').forEach(({ spotId }) => ids.delete(spotId));
   return [...ids].reverse();
 }
 
@@ -76,11 +73,15 @@ export function overlayProfile(snapshot, ops) {
 
 /** The server's counts, with what the overlay added to or took from the lists behind them. */
 export function overlayCounts({ profile, activity: stored }, activity, spotCount) {
-  const { confirmations, comments } = profile.counts;
+  function change(list) {
+    const isRefused = ({ id, delivery }) =>
+      delivery?.state === 'failed' && !hasId(stored[list], id);
+    return activity[list].filter((item) => !isRefused(item)).length - stored[list].length;
+  }
   return {
     spots: spotCount,
-    confirmations: confirmations + activity.checks.length - stored.checks.length,
-    comments: comments + activity.comments.length - stored.comments.length,
+    confirmations: profile.counts.confirmations + change('checks'),
+    comments: profile.counts.comments + change('comments'),
   };
 }
 

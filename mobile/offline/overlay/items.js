@@ -1,7 +1,7 @@
 // An op's effect may be in the data already, as when its answer was lost or a sync has just
 // brought it. So every function of the overlay gives the same result on data with or without it.
 
-export const deliveryOf = ({ state, id }) => (state === 'sent' ? undefined : { state, opId: id });
+const deliveryOf = ({ state, id }) => (state === 'sent' ? undefined : { state, opId: id });
 
 /** Of two ops on one item, the driver needs to see the one that is stuck. */
 export function tagged(item, op) {
@@ -14,7 +14,7 @@ export const hasId = (items, id) => items.some((item) => item.id === id);
 
 export const newestFirst = (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt);
 
-export function changeItem(items, id, change) {
+function changeItem(items, id, change) {
   return items.map((item) => (item.id === id ? change(item) : item));
 }
 

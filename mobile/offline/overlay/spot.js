@@ -63,6 +63,7 @@ function withCheck(spot, op, { author }) {
 }
 
 function withRating(spot, op, { starsBefore }) {
+  if (op.state === 'failed') return spot;
   if (op.state !== 'sent')
     return { ...spot, ...applyRating(spot, starsBefore(op), op.payload.stars) };
   const { ratingSum, ratingCount, updatedAt } = op.result;

@@ -1,5 +1,6 @@
 import { decodeRecord, encodeRecord, keysUnder, readEach } from '../records';
 import { OP_KINDS } from './kinds';
+import { createLull } from './lull';
 
 export const QUEUE_PREFIX = 'queue/';
 const OP_PREFIX = `${QUEUE_PREFIX}op/`;
@@ -21,6 +22,7 @@ function readOp(key, text) {
 
 /** Every account's PendingOps, one stored value each. */
 export function createOpStore({ storage, files, newId, onChange }) {
+  const lull = createLull({ storage, newId });
   let ops = new Map();
   let revision = null;
   let journal = null;
@@ -60,6 +62,7 @@ export function createOpStore({ storage, files, newId, onChange }) {
     // A missing revision also makes other tabs look, and lets ops leave a full disk.
     await storage.set(REVISION_KEY, revision).catch(() => storage.remove([REVISION_KEY]));
     await finishJournal();
+    await lull.keepFor(put);
     if (put.length + remove.length === 1) await applyOnDisk(entry);
     else {
       await storage.set(JOURNAL_KEY, encodeRecord(entry));
@@ -72,6 +75,11 @@ export function createOpStore({ storage, files, newId, onChange }) {
     await Promise.allSettled(paths.map((path) => files.remove(path)));
   }
 
+  async function inTurn(task) {
+    await storage.lock(QUEUE_PREFIX, () => catchUp().then(task));
+    await onChange();
+  }
+
   return {
     /** Oldest first. */
     opsOf: (accountId) =>
@@ -81,13 +89,14 @@ export function createOpStore({ storage, files, newId, onChange }) {
 
     latest: (op) => ops.get(keyOf(op)),
 
-    /** Stores all or none of the `{ put, remove }` that `plan` gives from the freshest ops. */
-    async change(plan = () => ({})) {
-      await storage.lock(QUEUE_PREFIX, async () => {
-        await catchUp();
-        await write(plan() || {});
-      });
-      await onChange();
-    },
+    /** Stores all or none of the `{ put, remove }` that `plan(lull)` gives from the freshest ops. */
+    change: (plan = () => ({})) =>
+      inTurn(async () => {
+        await lull.load();
+        await write(plan(lull.id()) || {});
+      }),
+
+    /** Takes up the freshest ops, any of which may reach the server from now on. */
+    beforeSending: () => inTurn(lull.end),
   };
 }

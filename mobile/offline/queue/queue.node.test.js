@@ -110,10 +110,54 @@ test('a confirmation that failed no longer counts, and is still flagged', async 
   expect(phone.state().activity.checks).toMatchObject([{ delivery: { state: 'failed' } }]);
 });
 
-test('discarding a comment that arrived unanswered takes it off the server', async () => {
+test('a rating, favourite, check or comment that failed counts for nothing', async () => {
+  const { id } = spots[1];
+  await phone.writes.rate(id, 2);
+  await phone.settle();
+  phone.link = onCalls(/^(PUT|POST)/, LINKS.serverError);
+  await phone.writes.rate(id, 5);
+  await phone.writes.setFavorite(id, true);
+  await phone.writes.check(spots[1], 'free');
+  await phone.writes.comment(id, 'Refused');
+  expect(await phone.spot(id)).toMatchObject({ ratingSum: 5, ratingCount: 1 });
+  await phone.advance(2 * HOUR_MS);
+  expect(await phone.spot(id)).toMatchObject({ ratingSum: 2, ratingCount: 1 });
+  expect(phone.state()).toMatchObject({
+    favoriteIds: [],
+    profile: { counts: { confirmations: 0, comments: 0 } },
+    activity: { ratings: [{ stars: 5, delivery: { state: 'failed' } }] },
+  });
+});
+
+test('discarding or deleting what never left the phone leaves nothing waiting', async () => {
+  await goOffline();
+  const added = newSpot();
+  await phone.writes.createSpot(added, [phone.takePhoto()]);
+  await phone.writes.comment(spots[1].id, 'Regretted');
+  await phone.writes.addPhoto(spots[1].id, phone.takePhoto());
+  await phone.launch();
+  const [, , comment, photo] = ops();
+  await phone.writes.deleteSpot(added.id);
+  await phone.writes.discard(comment.id);
+  await phone.writes.discard(photo.id);
+  expect([ops(), phone.photos.size]).toEqual([[], 0]);
+});
+
+test.each([
+  ['with room on the disk', Infinity],
+  ['with a full disk', 0],
+])('discarding a comment that arrived unanswered %s takes it back', async (name, writesLeft) => {
   await goOffline();
   await phone.writes.comment(spots[1].id, 'Regretted');
-  await driver.call('POST', `/spots/${spots[1].id}/comments`, ops()[0].payload);
+  phone.disk.writesLeft = writesLeft;
+  phone.link = onCalls(/^POST/, (config, forward) => forward(config).then(phone.kill));
+  await phone.advance(45_000);
+  expect(texts()).toEqual(['Regretted']);
+
+  phone.disk.writesLeft = Infinity;
+  phone.link = LINKS.down;
+  await phone.launch();
+  await phone.writes.comment(spots[2].id, 'Made later');
   await phone.writes.discard(ops()[0].id);
   await reconnect();
   expect((await phone.spot(spots[1].id)).comments).toEqual([]);

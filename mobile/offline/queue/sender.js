@@ -19,7 +19,7 @@ export function createSender(parts) {
 
   function mayBeSent() {
     const { accountId, expired } = session.current();
-    if (!accountId || expired || isPaused || reachability.isOffline() || signal.aborted) return [];
+    if (!accountId || expired || isPaused || !reachability.isOnline() || signal.aborted) return [];
     return nextInLine(queue.opsOf(accountId), timers.now());
   }
 
@@ -44,7 +44,7 @@ export function createSender(parts) {
 
   async function attempt(opId, flightSignal) {
     // Another tab may have sent it while this one waited for the lane.
-    await queue.change();
+    await queue.beforeSending();
     const op = mayBeSent().find(({ id }) => id === opId);
     if (!op || remainingWait(op, timers.now()) > 0) return;
     let result;

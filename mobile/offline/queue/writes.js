@@ -36,27 +36,35 @@ function amended(fields, changes) {
 const withoutUndefined = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
+/** Whether the server may have what `create` makes: a call can arrive and go unanswered. */
+function mayHaveArrived(create, lull) {
+  const { state, lastError } = create;
+  // The server knows a replay before any other rule, but not before its rate limit.
+  const isRefusal = ERROR_STATUS[lastError] < 500 && lastError !== 'rate_limited';
+  return create.lull !== lull && (state === 'pending' || !isRefusal);
+}
+
 /** The ops to store so that nothing of a discarded `op` is, or stays, published. */
-function takeBack(op, { unsent, make }) {
+function takeBack(op, { unsent, make, lull }) {
   if (op.unedited) {
     const creates = unsent.filter((other) => createdId(other) === op.unedited.id);
     return creates.map((create) => afresh({ ...create, payload: op.unedited }));
   }
-  // Unless the server refused it, a create may have arrived unanswered.
-  const wasRefused = op.state !== 'pending' && ERROR_STATUS[op.lastError] < 500;
   const id = createdId(op);
-  return id && !wasRefused ? [make(OP_KINDS[op.kind].undoneBy, op.spotId, { id })] : [];
+  return id && mayHaveArrived(op, lull)
+    ? [make(OP_KINDS[op.kind].undoneBy, op.spotId, { id })]
+    : [];
 }
 
 /** Everything that a driver can change. Each write resolves once it is on disk and in view. */
 export function createWrites({ queue, session, copy, sender, clock, timers, newId, view }) {
   const nowIso = () => new Date(clock.now()).toISOString();
 
-  /** Runs `plan({ ops, unsent, make })` on the signed-in account's freshest ops. */
+  /** Runs `plan({ ops, unsent, make, lull })` on the signed-in account's freshest ops. */
   async function change(plan) {
     const { accountId } = session.current();
     if (!accountId) throw new Refusal('unauthorized', 'Sign in first.');
-    await queue.change(() => {
+    await queue.change((lull) => {
       const ops = queue.opsOf(accountId);
       let order = ops.at(-1)?.order ?? 0;
       const make = (kind, spotId, payload) =>
@@ -68,8 +76,9 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
           spotId,
           payload,
           createdAt: nowIso(),
+          lull,
         });
-      return plan({ ops, unsent: ops.filter(isUnsent), make });
+      return plan({ ops, unsent: ops.filter(isUnsent), make, lull });
     });
   }
 
@@ -100,17 +109,19 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
       return { put: [...creates.map(amend), op], remove: earlier };
     });
 
-  /** The deletion is sent even for an unsent item, whose create may have arrived unanswered. */
   const erase = (kind, spotId, id) =>
-    change(({ unsent, make }) => ({
-      put: [make(kind, spotId, { id })],
-      remove: unsent.filter((op) => op.spotId === id || op.payload.id === id),
-    }));
+    change(({ unsent, make, lull }) => {
+      const create = unsent.find((op) => createdId(op) === id);
+      return {
+        put: !create || mayHaveArrived(create, lull) ? [make(kind, spotId, { id })] : [],
+        remove: unsent.filter((op) => op.spotId === id || op.payload.id === id),
+      };
+    });
 
   const changeOp = (opId, plan) =>
-    change(({ unsent, make }) => {
-      const op = unsent.find(({ id }) => id === opId);
-      return op && plan(op, dependantsAmong(unsent, op), { unsent, make });
+    change((context) => {
+      const op = context.unsent.find(({ id }) => id === opId);
+      return op && plan(op, dependantsAmong(context.unsent, op), context);
     });
 
   return {

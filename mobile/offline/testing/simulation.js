@@ -2,20 +2,18 @@ import { MINUTE_MS } from '@free-parking-map/rules';
 import fc from 'fast-check';
 import { newSpot } from '../../../server/testing/client.js';
 import { createDevice, LINKS } from './device';
+import { bearsOn, commentSubject, expectLedgerSettled, photoSubject } from './ledger';
 
 const DEVICES = 3;
 const pickFrom = (items, number) => items[number % items.length];
 
-/**
- * Each gives `[subject, value, write, photoSubject?]`, or nothing if it does not apply. A subject is
- * one thing that a driver can set, as `observe` names it; an undefined value means "gone".
- */
+/** Each gives `[subject, value, write, subjectOfPhoto?]`, or nothing if it does not apply. */
 const WRITES = {
   createSpot({ device, mark }) {
     const spot = newSpot({ description: mark });
     const photo = device.takePhoto();
     const write = (writes) => writes.createSpot(spot, [photo]);
-    return [`spot ${spot.id}`, mark, write, `photo ${spot.id} ${photo.id}`];
+    return [`spot ${spot.id}`, mark, write, photoSubject({ ...photo, spotId: spot.id })];
   },
   editSpot: ({ ownSpot: spot, mark }) =>
     spot && [`spot ${spot.id}`, mark, (writes) => writes.editSpot(spot.id, { description: mark })],
@@ -46,13 +44,48 @@ const WRITES = {
   check: ({ spot }) => spot && [`check ${spot.id}`, 'free', (writes) => writes.check(spot, 'free')],
   photo({ spot, device }) {
     const photo = device.takePhoto();
-    return (
-      spot && [`photo ${spot.id} ${photo.id}`, true, (writes) => writes.addPhoto(spot.id, photo)]
-    );
+    const write = (writes) => writes.addPhoto(spot.id, photo);
+    return spot && [photoSubject({ ...photo, spotId: spot.id }), true, write];
+  },
+  deletePhoto: ({ photo }) =>
+    photo && [photoSubject(photo), undefined, (writes) => writes.deletePhoto(photo)],
+  // Two drivers are too few to hide a spot.
+  report({ spot }) {
+    const report = { spotId: spot?.id, targetType: 'spot', targetId: spot?.id, reason: 'spam' };
+    return spot && [`report ${spot.id}`, true, (writes) => writes.report(report)];
+  },
+  rename: ({ mark }) => ['name', mark, (writes) => writes.rename(mark)],
+  avatar({ device, number }) {
+    const photo = number % 3 > 0 ? device.takePhoto() : null;
+    return ['avatar', photo ? true : undefined, (writes) => writes.setAvatar(photo)];
   },
 };
 
-const commentSubject = ({ spotId, text }) => `comment ${spotId} ${text.split(' ')[0]}`;
+const CREATED_SUBJECTS = {
+  createSpot: ({ spotId }) => `spot ${spotId}`,
+  comment: ({ spotId, payload }) => commentSubject({ spotId, ...payload }),
+  photo: ({ spotId, payload }) => photoSubject({ spotId, ...payload }),
+};
+
+/** What a discarded create made must end up gone. Any other op may or may not have arrived. */
+async function discard({ device, ledger, number }) {
+  const op = pickFrom(device.state().pendingOps, number);
+  if (!op) return;
+  const wasDiscarded = await device.unlessKilled(device.writes.discard(op.id));
+  if (wasDiscarded === false) return;
+  const { accountId } = op;
+  const subject = CREATED_SUBJECTS[op.kind]?.(op);
+  if (subject) {
+    ledger.push({ accountId, device, subject, isSaved: wasDiscarded });
+    return;
+  }
+  // The op took the place of earlier unsent ones, and a deletion that of the create too.
+  const wasReplaced = (entry) => !CREATED_SUBJECTS[entry.action] || op.kind.startsWith('delete');
+  for (const entry of ledger) {
+    const isOwn = entry.device === device && entry.accountId === accountId;
+    if (isOwn && bearsOn(op, entry.subject) && wasReplaced(entry)) entry.isSaved = false;
+  }
+}
 
 /** A link that does `fault` to the calls whose bit is set in `pattern`, over and over. */
 function flaky(fault, pattern) {
@@ -62,6 +95,7 @@ function flaky(fault, pattern) {
 }
 
 const EVENTS = {
+  discard,
   dropRequests: ({ device, number }) => (device.link = flaky(LINKS.down, number)),
   dropAnswers: ({ device, number }) => (device.link = flaky(LINKS.losesAnswer, number)),
   goOffline: ({ device }) => (device.link = LINKS.down),
@@ -76,72 +110,47 @@ const EVENTS = {
   },
 };
 
+const FREQUENT = ['comment', 'discard', 'discard', 'dropAnswers', 'goOffline'];
+
 export const schedules = fc.array(
   fc.record({
-    action: fc.constantFrom('comment', ...Object.keys(WRITES), ...Object.keys(EVENTS)),
+    action: fc.constantFrom(...FREQUENT, ...Object.keys(WRITES), ...Object.keys(EVENTS)),
     deviceNumber: fc.nat(DEVICES - 1),
     number: fc.nat(63),
     settles: fc.boolean(),
   }),
-  { minLength: 20, maxLength: 40 },
+  { minLength: 30, maxLength: 50 },
 );
-
-/** What the server holds for one driver: a list of values for each subject. */
-async function observe(driver, feed) {
-  const { ratings, checks, comments } = await driver.read('/me/activity');
-  const { favorites } = await driver.read('/favorites');
-  const own = (items) => items.filter(({ authorId }) => authorId === driver.id);
-  const photos = [...feed.values()].flatMap((spot) => spot.photos);
-  const found = new Map();
-  const add = (subject, value) => found.set(subject, [...(found.get(subject) ?? []), value]);
-  own([...feed.values()]).forEach(({ id, description }) => add(`spot ${id}`, description));
-  own(photos).forEach(({ spotId, id }) => add(`photo ${spotId} ${id}`, true));
-  comments.forEach((comment) => add(commentSubject(comment), comment.text));
-  ratings.forEach(({ spotId, stars }) => add(`rating ${spotId}`, stars));
-  checks.forEach(({ spotId, verdict }) => add(`check ${spotId}`, verdict));
-  favorites.forEach(({ spotId }) => add(`favorite ${spotId}`, true));
-  return found;
-}
-
-/** Devices race, so any device's last saved value may win, and so may a write cut short by a kill. */
-function expectSubjectSettled(subject, entries, values) {
-  const isOverwritten = (entry, index) =>
-    entries.slice(index + 1).some((later) => later.isSaved && later.device === entry.device);
-  const allowed = entries
-    .filter((entry, index) => !isOverwritten(entry, index))
-    .map(({ value }) => value);
-  if (!entries.some(({ isSaved }) => isSaved)) allowed.push(undefined);
-  expect({ subject, rows: values.slice(1) }).toEqual({ subject, rows: [] });
-  expect(allowed.map((value) => [subject, value])).toContainEqual([subject, values[0]]);
-}
 
 async function play(step, mark, { devices, drivers, ledger }) {
   const { action, number } = step;
   const device = devices[step.deviceNumber];
   if (device.isDead()) await device.launch();
-  if (EVENTS[action]) return EVENTS[action]({ device, drivers, number });
+  if (EVENTS[action]) return EVENTS[action]({ device, drivers, ledger, number });
   const { session, pins, activity } = device.state();
   const spots = pins.filter(({ authorId }) => drivers.some(({ id }) => id === authorId));
   const { accountId } = session;
-  const [subject, value, write, photoSubject] =
+  const details = await device.unlessKilled(device.engine.readSpots(spots.map(({ id }) => id)));
+  if (device.isDead()) return;
+  const photos = [...details.values()].flatMap((spot) => spot?.photos ?? []);
+  const own = (items) => items.filter(({ authorId }) => authorId === accountId);
+  const [subject, value, write, subjectOfPhoto] =
     (accountId &&
       WRITES[action]({
         device,
         number,
         mark,
         spot: pickFrom(spots, number),
-        ownSpot: pickFrom(
-          spots.filter(({ authorId }) => authorId === accountId),
-          number,
-        ),
+        ownSpot: pickFrom(own(spots), number),
+        photo: pickFrom(own(photos), number),
         comment: pickFrom(activity.comments, number),
       })) ||
     [];
   if (!write) return;
-  const entry = { accountId, device, subject, value, isSaved: false };
+  const entry = { accountId, device, action, subject, value, isSaved: false };
   const entries = [
     entry,
-    ...(photoSubject ? [{ ...entry, subject: photoSubject, value: true }] : []),
+    ...(subjectOfPhoto ? [{ ...entry, subject: subjectOfPhoto, value: true }] : []),
   ];
   ledger.push(...entries);
   await device.unlessKilled(
@@ -196,31 +205,7 @@ export async function simulate(backend, steps) {
     device.kill();
   }
 
-  const wasDeleted = (spotId) =>
-    !feed.has(spotId) && ledger.some((entry) => entry.subject === `spot ${spotId}` && !entry.value);
-  for (const driver of drivers) {
-    const found = await observe(driver, feed);
-    const mine = ledger.filter(({ accountId }) => accountId === driver.id);
-    for (const subject of new Set([...mine.map((entry) => entry.subject), ...found.keys()])) {
-      const [noun, spotId] = subject.split(' ');
-      const isFlagged = flagged.some(
-        (op) =>
-          op.accountId === driver.id &&
-          op.spotId === spotId &&
-          (op.kind === 'createSpot' || op.kind.toLowerCase().includes(noun)),
-      );
-      const values = found.get(subject) ?? [];
-      const entries = mine.filter((entry) => entry.subject === subject);
-      const isOutdone = ({ isSeed }) => isSeed && entries.some(({ isSaved }) => isSaved);
-      if (isFlagged || wasDeleted(spotId)) expect(values.length).toBeLessThan(2);
-      else
-        expectSubjectSettled(
-          subject,
-          entries.filter((entry) => !isOutdone(entry)),
-          values,
-        );
-    }
-  }
+  for (const driver of drivers) await expectLedgerSettled(ledger, driver, feed, flagged);
   const stuck = flagged.filter((op) => op.state === 'pending');
   const failed = flagged.filter((op) => op.state !== 'pending');
   const failedSpotIds = failed.map((op) => op.spotId);
