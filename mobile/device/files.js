@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { downloadError, rejectAsFull } from './errors';
 import { newId } from './ids';
+import { visitInSlices } from './slices';
 
 // iOS moves the documents directory on an update, so only relative paths are ever stored.
 const fileAt = (path) => new File(Paths.document, path);
@@ -26,13 +27,17 @@ function rejectDownload(cause) {
   throw downloadError(status, cause);
 }
 
-function listFiles(directory, path) {
-  return directory.list().flatMap((entry) => {
-    const entryPath = `${path}/${entry.name}`;
-    return entry instanceof Directory
-      ? listFiles(entry, entryPath)
-      : [{ path: entryPath, bytes: entry.size }];
+/** Each call to the file system blocks the thread, and a pack has thousands of files. */
+async function listFiles(root, rootPath) {
+  const found = [];
+  const entries = [{ entry: root, path: rootPath }];
+  await visitInSlices(entries, ({ entry, path }) => {
+    // It may have been removed between two slices.
+    if (!entry.exists) return;
+    if (entry instanceof File) found.push({ path, bytes: entry.size });
+    else entries.push(...entry.list().map((one) => ({ entry: one, path: `${path}/${one.name}` })));
   });
+  return found;
 }
 
 /** Files that the app keeps, by paths relative to its documents directory. */
@@ -59,10 +64,7 @@ export const files = {
 
   exists: async (path) => fileAt(path).exists,
 
-  async list(path) {
-    const directory = directoryAt(path);
-    return directory.exists ? listFiles(directory, path.replace(/\/$/, '')) : [];
-  },
+  list: async (path) => listFiles(directoryAt(path), path.replace(/\/$/, '')),
 
   async remove(path) {
     [fileAt(path), directoryAt(path)].find((entry) => entry.exists)?.delete();

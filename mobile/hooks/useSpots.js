@@ -1,34 +1,39 @@
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import { offline, useOffline } from '../stores/runtime';
 
 const NOTHING_READ = { accountId: undefined, spots: new Map() };
 
+const isUnread = (peeked) => typeof peeked === 'number';
+
 /** Those of the spots that exist, in the order of `ids`, with unsent work laid over them. */
 export function useSpots(ids) {
   const idList = ids.join(' ');
-  const version = useOffline((state) => state.spotsVersion);
   const accountId = useOffline((state) => state.session.accountId);
+  // A row redraws only for its own spot. One that is not in memory stands as the spots' version,
+  // since any change may be to it.
+  const peeked = useOffline(
+    useShallow(({ spotsVersion }) =>
+      ids.map(offline.peekSpot).map((spot) => (spot === undefined ? spotsVersion : spot)),
+    ),
+  );
   const [read, setRead] = useState(NOTHING_READ);
 
   useEffect(() => {
     let isWanted = true;
-    offline
-      .readSpots(idList.split(' ').filter(Boolean))
-      .then((spots) => isWanted && setRead({ accountId, spots }));
+    offline.readSpots(idList.split(' ').filter(Boolean)).then((spots) => {
+      const isSame = (last) => last.accountId === accountId && shallow(last.spots, spots);
+      if (isWanted) setRead((last) => (isSame(last) ? last : { accountId, spots }));
+    });
     return () => {
       isWanted = false;
     };
-  }, [idList, version, accountId]);
+  }, [idList, peeked, accountId]);
 
   // While a changed spot is being read, its last version stays on screen.
-  function latest(id) {
-    const spot = offline.peekSpot(id);
-    if (spot !== undefined) return spot;
-    return read.accountId === accountId ? read.spots.get(id) : undefined;
-  }
-
-  const found = ids.map(latest);
+  const lastRead = (id) => (read.accountId === accountId ? read.spots.get(id) : undefined);
+  const found = peeked.map((spot, at) => (isUnread(spot) ? lastRead(ids[at]) : spot));
   const spots = useShallow((all) => all.filter(Boolean))(found);
   return { spots, loading: found.includes(undefined) };
 }

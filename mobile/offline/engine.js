@@ -128,6 +128,7 @@ export function createEngine(device) {
     syncNow: () => parts.sync.syncNow(),
     peekSpot: (id) => parts.view.peekSpot(id),
     readSpots: (ids) => parts.view.readSpots(ids),
+    readOutlines: (ids) => parts.view.readOutlines(ids),
     readSpotAddresses: () => parts.view.readAddresses(),
 
     async clearSpotCopy() {

@@ -20,7 +20,8 @@ export function decodeRecord(text) {
   return record?.format === FORMAT ? (record.value ?? null) : null;
 }
 
-export const isSameJson = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+export const isSameJson = (one, other) =>
+  one === other || JSON.stringify(one) === JSON.stringify(other);
 
 export async function keysUnder(storage, prefix) {
   return (await storage.keys()).filter((key) => key.startsWith(prefix));

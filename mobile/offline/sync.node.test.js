@@ -77,6 +77,46 @@ test.each([365, -365])(
   },
 );
 
+test('a clock that is set back while offline, and then put right, ages nothing', async () => {
+  phone.link = LINKS.down;
+  for (const skew of [-365 * DAY_MS, -900 * DAY_MS, 0]) {
+    phone.timers.skew = skew;
+    await phone.advance(MINUTE_MS);
+    expect(Math.abs(phone.state().now - Date.now())).toBeLessThan(DAY_MS);
+  }
+});
+
+test('a page that keeps coming outlasts the timeout', async () => {
+  let page;
+  phone.link = onCalls(/^GET \/spots$/, (config) => LINKS.silent((page = config)));
+  await phone.sync();
+  for (let chunk = 0; chunk < 3; chunk += 1) {
+    await phone.advance(14_000);
+    page.onDownloadProgress({});
+  }
+  expect(page.signal.aborted).toBe(false);
+  await phone.advance(15_000);
+  expect(phone.state().error).toMatchObject({ code: 'network' });
+});
+
+test("a sync with no news changes no spot, and spots' photos are read from disk once", async () => {
+  const { spotsVersion } = phone.state();
+  await phone.sync();
+  expect(phone.state().spotsVersion).toBe(spotsVersion);
+
+  // More spots than the copy keeps in memory.
+  while (spots.length < 520) spots.push(await driver.addSpot());
+  await phone.sync();
+  await phone.engine.readOutlines(pinIds());
+  const reads = jest.spyOn(phone.disk.values, 'get');
+  expect(await phone.engine.readOutlines(pinIds())).toHaveLength(520);
+  expect(reads).not.toHaveBeenCalled();
+
+  await phone.writes.addPhoto(spots[0].id, phone.takePhoto());
+  await phone.settle();
+  expect(await phone.engine.readOutlines([spots[0].id])).toMatchObject([{ photos: [{}] }]);
+});
+
 test('a delta does not hide a pending edit', async () => {
   phone.link = onCalls(/^PATCH/, LINKS.serverError);
   await phone.writes.editSpot(spots[0].id, { kind: 'park' });

@@ -4,19 +4,7 @@ import {
   createSpotAddressIndex,
   createWhereabouts,
 } from '@free-parking-map/rules';
-
-const SLICE_MS = 12;
-
-/** Visits every item, and lets typing and drawing have the thread between slices. */
-async function visitInSlices(items, visit) {
-  let sliceEnd = performance.now() + SLICE_MS;
-  for (const item of items) {
-    visit(item);
-    if (performance.now() < sliceEnd) continue;
-    await new Promise((resolve) => setTimeout(resolve));
-    sliceEnd = performance.now() + SLICE_MS;
-  }
-}
+import { visitInSlices } from '../device/slices.js';
 
 /** An index of the offline pack's street and metro names. */
 export async function indexPackNames(names, districts) {

@@ -1,7 +1,8 @@
 // The offline map. Each version has a folder of its own, and the stored record moves to it only
 // once every file is there, so the pack in use survives whatever happens to an update.
 import { createStore } from 'zustand/vanilla';
-import { fetchManifest, tilesAroundPlaces, tilesOfManifest } from './manifest';
+import { parseOrNull } from '../records';
+import { fetchManifest, MAX_PLACES, tilesAroundPlaces, tilesOfManifest } from './manifest';
 import { downloadNames, keepOnlyNames, readNames } from './names';
 import { downloadTiles, keepOnlyPacks, packDir, PACKS_DIR, tilePath } from './tileFiles';
 
@@ -9,13 +10,7 @@ const RECORD_KEY = 'pack:record';
 const NO_RECORD = { installed: null, unfinished: null };
 const TILES_PER_REPORT = 10;
 
-function parseRecord(text) {
-  try {
-    return { ...NO_RECORD, ...JSON.parse(text) };
-  } catch {
-    return NO_RECORD;
-  }
-}
+const placeName = ({ lat, lon }) => `${lat},${lon}`;
 
 /** `device` is `{ api, files, storage, now }`. */
 export function createPack(device) {
@@ -82,7 +77,15 @@ export function createPack(device) {
     await downloadTiles(device, { version, tiles: missing, signal, onTile });
     bytes += await downloadNames(device, version, signal);
     const tileCount = held.length + missing.length;
-    return { version, hasStreets, tileCount, bytes, firstTile: tiles[0], downloadedAt: now() };
+    return {
+      version,
+      hasStreets,
+      tileCount,
+      bytes,
+      firstTile: tiles[0],
+      places: places.slice(0, MAX_PLACES).map(placeName),
+      downloadedAt: now(),
+    };
   }
 
   async function install(options, signal) {
@@ -109,7 +112,7 @@ export function createPack(device) {
     async open() {
       stopJobs();
       await lastJob;
-      const record = parseRecord(await storage.get(RECORD_KEY));
+      const record = { ...NO_RECORD, ...parseOrNull(await storage.get(RECORD_KEY)) };
       const { version, firstTile } = record.installed ?? {};
       // A restored backup may bring the record without the files.
       const isThere = firstTile && (await files.exists(tilePath(packDir(version), firstTile)));
@@ -151,25 +154,32 @@ export function createPack(device) {
     },
 
     /** Adds the closer zooms around `places` to the pack in use. */
-    deepen(places) {
+    deepen(allPlaces) {
       return enqueue(async (signal) => {
         const { installed } = getState();
         if (!installed?.hasStreets) return;
+        // Looking for a file blocks a phone's thread, so the record names the places that are done.
+        const places = allPlaces.slice(0, MAX_PLACES);
+        const done = new Set(installed.places);
+        const fresh = places.filter((place) => !done.has(placeName(place)));
+        if (fresh.length === 0) return;
         const { version } = installed;
-        let { bytes, tileCount } = installed;
         const tiles = [];
-        for (const tile of tilesAroundPlaces(places)) {
+        for (const tile of tilesAroundPlaces(fresh)) {
           if (!(await files.exists(tilePath(packDir(version), tile)))) tiles.push(tile);
         }
+        const next = { ...installed };
         function onTile(size) {
-          bytes += size;
-          tileCount++;
+          next.bytes += size;
+          next.tileCount++;
         }
-        await downloadTiles(device, { version, tiles, signal, onTile }).finally(async () => {
-          if (tileCount === installed.tileCount) return;
-          await saveRecord({ installed: { ...installed, bytes, tileCount } });
-          filesChanged();
-        });
+        try {
+          await downloadTiles(device, { version, tiles, signal, onTile });
+          next.places = places.map(placeName);
+        } finally {
+          await saveRecord({ installed: next });
+          if (next.tileCount > installed.tileCount) filesChanged();
+        }
       });
     },
 

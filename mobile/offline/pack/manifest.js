@@ -3,7 +3,7 @@ import { codedError } from '../../device/errors';
 
 // The whole city is about 5,000 tiles.
 const MAX_TILES = 100_000;
-const MAX_PLACES = 300;
+export const MAX_PLACES = 300;
 // House numbers start at zoom 16.
 const METRES_AROUND_PLACE = { 16: 300, 17: 120 };
 

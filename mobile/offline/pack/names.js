@@ -1,3 +1,4 @@
+import { keysUnder, parseOrNull, readEach } from '../records';
 import { badAnswer } from './manifest';
 
 const PREFIX = 'pack:names:';
@@ -5,8 +6,6 @@ const PREFIX = 'pack:names:';
 const NAMES_PER_VALUE = 2000;
 
 const prefixOf = (version) => `${PREFIX}${version}:`;
-const keysWith = async (storage, prefix) =>
-  (await storage.keys()).filter((key) => key.startsWith(prefix));
 
 /** Stores the street and metro names of `version`, and gives their size in characters. */
 export async function downloadNames({ api, storage }, version, signal) {
@@ -22,13 +21,12 @@ export async function downloadNames({ api, storage }, version, signal) {
 }
 
 export async function readNames(storage, version) {
-  const keys = await keysWith(storage, prefixOf(version));
-  const texts = await Promise.all(keys.map((key) => storage.get(key)));
-  return texts.flatMap((text) => JSON.parse(text));
+  const keys = await keysUnder(storage, prefixOf(version));
+  return (await readEach(storage, keys)).flatMap((text) => parseOrNull(text) ?? []);
 }
 
 /** With no `version`, removes them all. */
 export async function keepOnlyNames(storage, version) {
-  const keys = await keysWith(storage, PREFIX);
+  const keys = await keysUnder(storage, PREFIX);
   await storage.remove(keys.filter((key) => !version || !key.startsWith(prefixOf(version))));
 }

@@ -172,7 +172,10 @@ test('a new favourite gets its closer zooms once, inside the Moscow box', async 
   const places = [MOSCOW_CENTRE, { lat: MOSCOW_BOX.north, lon: MOSCOW_BOX.west }];
   await download();
   await pack.deepen(places);
+  await startApp();
+  const lookUps = jest.spyOn(files, 'exists');
   await pack.deepen(places);
+  expect(lookUps).not.toHaveBeenCalled();
   const tileCount = 31 + tilesAroundPlaces(places).length;
   expect([state().installed.tileCount, server.downloads.length]).toEqual([tileCount, tileCount]);
   expect((await stored()).some((path) => path.startsWith('tiles/first/17/'))).toBe(true);

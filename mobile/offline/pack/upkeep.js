@@ -1,13 +1,9 @@
 // What the pack and the photo cache do by themselves as the connection and the spots change.
 
-async function readExisting(offline, ids) {
-  return [...(await offline.readSpots(ids)).values()].filter(Boolean);
-}
-
 /** The spots that get closer zooms and their photos ahead: favourites and the driver's own. */
 export function readKeptSpots(offline) {
   const { favoriteIds, mySpotIds } = offline.store.getState();
-  return readExisting(offline, [...new Set([...favoriteIds, ...mySpotIds])]);
+  return offline.readOutlines([...new Set([...favoriteIds, ...mySpotIds])]);
 }
 
 /** Runs `task` now, or once more after the run that is under way. The next change retries a failure. */
@@ -45,7 +41,7 @@ export function keepUpToDate({ offline, pack, photoCache }) {
   const dropWithdrawn = coalesced(async () => {
     // Before a whole sync, a spot that is missing may only be yet to come.
     const isWhole = () => Boolean(device().summary.lastSyncedAt) && !device().syncing;
-    if (isWhole()) await photoCache.dropWithdrawn((ids) => readExisting(offline, ids), isWhole);
+    if (isWhole()) await photoCache.dropWithdrawn(offline.readOutlines, isWhole);
     await photoCache.want(await readKeptSpots(offline));
     fetchAhead();
   });
