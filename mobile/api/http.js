@@ -1,6 +1,5 @@
 import axios from 'axios';
 import Constants from 'expo-constants';
-import { newId } from '../device/ids';
 
 const settings = Constants.expoConfig?.extra ?? {};
 
@@ -9,7 +8,5 @@ export const http = axios.create({ baseURL: settings.apiUrl });
 
 // Metro drops this branch, and the modules that it requires, from a release bundle.
 if (__DEV__) {
-  if (settings.fakeServer) {
-    http.defaults.adapter = require('./fakeServer').createFakeServer({ newId }).adapter;
-  }
+  if (settings.fakeServer) require('./fakeServer/plugIn').plugIn(http);
 }
