@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { PHOTO_LIMITS, Refusal } from '../../rules/index.js';
 
@@ -8,6 +9,10 @@ const JPEG_OPTIONS = { quality: PHOTO_LIMITS.jpegQuality * 100 };
 
 // JPEG, PNG and WebP. Nothing else reaches sharp, which would also parse SVG, TIFF and more.
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+// sharp shares Node's four background threads with file reads and compression, which every other
+// call needs.
+const inTurn = pLimit(2);
 
 function refuseUnreadable() {
   throw new Refusal('invalid', 'file: must be a whole JPEG, PNG or WebP image', { field: 'file' });
@@ -29,7 +34,7 @@ const fitWithin = (image, side) =>
   image.resize(side, side, { fit: 'inside', withoutEnlargement: true }).jpeg(JPEG_OPTIONS);
 
 /** Encodes the pixels afresh, so that no metadata survives. */
-export async function renderPhoto(buffer) {
+async function drawPhoto(buffer) {
   const { data: full, info } = await fitWithin(await openUpload(buffer), PHOTO_LIMITS.longSidePx)
     .toBuffer({ resolveWithObject: true })
     .catch(refuseUnreadable);
@@ -37,7 +42,10 @@ export async function renderPhoto(buffer) {
   return { width: info.width, height: info.height, variants: { full, thumbnail } };
 }
 
-export async function renderAvatar(buffer) {
+async function drawAvatar(buffer) {
   const image = await openUpload(buffer);
   return image.resize(AVATAR_PX, AVATAR_PX).jpeg(JPEG_OPTIONS).toBuffer().catch(refuseUnreadable);
 }
+
+export const renderPhoto = (buffer) => inTurn(drawPhoto, buffer);
+export const renderAvatar = (buffer) => inTurn(drawAvatar, buffer);

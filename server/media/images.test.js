@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import sharp from 'sharp';
 import { renderAvatar, renderPhoto } from './images.js';
 import { plainImage } from './testing/photos.js';
@@ -97,4 +98,17 @@ test('refuses too many pixels from the header alone', async () => {
   file.writeUInt16BE(30_000, frameHeader + 5);
   file.writeUInt16BE(30_000, frameHeader + 7);
   await expect(renderPhoto(file)).rejects.toMatchObject({ code: 'too_large' });
+});
+
+test('a burst of uploads leaves threads for other calls', async () => {
+  const file = await plainImage(900, 600).jpeg().toBuffer();
+  let [mostAtOnce, isDone] = [0, false];
+  const burst = [renderPhoto, renderAvatar].flatMap((render) => Array(4).fill(file).map(render));
+  const finished = Promise.all(burst).finally(() => (isDone = true));
+  while (!isDone) {
+    mostAtOnce = Math.max(mostAtOnce, sharp.counters().process);
+    await nextTurn();
+  }
+  expect(await finished).toHaveLength(8);
+  expect(mostAtOnce).toBeLessThanOrEqual(2);
 });
