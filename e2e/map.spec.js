@@ -147,7 +147,10 @@ for (const [status, source] of [
         .locator(`img.leaflet-tile-loaded[src^="${status === 200 ? server.url : ''}${source}"]`)
         .first(),
     ).toBeVisible();
-    await expect(page.getByRole('link', { name: '© Mapbox' })).toHaveCount(status === 200 ? 1 : 0);
-    await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
+    await expect(page.getByAltText('Mapbox')).toHaveCount(status === 200 ? 1 : 0);
+    if (status === 200) {
+      await phone.button('© Mapbox © OpenStreetMap').click();
+      await expect(phone.button('Improve this map')).toBeVisible();
+    } else await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
   });
 }

@@ -41,14 +41,15 @@ function drawPin({ fill, ring, ink, letter, badge }, density) {
 
   pen.save();
   Object.assign(pen, { shadowColor: colors.scrim, shadowBlur: PIN.ring * density });
-  disc(pen, x, y, PIN.bubble, ring);
-  pen.restore();
+  // One shape, so that the shadow outlines the point too.
   pen.fillStyle = ring;
   pen.beginPath();
+  pen.arc(x, y, PIN.bubble / 2, 0, 2 * Math.PI);
   pen.moveTo(x, PIN.frame);
   pen.lineTo(x - reach, PIN.frame - reach);
   pen.lineTo(x + reach, PIN.frame - reach);
   pen.fill();
+  pen.restore();
   disc(pen, x, y, PIN.bubble - 2 * PIN.ring, fill);
   centredText(pen, letter, x, y, `${PIN.letter}px Inter`, ink);
 

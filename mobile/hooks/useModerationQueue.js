@@ -38,7 +38,7 @@ export function useModerationQueue(state) {
 /** `action` is 'hide', 'dismiss' or 'restore'. It settles every report on the same target. */
 export async function decide(report, action) {
   await api.post(`/moderation/reports/${report.id}/${action}`);
-  // The decision stands even if this sync fails; the next one brings it to the map.
-  syncNow().catch(() => {});
+  // Brings the decision to this phone's map.
+  syncNow();
   await queryClient.invalidateQueries({ queryKey: ['moderation'] });
 }

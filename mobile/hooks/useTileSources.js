@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { mapboxTileUrl, PROBE_AGAIN_MS, probeMapbox } from '../api/mapbox';
 import { packDir } from '../offline/pack/tileFiles';
@@ -18,10 +19,20 @@ function useMapboxUrl(isOnline) {
     staleTime: (query) => holdsFor(query) || Infinity,
     refetchInterval: holdsFor,
   });
-  return isOnline && data === 'works' ? url : null;
+  return data === 'works' ? url : null;
 }
 
-/** The layers to draw: the pack at the bottom and, while the server answers, an online one above. */
+function useReconnections(isOnline) {
+  const [seen, setSeen] = useState({ isOnline, count: 0 });
+  if (seen.isOnline !== isOnline) setSeen({ isOnline, count: seen.count + Number(isOnline) });
+  return seen.count;
+}
+
+/**
+ * The layers to draw: the pack at the bottom and, while the server answers, an online one above.
+ * With no pack the online layer stays through an outage, so that the streets in view do not vanish;
+ * its `key` changes afterwards, since no map asks again for a tile that failed.
+ */
 export function useTileSources() {
   const isOnline = useConnection().online !== false;
   // Part of a first pack is better than no map.
@@ -29,10 +40,13 @@ export function useTileSources() {
   const revision = useStore(pack.store, (state) => state.revision);
   const mapboxUrl = useMapboxUrl(isOnline);
   const ownUrl = api.url('/tiles/{z}/{x}/{y}.png');
+  const url = mapboxUrl ?? ownUrl;
+  const reconnections = useReconnections(isOnline);
+  const online = isOnline || !version ? { url, key: `${url}/${reconnections}` } : null;
   return {
     pack: version ? { dir: packDir(version), key: `${version}/${revision}` } : null,
     ownUrl,
-    onlineUrl: isOnline ? (mapboxUrl ?? ownUrl) : null,
-    isMapbox: Boolean(mapboxUrl),
+    online,
+    isMapbox: Boolean(online && mapboxUrl),
   };
 }

@@ -12,14 +12,9 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { showError, showToast } from '../stores/toast';
 import { sizes, space } from '../theme';
+import { CREDIT_LINKS } from '../utils/credits';
 
-const CREDITS = {
-  osm: 'https://www.openstreetmap.org/copyright',
-  districts: 'https://gis-lab.info/qa/moscow-atd.html',
-  mapbox: 'https://www.mapbox.com/about/maps/',
-  fonts: 'https://openfontlicense.org',
-  icons: 'https://ionic.io/ionicons',
-};
+const CREDITS = ['osm', 'districts', 'mapbox', 'fonts', 'icons'];
 
 export function AboutScreen() {
   const { t } = useTranslation();
@@ -27,7 +22,7 @@ export function AboutScreen() {
   const stamp = [t('profile.about.version', { version }), extra.build.sha, extra.build.date]
     .filter(Boolean)
     .join(' · ');
-  const credits = Object.keys(CREDITS).filter((name) => name !== 'mapbox' || extra.mapboxToken);
+  const credits = CREDITS.filter((name) => name !== 'mapbox' || extra.mapboxToken);
 
   async function copyStamp() {
     if (await setStringAsync(stamp)) showToast(t('profile.about.copied'));
@@ -56,7 +51,7 @@ export function AboutScreen() {
             role="link"
             title={t(`profile.about.credits.${name}.title`)}
             detail={t(`profile.about.credits.${name}.detail`)}
-            onPress={() => openURL(CREDITS[name]).catch(showError)}
+            onPress={() => openURL(CREDIT_LINKS[name]).catch(showError)}
           />
         ))}
       </RowGroup>

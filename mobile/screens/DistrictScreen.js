@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DistrictMap } from '../components/search/DistrictMap';
 import { Note } from '../components/spot/Note';
 import { SpotList } from '../components/spot/SpotList';
+import { OnceSynced } from '../components/sync/OnceSynced';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
@@ -30,7 +31,7 @@ function DistrictSpots({ district }) {
 
   const summary = [
     okrug && t('search.okrug', { name: okrug }),
-    t('search.spotCount', { count: ids.length }),
+    ids.length > 0 && t('search.spotCount', { count: ids.length }),
   ];
   const header = (
     <View style={styles.header}>
@@ -42,7 +43,9 @@ function DistrictSpots({ district }) {
     </View>
   );
   const empty = (
-    <EmptyState title={t('search.district.empty')} message={t('search.district.emptyDetail')} />
+    <OnceSynced>
+      <EmptyState title={t('search.district.empty')} message={t('search.district.emptyDetail')} />
+    </OnceSynced>
   );
   const mapButton = (
     <IconButton
@@ -64,7 +67,11 @@ export function DistrictScreen({ route }) {
   if (district) return <DistrictSpots district={district} />;
   return (
     <Screen title={t('search.tabs.district')}>
-      <EmptyState icon="map-outline" title={t('search.district.unknown')} />
+      <EmptyState
+        icon="map-outline"
+        title={t('search.district.unknown')}
+        action={{ title: t('search.district.toSearch'), onPress: () => openTab('Search') }}
+      />
     </Screen>
   );
 }

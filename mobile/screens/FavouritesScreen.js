@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SpotList } from '../components/spot/SpotList';
+import { OnceSynced } from '../components/sync/OnceSynced';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
@@ -25,7 +26,7 @@ export function FavouritesScreen({ navigation }) {
       <SpotList
         ids={useFavoriteIds()}
         header={<SectionTitle>{t('common.tabs.Favourites')}</SectionTitle>}
-        empty={empty}
+        empty={isGuest ? empty : <OnceSynced>{empty}</OnceSynced>}
       />
     </Screen>
   );

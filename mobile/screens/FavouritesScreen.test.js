@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { fill, press } from '../testing/forms';
 import {
   addDriver,
@@ -51,4 +52,20 @@ test('favourites from another device show offline with their badge, until the sp
   await setOnline(true);
   await sync();
   expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
+});
+
+test('a pull brings a favourite from another device, or says why it cannot', async () => {
+  const driver = addDriver();
+  const spot = addSpot();
+  await renderApp({ driver });
+  openTab('Favourites');
+  const control = () => screen.UNSAFE_getByType(RefreshControl).props;
+  driver.call('PUT', `/favorites/${spot.id}`);
+  await act(control().onRefresh);
+  expect(await screen.findByText(spot.address)).toBeOnTheScreen();
+
+  await setOnline(false);
+  await act(control().onRefresh);
+  expect(screen.getByText(/Can't reach the server/)).toBeOnTheScreen();
+  expect(control().refreshing).toBe(false);
 });

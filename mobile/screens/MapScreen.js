@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataBadge } from '../components/map/DataBadge';
 import { MapCanvas } from '../components/map/MapCanvas';
+import { MapCards } from '../components/map/MapCards';
 import { MapControls } from '../components/map/MapControls';
 import { NearestSpots } from '../components/map/NearestSpots';
-import { PackOffer } from '../components/map/PackOffer';
 import { PreviewSheet } from '../components/map/PreviewSheet';
 import { ReturnCard } from '../components/spot/ReturnCard';
 import { Header } from '../components/ui/Header';
@@ -18,6 +18,9 @@ import { useScreenInsets } from '../hooks/useScreenInsets';
 import { withAccount } from '../navigation/withAccount';
 import { selectSpot, useMapStore } from '../stores/map';
 import { colors, sizes, space } from '../theme';
+
+// The chips, the round buttons and a selected pin beneath them.
+const ROOM_FOR_CONTROLS = 5 * sizes.touch;
 
 const closePreview = () => selectSpot(null);
 
@@ -40,6 +43,7 @@ function ListInPlaceOfMap({ place }) {
 export function MapScreen({ navigation }) {
   const { t } = useTranslation();
   const { top, bottom } = useScreenInsets();
+  const { height } = useWindowDimensions();
   const pins = usePins();
   const { fix } = useMyLocation();
   const filters = useMapStore((state) => state.filters);
@@ -52,8 +56,10 @@ export function MapScreen({ navigation }) {
   const selected =
     selectedId && !isUnavailable ? pins.find(({ id }) => id === selectedId) : undefined;
   const covered = selected ? Math.max(bottom, sheetHeight) : bottom;
+  // On a small phone the preview leaves a strip of map, which goes to the pin.
+  const isCramped = Boolean(selected) && height - top - covered < ROOM_FOR_CONTROLS;
   // A selected pin stays clear of the chips and the badge, with its own height to spare.
-  const controlRows = selected ? 3 : 1;
+  const controlRows = selected && !isCramped ? 3 : 1;
   const { lat, lon } = selected ?? {};
 
   useEffect(() => {
@@ -88,17 +94,9 @@ export function MapScreen({ navigation }) {
         onUnavailable={() => setUnavailable(true)}
         onReady={() => setUnavailable(false)}
       />
-      {isUnavailable ? (
-        <ListInPlaceOfMap place={place} />
-      ) : (
-        <MapControls onLocate={goToMyLocation} />
-      )}
-      {!isUnavailable && !selected && (
-        <View style={[styles.cards, { bottom: bottom + space.xl }]}>
-          <PackOffer />
-          <ReturnCard />
-        </View>
-      )}
+      {isUnavailable && <ListInPlaceOfMap place={place} />}
+      {!isUnavailable && !isCramped && <MapControls onLocate={goToMyLocation} />}
+      {!isUnavailable && !selected && <MapCards />}
       {selected && (
         <PreviewSheet
           spotId={selected.id}
@@ -114,13 +112,4 @@ export function MapScreen({ navigation }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   list: { backgroundColor: colors.surface },
-  cards: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.content,
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    pointerEvents: 'box-none',
-  },
 });

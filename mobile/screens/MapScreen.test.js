@@ -2,9 +2,11 @@ import { MOSCOW_CENTRE } from '@free-parking-map/rules';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { showOnMap } from '../stores/map';
 import { gps, resetGps } from '../testing/doubles/location';
 import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
-import { addSpot, renderApp, restartApp, setOnline } from '../testing/renderApp';
+import { addSpot, navigate, renderApp, restartApp, setOnline } from '../testing/renderApp';
+import { MAP_ZOOMS } from '../utils/mapView';
 
 const OSTANKINO = { lat: 55.81, lon: 37.61 };
 const press = (name, role = 'button') =>
@@ -14,7 +16,7 @@ const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => {
   resetGps();
-  maps.becomesReady = true;
+  Object.assign(maps, { becomesReady: true, settlesEarly: false });
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -60,6 +62,7 @@ test('acceptance check 1: First launch', async () => {
   await renderApp({ fresh: true, online: false });
   await press('I understand');
   expect(await screen.findByText('No offline data yet')).toBeTruthy();
+  expect(screen.getByText(/^Go online once/)).toBeTruthy();
   expect(screen.queryAllByTestId(/^(pin-|cluster)/)).toEqual([]);
 });
 
@@ -105,4 +108,60 @@ test('offline with no pack, the badge says so and leads to Offline data', async 
   await setOnline(false);
   await press(/^Offline · no map downloaded · synced just now/);
   expect(screen.getByText('Not downloaded')).toBeTruthy();
+});
+
+test('the map zooms as far on both platforms', async () => {
+  await renderApp();
+  dragMapTo({ ...OSTANKINO, zoom: 3 });
+  expect(mapView().zoom).toBeCloseTo(MAP_ZOOMS.min);
+  dragMapTo({ ...OSTANKINO, zoom: 21 });
+  expect(mapView().zoom).toBeCloseTo(MAP_ZOOMS.max);
+});
+
+test('a move that was cut short is made once the map is ready again', async () => {
+  await renderApp();
+  maps.settlesEarly = true;
+  act(() => showOnMap(OSTANKINO));
+  maps.settlesEarly = false;
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+  expect(mapView()).toEqual({ ...near(OSTANKINO), zoom: expect.closeTo(MAP_ZOOMS.street) });
+});
+
+test('with no pack, the streets in view outlast an outage and are fetched anew after it', async () => {
+  await renderApp();
+  const layer = screen.getByTestId('online-layer');
+  await setOnline(false);
+  expect(layer).toBeOnTheScreen();
+  await setOnline(true);
+  expect(screen.getByTestId('online-layer') === layer).toBe(false);
+});
+
+test('an address that was searched for is named, leads to its nearest spots and can be removed', async () => {
+  const spot = addSpot();
+  await renderApp();
+  act(() => showOnMap({ ...OSTANKINO, label: 'Аргуновская улица, 8' }));
+  await press('Spots near this address');
+  expect(await screen.findByText(spot.address)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Аргуновская улица, 8' })).toBeChecked();
+  await press('Back');
+  await press('Take the address off the map');
+  expect(screen.queryByTestId('searched-place')).toBeNull();
+});
+
+test('"Needs a check" is turned off by "Confirmed only" and by "All"', async () => {
+  await renderApp();
+  await navigate('Nearby');
+  const chosen = () =>
+    screen.getAllByRole('checkbox', { checked: true }).map(({ props }) => props.accessibilityLabel);
+  for (const name of ['Needs a check', 'Confirmed only', 'Needs a check', 'All']) {
+    await press(name, 'checkbox');
+    expect(chosen()).toEqual([name]);
+  }
+});
+
+test('the legend explains the pins', async () => {
+  await renderApp();
+  await navigate('Nearby');
+  await press('What the pins mean');
+  expect(screen.getByText('Reported paid')).toBeOnTheScreen();
 });

@@ -18,7 +18,11 @@ function Queue() {
   const [state, setState] = useState('open');
   const { cases, query } = useModerationQueue(state);
   const refresh = () => query.refetch({ throwOnError: true }).catch(showError);
-  const loadMore = () => query.fetchNextPage({ throwOnError: true }).catch(showError);
+  // The server refuses to go on from a report that has been withdrawn, so the pages are read anew.
+  const loadMore = () =>
+    query
+      .fetchNextPage({ throwOnError: true })
+      .catch((error) => (error.code === 'invalid' ? refresh() : showError(error)));
 
   let empty = (
     <EmptyState icon="shield-checkmark-outline" title={t(`moderation.queue.empty.${state}`)} />
@@ -50,7 +54,12 @@ function Queue() {
     <Screen
       title={t('moderation.queue.title')}
       actions={
-        <IconButton icon="refresh" label={t('moderation.queue.refresh')} onPress={refresh} />
+        <IconButton
+          icon="refresh"
+          label={t('moderation.queue.refresh')}
+          busy={query.isRefetching}
+          onPress={refresh}
+        />
       }
       scroll={false}
     >

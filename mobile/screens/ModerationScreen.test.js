@@ -1,7 +1,16 @@
+import { Refusal } from '@free-parking-map/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { press } from '../testing/forms';
-import { addDriver, addSpot, navigate, renderApp, setOnline, sync } from '../testing/renderApp';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  setOnline,
+  sync,
+} from '../testing/renderApp';
 
 const TEXT = 'Buy <b>cheap</b> tyres {{count}}';
 
@@ -94,4 +103,37 @@ test('a dispute sent with a report lands before that report hides the spot', asy
       confirmPaid: 1,
     }),
   );
+});
+
+test('a link to something that cannot be reported opens no form', async () => {
+  const spot = addSpot();
+  await renderApp({ driver: addDriver() });
+  for (const params of [
+    { targetType: 'spot', targetId: randomUUID() },
+    { targetType: 'driver', targetId: spot.id },
+    { targetType: 'comment', targetId: 'nope', spotId: spot.id },
+  ]) {
+    await navigate('Report', params);
+    expect(await screen.findByText('It was removed or is no longer visible.')).toBeOnTheScreen();
+    await press('Back');
+  }
+});
+
+test('when the last report listed was withdrawn, asking for older ones reads the queue anew', async () => {
+  const [older, withdrawn] = [addSpot(), addSpot()];
+  for (const spot of [older, withdrawn]) reportAsOthers(1, 'spot', spot);
+  const moderator = addModerator();
+  const { reports } = moderator.call('GET', '/moderation/reports', {});
+  const pageOf = ({ id }) => reports.filter(({ targetId }) => targetId === id);
+  let firstPage = { reports: pageOf(withdrawn), hasMore: true };
+  fakeServer.routes['GET /moderation/reports'] = (db, { query }) => {
+    if (query.before) throw new Refusal('invalid', 'No such report');
+    return firstPage;
+  };
+  await renderApp({ driver: moderator });
+  await navigate('Moderation');
+  await screen.findByText(withdrawn.address);
+  firstPage = { reports: pageOf(older), hasMore: false };
+  await press('Show older reports');
+  expect(await screen.findByText(older.address)).toBeOnTheScreen();
 });

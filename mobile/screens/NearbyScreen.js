@@ -1,15 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { NearestSpots } from '../components/map/NearestSpots';
-import { PinLegend } from '../components/map/PinLegend';
+import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 
-export function NearbyScreen({ route: { params } }) {
+export function NearbyScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
   // The parameters may come from a link.
   const hasPlace = Math.abs(params?.lat) <= 90 && Math.abs(params?.lon) <= 180;
+  const legendButton = (
+    <IconButton
+      icon="help-circle-outline"
+      label={t('map.legend.title')}
+      onPress={() => navigation.navigate('Legend')}
+    />
+  );
   return (
-    <Screen title={t('map.nearby.title')} scroll={false}>
-      <NearestSpots place={hasPlace ? params : undefined} header={<PinLegend />} />
+    <Screen title={t('map.nearby.title')} actions={legendButton} scroll={false}>
+      <NearestSpots place={hasPlace ? params : undefined} />
     </Screen>
   );
 }

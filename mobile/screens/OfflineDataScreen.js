@@ -47,10 +47,11 @@ function PhotosCard() {
       testID="photos-card"
       icon="image-outline"
       title={t('map.data.photos')}
-      summary={
-        wanted ? t('map.data.photoCount', { saved, count: wanted }) : t('map.data.photosHint')
-      }
-      notes={[bytes > 0 && t('map.data.photoBytes', { size: formatBytes(bytes) })]}
+      summary={wanted ? t('map.data.photoCount', { saved, count: wanted }) : t('map.data.noPhotos')}
+      notes={[
+        !wanted && t('map.data.photosHint'),
+        bytes > 0 && t('map.data.photoBytes', { size: formatBytes(bytes) }),
+      ]}
       isReady={wanted > 0 && saved === wanted}
     />
   );

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReasonPicker } from '../components/moderation/ReasonPicker';
 import { Note } from '../components/spot/Note';
+import { OnceSynced } from '../components/sync/OnceSynced';
 import { Button } from '../components/ui/Button';
 import { Chip } from '../components/ui/Chip';
-import { EmptyState } from '../components/ui/EmptyState';
+import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Field } from '../components/ui/Field';
 import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
 import { useActivity } from '../hooks/useActivity';
 import { useCanCheck } from '../hooks/useCanCheck';
 import { useOneAtATime } from '../hooks/useOneAtATime';
@@ -21,11 +23,13 @@ import { writes } from '../stores/runtime';
 import { showToast } from '../stores/toast';
 import { describeProblem } from '../utils/problems';
 
+const targetSchema = reportSchema.pick({ targetType: true, targetId: true });
+
 export function ReportScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { targetType, targetId } = route.params;
   const spotId = route.params.spotId ?? targetId;
-  const { spot } = useSpot(spotId);
+  const { spot, loading } = useSpot(spotId);
   const { canCheck } = useCanCheck(spotId);
   const { reports } = useActivity();
   const [wasReported] = useState(() => reports.some((report) => report.targetId === targetId));
@@ -34,10 +38,12 @@ export function ReportScreen({ route, navigation }) {
   const [wantsDispute, setWantsDispute] = useState(false);
   const [wasTried, setTried] = useState(false);
   const [isSent, setSent] = useState(false);
+  // The parameters may come from a link.
+  const hasTarget = Boolean(spot) && targetSchema.safeParse(route.params).success;
   const textProblem = describeProblem(reportSchema.shape.text, text);
-  const offersDispute = targetType === 'spot' && reason === 'paid_or_forbidden' && spot && canCheck;
+  const offersDispute = targetType === 'spot' && reason === 'paid_or_forbidden' && canCheck;
 
-  usePreventRemove(Boolean(text.trim()) && !isSent, async ({ data }) => {
+  usePreventRemove(hasTarget && Boolean(text.trim()) && !isSent, async ({ data }) => {
     const isSure = await confirm({
       title: t('moderation.report.discardQuestion'),
       confirmTitle: t('moderation.report.discard'),
@@ -72,8 +78,15 @@ export function ReportScreen({ route, navigation }) {
       </Screen>
     );
   }
+  if (!hasTarget) {
+    const gone = <EmptyState icon="flag-outline" title={t('common.errors.not_found')} />;
+    return <Screen title={title}>{loading ? <Loading /> : <OnceSynced>{gone}</OnceSynced>}</Screen>;
+  }
   return (
     <Screen title={title} footer={<Button title={t('moderation.report.send')} onPress={send} />}>
+      <Text variant="strong" numberOfLines={2}>
+        {spot.address}
+      </Text>
       <ReasonPicker
         reason={reason}
         onChange={setReason}

@@ -18,7 +18,7 @@ export function SearchScreen() {
   const [text, setText] = useState('');
   const [tab, setTab] = useState('address');
   const problem = describeProblem(querySchema, text);
-  const Results = tab === 'address' ? AddressResults : DistrictResults;
+  const query = problem ? '' : text.trim();
 
   const clearButton = (
     <IconButton
@@ -50,7 +50,11 @@ export function SearchScreen() {
           onSelect={setTab}
         />
       </View>
-      <Results text={problem ? '' : text.trim()} />
+      {tab === 'address' ? (
+        <AddressResults text={query} />
+      ) : (
+        <DistrictResults text={query} onTryAddress={() => setTab('address')} />
+      )}
     </Screen>
   );
 }

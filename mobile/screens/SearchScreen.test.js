@@ -2,7 +2,7 @@ import { districtBox, isInBox, Refusal } from '@free-parking-map/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mapView } from '../testing/doubles/maps';
 import { press } from '../testing/forms';
-import { addSpot, fakeServer, renderApp, setOnline, sync } from '../testing/renderApp';
+import { addSpot, fakeServer, navigate, renderApp, setOnline, sync } from '../testing/renderApp';
 import { MAP_ZOOMS } from '../utils/mapView';
 
 const HOUSE = { address: 'улица Усачёва, 9', lat: 55.7283, lon: 37.5724, match: 'nearest' };
@@ -87,4 +87,14 @@ test('markup and SQL are searched for and shown as plain text', async () => {
   await openSearch();
   type(MARKUP);
   expect(await screen.findByText(MARKUP)).toBeOnTheScreen();
+});
+
+test('a district is not called empty before the spots have been loaded', async () => {
+  const spot = addSpot();
+  await renderApp({ online: false });
+  await navigate('District', { districtId: spot.districtId });
+  expect(await screen.findByText('The spots are not on this phone yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/No spots in this district|0 spots/)).toBeNull();
+  await setOnline(true);
+  expect(await screen.findByText(spot.address)).toBeOnTheScreen();
 });

@@ -22,12 +22,7 @@ export function WaitingScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      title={t('sync.waiting.title')}
-
-      scroll={false}
-      footer={expired && signIn}
-    >
+    <Screen title={t('sync.waiting.title')} scroll={false} footer={expired && signIn}>
       <FlatList
         data={ops}
         renderItem={({ item }) => <WaitingCard op={item} situation={situation} />}

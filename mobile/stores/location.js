@@ -4,7 +4,7 @@ import { locationPermission, readPosition } from '../device/location';
 import { fixDoubt } from '../utils/fixDoubt';
 import { formatDistance } from '../utils/format';
 import { i18n } from '../utils/i18n';
-import { showToast } from './toast';
+import { showError, showToast } from './toast';
 
 export const NOTICE_MS = 7000;
 // A driver has moved on by then, so distances from the old position would mislead.
@@ -43,7 +43,11 @@ function explain({ status, fix, permission }) {
   if (fix?.doubt) say(fix.doubt, { distance: formatDistance(fix.accuracy ?? 0) });
   else if (status === 'unavailable') say('unavailable');
   else if (permission?.canAskAgain === false) {
-    say('refused', {}, { title: i18n.t('map.location.settings'), onPress: openSettings });
+    say(
+      'refused',
+      {},
+      { title: i18n.t('map.location.settings'), onPress: () => openSettings().catch(showError) },
+    );
   } else if (permission) say('refused');
 }
 

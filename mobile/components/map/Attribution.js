@@ -1,33 +1,49 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { choose } from '../../stores/dialog';
 import { showError } from '../../stores/toast';
 import { colors, radius, sizes, space } from '../../theme';
-import { Text } from '../ui/Text';
+import { CREDIT_LINKS } from '../../utils/credits';
+import { Text, TEXT_SCALES } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const LINKS = {
-  mapbox: 'https://www.mapbox.com/about/maps/',
-  osm: 'https://www.openstreetmap.org/copyright',
-  improve: 'https://apps.mapbox.com/feedback/',
-};
+const MAPBOX_LOGO_SIZE = { width: 88, height: 23 };
 
+const openCredit = (name) => openURL(CREDIT_LINKS[name]).catch(showError);
+
+/** Mapbox asks for its logo and three links, which a phone has room for only behind one button. */
 export function Attribution({ showsMapbox, bottom }) {
   const { t } = useTranslation();
+  const wordsOf = (name) => t(`map.credits.${name}`);
+
+  async function chooseCredit() {
+    const options = ['mapbox', 'osm', 'improve'].map((value) => ({ value, title: wordsOf(value) }));
+    const name = await choose({ title: wordsOf('title'), options, cancelTitle: t('common.close') });
+    if (name) openCredit(name);
+  }
+
   return (
     <View style={[styles.row, { bottom }]}>
-      {(showsMapbox ? Object.keys(LINKS) : ['osm']).map((name) => (
-        <Touchable
-          key={name}
-          role="link"
-          style={styles.target}
-          onPress={() => openURL(LINKS[name]).catch(showError)}
-        >
-          <Text variant="tab" maxFontSizeMultiplier={1.3} style={styles.credit}>
-            {t(`map.credits.${name}`)}
-          </Text>
-        </Touchable>
-      ))}
+      {showsMapbox && (
+        <View style={styles.logo}>
+          <Image
+            accessible
+            accessibilityLabel="Mapbox"
+            source={require('../../assets/mapbox/logo.png')}
+            style={MAPBOX_LOGO_SIZE}
+          />
+        </View>
+      )}
+      <Touchable
+        role={showsMapbox ? 'button' : 'link'}
+        style={styles.target}
+        onPress={showsMapbox ? chooseCredit : () => openCredit('osm')}
+      >
+        <Text variant="tab" maxFontSizeMultiplier={TEXT_SCALES.overlay} style={styles.credit}>
+          {showsMapbox ? `${wordsOf('mapbox')} ${wordsOf('osm')}` : wordsOf('osm')}
+        </Text>
+      </Touchable>
     </View>
   );
 }
@@ -38,10 +54,11 @@ const styles = StyleSheet.create({
     left: space.xs,
     right: space.xs,
     flexDirection: 'row',
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    gap: space.xs,
     pointerEvents: 'box-none',
   },
+  logo: { marginRight: 'auto', pointerEvents: 'none' },
   target: {
     flexShrink: 1,
     minHeight: sizes.touch,

@@ -5,7 +5,7 @@ import { useConnection } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useNow';
 import { usePackState } from '../../hooks/usePackState';
 import { useSyncState } from '../../hooks/useSyncState';
-import { sizes } from '../../theme';
+import { shadows, sizes } from '../../theme';
 import { formatAgo } from '../../utils/format';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
@@ -43,7 +43,11 @@ export function DataBadge() {
       style={styles.target}
       onPress={() => navigation.navigate('OfflineData')}
     >
-      <Tag title={t(`map.status.${key}`, { ago, percent: pack.percent })} {...look} />
+      <Tag
+        title={t(`map.status.${key}`, { ago, percent: pack.percent })}
+        style={shadows.control}
+        {...look}
+      />
     </Touchable>
   );
 }

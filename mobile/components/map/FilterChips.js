@@ -6,13 +6,22 @@ import { space } from '../../theme';
 import { hasFilters, NO_FILTERS } from '../../utils/pinFilters';
 import { Chip } from '../ui/Chip';
 
-/** `children` are chips of the caller's own, placed after "All". */
-export function FilterChips({ inset = space.lg, children }) {
+/**
+ * `needsCheck` and `onNeedsCheck` add that filter, which is the caller's own. No spot is both
+ * confirmed and in need of a check, so each of the two turns the other off.
+ */
+export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck }) {
   const { t } = useTranslation();
   const filters = useMapStore((state) => state.filters);
   const { kinds, confirmedOnly } = filters;
   const toggled = (kind) =>
     kinds.includes(kind) ? kinds.filter((other) => other !== kind) : [...kinds, kind];
+
+  function change(changes, nextNeedsCheck = needsCheck) {
+    changeFilters(changes);
+    onNeedsCheck?.(nextNeedsCheck);
+  }
+
   return (
     <ScrollView
       horizontal
@@ -24,22 +33,29 @@ export function FilterChips({ inset = space.lg, children }) {
     >
       <Chip
         title={t('map.filters.all')}
-        selected={!hasFilters(filters)}
-        onPress={() => changeFilters(NO_FILTERS)}
+        selected={!hasFilters(filters) && !needsCheck}
+        onPress={() => change(NO_FILTERS, false)}
       />
-      {children}
+      {onNeedsCheck && (
+        <Chip
+          title={t('map.nearby.needsCheck')}
+          icon="help-circle-outline"
+          selected={needsCheck}
+          onPress={() => change({ confirmedOnly: false }, !needsCheck)}
+        />
+      )}
       <Chip
         title={t('map.filters.confirmedOnly')}
         icon="checkmark-circle-outline"
         selected={confirmedOnly}
-        onPress={() => changeFilters({ confirmedOnly: !confirmedOnly })}
+        onPress={() => change({ confirmedOnly: !confirmedOnly }, false)}
       />
       {SPOT_KINDS.map((kind) => (
         <Chip
           key={kind}
           title={t(`common.kinds.${kind}`)}
           selected={kinds.includes(kind)}
-          onPress={() => changeFilters({ kinds: toggled(kind) })}
+          onPress={() => change({ kinds: toggled(kind) })}
         />
       ))}
     </ScrollView>

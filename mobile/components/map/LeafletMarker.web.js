@@ -1,12 +1,12 @@
 import { divIcon } from 'leaflet';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Marker } from 'react-leaflet';
 
 // Leaflet stacks markers by their height on the screen, in pixels.
 const Z_STEP = 10_000;
 
-export function LeafletMarker({ drawing, onPress }) {
+export const LeafletMarker = memo(function LeafletMarker({ drawing, onPress }) {
   const { lat, lon, side, anchorY, marker, label, testID } = drawing;
   const leafletMarker = useRef(null);
   const [html] = useState(() => document.createElement('div'));
@@ -49,4 +49,4 @@ export function LeafletMarker({ drawing, onPress }) {
       {createPortal(drawing.content, html)}
     </>
   );
-}
+});

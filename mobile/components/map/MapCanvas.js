@@ -1,5 +1,5 @@
 import { isInBox } from '@free-parking-map/rules';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
@@ -17,7 +17,7 @@ import {
 import { NO_FILTERS } from '../../utils/pinFilters';
 import { Attribution } from './Attribution';
 import { canDrawMap, MapSurface } from './MapSurface';
-import { drawFix, drawMarker, drawPlace } from './markerDrawings';
+import { createMarkerDrawer, drawFix, drawPlace } from './markerDrawings';
 
 const READY_TIMEOUT_MS = 12 * 1000;
 const NO_PINS = [];
@@ -66,19 +66,14 @@ export function MapCanvas({
     () => clusters.markersIn(boxOfView(view, size), view.zoom, { now, selectedId }),
     [clusters, view, size, now, selectedId],
   );
+  const drawMarker = useMemo(() => createMarkerDrawer(t), [t]);
   const drawings = useMemo(
     () =>
-      [
-        ...markers.map((marker) => drawMarker(marker, t)),
-        fix && drawFix(fix, t),
-        place && drawPlace(place),
-      ].filter(Boolean),
-    [markers, fix, place, t],
+      [...markers.map(drawMarker), fix && drawFix(fix, t), place && drawPlace(place)].filter(
+        Boolean,
+      ),
+    [markers, drawMarker, fix, place, t],
   );
-
-  useEffect(() => {
-    latest.current = handlers;
-  });
 
   useEffect(() => {
     if (isReady) return undefined;
@@ -137,6 +132,15 @@ export function MapCanvas({
     else moveClearOfInsets(target, Math.max(target.zoom, Math.round(view.zoom) + 1));
   }
 
+  useEffect(() => {
+    latest.current = { ...handlers, openCluster };
+  });
+
+  const pressMarker = useCallback((marker) => {
+    if (marker.count) latest.current.openCluster(marker);
+    else latest.current.onSelect?.(marker.id);
+  }, []);
+
   function settle({ byGesture, ...next }) {
     // A map also settles on its way, when it is resized or a move is cut short by the next.
     if (byGesture || (heading.current && isSameView(next, heading.current))) heading.current = null;
@@ -163,9 +167,7 @@ export function MapCanvas({
         onReady={becomeReady}
         onSettle={settle}
         onPress={() => handlers.onSelect?.(null)}
-        onMarkerPress={(marker) =>
-          marker.count ? openCluster(marker) : handlers.onSelect?.(marker.id)
-        }
+        onMarkerPress={pressMarker}
       />
       <Attribution showsMapbox={sources.isMapbox} bottom={bottom} />
     </View>

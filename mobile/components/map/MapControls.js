@@ -3,17 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../hooks/useConnection';
 import { useMyLocation } from '../../hooks/useMyLocation';
 import { useNow } from '../../hooks/useNow';
 import { usePins } from '../../hooks/usePins';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSyncState } from '../../hooks/useSyncState';
 import { aimMap, CITY_VIEW, useMapStore } from '../../stores/map';
-import { colors, space } from '../../theme';
+import { colors, shadows, space } from '../../theme';
 import { passesFilters } from '../../utils/pinFilters';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
+import { TEXT_SCALES, TextScaleLimit } from '../ui/Text';
 import { DataBadge } from './DataBadge';
 import { FilterChips } from './FilterChips';
 
@@ -25,15 +27,17 @@ function EmptyMapHint() {
   const filters = useMapStore((state) => state.filters);
   const isAway = useMapStore((state) => !isInMoscow(state.view));
   const { lastSyncedAt } = useSyncState();
+  const { online } = useConnection();
   const hasPins = useMemo(
     () => pins.some((pin) => passesFilters(filters, pin.kind, trustState(pin.facts, now))),
     [pins, filters, now],
   );
   if (isAway)
     return <Button compact title={t('map.backToMoscow')} onPress={() => aimMap(CITY_VIEW)} />;
-  if (hasPins || !lastSyncedAt) return null;
-  const title = t(pins.length > 0 ? 'map.filters.noMatch' : 'map.noSpots');
-  return <Tag tone="info" title={title} style={styles.hint} />;
+  if (hasPins) return null;
+  const hint = (key) => <Tag tone="info" title={t(key)} style={styles.hint} />;
+  if (!lastSyncedAt) return online === false && hint('map.connectOnce');
+  return hint(pins.length > 0 ? 'map.filters.noMatch' : 'map.noSpots');
 }
 
 /** What floats over the top of the map. */
@@ -44,32 +48,34 @@ export function MapControls({ onLocate }) {
   const isLocating = useMyLocation().status === 'locating';
   const place = useMapStore((state) => state.place);
   return (
-    <View style={[styles.controls, { top }]}>
-      <FilterChips />
-      <View style={styles.row}>
-        <View style={styles.column}>
-          <IconButton
-            raised
-            icon={isLocating ? 'ellipsis-horizontal' : 'navigate'}
-            color={colors.locate}
-            label={t('map.myLocation')}
-            aria-busy={isLocating}
-            onPress={onLocate}
-          />
-          <IconButton
-            raised
-            icon="list"
-            color={colors.primary}
-            label={t('map.nearby.title')}
-            onPress={() => navigation.navigate('Nearby', place ?? undefined)}
-          />
-        </View>
-        <View style={[styles.column, styles.notices]}>
-          <DataBadge />
-          <EmptyMapHint />
+    <TextScaleLimit value={TEXT_SCALES.overlay}>
+      <View style={[styles.controls, { top }]}>
+        <FilterChips />
+        <View style={styles.row}>
+          <View style={styles.column}>
+            <IconButton
+              raised
+              icon="navigate"
+              color={colors.locate}
+              label={t('map.myLocation')}
+              busy={isLocating}
+              onPress={onLocate}
+            />
+            <IconButton
+              raised
+              icon="list"
+              color={colors.primary}
+              label={t('map.nearby.title')}
+              onPress={() => navigation.navigate('Nearby', place ?? undefined)}
+            />
+          </View>
+          <View style={[styles.column, styles.notices]}>
+            <DataBadge />
+            <EmptyMapHint />
+          </View>
         </View>
       </View>
-    </View>
+    </TextScaleLimit>
   );
 }
 
@@ -83,5 +89,5 @@ const styles = StyleSheet.create({
   },
   column: { gap: space.sm, pointerEvents: 'box-none' },
   notices: { flex: 1, alignItems: 'flex-end' },
-  hint: { alignSelf: 'flex-end', pointerEvents: 'none' },
+  hint: { alignSelf: 'flex-end', pointerEvents: 'none', ...shadows.control },
 });

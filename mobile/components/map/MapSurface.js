@@ -1,6 +1,6 @@
 import { TILE_SIZE_PX, TILE_ZOOMS } from '@free-parking-map/rules';
 import Constants from 'expo-constants';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 import { files } from '../../device/files';
@@ -14,6 +14,9 @@ const SAME_TAP_MS = 500;
 /** Android's map needs a Google key although it draws none of Google's tiles, and crashes without. */
 export const canDrawMap = () =>
   Platform.OS !== 'android' || Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey);
+
+// The library counts Apple Maps' zoom in tiles of 512 points, and Google's in tiles of 256.
+const nativeZoom = (zoom) => (Platform.OS === 'ios' ? zoom - 1 : zoom);
 
 function regionOfView(view, size) {
   const { south, west, north, east } = boxOfView(view, size);
@@ -35,7 +38,7 @@ function viewOfRegion({ latitude: lat, longitude: lon, longitudeDelta }, size) {
  * answer there, error pages included. Neither can change its mode or path once mounted, and iOS
  * stacks layers in the order they were added, so the keys remount them in order.
  */
-function tileLayers({ pack, ownUrl, onlineUrl }) {
+function tileLayers({ pack, ownUrl, online }) {
   const shared = { tileSize: TILE_SIZE_PX, maximumNativeZ: TILE_ZOOMS.max };
   const lowest = Platform.OS === 'ios' ? { shouldReplaceMapContent: true } : {};
   return [
@@ -50,12 +53,12 @@ function tileLayers({ pack, ownUrl, onlineUrl }) {
         zIndex={1}
       />
     ),
-    onlineUrl && (
+    online && (
       <UrlTile
-        key={`${pack?.key}/${onlineUrl}`}
+        key={`${pack?.key}/${online.key}`}
         {...shared}
         {...(pack ? {} : lowest)}
-        urlTemplate={onlineUrl}
+        urlTemplate={online.url}
         zIndex={2}
       />
     ),
@@ -63,7 +66,16 @@ function tileLayers({ pack, ownUrl, onlineUrl }) {
 }
 
 /** Draws what MapCanvas has worked out. `view` is read once; `ref.show(view)` moves the map. */
-export function MapSurface({ ref, label, view, size, sources, drawings, ...handlers }) {
+export function MapSurface({
+  ref,
+  label,
+  view,
+  size,
+  sources,
+  drawings,
+  onMarkerPress,
+  ...handlers
+}) {
   const map = useRef(null);
   const wasTouched = useRef(false);
   const markerPressedAt = useRef(-Infinity);
@@ -83,10 +95,13 @@ export function MapSurface({ ref, label, view, size, sources, drawings, ...handl
     if (region.longitudeDelta > 0) handlers.onSettle({ ...viewOfRegion(region, size), byGesture });
   }
 
-  function pressMarker(marker) {
-    markerPressedAt.current = performance.now();
-    handlers.onMarkerPress(marker);
-  }
+  const pressMarker = useCallback(
+    (marker) => {
+      markerPressedAt.current = performance.now();
+      onMarkerPress(marker);
+    },
+    [onMarkerPress],
+  );
 
   const noteTouch = () => (wasTouched.current = true);
   return (
@@ -97,8 +112,8 @@ export function MapSurface({ ref, label, view, size, sources, drawings, ...handl
       initialRegion={initialRegion}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle="light"
-      minZoomLevel={MAP_ZOOMS.min}
-      maxZoomLevel={MAP_ZOOMS.max}
+      minZoomLevel={nativeZoom(MAP_ZOOMS.min)}
+      maxZoomLevel={nativeZoom(MAP_ZOOMS.max)}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

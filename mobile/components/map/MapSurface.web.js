@@ -59,7 +59,7 @@ function Camera({ ref, label, size, onReady, onSettle, onPress }) {
 }
 
 export function MapSurface({ view, sources, drawings, onMarkerPress, ...camera }) {
-  const { pack, onlineUrl } = sources;
+  const { pack, online } = sources;
   return (
     <MapContainer
       center={[view.lat, view.lon]}
@@ -73,10 +73,10 @@ export function MapSurface({ view, sources, drawings, onMarkerPress, ...camera }
     >
       <Camera {...camera} />
       {pack && <PackLayer key={pack.key} dir={pack.dir} />}
-      {onlineUrl && (
+      {online && (
         <TileLayer
-          key={onlineUrl}
-          url={onlineUrl}
+          key={online.key}
+          url={online.url}
           bounds={TILED_AREA}
           zIndex={2}
           updateWhenZooming={false}

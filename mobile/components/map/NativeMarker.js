@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 // Drawn by `npm run pins:draw`.
@@ -17,9 +17,10 @@ const SNAPSHOT_MS = 500;
 
 /**
  * Android shows a snapshot of a marker's views, and takes one every frame while it tracks them, so
- * plain pins are bundled icons there. On iOS the `image` prop silently draws nothing.
+ * plain pins are bundled icons there. On iOS the `image` prop silently draws nothing, and only the
+ * children reach the screen, so they carry the name. Android's markers can be given none.
  */
-export function NativeMarker({ drawing, onPress }) {
+export const NativeMarker = memo(function NativeMarker({ drawing, onPress }) {
   const { lat, lon, side, anchorY, marker } = drawing;
   const isAndroid = Platform.OS === 'android';
   const image = isAndroid ? PIN_ICONS[drawing.plainState] : undefined;
@@ -31,6 +32,7 @@ export function NativeMarker({ drawing, onPress }) {
     return () => clearTimeout(timer);
   }, [isTracking]);
 
+  const press = () => marker && onPress(marker);
   return (
     <Marker
       coordinate={{ latitude: lat, longitude: lon }}
@@ -40,14 +42,22 @@ export function NativeMarker({ drawing, onPress }) {
       tracksViewChanges={isTracking}
       zIndex={drawing.zIndex}
       opacity={drawing.opacity}
-      accessible
-      accessibilityRole={marker ? 'button' : 'image'}
-      accessibilityLabel={drawing.label}
       testID={drawing.testID}
       stopPropagation
-      onPress={() => marker && onPress(marker)}
+      onPress={press}
     >
-      {image ? null : drawing.content}
+      {!image && (
+        <View
+          accessible
+          role={marker ? 'button' : 'img'}
+          aria-label={drawing.label}
+          onAccessibilityTap={press}
+          collapsable={false}
+          style={{ width: side, height: side }}
+        >
+          {drawing.content}
+        </View>
+      )}
     </Marker>
   );
-}
+});

@@ -9,6 +9,7 @@ import { space } from '../../theme';
 import { nearestPinIds } from '../../utils/nearestPins';
 import { hasFilters, NO_FILTERS } from '../../utils/pinFilters';
 import { SpotList } from '../spot/SpotList';
+import { OnceSynced } from '../sync/OnceSynced';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterChips } from './FilterChips';
@@ -35,7 +36,7 @@ export function NearestSpots({ place, header }) {
   const { t } = useTranslation();
   const pins = usePins();
   const now = useNow();
-  const { fix, locate } = useMyLocation();
+  const { fix, status, locate } = useMyLocation();
   const filters = useMapStore((state) => state.filters);
   const centre = useMapStore((state) => state.view);
   const [wantsFix, setWantsFix] = useState(
@@ -49,26 +50,20 @@ export function NearestSpots({ place, header }) {
     [pins, origin, filters, needsCheck, now],
   );
 
-  function toggleNeedsCheck() {
-    // No spot is both confirmed and in need of a check.
-    if (!needsCheck && filters.confirmedOnly) changeFilters({ confirmedOnly: false });
-    setNeedsCheck(!needsCheck);
-  }
-
   const choices = (
     <View>
       {header}
       <View role="radiogroup" aria-label={t('map.nearby.origin')} style={styles.row}>
         <Chip
           role="radio"
-          icon="navigate-outline"
-          title={t('map.nearby.fromMe')}
+          title={t(status === 'locating' ? 'map.nearby.locating' : 'map.nearby.fromMe')}
           selected={isFromFix}
+          style={styles.fromMe}
           onPress={async () => setWantsFix(Boolean(await locate()))}
         />
         <Chip
           role="radio"
-          icon="locate-outline"
+          titleLines={1}
           title={place ? (place.label ?? t('map.nearby.thisPoint')) : t('map.nearby.fromCentre')}
           selected={!isFromFix}
           style={styles.origin}
@@ -76,23 +71,21 @@ export function NearestSpots({ place, header }) {
         />
       </View>
       <View style={styles.edgeToEdge}>
-        <FilterChips inset={space.gutter}>
-          <Chip
-            icon="help-circle-outline"
-            title={t('map.nearby.needsCheck')}
-            selected={needsCheck}
-            onPress={toggleNeedsCheck}
-          />
-        </FilterChips>
+        <FilterChips inset={space.gutter} needsCheck={needsCheck} onNeedsCheck={setNeedsCheck} />
       </View>
     </View>
   );
-  const empty = <NothingListed hasPins={pins.length > 0} filters={filters} />;
+  const empty = (
+    <OnceSynced>
+      <NothingListed hasPins={pins.length > 0} filters={filters} />
+    </OnceSynced>
+  );
   return <SpotList ids={ids} from={origin} header={choices} empty={empty} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  origin: { maxWidth: '100%' },
+  row: { flexDirection: 'row', gap: space.sm },
+  fromMe: { flexGrow: 1, maxWidth: '55%' },
+  origin: { flexGrow: 1, flexShrink: 1 },
   edgeToEdge: { marginHorizontal: -space.gutter },
 });

@@ -6,7 +6,7 @@ import { useSyncState } from '../../hooks/useSyncState';
 import { useMapStore } from '../../stores/map';
 import { downloadOfflineData } from '../../stores/pack';
 import { showError } from '../../stores/toast';
-import { colors, shadows, space } from '../../theme';
+import { space } from '../../theme';
 import { formatBytes } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -21,7 +21,7 @@ export function PackOffer() {
   const { online } = useConnection();
   if (isAnswered || !online || !lastSyncedAt || !offer || tilesState !== 'none') return null;
   return (
-    <Card style={styles.card}>
+    <Card floating>
       <View>
         <Text variant="strong">{t('map.offer.title')}</Text>
         <Text variant="muted">
@@ -50,7 +50,6 @@ export function PackOffer() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md, backgroundColor: colors.surface, ...shadows.floating },
   answers: { flexDirection: 'row', gap: space.sm },
   half: { flex: 1 },
 });

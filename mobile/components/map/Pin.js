@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     width: PIN.point,
     height: PIN.point,
     transform: [{ rotate: '45deg' }],
+    // A white point would be lost on the pale map.
+    boxShadow: `0 0 ${PIN.ring}px ${colors.scrim}`,
   },
   letter: { fontSize: PIN.letter, fontWeight: '700' },
   badge: {

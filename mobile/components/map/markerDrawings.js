@@ -1,7 +1,7 @@
 // What a marker looks like and is called, for both the native map and the web's.
-import { StyleSheet, View } from 'react-native';
-import { colors, opacity, radius, shadows, sizes, space } from '../../theme';
+import { opacity } from '../../theme';
 import { ClusterBubble } from './ClusterBubble';
+import { Landmark } from './Landmark';
 import { Pin, pinFrame } from './Pin';
 import { PIN } from './pinLooks';
 
@@ -38,51 +38,25 @@ function drawPin({ id, kind, state, selected, unsent }, t) {
   };
 }
 
-export function drawMarker(marker, t) {
-  return { ...marker, marker, ...(marker.count ? drawCluster : drawPin)(marker, t) };
-}
-
-/** The driver's own position. It has no `marker`, so it takes no taps. */
-export function drawFix({ lat, lon, doubtful }, t) {
-  return {
-    ...ROUND,
-    id: 'my-location',
-    lat,
-    lon,
-    side: sizes.icon,
-    look: String(doubtful),
-    label: t(doubtful ? 'map.location.hereDoubtful' : 'map.location.here'),
-    testID: 'my-location',
-    zIndex: 0,
-    content: <View collapsable={false} style={[styles.dot, doubtful && styles.doubtful]} />,
+/** Gives a function that draws each marker once, so that a pan redraws only the markers it brings. */
+export function createMarkerDrawer(t) {
+  const drawn = new WeakMap();
+  return (marker) => {
+    const draw = marker.count ? drawCluster : drawPin;
+    if (!drawn.has(marker)) drawn.set(marker, { ...marker, marker, ...draw(marker, t) });
+    return drawn.get(marker);
   };
 }
 
-export function drawPlace({ lat, lon, label }) {
-  return {
-    ...ROUND,
-    id: 'place',
-    lat,
-    lon,
-    side: sizes.icon,
-    look: '',
-    label,
-    testID: 'searched-place',
-    zIndex: 0,
-    content: <View collapsable={false} style={[styles.dot, styles.place]} />,
-  };
+/** It has no `marker`, so it takes no taps. */
+function drawLandmark(id, { lat, lon }, kind, label) {
+  const content = <Landmark kind={kind} />;
+  return { ...ROUND, id, testID: id, lat, lon, look: kind, label, zIndex: 0, content };
 }
 
-const styles = StyleSheet.create({
-  dot: {
-    width: sizes.icon,
-    height: sizes.icon,
-    borderRadius: radius.pill,
-    borderWidth: PIN.ring,
-    borderColor: colors.surface,
-    backgroundColor: colors.locate,
-    ...shadows.control,
-  },
-  place: { borderRadius: space.xs, backgroundColor: colors.title },
-  doubtful: { borderColor: colors.locate, borderStyle: 'dotted', backgroundColor: colors.surface },
-});
+export function drawFix(fix, t) {
+  const kind = fix.doubtful ? 'maybeHere' : 'here';
+  return drawLandmark('my-location', fix, kind, t(`map.location.${kind}`));
+}
+
+export const drawPlace = (place) => drawLandmark('searched-place', place, 'place', place.label);

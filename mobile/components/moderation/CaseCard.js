@@ -46,9 +46,11 @@ export function CaseCard({ targetType, spotId, target, reports }) {
         <Row
           icon="location-outline"
           title={targetType === 'spot' ? t('moderation.queue.openSpot') : spot.address}
+          titleLines={2}
           onPress={() => openSpot(spotId)}
         />
       )}
+      <Text variant="section">{t('moderation.queue.reportCount', { count: reports.length })}</Text>
       {reports.map(({ id, reason, text, createdAt }) => (
         <View key={id}>
           <Text variant="tag">{t(`moderation.reasons.${reason}`)}</Text>
@@ -67,7 +69,9 @@ export function CaseCard({ targetType, spotId, target, reports }) {
             compact
             variant="outline"
             color={action === 'hide' ? colors.destructive : undefined}
-            title={t(`moderation.queue.actions.${action}`)}
+            title={t(
+              `moderation.queue.actions.${action === 'hide' && isHidden ? 'keepHidden' : action}`,
+            )}
             busy={running === action}
             disabled={Boolean(running)}
             onPress={() => run(action)}

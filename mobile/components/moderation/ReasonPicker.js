@@ -13,12 +13,13 @@ export function ReasonPicker({ reason, onChange, error }) {
       <Text variant="section" aria-hidden>
         {t('moderation.report.reason')}
       </Text>
-      <View style={styles.pill}>
+      <View style={[styles.pill, Boolean(error) && styles.wrong]}>
         <Picker
           testID="report-reason"
           accessibilityLabel={t('moderation.report.reason')}
           selectedValue={reason}
           onValueChange={onChange}
+          dropdownIconColor={colors.muted}
           style={styles.picker}
           itemStyle={styles.item}
         >
@@ -42,9 +43,12 @@ const styles = StyleSheet.create({
   pill: {
     paddingHorizontal: space.md,
     borderRadius: sizes.field / 2,
+    borderWidth: 1.5,
+    borderColor: colors.field,
     overflow: 'hidden',
     backgroundColor: colors.field,
   },
+  wrong: { borderColor: colors.destructive },
   picker: {
     minHeight: sizes.field,
     borderWidth: 0,

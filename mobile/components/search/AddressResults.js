@@ -78,12 +78,15 @@ export function AddressResults({ text }) {
     empty = <Loading />;
   }
 
+  let header = null;
+  if (isSavedOnly) header = <Note icon="cloud-offline-outline">{t('search.savedOnly')}</Note>;
+  // Saved spots show at once, and the server's addresses come in above them.
+  else if (isLoading && spots.length > 0) header = <Loading />;
+
   return (
     <ResultList
       sections={sections.filter(({ data }) => data.length > 0)}
-      ListHeaderComponent={
-        isSavedOnly ? <Note icon="cloud-offline-outline">{t('search.savedOnly')}</Note> : null
-      }
+      ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />
   );

@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { ResultList } from './ResultList';
 
-export function DistrictResults({ text }) {
+export function DistrictResults({ text, onTryAddress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { districts } = useDistricts();
@@ -31,7 +31,13 @@ export function DistrictResults({ text }) {
     <ResultList
       sections={sections}
       renderItem={({ item }) => <Row title={item.name} onPress={() => open(item)} />}
-      ListEmptyComponent={<EmptyState icon="map-outline" title={t('search.nothing')} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="map-outline"
+          title={t('search.nothing')}
+          action={{ title: t('search.district.asAddress'), onPress: onTryAddress }}
+        />
+      }
     />
   );
 }

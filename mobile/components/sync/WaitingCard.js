@@ -40,9 +40,9 @@ export function WaitingCard({ op, situation }) {
         </Text>
         <StateTag state={op.state} />
       </View>
-      {op.createdAt && (
-        <Text variant="muted">
-          {[spot?.address, formatDateTime(op.createdAt)].filter(Boolean).join(' · ')}
+      {spot && (
+        <Text variant="muted" color={colors.text} numberOfLines={2}>
+          {spot.address}
         </Text>
       )}
       {Boolean(content) && <Text selectable>{content}</Text>}
@@ -57,23 +57,29 @@ export function WaitingCard({ op, situation }) {
           onContinue={() => writes.confirmDuplicate(op.id).catch(showError)}
         />
       )}
-      <View style={styles.row}>
-        {canRetry && (
+      <View style={[styles.row, styles.foot]}>
+        {Boolean(op.createdAt) && (
+          <Text variant="caption" style={styles.title}>
+            {formatDateTime(op.createdAt)}
+          </Text>
+        )}
+        <View style={styles.row}>
+          {canRetry && (
+            <Button
+              compact
+              title={t('sync.waiting.retry')}
+              style={styles.retry}
+              onPress={() => writes.retry(op.id).catch(showError)}
+            />
+          )}
           <Button
             compact
-            title={t('sync.waiting.retry')}
-            style={styles.button}
-            onPress={() => writes.retry(op.id).catch(showError)}
+            variant="plain"
+            color={colors.destructive}
+            title={t('sync.discard.action')}
+            onPress={() => discard().catch(showError)}
           />
-        )}
-        <Button
-          compact
-          variant="outline"
-          color={colors.destructive}
-          title={t('sync.discard.action')}
-          style={styles.button}
-          onPress={() => discard().catch(showError)}
-        />
+        </View>
       </View>
     </Card>
   );
@@ -83,5 +89,6 @@ const styles = StyleSheet.create({
   card: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  button: { flex: 1 },
+  retry: { paddingHorizontal: space.gutter },
+  foot: { justifyContent: 'flex-end' },
 });

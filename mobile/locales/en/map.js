@@ -46,6 +46,7 @@ export default {
     downloading: 'Downloading the map · {{percent}}%',
   },
   noSpots: 'No spots yet. Know one? Tap +',
+  connectOnce: 'Go online once to load the spots and the map',
   offer: {
     title: 'Keep the map for when there is no signal',
     size: 'All of Moscow, about {{size}}',
@@ -113,7 +114,7 @@ export default {
     photoCount_one: '{{saved}} of {{count}} photo of favourites and your spots',
     photoCount_other: '{{saved}} of {{count}} photos of favourites and your spots',
     noPhotos: 'None yet',
-    photosHint: 'Photos of favourites and your spots are saved by themselves',
+    photosHint: 'Photos of favourites and your spots are saved automatically',
     photoBytes: '{{size}} in all, with those you have seen',
     download: 'Download / Update',
     cancel: 'Cancel the download',

@@ -16,7 +16,7 @@ export default {
     street: 'Street',
     metro: 'Metro station',
   },
-  okrug: '{{name}} okrug',
+  okrug: '{{name}} округ',
   spotCount_one: '{{count}} spot',
   spotCount_other: '{{count}} spots',
   district: {
@@ -30,6 +30,6 @@ export default {
   },
   favourites: {
     empty: 'Tap the heart on a spot to save it',
-    signIn: 'Sign in to see saved spots',
+    signIn: 'Sign in',
   },
 };

@@ -7,11 +7,27 @@ import { Dimensions, Platform, View } from 'react-native';
 
 const MAX_MARKERS = 155;
 
-/** Set `becomesReady` to false for a phone with no Play services. */
-export const maps = { becomesReady: true };
+/**
+ * Set `becomesReady` to false for a phone with no Play services, and `settlesEarly` for a map that
+ * reports where it is before it has made the move it was given.
+ */
+export const maps = { becomesReady: true, settlesEarly: false };
 
 function refuse(isBroken, why) {
   if (isBroken) throw new Error(`react-native-maps on ${Platform.OS}: ${why}`);
+}
+
+const zoomOf = ({ longitudeDelta }) =>
+  Math.log2((360 * Dimensions.get('window').width) / 256 / longitudeDelta);
+
+function zoomedTo(region, zoom) {
+  const scale = 2 ** (zoomOf(region) - zoom);
+  const { latitudeDelta, longitudeDelta } = region;
+  return {
+    ...region,
+    latitudeDelta: latitudeDelta * scale,
+    longitudeDelta: longitudeDelta * scale,
+  };
 }
 
 export default function MapView({ ref, children, ...props }) {
@@ -25,15 +41,25 @@ export default function MapView({ ref, children, ...props }) {
   refuse(!isAndroid && props.mapType === 'none', 'mapType "none" is Android only');
   refuse(Children.toArray(children).length > MAX_MARKERS, 'too many markers');
 
-  function settle(next, isGesture) {
-    refuse(!Object.values(next).every(Number.isFinite), 'a region must be finite');
+  function withinZoomLimits(wanted) {
+    // Apple Maps' limits are counted in tiles of 512 points.
+    const [min, max] = [props.minZoomLevel, props.maxZoomLevel].map((zoom) => zoom + !isAndroid);
+    const zoom = zoomOf(wanted);
+    return zoomedTo(wanted, Math.min(max, Math.max(min, zoom)));
+  }
+
+  function settle(wanted, isGesture) {
+    refuse(!Object.values(wanted).every(Number.isFinite), 'a region must be finite');
+    const next = withinZoomLimits(wanted);
     setRegion(next);
     // Apple Maps never sets isGesture.
     latest.current.onRegionChangeComplete(next, { isGesture: isAndroid && isGesture });
   }
 
   // A command sent before the map is ready is dropped.
-  useImperativeHandle(ref, () => ({ animateToRegion: (next) => isReady && settle(next, false) }));
+  useImperativeHandle(ref, () => ({
+    animateToRegion: (next) => isReady && settle(maps.settlesEarly ? region : next, false),
+  }));
   useEffect(() => setReady(maps.becomesReady), []);
   useEffect(() => {
     if (isReady) latest.current.onMapReady();
@@ -45,7 +71,13 @@ export default function MapView({ ref, children, ...props }) {
   }
 
   return (
-    <View testID="map" region={region} onDrag={drag} onPress={props.onPress}>
+    <View
+      testID="map"
+      region={region}
+      onDrag={drag}
+      onMapReady={props.onMapReady}
+      onPress={props.onPress}
+    >
       {isReady ? children : null}
     </View>
   );
@@ -68,6 +100,7 @@ export function Marker({ children, onPress, ...props }) {
   refuse(Platform.OS === 'ios' && props.image, 'the image prop draws nothing');
   refuse(!props.image && !children, 'this would be the default red marker');
   refuse(props.tracksViewChanges === undefined, 'Android would snapshot it on every frame');
+  refuse(props.accessibilityLabel, 'a name given to the marker itself reaches no screen reader');
   // Both platforms can report the same tap to the map too.
   function press() {
     onPress();
@@ -84,16 +117,12 @@ const topMap = () => screen.getAllByTestId('map').at(-1);
 
 /** Where the map in view looks. */
 export function mapView() {
-  const { latitude, longitude, longitudeDelta } = topMap().props.region;
-  const zoom = Math.log2((360 * Dimensions.get('window').width) / 256 / longitudeDelta);
-  return { lat: latitude, lon: longitude, zoom };
+  const { region } = topMap().props;
+  return { lat: region.latitude, lon: region.longitude, zoom: zoomOf(region) };
 }
 
 /** Moves the map in view as a finger does. */
 export function dragMapTo({ lat, lon, zoom = mapView().zoom }) {
   const { region, onDrag } = topMap().props;
-  const scale = 2 ** (mapView().zoom - zoom);
-  const latitudeDelta = region.latitudeDelta * scale;
-  const longitudeDelta = region.longitudeDelta * scale;
-  act(() => onDrag({ latitude: lat, longitude: lon, latitudeDelta, longitudeDelta }));
+  act(() => onDrag({ ...zoomedTo(region, zoom), latitude: lat, longitude: lon }));
 }
