@@ -40,11 +40,22 @@ export function createSync(parts) {
     }
   }
 
+  /** Starts on the page after `page`, so that it travels while that one is stored. */
+  function fetchAhead({ syncedAt: cursor, epoch }, signal) {
+    const page = fetchPage({ cursor, epoch }, signal);
+    // Nobody waits for it if the storing fails.
+    page.catch(() => {});
+    return { cursor, page };
+  }
+
   /** Gives the last page. */
   async function pullFeed(signal) {
+    let ahead;
     for (let count = 1; ; count += 1) {
       const position = await copy.position();
-      const page = await fetchPage(position, signal);
+      const isAhead = ahead?.cursor === position.cursor;
+      const page = await (isAhead ? ahead.page : fetchPage(position, signal));
+      ahead = page?.hasMore ? fetchAhead(page, signal) : undefined;
       if (!page) await copy.restart();
       else if ((await copy.addPage(position.cursor, page)) && !page.hasMore) return page;
       // Pins appear as they come, but redrawing all of them for each page would be quadratic.
