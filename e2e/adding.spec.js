@@ -261,12 +261,13 @@ test('any driver adds a photo to a spot, and deletes only their own', async ({
   await form.pickFiles(await cameraFiles(1));
   await expect.poll(() => photoCounts(server)).toEqual([2]);
 
-  await page.mouse.move(340, 130);
+  // The carousel has turned to the new photo, so a swipe leads back to the first.
+  await expect(phone.button('Open photo 2 of 2')).toBeInViewport();
+  await page.mouse.move(40, 130);
   await page.mouse.down();
-  await page.mouse.move(40, 130, { steps: 10 });
+  await page.mouse.move(340, 130, { steps: 10 });
   await page.mouse.up();
-  await phone.button('Open photo 2 of 2').click();
-  await phone.button('Previous photo').click();
+  await phone.button('Open photo 1 of 2').click();
   await expect(phone.button('Report photo')).toBeVisible();
   await expect(phone.button('Delete photo')).toBeHidden();
   await phone.expectAccessible();

@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DraftReminder } from './components/spotForm/DraftReminder';
 import { NamePrompt } from './components/profile/NamePrompt';
 import { SyncNotices } from './components/sync/SyncNotices';
 import { DialogHost } from './components/ui/DialogHost';
 import { EmptyState } from './components/ui/EmptyState';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
+import { UnfinishedWork } from './components/UnfinishedWork';
 import { AppNavigator } from './navigation/AppNavigator';
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
 import { startPack } from './stores/pack';
@@ -66,7 +66,7 @@ function LoadedApp() {
     <AppNavigator>
       <SyncNotices />
       <NamePrompt />
-      <DraftReminder />
+      <UnfinishedWork />
     </AppNavigator>
   );
 }

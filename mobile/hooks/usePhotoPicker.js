@@ -1,7 +1,10 @@
 import { openSettings } from 'expo-linking';
-import { chooseFromGallery, takeInterruptedPick, takePhoto } from '../device/imagePicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { files } from '../device/files';
+import { chooseFromGallery, takePhoto } from '../device/imagePicker';
 import { keepPhoto } from '../device/photos';
 import { choose, confirm } from '../stores/dialog';
+import { takeRecoveredAssets, useHasRecoveredAssets, whilePicking } from '../stores/photoPick';
 import { showToast } from '../stores/toast';
 import { i18n } from '../utils/i18n';
 import { describeError } from '../utils/problems';
@@ -38,46 +41,64 @@ async function askForAssets(limit) {
   }
 }
 
+async function handOver(asset, { square, onPhoto }) {
+  const photo = await keepPhoto(asset, { square });
+  try {
+    await onPhoto(photo);
+  } catch (error) {
+    await files.remove(photo.path);
+    throw error;
+  }
+}
+
 /** One at a time, to spare memory. A file that fails costs none of the others. */
-async function keepAll(assets, { limit, square }, onPhoto) {
+async function handOverAll(assets, options) {
   const problems = new Set();
   let count = 0;
   for (const asset of assets) {
-    if (count === limit) {
+    if (count === options.limit) {
       problems.add(say('tooMany', { count }));
       break;
     }
     try {
-      onPhoto(await keepPhoto(asset, { square }));
+      await handOver(asset, options);
       count++;
     } catch (error) {
       problems.add(say(error.code, { defaultValue: describeError(error) }));
     }
   }
+  if (count > 0) options.onAdded?.(count);
+  // Last, so that it replaces any toast of success.
   if (problems.size > 0) complain([...problems].join(' '));
 }
 
 /**
- * Gives `pickPhotos({ limit, square? })`, which asks for the camera or the gallery and resolves to
- * photos that are ready to queue. It tells the driver of any failure itself. Further options:
- * `onChosen()` as the slow part begins, `onPhoto(photo)` as each is done, and `interrupted`, which
- * asks nothing and finishes a pick that Android cut short by closing the app.
+ * `pick()` asks for the camera or the gallery, gives up to `limit` photos to `onPhoto`, ready to
+ * queue, and then calls `onAdded(count)`. It tells the driver of any failure itself.
+ *
+ * `home` is the arguments that navigate to this screen. If the app is closed behind the camera, it
+ * reopens there, calls `onResume()` and finishes the pick.
  */
-export function usePhotoPicker() {
-  const pick = useOneAtATime(async (options, onPhoto) => {
-    const assets = await (options.interrupted
-      ? takeInterruptedPick()
-      : askForAssets(options.limit));
-    if (assets.length > 0) options.onChosen?.();
-    await keepAll(assets, options, onPhoto);
+export function usePhotoPicker({ home, onResume, ...options }) {
+  const [isPreparing, setPreparing] = useState(false);
+
+  const pickFrom = useOneAtATime(async (getAssets) => {
+    const assets = await getAssets();
+    if (assets.length === 0) return;
+    setPreparing(true);
+    await handOverAll(assets, options);
+    setPreparing(false);
   });
 
-  return async function pickPhotos(options) {
-    const photos = [];
-    await pick(options, (photo) => {
-      photos.push(photo);
-      options.onPhoto?.(photo);
-    });
-    return photos;
-  };
+  const hasRecovered = useHasRecoveredAssets(home);
+  const resume = useEffectEvent(() => {
+    onResume?.();
+    pickFrom(takeRecoveredAssets);
+  });
+  useEffect(() => {
+    if (hasRecovered) resume();
+  }, [hasRecovered]);
+
+  const pick = () => pickFrom(() => whilePicking(home, () => askForAssets(options.limit)));
+  return { pick, isPreparing };
 }

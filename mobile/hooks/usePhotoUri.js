@@ -1,29 +1,39 @@
 import { useEffect, useState } from 'react';
 import { files } from '../device/files';
 import { photoCache } from '../stores/pack';
+import { useOffline } from '../stores/runtime';
 import { useConnection } from './useConnection';
 
-/** What an Image can show for a photo, or null while it is not on the device. */
-export function usePhotoUri({ url, localPath, spotId }) {
+/**
+ * `{ uri, failed }`: what an Image can show for a photo, fetched if it is not on the device and
+ * `isWanted`. A photo with an `id` stays on show while its upload gives way to the server's copy.
+ */
+export function usePhotoUri({ id, url, localPath, spotId }, isWanted = true) {
   const { online } = useConnection();
+  const syncedAt = useOffline(({ summary }) => summary.lastSyncedAt);
   const source = localPath ?? url;
+  const identity = id ?? source;
   const [found, setFound] = useState(null);
-  const isFound = Boolean(found) && found.source === source;
+  const [failedSource, setFailedSource] = useState(null);
+  const isDue = Boolean(source) && isWanted && found?.source !== source;
 
-  // A photo that could not be fetched is tried again when the connection changes.
+  // A photo that could not be fetched is tried again at each sync and change of connection.
   useEffect(() => {
-    if (!source || isFound) return undefined;
-    let isWanted = true;
+    if (!isDue) return undefined;
+    let isCurrent = true;
     Promise.resolve(localPath ?? photoCache.fetchPhoto(url, spotId))
       .then(files.uri)
-      .then(
-        (uri) => isWanted && uri && setFound({ source, uri }),
-        () => {},
-      );
+      .catch(() => null)
+      .then((uri) => {
+        if (!isCurrent) return;
+        if (uri) setFound({ identity, source, uri });
+        else setFailedSource(source);
+      });
     return () => {
-      isWanted = false;
+      isCurrent = false;
     };
-  }, [source, isFound, url, localPath, spotId, online]);
+  }, [isDue, identity, source, url, localPath, spotId, online, syncedAt]);
 
-  return isFound ? found.uri : null;
+  const uri = found && found.identity === identity ? found.uri : null;
+  return { uri, failed: !uri && (!source || failedSource === source) };
 }

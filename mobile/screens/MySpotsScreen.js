@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NothingYet } from '../components/profile/NothingYet';
 import { ProfileGate } from '../components/profile/ProfileGate';
 import { SpotList } from '../components/spot/SpotList';
-import { EmptyState } from '../components/ui/EmptyState';
+import { OnceSynced } from '../components/sync/OnceSynced';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useOwnSpots } from '../hooks/useOwnSpots';
@@ -12,23 +12,15 @@ export function MySpotsScreen() {
   const { ids, toCheck } = useOwnSpots();
   const header = toCheck > 0 ? <Text variant="muted">{t('profile.spots.order')}</Text> : null;
 
-  // The count comes from the server while this phone has no copy of the spots.
-  const emptyFor = ({ counts }) =>
-    counts.spots > 0 ? (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={t('profile.spots.notHere')}
-        message={t('profile.notLoadedDetail')}
-      />
-    ) : (
+  const empty = (
+    <OnceSynced>
       <NothingYet list="spots" icon="location-outline" />
-    );
+    </OnceSynced>
+  );
 
   return (
     <Screen title={t('profile.spots.title')} scroll={false}>
-      <ProfileGate>
-        {(profile) => <SpotList ids={ids} header={header} empty={emptyFor(profile)} />}
-      </ProfileGate>
+      <ProfileGate>{() => <SpotList ids={ids} header={header} empty={empty} />}</ProfileGate>
     </Screen>
   );
 }

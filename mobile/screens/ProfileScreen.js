@@ -11,7 +11,6 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useProfile } from '../hooks/useProfile';
 import { usePullToSync } from '../hooks/usePullToSync';
-import { useScreenInsets } from '../hooks/useScreenInsets';
 import { useSession } from '../stores/session';
 import { space } from '../theme';
 
@@ -19,9 +18,8 @@ export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { accountId, expired } = useSession();
   const profile = useProfile();
-  const { top } = useScreenInsets();
   return (
-    <Screen refreshControl={<RefreshControl progressViewOffset={top} {...usePullToSync()} />}>
+    <Screen refreshControl={<RefreshControl {...usePullToSync()} />}>
       {expired && profile && (
         <Card>
           <Text>{t('profile.expired')}</Text>

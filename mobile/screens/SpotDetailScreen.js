@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
+import { NoPhotos } from '../components/photos/NoPhotos';
 import { PhotoCarousel } from '../components/photos/PhotoCarousel';
+import { Banner } from '../components/spot/Banner';
 import { CheckHistory } from '../components/spot/CheckHistory';
 import { CommentComposer } from '../components/spot/CommentComposer';
 import { Comments } from '../components/spot/Comments';
@@ -16,7 +18,6 @@ import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { usePullToSync } from '../hooks/usePullToSync';
-import { useScreenInsets } from '../hooks/useScreenInsets';
 import { useSpot } from '../hooks/useSpot';
 import { useSyncState } from '../hooks/useSyncState';
 import { closeComposer, useComposer } from '../stores/commentDrafts';
@@ -57,7 +58,7 @@ function MissingSpot({ loading }) {
 
 function Detail({ spot }) {
   const { t } = useTranslation();
-  const { top } = useScreenInsets();
+  const hasPhotos = spot.photos.length > 0;
   const pullToSync = usePullToSync();
   const addedBy = t('spot.addedBy', { name: spot.authorName ?? t('spot.formerDriver') });
   return (
@@ -65,14 +66,23 @@ function Detail({ spot }) {
       title={t('spot.title')}
       actions={<SpotActions spot={spot} />}
       footer={<Footer spot={spot} />}
-      refreshControl={<RefreshControl progressViewOffset={top} {...pullToSync} />}
+      refreshControl={<RefreshControl {...pullToSync} />}
     >
-      <PhotoCarousel spot={spot} />
+      {spot.status === 'hidden' && (
+        <Banner
+          tone="info"
+          icon="eye-off-outline"
+          title={t('common.underReview')}
+          message={t('spot.underReviewDetail')}
+        />
+      )}
+      {hasPhotos && <PhotoCarousel spot={spot} />}
       <SpotHeading spot={spot} />
       <TrustCard spot={spot} />
       <Note icon="information-circle-outline">{t('common.disclaimer.line')}</Note>
       {Boolean(spot.description) && <Text selectable>{spot.description}</Text>}
       <Note icon="person-outline">{`${addedBy} · ${formatDate(spot.createdAt)}`}</Note>
+      {!hasPhotos && <NoPhotos spot={spot} />}
       <CheckHistory checks={spot.checks} />
       <StarPicker spotId={spot.id} />
       <Comments spot={spot} />

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@free-parking-map/rules';
+import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal } from '@free-parking-map/rules';
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
@@ -122,6 +122,22 @@ test('a check can be undone for five seconds, and no longer', async () => {
   await pass(MINUTE_MS);
   expect(fakeServer.db.checks).toMatchObject([{ verdict: 'paid_or_forbidden' }]);
   expect(button('Photo of the sign')).toBeOnTheScreen();
+});
+
+test('a check and a rating that the server refuses are each flagged', async () => {
+  await openAsDriver();
+  const refuse = () => {
+    throw new Refusal('invalid', 'Refused');
+  };
+  fakeServer.routes['POST /spots/:id/checks'] = refuse;
+  fakeServer.routes['PUT /spots/:id/rating'] = refuse;
+  await press(FREE);
+  await press('4 stars', 'radio');
+  await pass(MINUTE_MS);
+  const FLAG = { name: /^not sent/ };
+  expect(screen.getAllByRole('button', FLAG)).toHaveLength(2);
+  expect(within(screen.getByTestId('trust-card')).getByRole('button', FLAG)).toBeOnTheScreen();
+  expect(screen.getByText(/not yet confirmed/)).toBeOnTheScreen();
 });
 
 test('"Reported paid" lapses offline, and the history names nobody', async () => {

@@ -13,13 +13,14 @@ function EditableSpot({ spotId, accountId, form }) {
   const { spot, loading } = useSpot(spotId);
   if (spot?.authorId === accountId) return form(spot);
   return (
-    <Screen title={t('common.edit')}>
+    <Screen title={t('spot.menu.edit')}>
       {loading ? (
         <Loading />
       ) : (
         <EmptyState
-          icon="lock-closed-outline"
-          title={t(spot ? 'adding.notYours' : 'common.errors.not_found')}
+          icon={spot ? 'lock-closed-outline' : 'location-outline'}
+          title={t(spot ? 'adding.notYours' : 'spot.gone')}
+          message={!spot && t('spot.goneDetail')}
           action={{ title: t('common.back'), onPress: goBack }}
         />
       )}
@@ -40,7 +41,10 @@ export function SpotFormScreen({ navigation, route }) {
         <EmptyState
           icon="person-outline"
           title={t('adding.signInTitle')}
-          action={{ title: t('adding.signIn'), onPress: () => navigation.navigate('SignIn') }}
+          action={{
+            title: t('profile.signIn.action'),
+            onPress: () => navigation.navigate('SignIn'),
+          }}
         />
       </Screen>
     );

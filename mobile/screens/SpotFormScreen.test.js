@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import * as mapSurface from '../components/map/MapSurface';
+import * as jpeg from '../device/jpeg';
 import * as deviceLocation from '../device/location';
 import { navigationRef } from '../navigation/navigationRef';
 import { api, offline } from '../stores/runtime';
@@ -133,6 +134,19 @@ test('acceptance check 4: Duplicate warning', async () => {
   await expectOnServer([HERE, north(20)]);
 });
 
+test('"Same place?" scolds only a driver who has tried to pass it', async () => {
+  const scolding = () => screen.queryByText(/Open the spot that is already there/);
+  await start({ spot: HERE });
+  await openForm();
+  place({ lat: 59.9, lon: 30.3 });
+  await press('Next');
+  place(north(20));
+  await screen.findByText('Same place?');
+  expect(scolding()).toBeNull();
+  await press('Next');
+  expect(scolding()).toBeVisible();
+});
+
 describe('the pin', () => {
   const openWithFix = async (position) => {
     await start();
@@ -186,6 +200,20 @@ describe('the pin', () => {
     expect(mapView()).toMatchObject(HERE);
   });
 
+  test('is not left at the default position of a map that is blank offline', async () => {
+    await start();
+    await setOnline(false);
+    await openForm();
+    fireEvent.changeText(field('Address'), 'Тверская, 7');
+    await press('Next');
+    expect(screen.getByText(/No map without a connection/)).toBeVisible();
+    Object.assign(gps, { status: 'granted', position: HERE });
+    await press('My location');
+    await screen.findByDisplayValue('55.72412, 37.56341');
+    await press('Next');
+    expect(await screen.findByText('Add spot · 2 of 2')).toBeVisible();
+  });
+
   test('must be given by hand when the map cannot load', async () => {
     await start();
     jest.spyOn(mapSurface, 'canDrawMap').mockReturnValue(false);
@@ -236,6 +264,26 @@ test('bad input and a failed save are explained, and the form keeps its contents
   await expectOnServer([{ description: '🚗'.repeat(500), photos: [{ status: 'ready' }] }]);
 });
 
+test('Save waits for a photo that is being prepared, even after a visit to step 1', async () => {
+  const drawn = deferred();
+  const { drawJpeg } = jpeg;
+  jest
+    .spyOn(jpeg, 'drawJpeg')
+    .mockImplementation((...args) => drawn.promise.then(() => drawJpeg(...args)));
+  await start();
+  await reachDetails();
+  picker.images = [CAMERA_IMAGE];
+  await press('Add photo');
+  await press('Take a photo');
+  await press('Back');
+  await press('Next');
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+  drawn.resolve();
+  await screen.findByText('Photos · 1 of 5');
+  await press('Save');
+  await expectOnServer([{ photos: [{ status: 'ready' }] }]);
+});
+
 test('an unsent photo shows how far its upload has come', async () => {
   await start();
   await setOnline(false);
@@ -270,7 +318,7 @@ describe('a draft', () => {
     picker.interrupted = [CAMERA_IMAGE];
     await restartApp();
 
-    await press('Resume');
+    if (Platform.OS !== 'android') await press('Resume');
     const photos = Platform.OS === 'android' ? 2 : 1;
     await screen.findByText(`Photos · ${photos} of 5`);
     expect(screen.getByRole('radio', { name: 'Courtyard' })).toBeChecked();

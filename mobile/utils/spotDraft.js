@@ -28,7 +28,6 @@ export function newDraft(id, position) {
     kind: null,
     description: '',
     photos: [],
-    awaitsPhotos: false,
     // When editing, the fields as they were.
     original: null,
   };
@@ -80,7 +79,7 @@ export function changesOf(draft) {
 
 export function hasUnsavedWork(draft) {
   if (!draft.original) return draft.isTouched;
-  return draft.awaitsPhotos || draft.photos.length > 0 || Object.keys(changesOf(draft)).length > 0;
+  return draft.photos.length > 0 || Object.keys(changesOf(draft)).length > 0;
 }
 
 /**

@@ -1,33 +1,28 @@
 import { PHOTO_LIMITS } from '@free-parking-map/rules';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { withAccount } from '../../navigation/withAccount';
 import { writes } from '../../stores/runtime';
 import { showToast } from '../../stores/toast';
 import { colors } from '../../theme';
 import { Button } from '../ui/Button';
+import { roomForPhotos } from './roomForPhotos';
 
 /** `onAdded` is called once at least one photo is queued. */
 export function AddPhotoButton({ spot, title, onAdded, style }) {
   const { t } = useTranslation();
-  const pickPhotos = usePhotoPicker();
-  const [isPreparing, setPreparing] = useState(false);
-  const { perNewSpot, perSpot } = PHOTO_LIMITS;
-  const room = perSpot - spot.photos.filter(({ status }) => status !== 'hidden').length;
-
-  const addPhotos = useOneAtATime(async () => {
-    if (room <= 0) return showToast(t('adding.photos.full', { limit: perSpot }));
-    await withAccount(async () => {
-      const limit = Math.min(perNewSpot, room);
-      const photos = await pickPhotos({ limit, onChosen: () => setPreparing(true) });
-      for (const photo of photos) await writes.addPhoto(spot.id, photo);
-      if (photos.length > 0) onAdded?.();
-    });
-    setPreparing(false);
+  const limit = roomForPhotos(spot);
+  const { pick, isPreparing } = usePhotoPicker({
+    home: ['SpotDetail', { spotId: spot.id }],
+    limit,
+    onPhoto: (photo) => writes.addPhoto(spot.id, photo),
+    onAdded(count) {
+      showToast(t(count === 1 ? 'adding.photos.added' : 'adding.photos.addedMany'));
+      onAdded?.();
+    },
   });
+  const sayFull = () => showToast(t('adding.photos.full', { limit: PHOTO_LIMITS.perSpot }));
 
   return (
     <Button
@@ -36,7 +31,7 @@ export function AddPhotoButton({ spot, title, onAdded, style }) {
       icon="camera-outline"
       title={title ?? t('adding.photos.add')}
       busy={isPreparing}
-      onPress={addPhotos}
+      onPress={() => (limit > 0 ? withAccount(pick) : sayFull())}
       style={[styles.button, style]}
     />
   );

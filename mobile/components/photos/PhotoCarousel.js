@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
@@ -8,7 +8,6 @@ import { confirm } from '../../stores/dialog';
 import { writes } from '../../stores/runtime';
 import { colors, radius, sizes, space } from '../../theme';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AddPhotoButton } from './AddPhotoButton';
 import { PhotoGallery } from './PhotoGallery';
@@ -30,6 +29,24 @@ function Slides({ photos, onOpen }) {
   const width = Math.min(windowWidth, sizes.content) - 2 * space.gutter;
   // A browser ends a drag with a click on the photo that was dragged.
   const wasSwiped = useRef(false);
+  const carousel = useRef(null);
+  const [reached, setReached] = useState(0);
+  const lastIndex = photos.length - 1;
+
+  // The driver sees the photo that they have just added, and how its upload goes.
+  const knownLastIndex = useRef(lastIndex);
+  const isLastUnsent = Boolean(photos[lastIndex].localPath);
+  useEffect(() => {
+    if (lastIndex > knownLastIndex.current && isLastUnsent) {
+      carousel.current.scrollTo({ index: lastIndex, animated: false });
+    }
+    knownLastIndex.current = lastIndex;
+  }, [lastIndex, isLastUnsent]);
+
+  function settleOn(index) {
+    wasSwiped.current = false;
+    setReached(index);
+  }
 
   function renderSlide({ item, index }) {
     const place = { number: index + 1, total: photos.length };
@@ -40,7 +57,11 @@ function Slides({ photos, onOpen }) {
           onPress={() => !wasSwiped.current && onOpen(index)}
           style={styles.fill}
         >
-          <PhotoImage photo={item} label={t('adding.photos.photo', place)} />
+          <PhotoImage
+            photo={item}
+            label={t('adding.photos.photo', place)}
+            thumbnailOnly={index !== Math.min(reached, lastIndex)}
+          />
         </Touchable>
         <PhotoStatus photo={item} />
         {photos.length > 1 && (
@@ -52,6 +73,7 @@ function Slides({ photos, onOpen }) {
 
   return (
     <Carousel
+      ref={carousel}
       data={photos}
       keyExtractor={({ id }) => id}
       renderItem={renderSlide}
@@ -63,21 +85,19 @@ function Slides({ photos, onOpen }) {
       renderWindowSize={5}
       onConfigurePanGesture={swipeSidewaysOnly}
       onScrollStart={() => (wasSwiped.current = true)}
-      onSnapToItem={() => (wasSwiped.current = false)}
+      onSnapToItem={settleOn}
       style={[styles.frame, { width, height: sizes.carousel }]}
     />
   );
 }
 
-/** A spot's photos, unsent ones included. A tap opens the gallery, to delete or report one. */
+/** For a spot that has photos, sent or not. A tap opens the gallery, to delete or report one. */
 export function PhotoCarousel({ spot }) {
   const { t } = useTranslation();
   const [openedIndex, setOpenedIndex] = useState(null);
   const { photos } = spot;
   // The gallery is a native modal, which would cover any dialog or screen that it led to.
   const closeGallery = () => setOpenedIndex(null);
-
-  if (photos.length === 0 && openedIndex !== null) closeGallery();
 
   async function deletePhoto(photo) {
     closeGallery();
@@ -95,16 +115,6 @@ export function PhotoCarousel({ spot }) {
     withAccount(() => navigationRef.navigate('Report', target));
   }
 
-  if (photos.length === 0) {
-    return (
-      <View style={[styles.frame, styles.empty]}>
-        <Text variant="muted" color={colors.title} style={styles.fill}>
-          {t('adding.photos.none')}
-        </Text>
-        <AddPhotoButton spot={spot} />
-      </View>
-    );
-  }
   return (
     <View>
       <Slides photos={photos} onOpen={setOpenedIndex} />
@@ -124,7 +134,6 @@ export function PhotoCarousel({ spot }) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.mauveSoft },
-  empty: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.lg },
   fill: { flex: 1 },
   add: { position: 'absolute', right: space.sm, bottom: space.sm },
   counter: { position: 'absolute', left: space.sm, bottom: space.sm, pointerEvents: 'none' },

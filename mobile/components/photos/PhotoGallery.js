@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ function ZoomablePhoto({ item, index, setImageDimensions }) {
     tellSize.current({ width, height });
   }, [width, height]);
   const label = t('adding.photos.photo', { number: index + 1 });
-  return <PhotoImage photo={item} label={label} resizeMode="contain" />;
+  return <PhotoImage photo={item} label={label} resizeMode="contain" ink={colors.onColor} />;
 }
 
 const renderPhoto = (props) => <ZoomablePhoto {...props} />;
@@ -51,6 +52,7 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
       aria-label={t('adding.photos.title')}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <Gallery
         ref={gallery}
         data={photos}

@@ -1,31 +1,62 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-import { colors, sizes } from '../../theme';
+import { colors, space } from '../../theme';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
-/** Fills its parent with a photo from the outbox or the cache, or with a sign until it is there. */
-export function PhotoImage({ photo, label, resizeMode = 'cover' }) {
+/**
+ * Fills its parent with a photo: the thumbnail as soon as it comes, and the full image over it.
+ * `thumbnailOnly` spares the larger download, and `ink` colours what stands in for the photo.
+ */
+export function PhotoImage({
+  photo,
+  label,
+  resizeMode = 'cover',
+  thumbnailOnly,
+  ink = colors.title,
+}) {
   const { t } = useTranslation();
-  const uri = usePhotoUri(photo);
-  if (!uri) {
-    return (
-      <View accessible role="img" aria-label={t('adding.photos.notLoaded')} style={styles.absent}>
-        <Icon name="image-outline" size={sizes.iconLarge} color={colors.grey} />
-      </View>
-    );
+  const { thumbnailUrl, spotId } = photo;
+  const thumbnail = usePhotoUri({ url: thumbnailUrl, spotId });
+  const full = usePhotoUri(photo, !thumbnailOnly || thumbnail.failed);
+  const layers = [thumbnail.uri, full.uri].filter(Boolean);
+
+  if (layers.length > 0) {
+    return layers.map((uri) => (
+      <Image
+        key={uri}
+        source={{ uri }}
+        {...(uri === layers.at(-1)
+          ? { accessible: true, accessibilityLabel: label }
+          : { 'aria-hidden': true })}
+        resizeMode={resizeMode}
+        style={StyleSheet.absoluteFill}
+      />
+    ));
   }
   return (
-    <Image
-      source={{ uri }}
-      accessible
-      accessibilityLabel={label}
-      resizeMode={resizeMode}
-      style={StyleSheet.absoluteFill}
-    />
+    <View style={styles.absent}>
+      {full.failed ? (
+        <>
+          <Icon name="cloud-offline-outline" color={ink} />
+          <Text variant="muted" color={ink} centred maxFontSizeMultiplier={1.3}>
+            {t('adding.photos.notLoaded')}
+          </Text>
+        </>
+      ) : (
+        <ActivityIndicator color={ink} aria-label={t('common.loading')} />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  absent: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  absent: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+  },
 });

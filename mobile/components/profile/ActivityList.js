@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { usePullToSync } from '../../hooks/usePullToSync';
-import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSpot } from '../../hooks/useSpot';
 import { openSpot } from '../../navigation/openSpot';
 import { space } from '../../theme';
@@ -29,7 +28,6 @@ function ActivityRow({ item, icon, children }) {
 /** The driver's checks or comments, each leading to its spot. `total` may exceed what is kept. */
 export function ActivityList({ items, total, icon, renderDetail, empty }) {
   const { t } = useTranslation();
-  const { top } = useScreenInsets();
   const footer = (
     <Text variant="muted" centred style={styles.footer}>
       {t('profile.newestShown', { shown: items.length, total })}
@@ -46,7 +44,6 @@ export function ActivityList({ items, total, icon, renderDetail, empty }) {
       ListEmptyComponent={empty}
       ListFooterComponent={total > items.length ? footer : null}
       contentContainerStyle={useContentStyle()}
-      progressViewOffset={top}
       {...usePullToSync()}
     />
   );

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { choose } from '../../stores/dialog';
@@ -32,9 +32,13 @@ function Face({ name, uri, isBusy }) {
 /** The driver's own avatar, which a tap changes or removes. */
 export function Avatar({ profile: { displayName, avatarUrl, avatarLocalPath } }) {
   const { t } = useTranslation();
-  const uri = usePhotoUri({ url: avatarUrl, localPath: avatarLocalPath });
-  const pickPhotos = usePhotoPicker();
-  const [isPreparing, setPreparing] = useState(false);
+  const { uri } = usePhotoUri({ url: avatarUrl, localPath: avatarLocalPath });
+  const { pick, isPreparing } = usePhotoPicker({
+    home: ['Tabs', { screen: 'Profile' }],
+    limit: 1,
+    square: true,
+    onPhoto: (photo) => writes.setAvatar(photo),
+  });
   const hasAvatar = Boolean(avatarUrl ?? avatarLocalPath);
 
   const askWhatToDo = () =>
@@ -51,18 +55,11 @@ export function Avatar({ profile: { displayName, avatarUrl, avatarLocalPath } })
       ],
     });
 
-  async function change() {
+  const change = useOneAtATime(async () => {
     const wish = hasAvatar ? await askWhatToDo() : 'pick';
     if (wish === 'remove') await writes.setAvatar(null);
-    if (wish !== 'pick') return;
-    const [photo] = await pickPhotos({
-      limit: 1,
-      square: true,
-      onChosen: () => setPreparing(true),
-    });
-    setPreparing(false);
-    if (photo) await writes.setAvatar(photo);
-  }
+    if (wish === 'pick') await pick();
+  });
 
   return (
     <Touchable

@@ -23,7 +23,7 @@ export function ContributionRows() {
       <Row
         icon="cloud-upload-outline"
         title={t('profile.rows.waiting')}
-        value={waiting}
+        value={waiting || t('profile.rows.nothingWaiting')}
         onPress={() => navigate('Waiting')}
       />
       {isModerator && (

@@ -8,6 +8,7 @@ import { writes } from '../../stores/runtime';
 import { colors, sizes, space } from '../../theme';
 import { describeError, describeProblem } from '../../utils/problems';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -49,15 +50,14 @@ function NameEditor({ profile: { displayName, hasDefaultName } }) {
         autoComplete="nickname"
         autoCorrect={false}
       />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="outline"
           title={t(hasDefaultName ? 'profile.name.later' : 'common.cancel')}
           onPress={() => setEditingName(false)}
-          style={styles.button}
         />
-        <Button title={t('common.save')} onPress={save} style={styles.button} />
-      </View>
+        <Button title={t('common.save')} onPress={save} />
+      </ButtonRow>
     </View>
   );
 }
@@ -93,6 +93,4 @@ const styles = StyleSheet.create({
   },
   words: { flexShrink: 1, minWidth: 0 },
   editor: { alignSelf: 'stretch', gap: space.md, marginVertical: space.md },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
 });

@@ -47,6 +47,7 @@ export function EmailForm({ initialEmail, onAskForCode, onPassword }) {
       <Field
         testID="sign-in-email"
         label={t('profile.signIn.email')}
+        placeholder={t('profile.signIn.example')}
         error={(wasTried && emailProblem) || refusal.email}
         value={email}
         onChangeText={changing(setEmail)}

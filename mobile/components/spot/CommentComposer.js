@@ -1,14 +1,15 @@
 import { commentEditSchema, countCharacters, TEXT_LIMITS } from '@free-parking-map/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { withAccount } from '../../navigation/withAccount';
 import { closeComposer, setDraft, useCommentDrafts } from '../../stores/commentDrafts';
 import { writes } from '../../stores/runtime';
-import { sizes, space } from '../../theme';
+import { sizes } from '../../theme';
 import { describeProblem } from '../../utils/problems';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Field } from '../ui/Field';
 
 const LIMIT = TEXT_LIMITS.comment.max;
@@ -46,21 +47,10 @@ export function CommentComposer({ spotId, comment }) {
         onChangeText={(typed) => setDraft(draftId, typed === savedText ? undefined : typed)}
         inputStyle={styles.input}
       />
-      <View style={styles.row}>
-        <Button
-          compact
-          variant="outline"
-          title={t('common.close')}
-          onPress={closeComposer}
-          style={styles.half}
-        />
-        <Button
-          compact
-          title={t(comment ? 'common.save' : 'spot.comments.send')}
-          onPress={send}
-          style={styles.half}
-        />
-      </View>
+      <ButtonRow>
+        <Button compact variant="outline" title={t('common.close')} onPress={closeComposer} />
+        <Button compact title={t(comment ? 'common.save' : 'spot.comments.send')} onPress={send} />
+      </ButtonRow>
     </>
   );
 }
@@ -68,6 +58,4 @@ export function CommentComposer({ spotId, comment }) {
 const styles = StyleSheet.create({
   // A long text scrolls inside the field, or it would push the buttons under the keyboard.
   input: { maxHeight: sizes.field * 2 },
-  row: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
 });

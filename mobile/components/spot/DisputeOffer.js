@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { openSpot } from '../../navigation/openSpot';
 import { openComposer } from '../../stores/commentDrafts';
 import { dismissLastCheck } from '../../stores/lastCheck';
-import { showToast } from '../../stores/toast';
 import { colors, space } from '../../theme';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -20,11 +20,6 @@ export function DisputeOffer({ spot }) {
     openSpot(spot.id);
   }
 
-  function acknowledgePhoto() {
-    dismissLastCheck();
-    showToast(t('spot.check.photoAdded'));
-  }
-
   return (
     <View style={styles.offer}>
       <View style={styles.row}>
@@ -33,32 +28,23 @@ export function DisputeOffer({ spot }) {
         </Text>
         <IconButton icon="close" label={t('spot.check.offerDecline')} onPress={dismissLastCheck} />
       </View>
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           compact
           variant="outline"
           title={t('spot.check.offerComment')}
           onPress={comment}
-          style={styles.fill}
+          style={styles.hollow}
         />
-        <AddPhotoButton
-          spot={spot}
-          title={t('spot.check.offerPhoto')}
-          onAdded={acknowledgePhoto}
-          style={styles.fill}
-        />
-      </View>
+        <AddPhotoButton spot={spot} title={t('spot.check.offerPhoto')} onAdded={dismissLastCheck} />
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: {
-    gap: space.sm,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
+  offer: { gap: space.xs },
+  hollow: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
 });

@@ -17,5 +17,5 @@ export function Note({ icon, children }) {
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

@@ -4,7 +4,7 @@ import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
 import { useLastCheck } from '../../stores/lastCheck';
 import { endTrip, useTrip } from '../../stores/trip';
-import { colors, shadows, space } from '../../theme';
+import { space } from '../../theme';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -18,7 +18,7 @@ function Question({ spot }) {
     ? t('spot.returned.saved', { verdict: t(`spot.check.${answer.verdict}`) })
     : t('spot.returned.question');
   return (
-    <Card testID="return-card" style={styles.card}>
+    <Card floating testID="return-card">
       <View style={styles.top}>
         <View aria-live="polite" style={styles.words}>
           <Text variant="strong">{title}</Text>
@@ -44,7 +44,6 @@ export function ReturnCard({ onlyFor }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md, backgroundColor: colors.surface, ...shadows.floating },
   top: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingLeft: space.xs },
 });

@@ -60,7 +60,7 @@ function MenuButton({ spot }) {
       : [option('report', 'flag-outline', () => withAccount(report))]),
   ];
   const open = useOneAtATime(async () => {
-    const act = await choose({ title: spot.address, options });
+    const act = await choose({ title: t('spot.title'), options });
     act?.();
   });
 

@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showError, showToast } from '../../stores/toast';
 import { colors, sizes, space } from '../../theme';
+import { DeliveryTag } from '../sync/DeliveryTag';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { StatusTags } from './StatusTags';
+import { kindIcon } from './kindIcon';
+
+// In large type, a longer one would push the spot's state off a small screen.
+const LONG_ADDRESS = 70;
 
 export function SpotHeading({ spot }) {
   const { t } = useTranslation();
@@ -18,15 +23,26 @@ export function SpotHeading({ spot }) {
     );
   return (
     <View style={styles.heading}>
-      <StatusTags item={spot} />
-      {spot.status === 'hidden' && <Text variant="muted">{t('spot.underReviewDetail')}</Text>}
-      <Text role="heading" aria-level={2} variant="heading" selectable>
+      <DeliveryTag delivery={spot.delivery} />
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={spot.address.length > LONG_ADDRESS ? 'strong' : 'heading'}
+        selectable
+      >
         {spot.address}
       </Text>
       <View style={[styles.line, styles.wrapping]}>
-        <Text variant="muted">{`${t(`common.kinds.${spot.kind}`)} · `}</Text>
+        <View style={[styles.line, styles.kind]}>
+          <Icon name={kindIcon(spot.kind)} size={sizes.iconSmall} color={colors.muted} />
+          <Text variant="muted" style={styles.words}>
+            {t(`common.kinds.${spot.kind}`)}
+          </Text>
+        </View>
         <View style={styles.line}>
-          <Text variant="muted">{coordinates}</Text>
+          <Text variant="muted" style={styles.words}>
+            {coordinates}
+          </Text>
           <IconButton
             icon="copy-outline"
             label={t('spot.copy')}
@@ -43,8 +59,10 @@ export function SpotHeading({ spot }) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flexWrap: 'wrap' },
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap', columnGap: space.md },
+  kind: { gap: space.xs },
+  words: { flexShrink: 1 },
   // Its target is taller than its line of text.
   copy: { marginVertical: -space.md },
 });

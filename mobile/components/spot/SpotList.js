@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { usePullToSync } from '../../hooks/usePullToSync';
-import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSpot } from '../../hooks/useSpot';
 import { sizes } from '../../theme';
 import { useContentStyle } from '../ui/Screen';
@@ -16,7 +15,6 @@ const ListedSpot = memo(function ListedSpot({ spotId, from }) {
 
 /** Fills a `<Screen scroll={false}>`. `header` and `empty` are elements. */
 export function SpotList({ ids, from, header, empty }) {
-  const { top } = useScreenInsets();
   return (
     <FlatList
       data={ids}
@@ -27,7 +25,6 @@ export function SpotList({ ids, from, header, empty }) {
       contentContainerStyle={useContentStyle()}
       keyboardShouldPersistTaps="handled"
       windowSize={7}
-      progressViewOffset={top}
       {...usePullToSync()}
     />
   );

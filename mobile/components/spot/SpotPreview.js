@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
 import { openSpot } from '../../navigation/openSpot';
+import { useLastCheck } from '../../stores/lastCheck';
 import { colors, space } from '../../theme';
 import { describeSpot } from '../../utils/spotWords';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { EmptyState, Loading } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -20,6 +22,8 @@ export function SpotPreview({ spotId, from }) {
   const { t } = useTranslation();
   const { spot, loading } = useSpot(spotId);
   const isAsking = useReturnQuestion(spotId);
+  // What follows a check needs room on a small phone, so the small print makes way for it.
+  const lastCheck = useLastCheck(spotId);
   if (!spot) return loading ? <Loading /> : <EmptyState title={t('spot.gone')} />;
   const [firstLine] = (spot.description ?? '').split('\n');
   const open = () => openSpot(spotId);
@@ -31,20 +35,20 @@ export function SpotPreview({ spotId, from }) {
         </Text>
         <Text variant="muted">{describeSpot(spot, from)}</Text>
         <TrustBadge spot={spot} />
-        <LastConfirmed spot={spot} />
-        {Boolean(firstLine) && (
+        {!lastCheck && <LastConfirmed spot={spot} />}
+        {!lastCheck && Boolean(firstLine) && (
           <Text variant="muted" color={colors.text} numberOfLines={1}>
             {firstLine}
           </Text>
         )}
       </Touchable>
       <StatusTags item={spot} />
-      {isAsking && <Text variant="strong">{t('spot.returned.question')}</Text>}
+      <ButtonRow>
+        <NavigateButton spot={spot} />
+        <Button variant="outline" title={t('spot.details')} onPress={open} />
+      </ButtonRow>
+      {isAsking && !lastCheck && <Text variant="strong">{t('spot.returned.question')}</Text>}
       <CheckButtons spot={spot} />
-      <View style={styles.row}>
-        <NavigateButton spot={spot} style={styles.half} />
-        <Button variant="outline" title={t('spot.details')} onPress={open} style={styles.half} />
-      </View>
     </View>
   );
 }
@@ -54,6 +58,4 @@ const styles = StyleSheet.create({
   summary: { gap: space.xs, marginBottom: space.xs },
   // Clear of the sheet's close button.
   address: { marginRight: space.xl },
-  row: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { StatusTags } from './StatusTags';
 export function TaggedRow({ item, ...row }) {
   return (
     <View style={styles.item}>
-      <Row style={styles.row} {...row} />
+      <Row titleLines={2} style={styles.row} {...row} />
       <StatusTags item={item} style={styles.status} />
     </View>
   );

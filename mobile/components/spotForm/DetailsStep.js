@@ -1,7 +1,8 @@
 import { formatCoordinates, spotFieldsSchema, TEXT_LIMITS } from '@free-parking-map/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { describeProblem } from '../../utils/problems';
 import { addressOf } from '../../utils/spotDraft';
 import { Button } from '../ui/Button';
@@ -12,11 +13,12 @@ import { DraftPhotos } from './DraftPhotos';
 import { KindPicker } from './KindPicker';
 
 /** Step 2: kind, description and photos. `spot` is the one being edited. */
-export function DetailsStep({ draft, editor, spot, banner, header, isSaving, onSave }) {
+export function DetailsStep({ draft, editor, spot, picker, banner, header, isSaving, onSave }) {
   const { t } = useTranslation();
+  const { top } = useScreenInsets();
   const page = useRef(null);
+  const descriptionTop = useRef(0);
   const [isChecked, setChecked] = useState(false);
-  const [isPreparing, setPreparing] = useState(false);
   const descriptionError = describeProblem(spotFieldsSchema.shape.description, draft.description);
   const backToPlace = () => editor.adjust({ step: 1 });
 
@@ -24,11 +26,11 @@ export function DetailsStep({ draft, editor, spot, banner, header, isSaving, onS
     Keyboard.dismiss();
     setChecked(true);
     if (draft.kind && !descriptionError) onSave();
-    else page.current?.scrollTo({ y: 0 });
+    else page.current?.scrollTo({ y: draft.kind ? descriptionTop.current - top : 0 });
   }
 
   const footer = (
-    <Button title={t('common.save')} busy={isSaving} disabled={isPreparing} onPress={save} />
+    <Button title={t('common.save')} busy={isSaving} disabled={picker.isPreparing} onPress={save} />
   );
   return (
     <Screen {...header} ref={page} onBack={backToPlace} footer={footer}>
@@ -36,6 +38,7 @@ export function DetailsStep({ draft, editor, spot, banner, header, isSaving, onS
       <Row
         icon="location-outline"
         title={addressOf(draft)}
+        titleLines={2}
         detail={formatCoordinates(draft.position)}
         accessibilityHint={t('adding.changePlace')}
         onPress={backToPlace}
@@ -45,22 +48,18 @@ export function DetailsStep({ draft, editor, spot, banner, header, isSaving, onS
         isChecked={isChecked}
         onChange={(kind) => editor.change({ kind })}
       />
-      <Field
-        multiline
-        label={t('adding.description.label')}
-        value={draft.description}
-        limit={TEXT_LIMITS.description.max}
-        hint={t('adding.description.hint')}
-        error={descriptionError}
-        onChangeText={(description) => editor.change({ description })}
-      />
-      <DraftPhotos
-        draft={draft}
-        editor={editor}
-        spot={spot}
-        isPreparing={isPreparing}
-        onPreparing={setPreparing}
-      />
+      <View onLayout={({ nativeEvent }) => (descriptionTop.current = nativeEvent.layout.y)}>
+        <Field
+          multiline
+          label={t('adding.description.label')}
+          value={draft.description}
+          limit={TEXT_LIMITS.description.max}
+          placeholder={t('adding.description.hint')}
+          error={descriptionError}
+          onChangeText={(description) => editor.change({ description })}
+        />
+      </View>
+      <DraftPhotos draft={draft} editor={editor} spot={spot} picker={picker} />
     </Screen>
   );
 }

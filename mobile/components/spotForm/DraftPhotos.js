@@ -1,11 +1,8 @@
-import { PHOTO_LIMITS } from '@free-parking-map/rules';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { colors, radius, sizes, space } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
+import { roomForPhotos } from '../photos/roomForPhotos';
 import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -29,35 +26,11 @@ function Preview({ photo, number, onRemove }) {
   );
 }
 
-/** The photos to be added. `spot` is the one being edited. */
-export function DraftPhotos({ draft, editor, spot, isPreparing, onPreparing }) {
+/** The photos to be added. `spot` is the one being edited, and `picker` is `usePhotoPicker`'s. */
+export function DraftPhotos({ draft: { photos }, editor, spot, picker: { pick, isPreparing } }) {
   const { t } = useTranslation();
-  const pickPhotos = usePhotoPicker();
-  const { photos } = draft;
-  const limit = Math.min(
-    PHOTO_LIMITS.perNewSpot,
-    PHOTO_LIMITS.perSpot - (spot?.photos.length ?? 0),
-  );
-
-  const pick = useOneAtATime(async ({ interrupted }) => {
-    // Android may close the app behind the camera; the draft then knows to collect the result.
-    editor.change({ awaitsPhotos: true });
-    await pickPhotos({
-      limit: limit - photos.length,
-      interrupted,
-      onChosen: () => onPreparing(true),
-      onPhoto: editor.addPhoto,
-    });
-    editor.change({ awaitsPhotos: false });
-    onPreparing(false);
-  });
-
-  const [recover] = useState(() => () => draft.awaitsPhotos && pick({ interrupted: true }));
-  useEffect(() => {
-    recover();
-  }, [recover]);
-
-  if (limit <= 0) return null;
+  const limit = roomForPhotos(spot);
+  if (limit === 0 && photos.length === 0) return null;
   const addLabel = t(`adding.photos.${isPreparing ? 'preparing' : 'add'}`);
   return (
     <View style={styles.section}>
@@ -77,7 +50,7 @@ export function DraftPhotos({ draft, editor, spot, isPreparing, onPreparing }) {
           <Touchable
             aria-label={addLabel}
             disabled={isPreparing}
-            onPress={() => pick({})}
+            onPress={pick}
             style={[styles.tile, styles.add]}
           >
             {isPreparing ? (

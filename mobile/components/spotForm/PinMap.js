@@ -6,18 +6,23 @@ import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { colors, sizes, space } from '../../theme';
 import { MapCanvas } from '../map/MapCanvas';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { Text, TEXT_SCALES, TextScaleLimit } from '../ui/Text';
 import { Crosshair } from './Crosshair';
 
 const INSETS = { top: 0, bottom: space.lg };
 
 /** The map under the crosshair, with the other spots on it. `placement` is `usePinPlacement`'s. */
-export function PinMap({ draft, placement, hasMap, onHasMap }) {
+export function PinMap({ draft, placement, hasMap, isBlank, onHasMap }) {
   const { t } = useTranslation();
   const { top } = useScreenInsets();
   const allPins = usePins();
   const pins = useMemo(() => allPins.filter(({ id }) => id !== draft.id), [allPins, draft.id]);
-  const aimHint = !draft.isTouched && t('adding.map.aim');
+
+  function findHint() {
+    if (placement.isCoarse) return t('adding.map.zoomIn');
+    if (isBlank) return !draft.isPlaced && t('adding.map.blank');
+    return !draft.isTouched && t('adding.map.aim');
+  }
 
   return (
     // Below the header, since Apple Maps moves its centre when it reaches under the status bar.
@@ -35,18 +40,21 @@ export function PinMap({ draft, placement, hasMap, onHasMap }) {
           onUnavailable={() => onHasMap(false)}
         />
       </View>
-      {hasMap ? (
-        <Crosshair hint={placement.isCoarse ? t('adding.map.zoomIn') : aimHint} />
-      ) : (
-        <View style={styles.unavailable}>
-          <Text variant="muted" centred>
-            {t('adding.map.unavailable')}
-          </Text>
-        </View>
-      )}
+      <TextScaleLimit value={TEXT_SCALES.overlay}>
+        {hasMap ? (
+          <Crosshair hint={findHint()} />
+        ) : (
+          <View style={styles.unavailable}>
+            <Text variant="muted" centred>
+              {t('adding.map.unavailable')}
+            </Text>
+          </View>
+        )}
+      </TextScaleLimit>
       <IconButton
         raised
-        icon={placement.isLocating ? 'hourglass-outline' : 'navigate'}
+        icon="navigate"
+        busy={placement.isLocating}
         color={colors.locate}
         label={t('adding.map.myLocation')}
         onPress={placement.placeAtMyLocation}

@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useAddressLookup } from '../../hooks/useAddressLookup';
+import { useConnection } from '../../hooks/useConnection';
+import { useFieldInView } from '../../hooks/useFieldInView';
+import { usePackState } from '../../hooks/usePackState';
 import { usePinPlacement } from '../../hooks/usePinPlacement';
 import { useSpots } from '../../hooks/useSpots';
 import { openSpot } from '../../navigation/openSpot';
@@ -29,24 +32,35 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   const [isChecked, setChecked] = useState(false);
   const [isAddressChecked, setAddressChecked] = useState(false);
   const [isWaiting, setWaiting] = useState(false);
+  const [unansweredAt, setUnansweredAt] = useState(null);
   const sheet = useRef(null);
+  const fieldInView = useFieldInView(sheet);
+  const { online } = useConnection();
+  const { installed } = usePackState();
+  const isBlank = online === false && !installed;
   const placement = usePinPlacement(editor);
-  // With no map, the default position is one that the driver has never seen.
-  const hasPin = hasMap || draft.isPlaced;
-  const lookup = useAddressLookup(draft, editor, { enabled: hasPin });
+  // With no map or a blank one, the default position is one that the driver has never seen.
+  const hasPin = (hasMap && !isBlank) || draft.isPlaced;
+  const lookup = useAddressLookup(draft, editor, { enabled: hasMap || hasPin });
   const nearby = useSpots(duplicates.ids).spots;
-  const asksSamePlace = duplicates.needsAnswer && hasPin && hasValidPosition(draft);
-  const insists = asksSamePlace && isChecked;
+  const isPositionRefused = !hasPin || !hasValidPosition(draft);
+  const asksSamePlace = duplicates.needsAnswer && !isPositionRefused;
+  const insists = asksSamePlace && unansweredAt === draft.position;
+  // What stops the driver from going on is at the foot of the sheet, which may be out of view.
+  const showFoot = () => sheet.current?.scrollToEnd();
 
   async function goOn({ isAnswered = !asksSamePlace }) {
     Keyboard.dismiss();
     setChecked(true);
-    if (!hasPin || !hasValidPosition(draft)) return;
+    if (isPositionRefused) return showFoot();
     if (placement.isCoarse && hasNewPosition(draft)) {
       placement.showPin();
       return showToast(t('adding.map.zoomedIn'));
     }
-    if (!isAnswered) return sheet.current?.scrollToEnd();
+    if (!isAnswered) {
+      setUnansweredAt(draft.position);
+      return showFoot();
+    }
     setWaiting(true);
     await lookup.finish();
     setWaiting(false);
@@ -68,13 +82,19 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   const next = <Button title={t('adding.next')} busy={isBusy} onPress={() => goOn({})} />;
   return (
     <Screen {...header} scroll={false} footer={next}>
-      <PinMap draft={draft} placement={placement} hasMap={hasMap} onHasMap={setHasMap} />
+      <PinMap
+        draft={draft}
+        placement={placement}
+        hasMap={hasMap}
+        isBlank={isBlank}
+        onHasMap={setHasMap}
+      />
       <View style={styles.sheet}>
         <ScrollView
-          ref={sheet}
+          {...fieldInView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.fields}
-          onContentSizeChange={() => insists && sheet.current.scrollToEnd()}
+          onContentSizeChange={() => (insists || (isChecked && isPositionRefused)) && showFoot()}
         >
           {banner}
           <AddressField

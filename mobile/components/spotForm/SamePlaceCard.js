@@ -5,13 +5,14 @@ import { space } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { TrustBadge } from '../spot/TrustBadge';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
 /** Lists the `spots` near `place`. `onOpen` gets the one that the driver wants to see. */
 export function SamePlaceCard({ spots, place, onOpen, onContinue }) {
   const { t } = useTranslation();
-  const button = { compact: true, variant: 'outline', style: styles.button };
+  const button = { compact: true, variant: 'outline' };
   const continueButton = (
     <Button {...button} title={t('adding.samePlace.continue')} onPress={() => onContinue()} />
   );
@@ -30,13 +31,13 @@ export function SamePlaceCard({ spots, place, onOpen, onContinue }) {
             })}
           </Text>
           <TrustBadge spot={spot} />
-          <View style={styles.buttons}>
+          <ButtonRow>
             <Button {...button} title={t('adding.samePlace.open')} onPress={() => onOpen(spot)} />
             {spots.length === 1 && continueButton}
-          </View>
+          </ButtonRow>
         </View>
       ))}
-      {spots.length !== 1 && <View style={styles.buttons}>{continueButton}</View>}
+      {spots.length !== 1 && continueButton}
     </Card>
   );
 }
@@ -44,6 +45,4 @@ export function SamePlaceCard({ spots, place, onOpen, onContinue }) {
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md },
   spot: { gap: space.sm },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
 });

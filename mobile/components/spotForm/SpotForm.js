@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDuplicates } from '../../hooks/useDuplicates';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSpotDraft } from '../../hooks/useSpotDraft';
 import { goBack } from '../../navigation/navigationRef';
 import { openSpot } from '../../navigation/openSpot';
@@ -10,6 +11,7 @@ import { withAccount } from '../../navigation/withAccount';
 import { showOnMap, useMapStore } from '../../stores/map';
 import { colors } from '../../theme';
 import { MAP_ZOOMS } from '../../utils/mapView';
+import { roomForPhotos } from '../photos/roomForPhotos';
 import { IconButton } from '../ui/IconButton';
 import { DetailsStep } from './DetailsStep';
 import { DraftBanner } from './DraftBanner';
@@ -31,6 +33,14 @@ export function SpotForm({ draftKey, spot, onRestart }) {
   const duplicates = useDuplicates(draft);
   const { close, leaveBy, isLeaving } = useLeaveGuard(draft, editor);
   const [isSaving, setSaving] = useState(false);
+  // Held here, so that Save waits for the photos even after a visit to step 1.
+  const picker = usePhotoPicker({
+    home: ['SpotForm', spot ? { spotId: spot.id } : {}],
+    limit: Math.max(0, roomForPhotos(spot) - draft.photos.length),
+    onPhoto: editor.addPhoto,
+    // An edit that had changed nothing left no draft, and so reopens at step 1.
+    onResume: () => spot && editor.adjust({ step: 2 }),
+  });
 
   const save = useOneAtATime(async () => {
     // A sync has brought another spot here since step 1.
@@ -69,6 +79,6 @@ export function SpotForm({ draftKey, spot, onRestart }) {
   return draft.step === 1 ? (
     <PlaceStep {...shared} duplicates={duplicates} />
   ) : (
-    <DetailsStep {...shared} isSaving={isSaving || isLeaving} onSave={save} />
+    <DetailsStep {...shared} picker={picker} isSaving={isSaving || isLeaving} onSave={save} />
   );
 }

@@ -29,6 +29,7 @@ export default {
   groups: { contributions: 'My contributions', app: 'App', account: 'Account' },
   rows: {
     waiting: 'Waiting to send',
+    nothingWaiting: 'Nothing',
     moderation: 'Moderation queue',
     offlineData: 'Offline data',
     language: 'Language',
@@ -47,7 +48,6 @@ export default {
     toCheck_one: '{{count}} needs a check',
     toCheck_other: '{{count}} need a check',
     order: 'Spots that are disputed or going stale come first.',
-    notHere: 'Your list of spots is not on this phone yet',
     empty: 'You have not added a spot yet',
     emptyDetail: 'Know a place to park without paying? Tap + on the map.',
   },
@@ -65,6 +65,7 @@ export default {
     title: 'Sign in',
     action: 'Sign in',
     email: 'E-mail',
+    example: 'name@example.com',
     sendCode: 'Send me a code',
     usePassword: 'Use a password',
     useCode: 'Get a code instead',

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Text } from '../ui/Text';
+import { AddPhotoButton } from './AddPhotoButton';
+
+export function NoPhotos({ spot }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.strip}>
+      <Text variant="muted" color={colors.title}>
+        {t('adding.photos.none')}
+      </Text>
+      <AddPhotoButton spot={spot} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.mauveSoft,
+  },
+});

@@ -1,0 +1,181 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+import { navigationRef } from '../../navigation/navigationRef';
+import { showOnMap } from '../../stores/map';
+import { writes } from '../../stores/runtime';
+import { signIn } from '../../stores/session';
+import { fileSystem } from '../../testing/doubles/fileSystem';
+import { picker } from '../../testing/doubles/imagePicker';
+import { press, see } from '../../testing/forms';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+  sync,
+} from '../../testing/renderApp';
+
+const IMAGE = { width: 4032, height: 3024 };
+const NOT_LOADED = 'This photo is not on the phone yet';
+
+let driver;
+let spot;
+
+const openSpot = () => navigate('SpotDetail', { spotId: spot.id });
+const outbox = () => [...fileSystem.files.keys()].filter((uri) => uri.includes('/outbox/'));
+
+beforeEach(() => {
+  driver = addDriver();
+  spot = addSpot({}, driver);
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  picker.reset();
+});
+
+describe('when the system closes the app behind the camera', () => {
+  // Only Android keeps the picture.
+  const isKept = Platform.OS === 'android';
+  const expectPhotos = () => waitFor(() => expect(fakeServer.db.photos).toHaveLength(+isKept));
+  const expectScreen = (name) =>
+    waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(isKept ? name : 'Map'));
+
+  async function takePhoto(button) {
+    picker.images = new Promise(() => {});
+    await press(button);
+    await press('Take a photo');
+    picker.interrupted = [IMAGE];
+  }
+
+  beforeEach(() => renderApp({ driver }));
+
+  test("a spot's photo is added once", async () => {
+    await openSpot();
+    await takePhoto('Add photo');
+    await restartApp();
+    await expectScreen('SpotDetail');
+    await expectPhotos();
+
+    picker.interrupted = [IMAGE];
+    await restartApp();
+    await openSpot();
+    await sync();
+    await expectPhotos();
+  });
+
+  test('the photo of a sign, begun in the preview, reaches its spot', async () => {
+    act(() => showOnMap({ ...spot, spotId: spot.id }));
+    await press('Now paid or forbidden');
+    await takePhoto('Photo of the sign');
+    await restartApp();
+    await expectScreen('SpotDetail');
+    await expectPhotos();
+  });
+
+  test('an avatar is set', async () => {
+    await navigate('Tabs', { screen: 'Profile' });
+    await takePhoto('Add an avatar');
+    await restartApp();
+    await expectScreen('Profile');
+    await waitFor(() => expect(Boolean(driver.call('GET', '/me').avatarUrl)).toBe(isKept));
+  });
+
+  test('an edit that had changed nothing yet reopens with the photo', async () => {
+    await navigate('SpotForm', { spotId: spot.id });
+    await press('Next');
+    await takePhoto('Add photo');
+    await restartApp();
+    await expectScreen('SpotForm');
+    await waitFor(() => expect(screen.queryAllByText('New photos · 1 of 5')).toHaveLength(+isKept));
+  });
+
+  test('the picture never goes to another account', async () => {
+    await openSpot();
+    await takePhoto('Add photo');
+    await act(() => signIn(addDriver().token));
+    await restartApp();
+    await openSpot();
+    await sync();
+    expect(fakeServer.db.photos).toEqual([]);
+  });
+});
+
+describe('adding to a spot', () => {
+  async function choose(images) {
+    await renderApp({ driver });
+    await openSpot();
+    picker.images = images;
+    await press('Add photo');
+    await press('Choose from gallery');
+  }
+
+  test('a file that was left out is not hidden behind the good news', async () => {
+    await choose([{}, IMAGE]);
+    await waitFor(() => expect(fakeServer.db.photos).toHaveLength(1));
+    await see(/A file is damaged/);
+  });
+
+  test('a photo that cannot be queued costs no other, and leaves no file', async () => {
+    jest.spyOn(writes, 'addPhoto').mockRejectedValueOnce({ code: 'storage_full' });
+    await choose([IMAGE, IMAGE]);
+    await see(/the phone is out of space/);
+    await sync();
+    await waitFor(() => expect([fakeServer.db.photos.length, outbox().length]).toEqual([1, 0]));
+  });
+});
+
+describe('the carousel', () => {
+  let photos;
+  const expectShown = (url) =>
+    waitFor(() => {
+      const { uri } = screen.getByLabelText('Photo 1').props.source;
+      expect(uri).toMatch(url.replaceAll('/', '_'));
+    });
+
+  beforeEach(async () => {
+    photos = [1, 2].map(() => {
+      const form = new FormData();
+      form.append('id', randomUUID());
+      form.append('spotId', spot.id);
+      return driver.call('POST', '/photos', form);
+    });
+    await renderApp();
+  });
+
+  test('shows thumbnails first, fetches only the photo in view, and keeps it for offline', async () => {
+    const { serve } = fileSystem;
+    const asked = [];
+    let letThrough;
+    const slowLine = new Promise((resolve) => (letThrough = resolve));
+    fileSystem.serve = async (url) => {
+      asked.push(new URL(url).pathname);
+      if (!url.includes('thumbnail')) await slowLine;
+      return serve(url);
+    };
+    await openSpot();
+    await expectShown(photos[0].thumbnailUrl);
+    letThrough();
+    await expectShown(photos[0].url);
+    expect(asked).not.toContain(photos[1].url);
+
+    await setOnline(false);
+    await restartApp();
+    await openSpot();
+    await expectShown(photos[0].url);
+  });
+
+  test('says that a photo did not come, and fetches it again at the next sync', async () => {
+    const { serve } = fileSystem;
+    fileSystem.serve = async () => ({ status: 503, bytes: [] });
+    await openSpot();
+    await see(NOT_LOADED);
+    fileSystem.serve = serve;
+    await sync();
+    await expectShown(photos[0].url);
+  });
+});
