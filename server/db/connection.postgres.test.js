@@ -6,8 +6,9 @@ import { startServerProcess } from '../testing/serverProcess.js';
 import { startTestServer } from '../testing/testServer.js';
 import { connectPostgres, POOL_SIZE } from './postgres.js';
 
-let server, db;
+let server, db, frozen;
 beforeAll(async () => ({ db } = server = await startTestServer()));
+afterEach(() => frozen?.stop('SIGKILL'));
 afterAll(() => server.close());
 
 const IDLE_LIMIT = "SELECT current_setting('idle_in_transaction_session_timeout') AS value";
@@ -21,29 +22,25 @@ async function untilSomeoneWaits() {
 
 test('a server that freezes in the middle of a write holds up no other for long', async () => {
   const { dataDir, databaseUrl } = server.services.config;
-  const frozen = await startServerProcess({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
-  try {
-    const [stuck, other] = [await frozen.signIn(), await server.signIn()];
-    const spot = newSpot();
-    let answer;
-    // It is stopped while it waits for the feed, so that it gets the row and never lets go.
-    await db.transaction(async (tx) => {
-      await tx.allowPauses();
-      await tx.query('SELECT FROM feed FOR UPDATE');
-      answer = Promise.resolve(stuck.api.post('/spots').send(spot));
-      await untilSomeoneWaits();
-      process.kill(frozen.pid, 'SIGSTOP');
-    });
+  frozen = await startServerProcess({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
+  const [stuck, other] = [await frozen.signIn(), await server.signIn()];
+  const spot = newSpot();
+  let answer;
+  // It is stopped while it waits for the feed, so that it gets the row and never lets go.
+  await db.transaction(async (tx) => {
+    await tx.allowPauses();
+    await tx.query('SELECT FROM feed FOR UPDATE');
+    answer = Promise.resolve(stuck.api.post('/spots').send(spot));
+    await untilSomeoneWaits();
+    process.kill(frozen.pid, 'SIGSTOP');
+  });
 
-    const added = await addSpot(other);
-    expect((await syncFrom(server.guest)).spots).toEqual([added]);
+  const added = await addSpot(other);
+  expect((await syncFrom(server.guest)).spots).toEqual([added]);
 
-    process.kill(frozen.pid, 'SIGCONT');
-    expect((await answer).status).toBe(500);
-    await stuck.api.post('/spots').send(spot).expect(201);
-  } finally {
-    await frozen.stop('SIGKILL');
-  }
+  process.kill(frozen.pid, 'SIGCONT');
+  expect((await answer).status).toBe(500);
+  await stuck.api.post('/spots').send(spot).expect(201);
 });
 
 test('a long job may pause, and the next transaction on its connection may not', async () => {
