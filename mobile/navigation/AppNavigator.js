@@ -7,6 +7,7 @@ import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { AboutScreen } from '../screens/AboutScreen';
 import { DistrictScreen } from '../screens/DistrictScreen';
 import { FavouritesScreen } from '../screens/FavouritesScreen';
+import { LegendScreen } from '../screens/LegendScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
 import { MyChecksScreen } from '../screens/MyChecksScreen';
@@ -32,16 +33,21 @@ const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
-const shared = {
-  screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => (
-    <ErrorBoundary onLeave={() => openTab('Map')}>{children}</ErrorBoundary>
-  ),
-};
+const TAB_OPTIONS = { headerShown: false };
+// Since iOS 26 a swipe anywhere goes back, so dragging a map or the photos would close the screen.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+const withWayBack = ({ children }) => (
+  <ErrorBoundary onLeave={() => openTab('Map')}>{children}</ErrorBoundary>
+);
 
 function Tabs() {
   return (
-    <Tab.Navigator {...shared} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={TAB_OPTIONS}
+      screenLayout={withWayBack}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Favourites" component={FavouritesScreen} />
@@ -61,11 +67,12 @@ export function AppNavigator({ children }) {
       linking={links}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator {...shared}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withWayBack}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
         <Stack.Screen name="SpotForm" component={SpotFormScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
+        <Stack.Screen name="Legend" component={LegendScreen} />
         <Stack.Screen name="District" component={DistrictScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
