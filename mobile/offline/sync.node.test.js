@@ -99,22 +99,32 @@ test('a page that keeps coming outlasts the timeout', async () => {
   expect(phone.state().error).toMatchObject({ code: 'network' });
 });
 
-test("a sync with no news changes no spot, and spots' photos are read from disk once", async () => {
+test('a sync with no news changes no spot', async () => {
   const { spotsVersion } = phone.state();
   await phone.sync();
   expect(phone.state().spotsVersion).toBe(spotsVersion);
+});
 
-  // More spots than the copy keeps in memory.
-  while (spots.length < 520) spots.push(await driver.addSpot());
-  await phone.sync();
-  await phone.engine.readOutlines(pinIds());
+test("spots' photos are read from their details once, and again after a change", async () => {
+  const photoCounts = async () =>
+    (await phone.engine.readOutlines([spots[0].id, spots[119].id])).map(
+      ({ photos }) => photos.length,
+    );
+  await photoCounts();
+  await phone.launch();
   const reads = jest.spyOn(phone.disk.values, 'get');
-  expect(await phone.engine.readOutlines(pinIds())).toHaveLength(520);
-  expect(reads).not.toHaveBeenCalled();
+  expect(await photoCounts()).toEqual([0, 0]);
+  expect(reads.mock.calls.join()).not.toContain('/details');
 
   await phone.writes.addPhoto(spots[0].id, phone.takePhoto());
   await phone.settle();
-  expect(await phone.engine.readOutlines([spots[0].id])).toMatchObject([{ photos: [{}] }]);
+  await phone.launch();
+  expect(await photoCounts()).toEqual([1, 0]);
+  await driver.call('DELETE', `/spots/${spots[0].id}`);
+  await phone.sync();
+  expect(await photoCounts()).toEqual([0]);
+  await phone.engine.clearSpotCopy();
+  expect([...phone.disk.values.keys()].join()).not.toContain('copy/');
 });
 
 test('a delta does not hide a pending edit', async () => {
