@@ -168,6 +168,7 @@ describe('the question after a trip', () => {
     expect(screen.queryByText(QUESTION)).toBeNull();
     await goThrough('background', 'active');
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: FREE })).toHaveLength(1);
     await open(addSpot());
     expect(screen.queryByText(QUESTION)).toBeNull();
   });

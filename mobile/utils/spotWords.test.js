@@ -55,7 +55,7 @@ test.each([
 });
 
 test.each(['en', 'ru'])('every state has words of its own for a pin in %s', (language) => {
-  const words = i18n.getResource(language, 'translation', 'spot.states');
+  const words = i18n.getResource(language, 'translation', 'map.states');
   expect(Object.keys(words)).toEqual(TRUST_STATES);
   expect(new Set(Object.values(words)).size).toBe(TRUST_STATES.length);
 });

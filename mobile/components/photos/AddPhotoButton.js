@@ -9,8 +9,8 @@ import { colors } from '../../theme';
 import { Button } from '../ui/Button';
 import { roomForPhotos } from './roomForPhotos';
 
-/** `onAdded` is called once at least one photo is queued. */
-export function AddPhotoButton({ spot, title, onAdded, style }) {
+/** `onAdded` is called once at least one photo is queued. `quiet` leaves out the toast that says so. */
+export function AddPhotoButton({ spot, title, quiet, onAdded, style }) {
   const { t } = useTranslation();
   const limit = roomForPhotos(spot);
   const { pick, isPreparing } = usePhotoPicker({
@@ -18,7 +18,7 @@ export function AddPhotoButton({ spot, title, onAdded, style }) {
     limit,
     onPhoto: (photo) => writes.addPhoto(spot.id, photo),
     onAdded(count) {
-      showToast(t(count === 1 ? 'adding.photos.added' : 'adding.photos.addedMany'));
+      if (!quiet) showToast(t(count === 1 ? 'adding.photos.added' : 'adding.photos.addedMany'));
       onAdded?.();
     },
   });

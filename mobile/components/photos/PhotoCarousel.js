@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
@@ -23,25 +23,13 @@ function swipeSidewaysOnly(gesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-function Slides({ photos, onOpen }) {
+function Slides({ photos, initialIndex, onOpen }) {
   const { t } = useTranslation();
   const windowWidth = useWindowDimensions().width;
   const width = Math.min(windowWidth, sizes.content) - 2 * space.gutter;
   // A browser ends a drag with a click on the photo that was dragged.
   const wasSwiped = useRef(false);
-  const carousel = useRef(null);
-  const [reached, setReached] = useState(0);
-  const lastIndex = photos.length - 1;
-
-  // The driver sees the photo that they have just added, and how its upload goes.
-  const knownLastIndex = useRef(lastIndex);
-  const isLastUnsent = Boolean(photos[lastIndex].localPath);
-  useEffect(() => {
-    if (lastIndex > knownLastIndex.current && isLastUnsent) {
-      carousel.current.scrollTo({ index: lastIndex, animated: false });
-    }
-    knownLastIndex.current = lastIndex;
-  }, [lastIndex, isLastUnsent]);
+  const [reached, setReached] = useState(initialIndex);
 
   function settleOn(index) {
     wasSwiped.current = false;
@@ -60,7 +48,7 @@ function Slides({ photos, onOpen }) {
           <PhotoImage
             photo={item}
             label={t('adding.photos.photo', place)}
-            thumbnailOnly={index !== Math.min(reached, lastIndex)}
+            thumbnailOnly={index !== Math.min(reached, photos.length - 1)}
           />
         </Touchable>
         <PhotoStatus photo={item} />
@@ -73,7 +61,7 @@ function Slides({ photos, onOpen }) {
 
   return (
     <Carousel
-      ref={carousel}
+      defaultIndex={initialIndex}
       data={photos}
       keyExtractor={({ id }) => id}
       renderItem={renderSlide}
@@ -82,7 +70,7 @@ function Slides({ photos, onOpen }) {
       // By page, a slow drag springs back however far it went.
       snapMode="nearest"
       snapMomentum={FLICK_SECONDS}
-      renderWindowSize={5}
+      renderWindowSize={3}
       onConfigurePanGesture={swipeSidewaysOnly}
       onScrollStart={() => (wasSwiped.current = true)}
       onSnapToItem={settleOn}
@@ -91,11 +79,24 @@ function Slides({ photos, onOpen }) {
   );
 }
 
+/** The driver's newest photo, if they added it while `photos` were on screen. */
+function useJustAdded(photos) {
+  const [known, setKnown] = useState({ count: photos.length, added: null });
+  if (known.count !== photos.length) {
+    const last = photos.at(-1);
+    const isAdded = photos.length > known.count && last.localPath;
+    setKnown({ count: photos.length, added: isAdded ? last : known.added });
+  }
+  return known.added;
+}
+
 /** For a spot that has photos, sent or not. A tap opens the gallery, to delete or report one. */
 export function PhotoCarousel({ spot }) {
   const { t } = useTranslation();
   const [openedIndex, setOpenedIndex] = useState(null);
   const { photos } = spot;
+  const added = useJustAdded(photos);
+  const addedIndex = photos.findIndex(({ id }) => id === added?.id);
   // The gallery is a native modal, which would cover any dialog or screen that it led to.
   const closeGallery = () => setOpenedIndex(null);
 
@@ -117,8 +118,14 @@ export function PhotoCarousel({ spot }) {
 
   return (
     <View>
-      <Slides photos={photos} onOpen={setOpenedIndex} />
-      <AddPhotoButton spot={spot} style={styles.add} />
+      {/* Mounted afresh, since the carousel's scrollTo cannot reach a slide that has just come. */}
+      <Slides
+        key={added?.id}
+        photos={photos}
+        initialIndex={Math.max(0, addedIndex)}
+        onOpen={setOpenedIndex}
+      />
+      <AddPhotoButton quiet spot={spot} style={styles.add} />
       {openedIndex !== null && (
         <PhotoGallery
           photos={photos}

@@ -19,7 +19,8 @@ export function PhotoImage({
   const { t } = useTranslation();
   const { thumbnailUrl, spotId } = photo;
   const thumbnail = usePhotoUri({ url: thumbnailUrl, spotId });
-  const full = usePhotoUri(photo, !thumbnailOnly || thumbnail.failed);
+  // One after the other, so that on a slow line the thumbnail has it to itself.
+  const full = usePhotoUri(photo, thumbnail.uri ? !thumbnailOnly : thumbnail.failed);
   const layers = [thumbnail.uri, full.uri].filter(Boolean);
 
   if (layers.length > 0) {

@@ -52,7 +52,7 @@ export function Comment({ comment }) {
     <View testID="comment" style={styles.comment}>
       <View style={styles.top}>
         <View style={styles.byline}>
-          <Text variant="strong" style={styles.name}>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
             {isMine ? t('spot.comments.you') : (comment.authorName ?? t('spot.formerDriver'))}
           </Text>
           <Text variant="caption">{when.filter(Boolean).join(' · ')}</Text>
@@ -82,6 +82,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
+    rowGap: space.xs,
+    paddingTop: space.xs,
   },
   name: { maxWidth: '100%' },
   menu: { marginRight: -space.md },

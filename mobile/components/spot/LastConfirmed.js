@@ -9,5 +9,7 @@ export function LastConfirmed({ spot }) {
   const { confirmed, confirmedByAuthor, since } = assessTrust(spot, useNow());
   if (!confirmed) return null;
   const key = confirmedByAuthor ? 'spot.trust.lastConfirmedByAuthor' : 'spot.trust.lastConfirmed';
-  return <Text variant="caption">{t(key, { date: formatDateWithWeekday(since) })}</Text>;
+  // The line may break after the weekday, but not inside the date.
+  const date = formatDateWithWeekday(since).replace(/([^,]) /g, '$1\u00a0');
+  return <Text variant="caption">{t(key, { date })}</Text>;
 }

@@ -1,3 +1,4 @@
+import { isConfirmation } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
@@ -26,11 +27,14 @@ function Question({ spot }) {
             {spot.address}
           </Text>
         </View>
-        <IconButton
-          icon="close"
-          label={t(answer ? 'common.close' : 'spot.returned.dismiss')}
-          onPress={endTrip}
-        />
+        {/* After a dispute, declining the offer below closes the card. */}
+        {(!answer || isConfirmation(answer)) && (
+          <IconButton
+            icon="close"
+            label={t(answer ? 'common.close' : 'spot.returned.dismiss')}
+            onPress={endTrip}
+          />
+        )}
       </View>
       <CheckButtons spot={spot} />
     </Card>

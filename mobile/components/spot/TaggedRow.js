@@ -8,7 +8,7 @@ export function TaggedRow({ item, ...row }) {
   return (
     <View style={styles.item}>
       <Row titleLines={2} style={styles.row} {...row} />
-      <StatusTags item={item} style={styles.status} />
+      <StatusTags item={item} style={[styles.status, row.icon && styles.indented]} />
     </View>
   );
 }
@@ -16,5 +16,6 @@ export function TaggedRow({ item, ...row }) {
 const styles = StyleSheet.create({
   item: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   row: { borderBottomWidth: 0 },
-  status: { marginLeft: sizes.icon + space.md, marginTop: -space.sm, marginBottom: space.sm },
+  status: { marginTop: -space.sm, marginBottom: space.sm },
+  indented: { marginLeft: sizes.icon + space.md },
 });

@@ -2,6 +2,7 @@ import { assessTrust, averageRating } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { colors, space } from '../../theme';
 import { formatNumber, formatOneDecimal } from '../../utils/format';
 import { Card } from '../ui/Card';
@@ -21,6 +22,8 @@ function explanationKey({ state, sundaysOnly }) {
 export function TrustCard({ spot }) {
   const { t } = useTranslation();
   const trust = assessTrust(spot, useNow());
+  // The card that asks has the same buttons, at the foot of the screen.
+  const isAskedBelow = useReturnQuestion(spot.id);
   const explanation = explanationKey(trust);
   const average = averageRating(spot);
   const counts = [
@@ -62,7 +65,7 @@ export function TrustCard({ spot }) {
         <LastConfirmed spot={spot} />
       </View>
       <CountStrip counts={counts} />
-      <CheckButtons spot={spot} />
+      {!isAskedBelow && <CheckButtons spot={spot} />}
     </Card>
   );
 }

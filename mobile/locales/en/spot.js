@@ -8,16 +8,6 @@ export default {
   copied: 'Coordinates copied',
   addedBy: 'Added by {{name}}',
   formerDriver: 'Former driver',
-  states: {
-    fresh: 'confirmed free',
-    ageing: 'confirmed over a month ago',
-    stale: 'confirmed over six months ago',
-    freshUnconfirmed: 'new, not yet confirmed',
-    ageingUnconfirmed: 'over a month old, not yet confirmed',
-    staleUnconfirmed: 'over six months old, not yet confirmed',
-    disputed: 'disputed',
-    reportedPaid: 'reported paid',
-  },
   trust: {
     fresh: 'Confirmed free {{ago}}',
     ageing: 'Needs a check: confirmed {{ago}}',

@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useActivity } from '../../hooks/useActivity';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useSpot } from '../../hooks/useSpot';
 import { openSpot } from '../../navigation/openSpot';
 import { space } from '../../theme';
 import { formatDateWithWeekday } from '../../utils/format';
 import { TaggedRow } from '../spot/TaggedRow';
-import { useContentStyle } from '../ui/Screen';
+import { Screen, useContentStyle } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { NothingYet } from './NothingYet';
+import { ProfileGate } from './ProfileGate';
 
-function ActivityRow({ item, icon, children }) {
+const LISTS = {
+  checks: { count: 'confirmations', icon: 'checkmark-done-outline' },
+  comments: { count: 'comments', icon: 'chatbubble-outline' },
+};
+
+function ActivityRow({ item, children }) {
   const { t } = useTranslation();
   const { spot, loading } = useSpot(item.spotId);
   return (
     <TaggedRow
       item={item}
-      icon={icon}
       title={spot?.address ?? t(loading ? 'common.loading' : 'spot.gone')}
       detail={formatDateWithWeekday(item.createdAt)}
       onPress={() => openSpot(item.spotId)}
@@ -25,9 +32,11 @@ function ActivityRow({ item, icon, children }) {
   );
 }
 
-/** The driver's checks or comments, each leading to its spot. `total` may exceed what is kept. */
-export function ActivityList({ items, total, icon, renderDetail, empty }) {
+/** The profile's count may exceed what the phone keeps. */
+function ActivityList({ list, profile, renderDetail }) {
   const { t } = useTranslation();
+  const items = useActivity()[list];
+  const total = profile.counts[LISTS[list].count];
   const footer = (
     <Text variant="muted" centred style={styles.footer}>
       {t('profile.newestShown', { shown: items.length, total })}
@@ -36,16 +45,24 @@ export function ActivityList({ items, total, icon, renderDetail, empty }) {
   return (
     <FlatList
       data={items}
-      renderItem={({ item }) => (
-        <ActivityRow item={item} icon={icon}>
-          {renderDetail(item)}
-        </ActivityRow>
-      )}
-      ListEmptyComponent={empty}
+      renderItem={({ item }) => <ActivityRow item={item}>{renderDetail(item)}</ActivityRow>}
+      ListEmptyComponent={<NothingYet list={list} icon={LISTS[list].icon} />}
       ListFooterComponent={total > items.length ? footer : null}
       contentContainerStyle={useContentStyle()}
       {...usePullToSync()}
     />
+  );
+}
+
+/** The driver's 'checks' or 'comments', each leading to its spot. */
+export function ActivityPage({ list, renderDetail }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t(`profile.${list}.title`)} scroll={false}>
+      <ProfileGate>
+        {(profile) => <ActivityList list={list} profile={profile} renderDetail={renderDetail} />}
+      </ProfileGate>
+    </Screen>
   );
 }
 
