@@ -56,10 +56,11 @@ export function MapScreen({ navigation }) {
   const selected =
     selectedId && !isUnavailable ? pins.find(({ id }) => id === selectedId) : undefined;
   const covered = selected ? Math.max(bottom, sheetHeight) : bottom;
+  const room = height - top - covered;
   // On a small phone the preview leaves a strip of map, which goes to the pin.
-  const isCramped = Boolean(selected) && height - top - covered < ROOM_FOR_CONTROLS;
-  // A selected pin stays clear of the chips and the badge, with its own height to spare.
-  const controlRows = selected && !isCramped ? 3 : 1;
+  const isCramped = Boolean(selected) && room < ROOM_FOR_CONTROLS;
+  // As far as there is room, a selected pin stays clear of where the chips and the badge stand.
+  const clearance = selected ? Math.min(3 * sizes.touch, room - sizes.touch) : sizes.touch;
   const { lat, lon } = selected ?? {};
 
   useEffect(() => {
@@ -87,7 +88,7 @@ export function MapScreen({ navigation }) {
         selectedId={selectedId}
         fix={fix}
         place={place}
-        insets={{ top: top + controlRows * sizes.touch, bottom: covered }}
+        insets={{ top: top + clearance, bottom: covered }}
         onViewChange={rememberView}
         onSelect={selectSpot}
         onOpenStack={(point) => navigation.navigate('Nearby', point)}

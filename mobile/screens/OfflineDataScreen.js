@@ -22,6 +22,8 @@ function SpotsCard() {
   const age = lastSyncedAt
     ? t('map.data.syncedAt', { time: formatDateTime(lastSyncedAt) })
     : t('map.data.neverSynced');
+  // Having no signal is what the copy is for.
+  const isTrouble = error && !(lastSyncedAt && error.code === 'network');
   return (
     <DataCard
       testID="spots-card"
@@ -33,7 +35,7 @@ function SpotsCard() {
         size: formatBytes(bytes),
       })}
       notes={[syncing ? t('map.data.syncing') : age]}
-      problem={error && describeError(error)}
+      problem={isTrouble && describeError(error)}
       isReady={Boolean(lastSyncedAt)}
     />
   );

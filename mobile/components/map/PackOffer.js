@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
 import { usePackState } from '../../hooks/usePackState';
 import { useSyncState } from '../../hooks/useSyncState';
 import { useMapStore } from '../../stores/map';
 import { downloadOfflineData } from '../../stores/pack';
 import { showError } from '../../stores/toast';
-import { space } from '../../theme';
 import { formatBytes } from '../../utils/format';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
@@ -30,26 +30,19 @@ export function PackOffer() {
             : t('map.data.noStreets')}
         </Text>
       </View>
-      <View style={styles.answers}>
+      <ButtonRow>
         <Button
           compact
           variant="outline"
           title={t('map.offer.decline')}
-          style={styles.half}
           onPress={() => useMapStore.setState({ packOffered: true })}
         />
         <Button
           compact
           title={t('map.offer.accept')}
-          style={styles.half}
           onPress={() => downloadOfflineData().catch(showError)}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', gap: space.sm },
-  half: { flex: 1 },
-});

@@ -24,7 +24,6 @@ async function askSamePlace(op) {
 
 function announce(state, before) {
   if (state.session.expired && !before.session.expired && !isOpen('SignIn')) {
-    showToast(i18n.t('sync.expired'));
     navigationRef.navigate('SignIn');
   }
   if (state.error?.code === 'storage_full' && before.error?.code !== 'storage_full') {

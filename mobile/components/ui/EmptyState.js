@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, action }) {
           {message}
         </Text>
       )}
-      {action && <Button variant="outline" {...action} />}
+      {action && <Button variant="outline" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.xl,
   },
+  action: { minWidth: '50%', marginTop: space.xs },
 });

@@ -60,6 +60,5 @@ export default {
   notLoaded: 'The spots are not on this phone yet',
   load: 'Load the spots',
   show: 'Show',
-  expired: 'Sign in again. Your unsent changes are kept.',
   storageFull: 'Spots are not up to date: the phone is out of space. Free some and refresh.',
 };
