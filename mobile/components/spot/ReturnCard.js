@@ -5,7 +5,6 @@ import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
 import { useLastCheck } from '../../stores/lastCheck';
 import { endTrip, useTrip } from '../../stores/trip';
-import { space } from '../../theme';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -49,5 +48,5 @@ export function ReturnCard({ onlyFor }) {
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, paddingLeft: space.xs },
+  words: { flex: 1 },
 });
