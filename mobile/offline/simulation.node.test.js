@@ -44,7 +44,7 @@ function skipToNow(config) {
 
 test.each([
   ['idempotency', forgetIds, /"comment /],
-  ['the cursor', skipToNow, /Map \{/],
+  ['the cursor', skipToNow, /"version /],
 ])(
   'the simulation notices when %s is broken',
   (name, sabotage, complaint) =>

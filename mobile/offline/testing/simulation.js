@@ -178,6 +178,9 @@ async function drain(devices, drivers) {
   return flagged;
 }
 
+const versionsIn = (spots) =>
+  [...spots.values()].map(({ id, updatedAt }) => `version ${updatedAt} of ${id}`).sort();
+
 /** Plays one schedule, then checks that nothing was lost, repeated or misattributed. */
 export async function simulate(backend, steps) {
   const drivers = [await backend.signIn(), await backend.signIn()];
@@ -201,7 +204,9 @@ export async function simulate(backend, steps) {
   for (const device of devices) {
     await device.engine.signOut();
     await device.sync();
-    expect(await device.engine.readSpots(device.state().pins.map(({ id }) => id))).toEqual(feed);
+    const copy = await device.engine.readSpots(device.state().pins.map(({ id }) => id));
+    expect(versionsIn(copy)).toEqual(versionsIn(feed));
+    expect(copy).toEqual(feed);
     device.kill();
   }
 
