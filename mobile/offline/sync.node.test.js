@@ -86,6 +86,20 @@ test('a clock that is set back while offline, and then put right, ages nothing',
   }
 });
 
+test('a clock that is set back, and left so, never makes time run backwards', async () => {
+  phone.link = LINKS.down;
+  const times = [];
+  for (const skew of [2, -3, -1, 0, 1].map((days) => days * DAY_MS)) {
+    phone.timers.skew = skew;
+    await phone.advance(MINUTE_MS);
+    times.push(phone.state().now);
+  }
+  expect(times).toEqual([...times].sort((one, other) => one - other));
+  phone.link = LINKS.working;
+  await phone.sync();
+  expect(Math.abs(phone.state().now - Date.now())).toBeLessThan(DAY_MS);
+});
+
 test('a page that keeps coming outlasts the timeout', async () => {
   let page;
   phone.link = onCalls(/^GET \/spots$/, (config) => LINKS.silent((page = config)));
