@@ -129,6 +129,7 @@ export function createEngine(device) {
     peekSpot: (id) => parts.view.peekSpot(id),
     readSpots: (ids) => parts.view.readSpots(ids),
     readOutlines: (ids) => parts.view.readOutlines(ids),
+    forgetOutlines: () => parts.copy.forgetOutlines(),
     readSpotAddresses: () => parts.view.readAddresses(),
 
     async clearSpotCopy() {

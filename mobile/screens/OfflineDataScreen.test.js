@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Image } from 'react-native';
+import { signOut } from '../stores/session';
 import { fileSystem } from '../testing/doubles/fileSystem';
 import {
   addDriver,
@@ -62,6 +64,24 @@ test('acceptance check 8: Offline read', async () => {
   expect(await screen.findByText(spot.address)).toBeTruthy();
   const shown = () => screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri);
   await waitFor(() => expect(shown().some((uri) => photoFiles().includes(uri))).toBe(true));
+});
+
+test("signing out leaves no list of the driver's favourites behind", async () => {
+  const driver = addDriver();
+  const spot = addSpot();
+  driver.call('PUT', `/favorites/${spot.id}`);
+  const traces = () =>
+    [...AsyncStorage.disk.values]
+      .filter(([key]) => !key.startsWith('copy/segment/'))
+      .filter(([, text]) => text.includes(spot.id) || text.includes(`${spot.lat},${spot.lon}`))
+      .map(([key]) => key);
+  await renderApp({ driver });
+  await press('Download');
+  await waitFor(() => expect(traces()).toContain('pack:record'));
+
+  await setOnline(false);
+  await act(signOut);
+  await waitFor(() => expect(traces()).toEqual([]));
 });
 
 test('the size shows beforehand, and mobile data needs a yes', async () => {

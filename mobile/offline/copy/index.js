@@ -88,6 +88,7 @@ export function createCopy({ storage, newId, onDamage }) {
     peek,
     read,
     readOutlines: photoLists.read,
+    forgetOutlines: photoLists.clear,
     load: () => inTurn(() => {}),
     position: () => inTurn(manifest),
     restart: () => inTurn(() => store.commit(restarted(manifest()))),

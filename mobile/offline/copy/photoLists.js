@@ -25,7 +25,8 @@ export function createPhotoLists({ storage, newId }, pins, readSpots) {
   return {
     /** `{ lat, lon, photos }` of those spots that exist. */
     async read(ids) {
-      const lists = await (loading ??= record.read().then((entries) => new Map(entries)));
+      const source = (loading ??= record.read().then((entries) => new Map(entries)));
+      const lists = await source;
       const wanted = ids
         .map(pins.get)
         .filter(Boolean)
@@ -44,14 +45,15 @@ export function createPhotoLists({ storage, newId }, pins, readSpots) {
         }));
         lists.set(item.id, { place: item.place, photos: item.photos });
       }
-      if (unread.length > 0) await save(lists);
+      // Lists that were cleared meanwhile stay so.
+      if (unread.length > 0 && source === loading) await save(lists);
       return wanted
         .filter(({ photos }) => photos)
         .map(({ lat, lon, photos }) => ({ lat, lon, photos }));
     },
 
     clear() {
-      loading = undefined;
+      loading = Promise.resolve(new Map());
       return record.remove();
     },
   };

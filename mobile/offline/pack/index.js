@@ -83,7 +83,7 @@ export function createPack(device) {
       tileCount,
       bytes,
       firstTile: tiles[0],
-      places: places.slice(0, MAX_PLACES).map(placeName),
+      places: hasStreets ? places.slice(0, MAX_PLACES).map(placeName) : [],
       downloadedAt: now(),
     };
   }
@@ -153,7 +153,7 @@ export function createPack(device) {
       });
     },
 
-    /** Adds the closer zooms around `places` to the pack in use. */
+    /** Adds the closer zooms around `allPlaces` to the pack in use, and forgets any other place. */
     deepen(allPlaces) {
       return enqueue(async (signal) => {
         const { installed } = getState();
@@ -162,7 +162,7 @@ export function createPack(device) {
         const places = allPlaces.slice(0, MAX_PLACES);
         const done = new Set(installed.places);
         const fresh = places.filter((place) => !done.has(placeName(place)));
-        if (fresh.length === 0) return;
+        if (fresh.length === 0 && done.size <= places.length) return;
         const { version } = installed;
         const tiles = [];
         for (const tile of tilesAroundPlaces(fresh)) {

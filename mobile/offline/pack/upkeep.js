@@ -54,7 +54,10 @@ export function keepUpToDate({ offline, pack, photoCache }) {
     await Promise.all([photoCache.fetchAhead(), pack.deepen(await readKeptSpots(offline))]);
   });
 
-  const forgetAccount = coalesced(photoCache.dropUnattached);
+  // Each of these would tell the next user of the phone what the last one kept.
+  const forgetAccount = coalesced(() =>
+    Promise.all([photoCache.dropUnattached(), offline.forgetOutlines(), pack.deepen([])]),
+  );
   const stops = [
     offline.store.subscribe((state, before) => {
       const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
