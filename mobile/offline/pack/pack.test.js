@@ -60,6 +60,8 @@ const FAULTS = [
   ['a broken connection', 'network', () => ({ status: 200, bytes: [1], cutOff: true })],
   ["a captive portal's page", 'bad_answer', () => ({ status: 200, bytes: Buffer.from('<html>') })],
   ['a server error', 'bad_answer', () => ({ status: 500 })],
+  ['a busy server', 'network', () => ({ status: 429 })],
+  ['a restarting server', 'network', () => ({ status: 502 })],
   ['a full disk', 'storage_full', () => void (fileSystem.isFull = true)],
 ];
 
