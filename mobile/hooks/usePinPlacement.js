@@ -25,8 +25,11 @@ function hasChosenStreet() {
   return view.zoom >= COARSEST_ZOOM && Date.now() - (movedAt ?? 0) < CHOSEN_VIEW_MS;
 }
 
-/** Keeps the draft's pin and the map's centre on the same point, whichever of them moves. */
-export function usePinPlacement(editor) {
+/**
+ * Keeps the draft's pin and the map's centre on the same point, whichever of them moves. While
+ * `isBlind`, a drag can adjust a placed pin but cannot place one.
+ */
+export function usePinPlacement(editor, { isBlind }) {
   const { fix, status, locate, locateQuietly } = useMyLocation();
   const map = useRef(null);
   const touchCount = useRef(0);
@@ -52,7 +55,8 @@ export function usePinPlacement(editor) {
     flyingUntil.current = 0;
     setCoarse(view.zoom < COARSEST_ZOOM);
     if (isOnPin) return;
-    editor.change({ position: positionOf(view), isPlaced: true, typedCoordinates: null });
+    const isPlaced = editor.read().isPlaced || !isBlind;
+    editor.change({ position: positionOf(view), isPlaced, typedCoordinates: null });
   }
 
   /** A fix that is doubtful, or that the driver has overtaken by hand, moves nothing. */

@@ -200,16 +200,29 @@ describe('the pin', () => {
     expect(mapView()).toMatchObject(HERE);
   });
 
-  test('is not left at the default position of a map that is blank offline', async () => {
+  test('is neither left at the default position of a blank map nor dragged over it', async () => {
     await start();
     await setOnline(false);
     await openForm();
     fireEvent.changeText(field('Address'), 'Тверская, 7');
     await press('Next');
     expect(screen.getByText(/No map without a connection/)).toBeVisible();
+    dragMapTo(north(100));
+    await press('Next');
+    expect(screen.getByText(/No map without a connection/)).toBeVisible();
     Object.assign(gps, { status: 'granted', position: HERE });
     await press('My location');
     await screen.findByDisplayValue('55.72412, 37.56341');
+    await press('Next');
+    expect(await screen.findByText('Add spot · 2 of 2')).toBeVisible();
+  });
+
+  test('can be dragged over streets that were drawn before the signal went', async () => {
+    await start();
+    await openForm();
+    await setOnline(false);
+    dragMapTo(HERE);
+    fireEvent.changeText(field('Address'), 'Тверская, 7');
     await press('Next');
     expect(await screen.findByText('Add spot · 2 of 2')).toBeVisible();
   });

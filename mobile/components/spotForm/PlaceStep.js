@@ -38,7 +38,10 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   const { online } = useConnection();
   const { installed } = usePackState();
   const isBlank = online === false && !installed;
-  const placement = usePinPlacement(editor);
+  // Streets that have been drawn stay through an outage.
+  const [hadStreets, setHadStreets] = useState(false);
+  if (online && !hadStreets) setHadStreets(true);
+  const placement = usePinPlacement(editor, { isBlind: isBlank && !hadStreets });
   // With no map or a blank one, the default position is one that the driver has never seen.
   const hasPin = (hasMap && !isBlank) || draft.isPlaced;
   const lookup = useAddressLookup(draft, editor, { enabled: hasMap || hasPin });
