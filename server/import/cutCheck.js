@@ -27,17 +27,26 @@ export function createCutCheck(pbf) {
 
     /** Refuses a file that was cut. `looseNodes` counts the nodes with no tags that no way uses. */
     finish(looseNodes) {
-      const refuse = (sign) => {
-        throw pbf.refuse(`seems cut off: ${sign}. Download it again`);
+      const refuse = (sign, ifWhole) => {
+        const advice = ifWhole
+          ? `Download it again or, if it is whole, ${ifWhole}`
+          : 'Download it again';
+        throw pbf.refuse(`seems cut off: ${sign}. ${advice}`);
       };
       if (hasBareNodes && counts.way === 0) refuse('it has nodes but no ways');
       const loose = looseNodes + looseWays.size;
       if (counts.relation === 0 && loose > MOST_LOOSE) {
-        refuse(`it has no relations, and ${loose} nodes and ways belong to nothing`);
+        refuse(
+          `it has no relations, and ${loose} nodes and ways belong to nothing`,
+          'use one that keeps its relations',
+        );
       }
       // A whole file ends like this on one day in 8,000, and the next day's does not.
       if (endsInFullRelations && looseWays.size > 0) {
-        refuse(`it ends with a full block, and ${looseWays.size} ways belong to no relation`);
+        refuse(
+          `it ends with a full block, and ${looseWays.size} ways belong to no relation`,
+          "take another day's",
+        );
       }
     },
   };

@@ -162,6 +162,7 @@ describe('a failed import changes nothing', () => {
     ['no relations, and 240 nodes and ways', cutAfter(2)],
     ['no relations, and 60 nodes and ways', cutAfter(3)],
     ['ends with a full block', cutAfter(4)],
+    ["if it is whole, take another day's", cutAfter(4)],
     ['is damaged', Buffer.from(whole).fill(7, whole.length - 40, whole.length - 20)],
     ['is damaged', Buffer.concat([whole, Buffer.from('trailing text')])],
     ['zstd compression', withHeader(dataBlock(nodes, 'zstd_data'))],
