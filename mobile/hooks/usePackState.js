@@ -7,7 +7,7 @@ function tilesStateOf({ installed, unfinished, progress, error }) {
   return installed ? 'ready' : 'none';
 }
 
-/** The pack's store, with the spec's `tilesState`: 'none', 'downloading', 'ready' or 'failed'. */
+/** The pack's store, with its `tilesState`: 'none', 'downloading', 'ready' or 'failed'. */
 export function usePackState() {
   const state = useStore(pack.store);
   const { installed, offer, progress } = state;
