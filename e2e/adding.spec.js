@@ -258,13 +258,19 @@ test('any driver adds a photo to a spot, and deletes only their own', async ({
   await addPhoto(author, spot);
   const { phone, page, form } = await start(openPhone);
   await page.goto(`/spot/${spot.id}`);
+  const upload = new Promise((resolve) => page.route('**/photos', resolve));
   await form.pickFiles(await cameraFiles(1));
-  await expect.poll(() => photoCounts(server)).toEqual([2]);
+  const heldUpload = await upload;
 
-  // The carousel has turned to the new photo, so a swipe leads back to the first.
-  await expect(phone.button('Open photo 2 of 2')).toBeInViewport();
+  // The carousel has turned to the new photo. A swipe back outlasts the swap to the server's copy.
+  const newPhoto = phone.button('Open photo 2 of 2');
+  await expect(newPhoto).toBeInViewport({ ratio: 1 });
+  const localUri = await newPhoto.locator('img').getAttribute('src');
   await page.mouse.move(40, 130);
   await page.mouse.down();
+  await page.mouse.move(140, 130, { steps: 5 });
+  await heldUpload.continue();
+  await expect(page.locator(`img[src="${localUri}"]`)).toHaveCount(0);
   await page.mouse.move(340, 130, { steps: 10 });
   await page.mouse.up();
   await phone.button('Open photo 1 of 2').click();

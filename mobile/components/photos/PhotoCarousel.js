@@ -36,7 +36,8 @@ function Slides({ photos, initialIndex, onOpen }) {
     setReached(index);
   }
 
-  function renderSlide({ item, index }) {
+  function renderSlide({ index }) {
+    const photo = photos[index];
     const place = { number: index + 1, total: photos.length };
     return (
       <View style={styles.fill}>
@@ -46,12 +47,12 @@ function Slides({ photos, initialIndex, onOpen }) {
           style={styles.fill}
         >
           <PhotoImage
-            photo={item}
+            photo={photo}
             label={t('adding.photos.photo', place)}
             thumbnailOnly={index !== Math.min(reached, photos.length - 1)}
           />
         </Touchable>
-        <PhotoStatus photo={item} />
+        <PhotoStatus photo={photo} />
         {photos.length > 1 && (
           <Tag tone="strong" title={t('adding.photos.position', place)} style={styles.counter} />
         )}
@@ -62,8 +63,9 @@ function Slides({ photos, initialIndex, onOpen }) {
   return (
     <Carousel
       defaultIndex={initialIndex}
-      data={photos}
-      keyExtractor={({ id }) => id}
+      // Ids, since the carousel undoes a swipe if any item is replaced meanwhile, as a sync does.
+      data={photos.map(({ id }) => id)}
+      keyExtractor={(id) => id}
       renderItem={renderSlide}
       loop={false}
       overscrollEnabled={false}
