@@ -2,7 +2,7 @@ import { storedFiles } from '../server/media/testing/photos.js';
 import { addComment, addPhoto, addSpot } from '../server/testing/actions.js';
 import { newEmail } from '../server/testing/client.js';
 import { expect, test } from './fixtures.js';
-import { answer, field, openProfile, row } from './profileScreen.js';
+import { answer, field, openProfile } from './profileScreen.js';
 
 const PASSWORD = 'мой жёлтый двор у метро, третий подъезд слева';
 
@@ -18,11 +18,11 @@ test('acceptance check 12: Account deletion', async ({ openPhone, server, storag
   await expect(second.text('Room for three cars')).toBeVisible();
   await expect(second.page.locator('img[src^="blob:"]').first()).toBeAttached();
 
-  await row(phone, 'Delete account').click();
+  await phone.row('Delete account').click();
   await expect(phone.text('Kept: your spots')).toBeVisible();
   await answer(phone, 'Cancel');
   await driver.api.get('/me').expect(200);
-  await row(phone, 'Delete account').click();
+  await phone.row('Delete account').click();
   await answer(phone, 'Delete for good');
   await expect(phone.text('Your account has been deleted')).toBeVisible();
   await expect(phone.text('You are browsing as a guest')).toBeVisible();
@@ -51,7 +51,7 @@ test('offline, a deletion fails in words and deletes nothing', async ({ openPhon
   const driver = await server.signIn();
   const phone = await openProfile(openPhone, driver);
   await phone.goOffline();
-  await row(phone, 'Delete account').click();
+  await phone.row('Delete account').click();
   await answer(phone, 'Delete for good');
   await expect(phone.text("Can't reach the server")).toBeVisible();
   await expect(phone.text('Night owl')).toBeVisible();
@@ -88,7 +88,7 @@ test('a new driver gets past slips and a restart, and is asked for a name once',
   await expect(phone.text('Use at least 2 characters')).toBeVisible();
   await phone.button('Later').click();
   await phone.page.reload();
-  await expect(row(phone, /^Driver \d{4}: change name/)).toBeVisible();
+  await expect(phone.row(/^Driver \d{4}: change name/)).toBeVisible();
   await expect(field(phone, 'Display name')).toHaveCount(0);
 });
 
@@ -100,13 +100,13 @@ test('a password is set, used, changed and recovered', async ({ openPhone, serve
   const signInWith = (password) =>
     server.guest.post('/auth/password').send({ email: driver.email, password });
 
-  await row(phone, 'Password').click();
+  await phone.row('Password').click();
   await field(phone, 'New password').fill(PASSWORD);
   await save();
   await expect(phone.text('Password saved')).toBeVisible();
   await driver.api.get('/me').expect(401);
 
-  await row(phone, 'Sign out').click();
+  await phone.row('Sign out').click();
   await answer(phone, 'Sign out');
   await phone.button('Sign in').click();
   await phone.button('Use a password').click();
@@ -118,7 +118,7 @@ test('a password is set, used, changed and recovered', async ({ openPhone, serve
   await field(phone, 'Password').press('Enter');
   await expect(phone.text('Night owl')).toBeVisible();
 
-  await row(phone, 'Password').click();
+  await phone.row('Password').click();
   await field(phone, 'Current password').fill('a slip');
   await field(phone, 'New password').fill('second password');
   await save();
@@ -129,7 +129,7 @@ test('a password is set, used, changed and recovered', async ({ openPhone, serve
   await expect(phone.text('Night owl')).toBeVisible();
   await signInWith('second password').expect(200);
 
-  await row(phone, 'Password').click();
+  await phone.row('Password').click();
   await phone.button('I forgot my password').click();
   await field(phone, 'New password').fill('third password');
   await save();
@@ -145,7 +145,7 @@ test('a deletion that meets a 401 goes through Sign-in and finishes', async ({
   const driver = await server.signIn();
   const phone = await openProfile(openPhone, driver);
   phone.expectFailure(/status of 401/);
-  await row(phone, 'Delete account').click();
+  await phone.row('Delete account').click();
   await driver.api.put('/me/password').send({ password: PASSWORD }).expect(200);
   await answer(phone, 'Delete for good');
 

@@ -95,6 +95,11 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** A row or a count, whose name also holds its value. */
+  row(words) {
+    return this.page.getByRole('button', { name: words });
+  }
+
   tab(name) {
     return this.page.getByRole('tab', { name, exact: true });
   }

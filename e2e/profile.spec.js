@@ -2,16 +2,16 @@ import { DAY_MS } from '../rules/index.js';
 import { addComment, addSpot, postCheck, readSpot } from '../server/testing/actions.js';
 import { MODERATOR_EMAIL } from '../server/testing/client.js';
 import { expect, test } from './fixtures.js';
-import { answer, field, openProfile, row } from './profileScreen.js';
+import { answer, field, openProfile } from './profileScreen.js';
 import { cameraFile } from './spotForm.js';
 
 const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
 
 async function rename(phone, name) {
-  await row(phone, ': change name').click();
+  await phone.row(': change name').click();
   await field(phone, 'Display name').fill(name);
   await phone.button('Save').click();
-  await expect(row(phone, `${name}: change name`)).toBeVisible();
+  await expect(phone.row(`${name}: change name`)).toBeVisible();
 }
 
 test('each count opens its list, and each row its spot', async ({ openPhone, server }) => {
@@ -25,25 +25,21 @@ test('each count opens its list, and each row its spot', async ({ openPhone, ser
   await addComment(driver, foreign, { text: 'Room for three cars' });
   await addComment(driver, foreign, { text: 'Full after seven' });
   const phone = await openProfile(openPhone, driver);
-  await expect(row(phone, 'My spots')).toContainText('2 need a check');
+  await expect(phone.row('My spots')).toContainText('2 need a check');
   await phone.expectAccessible();
 
-  await row(phone, /^3\s*Spots added/).click();
-  await expect(row(phone, / street/)).toContainText([
-    'Disputed street',
-    'Old street',
-    'New street',
-  ]);
+  await phone.row(/^3\s*Spots added/).click();
+  await expect(phone.row(/ street/)).toContainText(['Disputed street', 'Old street', 'New street']);
   await phone.button('Back').click();
 
-  await row(phone, /^1\s*Confirmations/).click();
-  await expect(row(phone, 'Far avenue')).toContainText('Still free');
+  await phone.row(/^1\s*Confirmations/).click();
+  await expect(phone.row('Far avenue')).toContainText('Still free');
   await phone.expectAccessible();
   await phone.button('Back').click();
 
-  await row(phone, /^2\s*Comments/).click();
-  await expect(row(phone, 'Far avenue')).toContainText(['Full after seven', 'Room for three cars']);
-  await row(phone, 'Full after seven').click();
+  await phone.row(/^2\s*Comments/).click();
+  await expect(phone.row('Far avenue')).toContainText(['Full after seven', 'Room for three cars']);
+  await phone.row('Full after seven').click();
   await expect(phone.page).toHaveURL(`/spot/${foreign.id}`);
 });
 
@@ -67,7 +63,7 @@ test('a name and an avatar changed offline survive a restart, and are sent', asy
   await phone.page.reload();
   await expect(phone.text('Early bird')).toBeVisible();
   await expect(phone.page.getByTestId('avatar')).toBeVisible();
-  await expect(row(phone, /^Waiting to send/)).toContainText('2');
+  await expect(phone.row(/^Waiting to send/)).toContainText('2');
 
   const download = phone.page.waitForResponse(/\/avatars\//);
   await phone.goOnline();
@@ -95,13 +91,13 @@ test('signing out warns of unsent work, which waits for its own account', async 
   await addSpot(driver);
   const phone = await openProfile(openPhone, driver);
   const signOut = async () => {
-    await row(phone, 'Sign out').click();
+    await phone.row('Sign out').click();
     await answer(phone, 'Sign out');
     await expect(phone.text('You are browsing as a guest')).toBeVisible();
   };
   await phone.goOffline();
   await rename(phone, 'Early bird');
-  await row(phone, 'Sign out').click();
+  await phone.row('Sign out').click();
   await expect(phone.text('1 change has not been sent')).toBeVisible();
   await answer(phone, 'Cancel');
   await signOut();
@@ -111,36 +107,36 @@ test('signing out warns of unsent work, which waits for its own account', async 
   await phone.button('Sign in').click();
   await phone.completeSignIn(MODERATOR_EMAIL);
   await phone.button('Later').click();
-  await expect(row(phone, /^0\s*Spots added/)).toBeVisible();
-  await expect(row(phone, 'Moderation queue')).toBeVisible();
+  await expect(phone.row(/^0\s*Spots added/)).toBeVisible();
+  await expect(phone.row('Moderation queue')).toBeVisible();
   expect((await driver.api.get('/me')).body.displayName).toBe('Night owl');
 
   await signOut();
   await phone.button('Sign in').click();
   await phone.completeSignIn(driver.email);
   await expect(phone.text('Early bird')).toBeVisible();
-  await expect(row(phone, 'Moderation queue')).toHaveCount(0);
+  await expect(phone.row('Moderation queue')).toHaveCount(0);
   await expect.poll(async () => (await driver.api.get('/me')).body.displayName).toBe('Early bird');
 });
 
 test('a guest sets the navigator and the language, and reads About', async ({ openPhone }) => {
   const phone = await openPhone({ offline: true });
   await phone.tab('Profile').click();
-  await expect(row(phone, 'Offline data')).toBeVisible();
-  await expect(row(phone, 'Delete account')).toHaveCount(0);
-  await row(phone, 'Navigator').click();
+  await expect(phone.row('Offline data')).toBeVisible();
+  await expect(phone.row('Delete account')).toHaveCount(0);
+  await phone.row('Navigator').click();
   await answer(phone, '2GIS');
-  await row(phone, 'Language').click();
+  await phone.row('Language').click();
   await answer(phone, 'Русский');
 
   await phone.page.reload();
 
-  await expect(row(phone, 'Навигатор')).toContainText(/2ГИС|2GIS/);
-  await row(phone, 'О приложении').click();
+  await expect(phone.row('Навигатор')).toContainText(/2ГИС|2GIS/);
+  await phone.row('О приложении').click();
   await expect(phone.text('Нет гарантии, что место бесплатное')).toBeVisible();
   await expect(
     phone.page.getByRole('link', { name: 'Участники OpenStreetMap' }).last(),
   ).toBeVisible();
-  await expect(row(phone, /Версия \d+\.\d+/)).toBeVisible();
+  await expect(phone.row(/Версия \d+\.\d+/)).toBeVisible();
   await phone.expectAccessible();
 });

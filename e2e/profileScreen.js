@@ -3,9 +3,6 @@ import { expect } from '@playwright/test';
 export const field = (phone, name) =>
   phone.page.getByLabel(name, { exact: true }).filter({ visible: true });
 
-/** A row or a count, whose name also holds its value. */
-export const row = (phone, words) => phone.page.getByRole('button', { name: words });
-
 export const answer = (phone, name) =>
   phone.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 

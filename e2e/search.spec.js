@@ -37,7 +37,6 @@ async function search(phone, text, tab = 'Address') {
   await phone.page.getByRole('textbox', { name: 'Search' }).fill(text);
 }
 
-const row = (phone, name) => phone.page.getByRole('button', { name });
 const pin = (phone, { id }) => phone.page.getByTestId(`pin-${id}`).filter({ visible: true });
 
 withAddresses('acceptance check 9: Search', async ({ server, openPhone }) => {
@@ -71,16 +70,16 @@ withAddresses(
     const phone = await openPhone();
 
     await search(phone, 'пер. березовый, д. 6');
-    await expect(row(phone, /Берёзовый переулок, 4А Nearest number/)).toBeVisible();
+    await expect(phone.row(/Берёзовый переулок, 4А Nearest number/)).toBeVisible();
     await phone.expectAccessible();
-    await row(phone, /Nearest number/).click();
+    await phone.row(/Nearest number/).click();
     await expect(pin(phone, spot)).toBeInViewport();
 
     await search(phone, 'м. кленовая');
-    await expect(row(phone, /Кленовая Metro station/)).toBeVisible();
+    await expect(phone.row(/Кленовая Metro station/)).toBeVisible();
 
     await search(phone, 'дальняя 9');
-    await row(phone, /Дальняя улица, 9/).click();
+    await phone.row(/Дальняя улица, 9/).click();
     await expect(phone.button('Add to favourites')).toBeVisible();
     await phone.button('Back').click();
 
@@ -102,10 +101,10 @@ withAddresses(
     await phone.goOffline();
 
     await search(phone, 'ул. дальняя д.9');
-    await expect(row(phone, /Дальняя улица, 9/)).toBeVisible();
+    await expect(phone.row(/Дальняя улица, 9/)).toBeVisible();
     await expect(phone.text('Searching only what is saved')).toBeVisible();
     await search(phone, 'березов');
-    await expect(row(phone, /Берёзовый переулок Street/)).toBeVisible();
+    await expect(phone.row(/Берёзовый переулок Street/)).toBeVisible();
     await search(phone, 'юзао коньк', 'District');
     await phone.button('Коньково').click();
     await expect(phone.text('District borders are approximate')).toBeVisible();
@@ -121,13 +120,13 @@ test('acceptance check 11: Guest action', async ({ server, openPhone }) => {
   await expect(phone.text('Tap the heart on a spot to save it')).toBeVisible();
 
   await search(phone, 'Дальняя');
-  await row(phone, /Дальняя улица, 9/).click();
+  await phone.row(/Дальняя улица, 9/).click();
   await phone.button('Add to favourites').click();
   await phone.completeSignIn(email);
   await expect(phone.button('Remove from favourites')).toBeVisible();
   await phone.button('Back').click();
   await phone.tab('Favourites').click();
-  await expect(row(phone, /Дальняя улица, 9.*not yet confirmed/)).toBeVisible();
+  await expect(phone.row(/Дальняя улица, 9.*not yet confirmed/)).toBeVisible();
   await phone.expectAccessible();
 
   const { api } = await server.signIn(email);

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { NamePrompt } from './components/profile/NamePrompt';
 import { AboutScreen } from './screens/AboutScreen';
 import { FavouritesScreen } from './screens/FavouritesScreen';
-import { press, see } from './testing/forms';
+import { openTab, press, see } from './testing/forms';
 import { navigate, renderApp } from './testing/renderApp';
 
 jest.mock('./components/profile/NamePrompt');
@@ -47,9 +47,9 @@ test('a render error in a screen leads back to the map', async () => {
 test('a render error in one tab leaves the others working', async () => {
   await renderApp();
   breakRendering(FavouritesScreen);
-  fireEvent.press(screen.getByRole('tab', { name: 'Favourites' }));
+  openTab('Favourites');
   await see(CRASHED);
-  fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
+  openTab('Map');
   await expectMap();
 });
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { fill, press } from '../testing/forms';
+import { fill, openTab, press } from '../testing/forms';
 import {
   addDriver,
   addSpot,
@@ -13,8 +13,6 @@ import {
 } from '../testing/renderApp';
 
 const EMPTY = 'Tap the heart on a spot to save it';
-
-const openTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
 
 test('acceptance check 11: Guest action', async () => {
   const spot = addSpot();

@@ -5,12 +5,11 @@ import { Platform } from 'react-native';
 import { showOnMap } from '../stores/map';
 import { gps, resetGps } from '../testing/doubles/location';
 import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
+import { press } from '../testing/forms';
 import { addSpot, navigate, renderApp, restartApp, setOnline } from '../testing/renderApp';
 import { MAP_ZOOMS } from '../utils/mapView';
 
 const OSTANKINO = { lat: 55.81, lon: 37.61 };
-const press = (name, role = 'button') =>
-  act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 

@@ -1,7 +1,7 @@
 import { Refusal } from '@free-parking-map/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { press } from '../testing/forms';
+import { openTab, press } from '../testing/forms';
 import {
   addDriver,
   addSpot,
@@ -14,7 +14,6 @@ import {
 
 const TEXT = 'Buy <b>cheap</b> tyres {{count}}';
 
-const openTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
 const chooseReason = async (reason) =>
   fireEvent(await screen.findByTestId('report-reason'), 'valueChange', reason);
 const addModerator = () => addDriver({ email: 'moderator@example.org' });

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { Image } from 'react-native';
 import { signOut } from '../stores/session';
 import { fileSystem } from '../testing/doubles/fileSystem';
+import { press } from '../testing/forms';
 import {
   addDriver,
+  addPhoto,
   addSpot,
   fakeServer,
   navigate,
@@ -17,20 +18,13 @@ import {
 import { createTileServer } from '../testing/tileServer';
 
 let tiles;
-const press = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-};
 const packIsReady = () => within(screen.getByTestId('pack-card')).findByLabelText('Ready');
-const photoFiles = () => [...fileSystem.files.keys()].filter((uri) => uri.includes('/photos/'));
+const photoFiles = () => fileSystem.urisIn('photos');
 
 function addFavouriteWithPhoto(driver) {
   const author = addDriver();
   const spot = addSpot({}, author);
-  const form = new FormData();
-  form.append('id', randomUUID());
-  form.append('spotId', spot.id);
-  const photo = author.call('POST', '/photos', form);
+  const photo = addPhoto(spot, author);
   driver.call('PUT', `/favorites/${spot.id}`);
   return { spot, photo, author };
 }

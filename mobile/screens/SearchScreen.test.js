@@ -1,14 +1,13 @@
 import { districtBox, isInBox, Refusal } from '@free-parking-map/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mapView } from '../testing/doubles/maps';
-import { press } from '../testing/forms';
+import { openTab, press } from '../testing/forms';
 import { addSpot, fakeServer, navigate, renderApp, setOnline, sync } from '../testing/renderApp';
 import { MAP_ZOOMS } from '../utils/mapView';
 
 const HOUSE = { address: 'улица Усачёва, 9', lat: 55.7283, lon: 37.5724, match: 'nearest' };
 const MARKUP = `<b>Лесная</b> &amp; '); DROP TABLE spots; -- {{count}} $t(common.back)`;
 
-const openTab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
 const type = (text) => fireEvent.changeText(screen.getByPlaceholderText(/Street|District/), text);
 
 async function openSearch(options) {

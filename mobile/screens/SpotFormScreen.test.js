@@ -25,7 +25,6 @@ const CAMERA_IMAGE = { width: 4032, height: 3024 };
 const field = (name) => screen.getByLabelText(name);
 const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
-const outbox = () => [...fileSystem.files.keys()].filter((uri) => uri.includes('/outbox/'));
 
 function deferred() {
   const handle = {};
@@ -351,14 +350,14 @@ describe('a draft', () => {
     await reachDetails();
     await addPhotos(2);
     await press('Remove photo 1');
-    expect(outbox()).toHaveLength(1);
+    expect(fileSystem.urisIn('outbox')).toHaveLength(1);
     act(() => navigationRef.goBack());
     await screen.findByText('Add spot · 1 of 2');
     act(() => navigationRef.goBack());
     await press('Discard');
     await openForm();
     expect(field('Address')).toHaveDisplayValue('');
-    expect(outbox()).toEqual([]);
+    expect(fileSystem.urisIn('outbox')).toEqual([]);
   });
 
   test('is erased with its account', async () => {
@@ -366,6 +365,6 @@ describe('a draft', () => {
     await reachDetails();
     await addPhotos(1);
     await act(() => offline.forgetAccount());
-    expect(outbox()).toEqual([]);
+    expect(fileSystem.urisIn('outbox')).toEqual([]);
   });
 });

@@ -22,7 +22,7 @@ const PNG = [...Buffer.from('89504e470d0a1a0a0000000049454e44ae426082', 'hex')];
 
 /** New for each test. A test may replace any of its `routes`, such as 'GET /reverse'. */
 export const fakeServer = { codeFor: () => FAKE_CODE };
-export const { addDriver, addSpot } = seedingFor(() => fakeServer);
+export const { addDriver, addSpot, addPhoto } = seedingFor(() => fakeServer);
 
 let isOnline;
 let view;

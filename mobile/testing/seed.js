@@ -36,5 +36,12 @@ export function seedingFor(current) {
     });
   }
 
-  return { addDriver, addSpot };
+  function addPhoto(spot, driver) {
+    const form = new FormData();
+    form.append('id', randomUUID());
+    form.append('spotId', spot.id);
+    return driver.call('POST', '/photos', form);
+  }
+
+  return { addDriver, addSpot, addPhoto };
 }

@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SetupError } from '../config.js';
 import { addSpot, syncFrom } from '../testing/actions.js';
 import { newSpot } from '../testing/client.js';
+import { untilSomeoneWaits } from '../testing/locks.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { startTestServer } from '../testing/testServer.js';
 import { connectPostgres, POOL_SIZE } from './postgres.js';
@@ -14,12 +14,6 @@ afterAll(() => server.close());
 const IDLE_LIMIT = "SELECT current_setting('idle_in_transaction_session_timeout') AS value";
 const times = (count, call) => Promise.all(Array.from({ length: count }, call));
 
-async function untilSomeoneWaits() {
-  const sql = `SELECT FROM pg_stat_activity
-               WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  while ((await db.query(sql)).length === 0) await sleep(10);
-}
-
 test('a server that freezes in the middle of a write holds up no other for long', async () => {
   const { dataDir, databaseUrl } = server.services.config;
   frozen = await startServerProcess({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl });
@@ -31,7 +25,7 @@ test('a server that freezes in the middle of a write holds up no other for long'
     await tx.allowPauses();
     await tx.query('SELECT FROM feed FOR UPDATE');
     answer = Promise.resolve(stuck.api.post('/spots').send(spot));
-    await untilSomeoneWaits();
+    await untilSomeoneWaits(db);
     process.kill(frozen.pid, 'SIGSTOP');
   });
 
@@ -94,7 +88,7 @@ describe('a shared read', () => {
     const { earlier, later } = await db.transaction(async (tx) => {
       await tx.query('SELECT pg_advisory_xact_lock(1)');
       const first = read();
-      await untilSomeoneWaits();
+      await untilSomeoneWaits(db);
       await db.query('UPDATE marks SET mark = 2');
       return { earlier: first, later: read() };
     });

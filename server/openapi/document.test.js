@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-test('docs/openapi.json is current; `node scripts/writeOpenApi.js` renews it', () => {
+test('docs/openapi.json is current; `npm run openapi` renews it', () => {
   expect(JSON.parse(text)).toEqual(describeApi(routes));
 });
 

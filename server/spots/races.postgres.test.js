@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { readConfig } from '../config.js';
 import { openDatabase } from '../db/index.js';
 import { createLog } from '../log.js';
@@ -18,6 +17,7 @@ import {
   syncFrom,
 } from '../testing/actions.js';
 import { clientFor, MODERATOR_EMAIL, newSpot } from '../testing/client.js';
+import { untilSomeoneWaits } from '../testing/locks.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { createTestStorage } from '../testing/storage.js';
 import { publishSpots } from './publish.js';
@@ -110,11 +110,6 @@ test('parallel writes to one spot are all counted', async () => {
 describe('a transaction that commits late', () => {
   const rename = (tx, { id }) =>
     tx.query("UPDATE spots SET address = 'Поздно' WHERE id = $1", [id]);
-  const isAnyoneWaiting = async () =>
-    (
-      await db.query(`SELECT FROM pg_stat_activity
-                      WHERE datname = current_database() AND wait_event_type = 'Lock'`)
-    ).length > 0;
 
   test('is found after a cursor that passed the time when it began', async () => {
     const late = await addSpot(drivers[0]);
@@ -136,7 +131,7 @@ describe('a transaction that commits late', () => {
       await rename(tx, late);
       await publishSpots(tx, [late.id], Date.now());
       const started = addSpot(drivers[1]);
-      while (!(await isAnyoneWaiting())) await sleep(10);
+      await untilSomeoneWaits(db);
       return { ...(await syncFrom(guest)), adding: started };
     });
     const next = await adding;

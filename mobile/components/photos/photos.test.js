@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { navigationRef } from '../../navigation/navigationRef';
 import { showOnMap } from '../../stores/map';
@@ -10,6 +9,7 @@ import { picker } from '../../testing/doubles/imagePicker';
 import { press, see } from '../../testing/forms';
 import {
   addDriver,
+  addPhoto,
   addSpot,
   fakeServer,
   navigate,
@@ -26,7 +26,6 @@ let driver;
 let spot;
 
 const openSpot = () => navigate('SpotDetail', { spotId: spot.id });
-const outbox = () => [...fileSystem.files.keys()].filter((uri) => uri.includes('/outbox/'));
 
 beforeEach(() => {
   driver = addDriver();
@@ -125,7 +124,9 @@ describe('adding to a spot', () => {
     await choose([IMAGE, IMAGE]);
     await see(/the phone is out of space/);
     await sync();
-    await waitFor(() => expect([fakeServer.db.photos.length, outbox().length]).toEqual([1, 0]));
+    await waitFor(() =>
+      expect([fakeServer.db.photos.length, fileSystem.urisIn('outbox').length]).toEqual([1, 0]),
+    );
   });
 });
 
@@ -138,12 +139,7 @@ describe('the carousel', () => {
     });
 
   beforeEach(async () => {
-    photos = [1, 2].map(() => {
-      const form = new FormData();
-      form.append('id', randomUUID());
-      form.append('spotId', spot.id);
-      return driver.call('POST', '/photos', form);
-    });
+    photos = [addPhoto(spot, driver), addPhoto(spot, driver)];
     await renderApp();
   });
 

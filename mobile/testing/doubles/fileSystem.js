@@ -21,6 +21,8 @@ export const fileSystem = {
     return CACHE + name;
   },
 
+  urisIn: (folder) => [...fileSystem.files.keys()].filter((uri) => uri.includes(`/${folder}/`)),
+
   purgeCache: () => removeTree(CACHE),
 
   /** What an update of the app does on iOS. */
