@@ -3,10 +3,19 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { showOnMap } from '../stores/map';
+import { hideToast, showToast } from '../stores/toast';
 import { gps, resetGps } from '../testing/doubles/location';
 import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
 import { press } from '../testing/forms';
-import { addSpot, navigate, renderApp, restartApp, setOnline } from '../testing/renderApp';
+import {
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '../testing/renderApp';
+import { createTileServer } from '../testing/tileServer';
 import { MAP_ZOOMS } from '../utils/mapView';
 
 const OSTANKINO = { lat: 55.81, lon: 37.61 };
@@ -107,6 +116,21 @@ test('offline with no pack, the badge says so and leads to Offline data', async 
   await setOnline(false);
   await press(/^Offline · no map downloaded · synced just now/);
   expect(screen.getByText('Not downloaded')).toBeTruthy();
+});
+
+test('the download offer neither comes nor goes beneath a toast, which it would move', async () => {
+  const offer = () => screen.queryByRole('button', { name: 'Download' });
+  const showReminder = () => act(() => showToast('A reminder', { durationMs: 60_000 }));
+  fakeServer.routes['GET /tiles/pack.json'] = () => createTileServer().get('/tiles/pack.json');
+  await renderApp({ online: false });
+  showReminder();
+  await setOnline(true);
+  await screen.findByText('Synced just now');
+  expect(offer()).toBeNull();
+  act(hideToast);
+  expect(offer()).toBeOnTheScreen();
+  showReminder();
+  expect(offer()).toBeOnTheScreen();
 });
 
 test('the map zooms as far on both platforms', async () => {

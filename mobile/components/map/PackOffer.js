@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
@@ -5,7 +6,7 @@ import { usePackState } from '../../hooks/usePackState';
 import { useSyncState } from '../../hooks/useSyncState';
 import { useMapStore } from '../../stores/map';
 import { downloadOfflineData } from '../../stores/pack';
-import { showError } from '../../stores/toast';
+import { showError, useToast } from '../../stores/toast';
 import { formatBytes } from '../../utils/format';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -19,7 +20,13 @@ export function PackOffer() {
   const { offer, tilesState } = usePackState();
   const { lastSyncedAt } = useSyncState();
   const { online } = useConnection();
-  if (isAnswered || !online || !lastSyncedAt || !offer || tilesState !== 'none') return null;
+  const hasToast = useToast((state) => Boolean(state.toast));
+  const [wasShown, setWasShown] = useState(false);
+  const isDue = !isAnswered && online && lastSyncedAt && offer && tilesState === 'none';
+  // It comes whenever the server answers, and would push a toast's button from under the finger.
+  const isShown = Boolean(isDue) && (wasShown || !hasToast);
+  if (isShown !== wasShown) setWasShown(isShown);
+  if (!isShown) return null;
   return (
     <Card floating>
       <View>
