@@ -1,5 +1,6 @@
 import { Refusal } from '@free-parking-map/rules';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { tokenStore } from '../device/token';
 import { keychain } from '../testing/doubles/secureStore';
 import { fieldOf, fill, press, see } from '../testing/forms';
 import { addDriver, fakeServer, navigate, renderApp, restartApp } from '../testing/renderApp';
@@ -44,6 +45,17 @@ test('a pasted code signs in after a restart, with the device that asked for it'
   expect(asked()).toEqual([{ email: EMAIL, language: 'en', deviceId: expect.any(String) }]);
   expect(tried()).toMatchObject([{ email: EMAIL, deviceId: asked()[0].deviceId }]);
   expect([...keychain.entries.values()]).toEqual([...fakeServer.db.tokens.keys()]);
+});
+
+test('a code that was used is not asked for again, even if the app is killed at once', async () => {
+  await askForCode();
+  const storing = jest.spyOn(tokenStore, 'write').mockReturnValueOnce(new Promise(() => {}));
+  await fill(CODE, fakeServer.codeFor(EMAIL));
+  await waitFor(() => expect(storing).toHaveBeenCalled());
+  await restartApp();
+  await openSignIn();
+  expect(screen.queryByLabelText(CODE)).toBeNull();
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
 });
 
 test('a wrong code is tried once, and a new one is offered after a minute', async () => {

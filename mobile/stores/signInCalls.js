@@ -31,8 +31,8 @@ export async function requestCode(email) {
 
 async function signInThrough(path, email, proof) {
   const { token } = await api.post(path, { ...callerFor(email), ...proof });
-  await signIn(token);
   forgetSentCode();
+  await signIn(token);
 }
 
 export const signInWithCode = (email, code) => signInThrough('/auth/verify', email, { code });
