@@ -1,13 +1,11 @@
 // The offline map. Each version has a folder of its own, and the stored record moves to it only
 // once every file is there, so the pack in use survives whatever happens to an update.
 import { createStore } from 'zustand/vanilla';
-import { parseOrNull } from '../records';
 import { fetchManifest, MAX_PLACES, tilesAroundPlaces, tilesOfManifest } from './manifest';
 import { downloadNames, keepOnlyNames, readNames } from './names';
+import { NO_RECORD, readRecord, removeRecord, writeRecord } from './record';
 import { downloadTiles, keepOnlyPacks, packDir, PACKS_DIR, tilePath } from './tileFiles';
 
-const RECORD_KEY = 'pack:record';
-const NO_RECORD = { installed: null, unfinished: null };
 const TILES_PER_REPORT = 10;
 
 const placeName = ({ lat, lon }) => `${lat},${lon}`;
@@ -46,8 +44,7 @@ export function createPack(device) {
   }
 
   async function saveRecord(changes) {
-    const { installed, unfinished } = { ...getState(), ...changes };
-    await storage.set(RECORD_KEY, JSON.stringify({ installed, unfinished }));
+    await writeRecord(storage, { ...getState(), ...changes });
     setState(changes);
   }
 
@@ -112,7 +109,7 @@ export function createPack(device) {
     async open() {
       stopJobs();
       await lastJob;
-      const record = { ...NO_RECORD, ...parseOrNull(await storage.get(RECORD_KEY)) };
+      const record = await readRecord(storage);
       const { version, firstTile } = record.installed ?? {};
       // A restored backup may bring the record without the files.
       const isThere = firstTile && (await files.exists(tilePath(packDir(version), firstTile)));
@@ -186,7 +183,7 @@ export function createPack(device) {
     clear() {
       stopJobs();
       return enqueue(async () => {
-        await storage.remove([RECORD_KEY]);
+        await removeRecord(storage);
         setState({ ...NO_RECORD, error: null });
         await files.remove(PACKS_DIR);
         await keepOnlyNames(storage);

@@ -55,6 +55,20 @@ test("a pack is stored in the native layer's layout, and survives the documents 
   expect(await pack.readNames('first')).toEqual(server.names);
 });
 
+test('a pack names its format, and one of another format is downloaded again', async () => {
+  await download();
+  const record = JSON.parse(await storage.get('pack:record'));
+  expect(record.format).toBe(1);
+
+  await storage.set('pack:record', JSON.stringify({ ...record, format: 2 }));
+  await startApp();
+  expect(state().installed).toBeNull();
+
+  await download();
+  await startApp();
+  expect(state().installed).toMatchObject({ version: 'first', tileCount: 31 });
+});
+
 const FAULTS = [
   ['a cut-off tile', 'bad_answer', () => ({ status: 200, bytes: tileBytes('x').subarray(0, 30) })],
   ['a broken connection', 'network', () => ({ status: 200, bytes: [1], cutOff: true })],
