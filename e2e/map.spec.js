@@ -73,19 +73,23 @@ test('a cluster zooms in, a pin opens its preview, and the view and filters are 
 
   await phone.button('2 spots, 1 disputed').click();
   await expect(pinOf(phone, street)).toHaveAccessibleName(/^Street, disputed/);
-  await pinOf(phone, yard).click();
-  await expect(page.getByTestId('spot-preview').getByText('Двор у арки')).toBeInViewport();
-  await phone.expectAccessible();
-  await phone.button('Close').click();
-  await expect(page.getByTestId('spot-preview')).toBeHidden();
+  const place = await pinOf(phone, street).boundingBox();
 
   await page.getByRole('checkbox', { name: 'Confirmed only' }).click();
   await expect(pinOf(phone, street)).toBeHidden();
   await page.reload();
   await expect(page.getByRole('checkbox', { name: 'Confirmed only' })).toBeChecked();
   await page.getByRole('checkbox', { name: 'All' }).click();
-  await expect(pinOf(phone, street)).toBeAttached();
+  await expect(pinOf(phone, street)).toBeInViewport();
+  expect(await pinOf(phone, street).boundingBox()).toEqual(place);
   await expect(phone.button('Not now')).toBeHidden();
+
+  // Last, since the preview moves the map and takes the other pin out of view.
+  await pinOf(phone, yard).click();
+  await expect(page.getByTestId('spot-preview').getByText('Двор у арки')).toBeInViewport();
+  await phone.expectAccessible();
+  await phone.button('Close').click();
+  await expect(page.getByTestId('spot-preview')).toBeHidden();
 });
 
 test('spots at one point open as a list', async ({ openPhone, server }) => {
