@@ -1,4 +1,10 @@
-import { addComment, addSpot, postReport, signInMany } from '../server/testing/actions.js';
+import {
+  addComment,
+  addPhoto,
+  addSpot,
+  postReport,
+  signInMany,
+} from '../server/testing/actions.js';
 import { expect, test } from './fixtures.js';
 import { leaveAndReturn, openSpot } from './spotDetail.js';
 
@@ -40,4 +46,25 @@ test('an author sees their hidden spot and comment under review', async ({ serve
   await expect(phone.text('Under review')).toHaveCount(2);
   await expect(phone.page.getByTestId('comment')).toHaveText(/Under review.*Есть места/);
   await phone.expectAccessible();
+});
+
+test('the photo gallery is a dialog from its first frame', async ({ server, openPhone }) => {
+  const author = await server.signIn();
+  const spot = await addSpot(author);
+  await addPhoto(author, spot);
+  const phone = await openPhone();
+  const { page } = phone;
+  await openSpot(phone, spot);
+  await page.addStyleTag({ content: '* { animation-play-state: paused !important }' });
+
+  const opener = phone.button('Open photo 1 of 1');
+  await opener.click();
+  const gallery = page.getByRole('dialog', { name: 'Photos' });
+  await expect(phone.button('Report photo')).toBeVisible();
+  await phone.expectAccessible();
+  await expect(gallery.locator(':focus')).toHaveCount(1);
+
+  await page.keyboard.press('Escape');
+  await expect(phone.button('Report photo')).toBeHidden();
+  await expect(opener).toBeFocused();
 });

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import Gallery from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../../stores/session';
@@ -9,6 +9,9 @@ import { colors, radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { PhotoImage } from './PhotoImage';
+
+// On the web a Modal has no dialog role, focus trap or Escape key until its animation ends.
+const OPENING = Platform.OS === 'web' ? 'none' : 'fade';
 
 function ZoomablePhoto({ item, index, setImageDimensions }) {
   const { t } = useTranslation();
@@ -46,7 +49,7 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
 
   return (
     <Modal
-      animationType="fade"
+      animationType={OPENING}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t('adding.photos.title')}
