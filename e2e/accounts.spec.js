@@ -13,7 +13,7 @@ test('acceptance check 12: Account deletion', async ({ openPhone, server, storag
   await addPhoto(driver, spot);
   const phone = await openProfile(openPhone, driver);
   const second = await openPhone();
-  await second.page.goto(`/spot/${spot.id}`);
+  await second.open(`/spot/${spot.id}`);
   await expect(second.text('Added by Night owl')).toBeVisible();
   await expect(second.text('Room for three cars')).toBeVisible();
   await expect(second.page.locator('img[src^="blob:"]').first()).toBeAttached();
@@ -27,8 +27,8 @@ test('acceptance check 12: Account deletion', async ({ openPhone, server, storag
   await expect(phone.text('Your account has been deleted')).toBeVisible();
   await expect(phone.text('You are browsing as a guest')).toBeVisible();
 
-  await second.page.reload();
-  await phone.page.goto(`/spot/${spot.id}`);
+  await second.restart();
+  await phone.open(`/spot/${spot.id}`);
   for (const device of [second, phone]) {
     await expect(device.text('Added by Former driver')).toBeVisible();
     await expect(device.text(spot.address)).toBeVisible();
@@ -43,7 +43,7 @@ test("the driver's other phone forgets a deleted account", async ({ openPhone, s
   const phone = await openProfile(openPhone, driver);
   phone.expectFailure(/status of 401/);
   await driver.api.delete('/me').expect(204);
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.text('You are browsing as a guest')).toBeVisible();
 });
 
@@ -76,7 +76,7 @@ test('a new driver gets past slips and a restart, and is asked for a name once',
   const code = await server.readCode(email);
   await expect(phone.text(/a new code in \d+ s/)).toBeVisible();
 
-  await phone.page.reload();
+  await phone.restart();
   await field(phone, 'Code from the e-mail').fill(code === '000000' ? '000001' : '000000');
   await expect(phone.text('This code is wrong')).toBeVisible();
   await phone.expectAccessible();
@@ -87,7 +87,7 @@ test('a new driver gets past slips and a restart, and is asked for a name once',
   await phone.button('Save').click();
   await expect(phone.text('Use at least 2 characters')).toBeVisible();
   await phone.button('Later').click();
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.row(/^Driver \d{4}: change name/)).toBeVisible();
   await expect(field(phone, 'Display name')).toHaveCount(0);
 });

@@ -116,7 +116,7 @@ test('five photos added offline survive a reload and arrive once', async ({
   openPhone,
   server,
 }) => {
-  const { phone, page, form } = await start(openPhone);
+  const { phone, form } = await start(openPhone);
   await phone.goOffline();
   await form.open();
   await expect(phone.text('No connection: type the nearest street and house')).toBeVisible();
@@ -128,7 +128,7 @@ test('five photos added offline survive a reload and arrive once', async ({
   await form.save();
   await expect(phone.text('pending').first()).toBeVisible();
 
-  await page.reload();
+  await phone.killAndRestart();
   await expect(
     phone.button('Open photo 1 of 5').getByRole('img', { name: 'Photo 1' }).first(),
   ).toBeAttached();
@@ -136,7 +136,7 @@ test('five photos added offline survive a reload and arrive once', async ({
   await phone.goOnline();
   await expect.poll(() => photoCounts(server)).toEqual([5]);
   await expect(phone.text('pending', { exact: true })).toHaveCount(0);
-  await page.reload();
+  await phone.restart();
   await expect(phone.button('Open photo 1 of 5')).toBeVisible();
   expect(await photoCounts(server)).toEqual([5]);
 });
@@ -168,7 +168,7 @@ test('a draft survives a restart, and leaving asks first', async ({ openPhone })
   await phone.button('Close').click();
   await phone.button('Keep editing').click();
 
-  await page.goto('/');
+  await phone.open('/');
   await phone.button('Resume').click();
   await expect(form.description).toHaveValue('Без шлагбаума');
   await expect(form.kind('Courtyard')).toBeChecked();
@@ -215,8 +215,8 @@ test('a pending spot can be edited, and another deleted', async ({ openPhone, se
 test('a move that drops confirmations warns first', async ({ openPhone, server }) => {
   const spot = await addSpot(await server.signIn(EMAIL), PLACE);
   await postCheck(await server.signIn(), spot).expect(201);
-  const { phone, page, form } = await start(openPhone);
-  await page.goto(`/spot/${spot.id}`);
+  const { phone, form } = await start(openPhone);
+  await phone.open(`/spot/${spot.id}`);
   await openEditor(phone);
   await form.place(northOf(PLACE, 60));
   await expect(phone.text('Moving the pin this far drops confirmations')).toBeVisible();
@@ -257,7 +257,7 @@ test('any driver adds a photo to a spot, and deletes only their own', async ({
   const spot = await addSpot(author, PLACE);
   await addPhoto(author, spot);
   const { phone, page, form } = await start(openPhone);
-  await page.goto(`/spot/${spot.id}`);
+  await phone.open(`/spot/${spot.id}`);
   const upload = new Promise((resolve) => page.route('**/photos', resolve));
   await form.pickFiles(await cameraFiles(1));
   const heldUpload = await upload;

@@ -65,10 +65,10 @@ test('acceptance check 6: Check limit', async ({ server, openPhone }) => {
   await expectLimited(phone);
   await phone.expectAccessible();
 
-  await phone.page.reload();
+  await phone.killAndRestart();
   await expectLimited(phone);
   await serverSpot(server, spot).toMatchObject({ confirmFree: 1 });
-  await phone.page.reload();
+  await phone.restart();
   await expectLimited(phone);
 
   const secondDevice = await openPhone({ email });
@@ -172,7 +172,7 @@ test('Navigate remembers the choice, and the return asks once', async ({ server,
   await phone.button('Navigate').click();
   await expect.poll(() => links).toEqual([links[0], links[0]]);
   // The phone ended the app while the navigator was in front.
-  await phone.page.goto('/');
+  await phone.open('/');
   await card.getByRole('button', { name: FREE }).click();
   await serverSpot(server, spot).toMatchObject({ confirmFree: 1 });
   await expect(card).toBeHidden();

@@ -65,7 +65,7 @@ for (const { role, language, width } of PHONES) {
       if (connection === 'offline') await phone.goOffline();
       for (const [name, link] of Object.entries(links)) {
         await test.step(`${name}, ${connection}`, async () => {
-          await phone.page.goto(link);
+          await phone.open(link);
           await expectSound(phone);
           if (!process.env.SCREENSHOTS) return;
           const file = `${[role, language, width, connection, name].join('_')}.png`;

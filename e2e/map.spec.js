@@ -47,7 +47,7 @@ test('acceptance check 8: Offline read', async ({ openPhone, server }) => {
 
   phone.expectFailure(/ERR_(CONNECTION|EMPTY_RESPONSE|FAILED)/);
   await server.stop('SIGKILL');
-  await page.goto('/');
+  await phone.open('/');
   await expect(phone.text(/^Offline · synced/)).toBeVisible();
   await expect(packTiles(phone).first()).toBeVisible();
   await expect(pinOf(phone, favourite)).toBeVisible();
@@ -77,7 +77,7 @@ test('a cluster zooms in, a pin opens its preview, and the view and filters are 
 
   await page.getByRole('checkbox', { name: 'Confirmed only' }).click();
   await expect(pinOf(phone, street)).toBeHidden();
-  await page.reload();
+  await phone.restart();
   await expect(page.getByRole('checkbox', { name: 'Confirmed only' })).toBeChecked();
   await page.getByRole('checkbox', { name: 'All' }).click();
   await expect(pinOf(phone, street)).toBeInViewport();
@@ -144,7 +144,7 @@ for (const [status, source] of [
       await route.fulfill({ contentType: 'text/javascript', body: withSettings });
     });
     const probe = page.waitForResponse(/\/mapbox\/tiles\/256\/.*access_token=pk.test/);
-    await page.reload();
+    await phone.restart();
     await probe;
     await expect(
       page

@@ -32,7 +32,7 @@ test('acceptance check 10: Reports', async ({ server, openPhone }) => {
 
   for (const count of [1, 2, 3]) {
     const reporter = await openPhone({ email: newEmail() });
-    await reporter.page.goto(`/spot/${spot.id}`);
+    await reporter.open(`/spot/${spot.id}`);
     await expect(reporter.text(RUDE)).toBeVisible();
     await reporter.button('Comment actions').click();
     await reporter.button('Report comment').click();
@@ -43,12 +43,12 @@ test('acceptance check 10: Reports', async ({ server, openPhone }) => {
   }
 
   const guest = await openPhone();
-  await guest.page.goto(`/spot/${spot.id}`);
+  await guest.open(`/spot/${spot.id}`);
   await expect(guest.text('No comments yet')).toBeVisible();
   await expect(guest.text(RUDE)).toHaveCount(0);
 
   const authorsPhone = await openPhone({ email: author.email });
-  await authorsPhone.page.goto(`/spot/${spot.id}`);
+  await authorsPhone.open(`/spot/${spot.id}`);
   await expect(authorsPhone.page.getByTestId('comment')).toContainText('Under review');
 
   const moderator = await openQueue(openPhone);
@@ -60,7 +60,7 @@ test('acceptance check 10: Reports', async ({ server, openPhone }) => {
 
   await moderator.button('Dismiss').click();
   await expect(moderator.text('No open reports')).toBeVisible();
-  await guest.page.reload();
+  await guest.restart();
   await expect(guest.text(RUDE)).toBeVisible();
 });
 
@@ -74,7 +74,7 @@ test('a moderator hides a photo, still sees it, and restores it', async ({ serve
   await expect(phone.text('No open reports')).toBeVisible();
   expect((await readSpot(server.guest, spot)).photos).toEqual([]);
 
-  await phone.page.reload();
+  await phone.restart();
   await phone.tab('Hidden').click();
   await expect(phone.page.getByAltText('Reported photo')).toHaveJSProperty('naturalWidth', 64);
   await phone.button('Restore').click();
@@ -90,7 +90,7 @@ test('a third report, sent from offline with a dispute, hides the spot and keeps
   const spot = await addSpot(author);
   for (const reporter of reporters) await postReport(reporter, 'spot', spot).expect(201);
   const phone = await openPhone({ email: newEmail() });
-  await phone.page.goto(`/spot/${spot.id}`);
+  await phone.open(`/spot/${spot.id}`);
   await phone.button('More actions').click();
   await phone.goOffline();
   await phone.button('Report spot').click();
@@ -117,6 +117,6 @@ test('a third report, sent from offline with a dispute, hides the spot and keeps
 
 test('the queue is closed to a driver', async ({ openPhone }) => {
   const phone = await openPhone({ email: newEmail() });
-  await phone.page.goto('/moderation-queue');
+  await phone.open('/moderation-queue');
   await expect(phone.text('Only moderators can open the queue')).toBeVisible();
 });

@@ -46,6 +46,36 @@ export class Phone {
     if (email) await this.signIn(email);
   }
 
+  /** Starts the app afresh at a link, once the writes that it has begun are on the disk. */
+  async open(link) {
+    await this.#finishWrites();
+    await this.page.goto(link);
+  }
+
+  /** Like `open`, on the screen in view. */
+  async restart() {
+    await this.#finishWrites();
+    await this.killAndRestart();
+  }
+
+  /** Waits for no write, since work that shows as pending must be on the disk already. */
+  async killAndRestart() {
+    await this.page.reload();
+  }
+
+  /** IndexedDB answers a read only after every earlier write. */
+  #finishWrites() {
+    return this.page.evaluate(async () => {
+      const resultOf = (request) =>
+        new Promise((resolve, reject) => {
+          request.onsuccess = () => resolve(request.result);
+          request.onerror = () => reject(request.error);
+        });
+      const database = await resultOf(indexedDB.open('free-parking-map'));
+      await resultOf(database.transaction('values').objectStore('values').count());
+    });
+  }
+
   #screenRequest(route) {
     const request = route.request();
     const url = new URL(request.url());
@@ -119,7 +149,7 @@ export class Phone {
 
   /** Signs in, and ends on the Map. */
   async signIn(email) {
-    await this.page.goto('/sign-in');
+    await this.open('/sign-in');
     await this.completeSignIn(email);
   }
 

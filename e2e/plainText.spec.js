@@ -19,7 +19,7 @@ test('markup and SQL typed into any field stay plain text', async ({ server, ope
   test.slow();
   const email = newEmail();
   const author = await openPhone();
-  await author.page.goto('/sign-in');
+  await author.open('/sign-in');
   await field(author, 'E-mail').fill(hostile('E-mail'));
   await author.button('Send me a code').click();
   await expectPlain(author, 'Type the whole address');
@@ -80,6 +80,6 @@ test('markup and SQL typed into any field stay plain text', async ({ server, ope
   await expect
     .poll(async () => (await api.get('/moderation/reports')).body.reports)
     .toHaveLength(1);
-  await reader.page.goto('/moderation-queue');
+  await reader.open('/moderation-queue');
   await expectPlain(reader, hostile('Report'), hostile('Address'), hostile('Description'), NAME);
 });

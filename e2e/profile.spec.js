@@ -60,7 +60,7 @@ test('a name and an avatar changed offline survive a restart, and are sent', asy
   await phone.button('Choose from gallery').click();
   await (await chooser).setFiles(await cameraFile(1));
   await expect(phone.page.getByTestId('avatar')).toBeVisible();
-  await phone.page.reload();
+  await phone.killAndRestart();
   await expect(phone.text('Early bird')).toBeVisible();
   await expect(phone.page.getByTestId('avatar')).toBeVisible();
   await expect(phone.row(/^Waiting to send/)).toContainText('2');
@@ -73,7 +73,7 @@ test('a name and an avatar changed offline survive a restart, and are sent', asy
   expect((await readSpot(server.guest, spot)).authorName).toBe('Early bird');
   await expect(phone.page.getByTestId('avatar')).toBeVisible();
   await phone.goOffline();
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.page.getByTestId('avatar')).toBeVisible();
 
   await phone.goOnline();
@@ -129,7 +129,7 @@ test('a guest sets the navigator and the language, and reads About', async ({ op
   await phone.row('Language').click();
   await answer(phone, 'Русский');
 
-  await phone.page.reload();
+  await phone.restart();
 
   await expect(phone.row('Навигатор')).toContainText(/2ГИС|2GIS/);
   await phone.row('О приложении').click();

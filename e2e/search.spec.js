@@ -93,7 +93,7 @@ withAddresses(
   async ({ server, openPhone }) => {
     await addSpots(server, [FAR_AWAY]);
     const phone = await openPhone();
-    await phone.page.goto('/offline-data');
+    await phone.open('/offline-data');
     await phone.button('Download / Update').click();
     await phone.button('Download anyway').click();
     await expect(phone.text(/^Downloaded/)).toBeVisible({ timeout: 60_000 });

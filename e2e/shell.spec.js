@@ -6,6 +6,6 @@ test('the disclaimer is shown once, in the language of the device', async ({ ope
   await phone.expectAccessible();
   await phone.button('Понятно').click();
   await expect(phone.tab('Карта')).toBeVisible();
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.tab('Карта')).toHaveAttribute('aria-selected', 'true');
 });

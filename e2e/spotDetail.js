@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 export async function openSpot(phone, spot) {
-  await phone.page.goto(`/spot/${spot.id}`);
+  await phone.open(`/spot/${spot.id}`);
   await expect(phone.page.getByTestId('trust-card')).toBeVisible();
 }
 

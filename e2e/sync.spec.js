@@ -19,14 +19,14 @@ test.beforeEach(async ({ server, openPhone }) => {
   author = await server.signIn();
   spot = await addSpot(author);
   phone = await openPhone({ email: newEmail() });
-  await phone.page.goto(`/spot/${spot.id}`);
+  await phone.open(`/spot/${spot.id}`);
   await expect(phone.text(spot.address)).toBeVisible();
   await phone.goOffline();
 });
 
 test('acceptance check 7: Offline queue', async () => {
   await writeComment(phone.page, 'Room for three cars');
-  await phone.page.reload();
+  await phone.killAndRestart();
   await expect(phone.page.getByTestId('comment')).toContainText('pending');
   expect(await textsOnServer()).toEqual([]);
 
