@@ -18,6 +18,7 @@ import { ToastHost } from './components/ui/ToastHost';
 import { UnfinishedWork } from './components/UnfinishedWork';
 import { AppNavigator } from './navigation/AppNavigator';
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
+import { forgetQueuedDrafts } from './stores/commentDrafts';
 import { startPack } from './stores/pack';
 import { loadPersistedStores } from './stores/persistedStore';
 import { queryClient } from './stores/queryClient';
@@ -36,6 +37,7 @@ async function loadApp() {
     loadPersistedStores(),
   ]);
   await startRuntime();
+  forgetQueuedDrafts();
   await startPack();
 }
 

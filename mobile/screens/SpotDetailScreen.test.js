@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal } from '@free-parking-map/rules';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
@@ -220,6 +221,26 @@ describe('the comment field', () => {
     await userEvent.paste(field(), '🚗'.repeat(1000));
     await press('Send');
     expect(fakeServer.db.comments).toMatchObject([{ text: '🚗'.repeat(1000) }]);
+  });
+
+  test('forgets a text that was queued just before a kill, and keeps the next', async () => {
+    const spot = await openAsDriver();
+    await setOnline(false);
+    await press('Write a comment');
+    await userEvent.paste(field(), ' Room for three cars ');
+    const draftsBeforeSending = await AsyncStorage.multiGet(['store:commentDrafts']);
+    await press('Send');
+    await AsyncStorage.multiSet(draftsBeforeSending);
+
+    await restartApp();
+    await open(spot);
+    expect(screen.getAllByText('Room for three cars')).toHaveLength(1);
+    await press('Write a comment');
+    await userEvent.paste(field(), 'Full after seven');
+
+    await restartApp();
+    await open(spot);
+    expect(button(/Continue your comment/)).toHaveTextContent(/Full after seven/);
   });
 
   test("does not show one driver's draft to the next", async () => {

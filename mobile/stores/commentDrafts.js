@@ -1,5 +1,7 @@
+import { commentEditSchema } from '@free-parking-map/rules';
 import { create } from 'zustand';
 import { persistedStore } from './persistedStore';
+import { offline } from './runtime';
 import { useSession } from './session';
 
 /** Unsent text: under the spot's id for a new comment, and under the comment's for an edit. */
@@ -10,6 +12,16 @@ export function setDraft(id, text) {
   const drafts = { ...useCommentDrafts.getState().drafts, [id]: text };
   if (text === undefined) delete drafts[id];
   useCommentDrafts.setState({ drafts });
+}
+
+/** An app killed just after Send has the text twice, and the draft would invite a second copy. */
+export function forgetQueuedDrafts() {
+  for (const { kind, spotId, payload } of offline.store.getState().pendingOps) {
+    if (kind !== 'comment' && kind !== 'editComment') continue;
+    const id = kind === 'comment' ? spotId : payload.id;
+    const draft = commentEditSchema.shape.text.safeParse(useCommentDrafts.getState().drafts[id]);
+    if (draft.data === payload.text) setDraft(id, undefined);
+  }
 }
 
 /** The open comment field: `{ spotId, comment? }`, with the comment when one is being edited. */
