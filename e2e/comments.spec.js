@@ -26,7 +26,7 @@ test('a half-typed comment survives leaving, a kill and Sign-in', async ({ serve
   await phone.button('Back').click();
 
   await openSpot(phone, spot);
-  await phone.text('Continue your comment').click();
+  await phone.row('Continue your comment').click();
   await expect(field(phone)).toHaveValue(text);
   await phone.button('Send').click();
   await phone.completeSignIn();

@@ -53,7 +53,7 @@ test('acceptance check 8: Offline read', async ({ openPhone, server }) => {
   await expect(pinOf(phone, favourite)).toBeVisible();
 
   await phone.tab('Favourites').click();
-  await phone.text('Кленовая улица, 3').click();
+  await phone.row('Кленовая улица, 3').click();
   await expect(phone.text('Въезд через арку')).toBeVisible();
   await expect(page.locator('img[src^="blob:"]').last()).toHaveJSProperty('naturalWidth', 64);
 });
@@ -101,7 +101,7 @@ test('spots at one point open as a list', async ({ openPhone, server }) => {
   await phone.button('2 spots').click();
   await expect(phone.text('Первый двор')).toBeVisible();
   await phone.expectAccessible();
-  await phone.text('Второй двор').click();
+  await phone.row('Второй двор').click();
   await expect(phone.text(/Check the signs/)).toBeVisible();
 });
 

@@ -35,6 +35,8 @@ test('markup and SQL typed into any field stay plain text', async ({ server, ope
 
   await author.page.getByRole('button', { name: /^Password/ }).click();
   await author.page.getByLabel('New password', { exact: true }).fill(hostile('Password'));
+  // A new password ends the old token, which a sync may be using.
+  author.expectFailure(/status of 401/);
   await author.button('Save password').click();
   await expectPlain(author, 'Password saved');
   await server.guest
@@ -68,7 +70,7 @@ test('markup and SQL typed into any field stay plain text', async ({ server, ope
   await field(reader, 'Search').fill(hostile('Address'));
   await expectPlain(reader, 'Nothing found');
   await reader.tab('Address').click();
-  await reader.text(hostile('Address')).last().click();
+  await reader.row(hostile('Address')).click();
   await expectPlain(reader, ...written, `Added by ${NAME}`);
 
   await reader.button('More actions').click();

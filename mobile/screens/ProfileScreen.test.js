@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { writes } from '../stores/runtime';
+import { navigationRef } from '../navigation/navigationRef';
+import { syncNow, writes } from '../stores/runtime';
+import { useSession } from '../stores/session';
 import { picker } from '../testing/doubles/imagePicker';
 import { keychain } from '../testing/doubles/secureStore';
 import { fill, press, see } from '../testing/forms';
@@ -99,4 +101,22 @@ test('a password that meets a 401 goes through Sign-in and is saved once', async
   await see('Password saved');
   await see('Night owl');
   expect(saves.mock.calls.map(([, { body }]) => body)).toEqual([{ password: 'no barrier today' }]);
+});
+
+test('a sync that the new password cuts off leaves the driver signed in', async () => {
+  const { adapter } = fakeServer;
+  let sessionMeanwhile;
+  fakeServer.adapter = async (config) => {
+    const answer = await adapter(config);
+    if (config.url === '/me/password') sessionMeanwhile = await syncNow().then(useSession.getState);
+    return answer;
+  };
+  await press('Password');
+  await fill('New password', 'no barrier today');
+  await press('Save password');
+
+  await see('Password saved');
+  await see('Night owl');
+  expect([sessionMeanwhile.expired, useSession.getState().expired]).toEqual([true, false]);
+  expect(navigationRef.getCurrentRoute().name).toBe('Profile');
 });
