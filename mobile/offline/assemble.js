@@ -33,6 +33,8 @@ export function assemble(device, store, signal) {
   };
   parts.request = (call) =>
     send(call).catch(async (error) => {
+      // The server ends the old token before the answer with the new one gets here.
+      if (error.status === 401 && !call.replacesToken) await parts.tokenReplacement;
       if (error.status === 401 && call.token && call.token === parts.session.current().token) {
         await (error.details.accountDeleted
           ? parts.forgetAccount()

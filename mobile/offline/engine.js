@@ -117,8 +117,6 @@ export function createEngine(device) {
     api: {
       get: (path, options) => call('GET', path, options),
       post: (path, body) => call('POST', path, { body }),
-      put: (path, body) => call('PUT', path, { body }),
-      patch: (path, body) => call('PATCH', path, { body }),
       delete: (path, body) => call('DELETE', path, { body }),
       url: (path) => device.http.getUri({ url: path }),
       authHeaders: () => (liveToken() ? { Authorization: `Bearer ${liveToken()}` } : {}),
@@ -140,6 +138,17 @@ export function createEngine(device) {
 
     async signIn(token) {
       await parts.session.signIn(token);
+      parts.sync.syncNow();
+    },
+
+    /** The change ends every token, this phone's too, so the new one takes its place. */
+    async savePassword(body) {
+      const oldToken = liveToken();
+      const saving = call('PUT', '/me/password', { body, replacesToken: true }).then(({ token }) =>
+        parts.session.renew(oldToken, token),
+      );
+      parts.tokenReplacement = Promise.allSettled([saving]);
+      await saving;
       parts.sync.syncNow();
     },
 

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { navigationRef } from '../navigation/navigationRef';
-import { syncNow, writes } from '../stores/runtime';
-import { useSession } from '../stores/session';
+import { writes } from '../stores/runtime';
+import { signOut } from '../stores/session';
 import { picker } from '../testing/doubles/imagePicker';
 import { keychain } from '../testing/doubles/secureStore';
 import { fill, press, see } from '../testing/forms';
@@ -103,20 +103,47 @@ test('a password that meets a 401 goes through Sign-in and is saved once', async
   expect(saves.mock.calls.map(([, { body }]) => body)).toEqual([{ password: 'no barrier today' }]);
 });
 
-test('a sync that the new password cuts off leaves the driver signed in', async () => {
-  const { adapter } = fakeServer;
-  let sessionMeanwhile;
-  fakeServer.adapter = async (config) => {
-    const answer = await adapter(config);
-    if (config.url === '/me/password') sessionMeanwhile = await syncNow().then(useSession.getState);
-    return answer;
-  };
-  await press('Password');
-  await fill('New password', 'no barrier today');
-  await press('Save password');
+describe('while the answer to a new password is on its way', () => {
+  let deliverAnswer;
+  let answered;
+  beforeEach(async () => {
+    const { adapter } = fakeServer;
+    const held = new Promise((resolve) => (deliverAnswer = resolve));
+    answered = [];
+    fakeServer.adapter = async (config) => {
+      const answer = await adapter(config);
+      answered.push(`${answer.status} ${config.url}`);
+      if (config.url === '/me/password') await held;
+      return answer;
+    };
+    await press('Password');
+    await fill('New password', 'no barrier today');
+    await press('Save password');
+    await waitFor(() => expect(answered).toContain('200 /me/password'));
+  });
 
-  await see('Password saved');
-  await see('Night owl');
-  expect([sessionMeanwhile.expired, useSession.getState().expired]).toEqual([true, false]);
-  expect(navigationRef.getCurrentRoute().name).toBe('Profile');
+  test('a write that meets a 401 opens no Sign-in, and goes with the new token', async () => {
+    const shown = new Set();
+    const stopWatching = navigationRef.addListener('state', () =>
+      shown.add(navigationRef.getCurrentRoute().name),
+    );
+    await act(() => writes.comment(spot.id, 'Full after seven'));
+    await waitFor(() => expect(answered).toContain(`401 /spots/${spot.id}/comments`));
+    await act(async () => deliverAnswer());
+
+    await see('Password saved');
+    await waitFor(() => expect(fakeServer.db.comments).toHaveLength(2));
+    stopWatching();
+    expect([...shown]).toEqual(['Profile']);
+  });
+
+  test('a driver who signs out stays signed out', async () => {
+    await openProfile();
+    await act(() => signOut());
+    await act(async () => deliverAnswer());
+
+    await see('Password saved');
+    await see('You are browsing as a guest');
+    expect(keychain.entries.size).toBe(0);
+  });
 });

@@ -11,7 +11,7 @@ offline.store.subscribe(({ session }, before) => {
   useSession.setState(session);
 });
 
-export const { signIn, signOut, forgetAccount } = offline;
+export const { signIn, savePassword, signOut, forgetAccount } = offline;
 
 /** Calls `listener(accountId)` once an account is deleted, from this device or from another. */
 export function onAccountForgotten(listener) {

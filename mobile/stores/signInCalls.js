@@ -39,8 +39,3 @@ export const signInWithCode = (email, code) => signInThrough('/auth/verify', ema
 
 export const signInWithPassword = (email, password) =>
   signInThrough('/auth/password', email, { password });
-
-/** The change ends every token, this phone's too, so the new one takes its place. */
-export async function savePassword(passwords) {
-  await signIn((await api.put('/me/password', passwords)).token);
-}
