@@ -22,6 +22,8 @@ test('acceptance check 12: Account deletion', async ({ openPhone, server, storag
   await expect(phone.text('Kept: your spots')).toBeVisible();
   await answer(phone, 'Cancel');
   await driver.api.get('/me').expect(200);
+  // Until its next sync, a phone may still ask for the deleted photo.
+  for (const device of [second, phone]) device.expectFailure(/status of 404.*\/photos\/.*jpg/);
   await phone.row('Delete account').click();
   await answer(phone, 'Delete for good');
   await expect(phone.text('Your account has been deleted')).toBeVisible();

@@ -278,6 +278,8 @@ test('any driver adds a photo to a spot, and deletes only their own', async ({
   await expect(phone.button('Delete photo')).toBeHidden();
   await phone.expectAccessible();
   await phone.button('Next photo').click();
+  // The deletion may overtake the photo's download.
+  phone.expectFailure(/status of 404.*\/photos\/.*jpg/);
   await phone.button('Delete photo').click();
   await phone.button('Delete').click();
   await expect(phone.button('Open photo 1 of 1')).toBeVisible();
