@@ -6,14 +6,23 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
 // Imports run one way: a layer may use its own and the ones after it.
-const APP_LAYERS = [['screens'], ['components', 'hooks', 'stores'], ['offline'], ['api', 'device']];
+const APP_LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['stores'],
+  ['offline'],
+  ['api', 'device'],
+  ['utils'],
+  ['locales'],
+];
 const inApp = (folders) => folders.map((folder) => `./mobile/${folder}`);
 const importZones = [
   ...APP_LAYERS.slice(1).map((layer, index) => ({
     target: inApp(layer),
     from: inApp(APP_LAYERS.slice(0, index + 1).flat()),
   })),
-  { target: inApp(['utils', 'locales']), from: inApp(APP_LAYERS.slice(0, 3).flat()) },
   { target: './rules', from: ['./mobile', './server'] },
   { target: './mobile', from: './server' },
   { target: './server', from: './mobile' },

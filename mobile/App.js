@@ -18,14 +18,14 @@ import { ToastHost } from './components/ui/ToastHost';
 import { UnfinishedWork } from './components/UnfinishedWork';
 import { AppNavigator } from './navigation/AppNavigator';
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
-import { forgetQueuedDrafts } from './stores/commentDrafts';
-import { startPack } from './stores/pack';
+import { forgetQueuedDrafts } from './stores/drafts/commentDrafts';
+import { startPack } from './stores/map/pack';
 import { loadPersistedStores } from './stores/persistedStore';
 import { queryClient } from './stores/queryClient';
-import { startRuntime } from './stores/runtime';
+import { startEngine } from './stores/engine';
 import { useSettings } from './stores/settings';
 import { colors, HEADER_FONT } from './theme';
-import { describeError } from './utils/problems';
+import { describeError } from './utils/wording/problems';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -36,7 +36,7 @@ async function loadApp() {
     loadAsync({ [HEADER_FONT]: AdventPro_600SemiBold, ...Ionicons.font }).catch(() => {}),
     loadPersistedStores(),
   ]);
-  await startRuntime();
+  await startEngine();
   forgetQueuedDrafts();
   await startPack();
 }

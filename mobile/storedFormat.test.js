@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { files } from './device/files';
 import { tokenStore } from './device/token';
-import { offline } from './stores/runtime';
+import { engine } from './stores/engine';
 import { useSettings } from './stores/settings';
 import { fileSystem } from './testing/doubles/fileSystem';
 import { fieldOf, press } from './testing/forms';
@@ -21,7 +21,7 @@ test('the settings, the offline map and the drafts of format 1 open whole', asyn
   expect(useSettings.getState().navigator).toBe('twoGis');
   expect(screen.getByRole('checkbox', { name: 'Courtyard' })).toBeChecked();
   expect(screen.getByTestId('pack-layer').props.tileCachePath).toMatch(/tiles\/first$/);
-  const { pins, districts } = offline.store.getState();
+  const { pins, districts } = engine.store.getState();
   expect(districts.districts).toMatchObject([{ id: 'arbat' }]);
 
   await navigate('SpotDetail', { spotId: pins[0].id });
@@ -31,10 +31,10 @@ test('the settings, the offline map and the drafts of format 1 open whole', asyn
   await navigate('SpotForm', {});
   await press('Save');
   await waitFor(() =>
-    expect(offline.store.getState().pendingOps).toMatchObject([
+    expect(engine.store.getState().pendingOps).toMatchObject([
       { payload: { lat: 55.72412, address: 'Тверская, 7', description: 'Behind the pharmacy' } },
       { kind: 'photo' },
     ]),
   );
-  expect(await files.exists(offline.store.getState().pendingOps[1].payload.path)).toBe(true);
+  expect(await files.exists(engine.store.getState().pendingOps[1].payload.path)).toBe(true);
 });

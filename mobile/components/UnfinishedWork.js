@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
-import { navigationRef } from '../navigation/navigationRef';
-import { resumeInterruptedPick } from '../stores/photoPick';
-import { offline } from '../stores/runtime';
-import { draftsOf } from '../stores/spotDrafts';
-import { showToast } from '../stores/toast';
-import { i18n } from '../utils/i18n';
+import { navigationRef } from '../stores/navigation/navigationRef';
+import { resumeInterruptedPick } from '../stores/drafts/photoPick';
+import { engine } from '../stores/engine';
+import { draftsOf } from '../stores/drafts/spotDrafts';
+import { showToast } from '../stores/messages/toast';
+import { i18n } from '../utils/wording/i18n';
 
 const REMINDER_MS = 8000;
 
 function offerDraft() {
-  const { session, mySpotIds } = offline.store.getState();
+  const { session, mySpotIds } = engine.store.getState();
   const draft = draftsOf(session.accountId)
     .map(([, stored]) => stored)
     // An edit needs its spot, and a new spot that exists was saved after all.

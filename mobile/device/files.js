@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { downloadError, rejectAsFull } from './errors';
 import { newId } from './ids';
-import { visitInSlices } from './slices';
+import { visitInSlices } from '../utils/slices';
 
 // iOS moves the documents directory on an update, so only relative paths are ever stored.
 const fileAt = (path) => new File(Paths.document, path);

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { routeLinks } from '../utils/navigatorLinks';
+import { routeLinks } from '../utils/map/navigatorLinks';
 
 /** Opens a route in the navigator's app, or on its website if the app is not installed. */
 export function openRoute(navigator, position) {

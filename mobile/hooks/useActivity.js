@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** As GET /me/activity, with unsent work laid over it. */
-export const useActivity = () => useOffline((state) => state.activity);
+export const useActivity = () => useEngineState((state) => state.activity);

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { api, readSpotAddresses } from '../stores/runtime';
-import { showError } from '../stores/toast';
-import { createSpotIndexer, indexPackNames } from '../utils/localSearch';
+import { api, readSpotAddresses } from '../stores/engine';
+import { showError } from '../stores/messages/toast';
+import { createSpotIndexer, indexPackNames } from '../utils/search/localSearch';
 import { useConnection } from './useConnection';
 import { useDistricts } from './useDistricts';
 import { usePackNames } from './usePackNames';

@@ -1,8 +1,8 @@
-import { useMyTake } from './useMyTake';
+import { useMyMarks } from './useMyMarks';
 import { useNow } from './useNow';
 
 export function useCanCheck(spotId) {
-  const { nextCheckAt } = useMyTake(spotId);
+  const { nextCheckAt } = useMyMarks(spotId);
   const now = useNow();
   return { canCheck: !nextCheckAt || nextCheckAt <= now, nextCheckAt };
 }

@@ -1,8 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { hasId, newestFirst } from '../offline/overlay/items';
-import { api } from '../stores/runtime';
-import { useSession } from '../stores/session';
+import { api } from '../stores/engine';
+import { useSession } from '../stores/account/session';
 import { useActivity } from './useActivity';
 
 const isOlderOrSame = (comment, other) => newestFirst(comment, other) >= 0;

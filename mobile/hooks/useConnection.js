@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** `online` is whether our server answers, and null until that is known. */
 export const useConnection = () =>
-  useOffline(useShallow(({ online, onWifi }) => ({ online, onWifi })));
+  useEngineState(useShallow(({ online, onWifi }) => ({ online, onWifi })));

@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** `{ districts, approximate }`: the bundled ones, until the server has given its own. */
-export const useDistricts = () => useOffline((state) => state.districts);
+export const useDistricts = () => useEngineState((state) => state.districts);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { duplicatePins } from '../utils/nearestPins';
-import { hasNewPosition } from '../utils/spotDraft';
+import { duplicatePins } from '../utils/pins/nearestPins';
+import { hasNewPosition } from '../utils/spotForm/spotDraft';
 import { usePins } from './usePins';
 
 /** The ids of the local copy's spots near the draft's pin, and whether the driver has yet to see one. */

@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** Newest first. */
-export const useFavoriteIds = () => useOffline((state) => state.favoriteIds);
+export const useFavoriteIds = () => useEngineState((state) => state.favoriteIds);

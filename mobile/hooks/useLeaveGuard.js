@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack } from '../navigation/navigationRef';
-import { choose } from '../stores/dialog';
-import { hasUnsavedWork } from '../utils/spotDraft';
+import { goBack } from '../stores/navigation/navigationRef';
+import { choose } from '../stores/messages/dialog';
+import { hasUnsavedWork } from '../utils/spotForm/spotDraft';
 import { useOneAtATime } from './useOneAtATime';
 
 /**

@@ -2,10 +2,10 @@ import { isInMoscow } from '@free-parking-map/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { locate, NOTICE_MS } from '../stores/location';
-import { useMapStore } from '../stores/map';
-import { showToast } from '../stores/toast';
-import { MAP_ZOOMS } from '../utils/mapView';
+import { locate, NOTICE_MS } from '../stores/map/location';
+import { useMapStore } from '../stores/map/view';
+import { showToast } from '../stores/messages/toast';
+import { MAP_ZOOMS } from '../utils/map/mapView';
 
 const closeUp = ({ lat, lon }) => ({
   lat,

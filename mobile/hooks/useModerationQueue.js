@@ -1,8 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { queryClient } from '../stores/queryClient';
-import { api, syncNow } from '../stores/runtime';
-import { useSession } from '../stores/session';
+import { api, syncNow } from '../stores/engine';
+import { useSession } from '../stores/account/session';
 
 /** One case a target, in the order of each one's newest report. */
 function groupByTarget(reports) {

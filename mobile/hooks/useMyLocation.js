@@ -1,4 +1,4 @@
-import { locate, locateQuietly, useLocationStore } from '../stores/location';
+import { locate, locateQuietly, useLocationStore } from '../stores/map/location';
 
 /**
  * `fix` is the last position found, `{ lat, lon, accuracy, time, doubtful }`. `status` is 'idle',

@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** The driver's own spots, unsent and hidden ones included. */
-export const useMySpotIds = () => useOffline((state) => state.mySpotIds);
+export const useMySpotIds = () => useEngineState((state) => state.mySpotIds);

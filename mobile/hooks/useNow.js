@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** The time (ms) by the server's clock, renewed each minute. */
-export const useNow = () => useOffline((state) => state.now);
+export const useNow = () => useEngineState((state) => state.now);

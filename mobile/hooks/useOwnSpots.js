@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { rankOwnSpots } from '../utils/ownSpots';
+import { rankOwnSpots } from '../utils/pins/ownSpots';
 import { useMySpotIds } from './useMySpotIds';
 import { useNow } from './useNow';
 import { usePins } from './usePins';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { pack } from '../stores/pack';
+import { pack } from '../stores/map/pack';
 
 const NO_NAMES = [];
 

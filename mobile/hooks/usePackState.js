@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { pack } from '../stores/pack';
+import { pack } from '../stores/map/pack';
 
 function tilesStateOf({ installed, unfinished, progress, error }) {
   if (progress) return 'downloading';

@@ -3,11 +3,15 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { files } from '../device/files';
 import { chooseFromGallery, takePhoto } from '../device/imagePicker';
 import { keepPhoto } from '../device/photos';
-import { choose, confirm } from '../stores/dialog';
-import { takeRecoveredAssets, useHasRecoveredAssets, whilePicking } from '../stores/photoPick';
-import { showToast } from '../stores/toast';
-import { i18n } from '../utils/i18n';
-import { describeError } from '../utils/problems';
+import { choose, confirm } from '../stores/messages/dialog';
+import {
+  takeRecoveredAssets,
+  useHasRecoveredAssets,
+  whilePicking,
+} from '../stores/drafts/photoPick';
+import { showToast } from '../stores/messages/toast';
+import { i18n } from '../utils/wording/i18n';
+import { describeError } from '../utils/wording/problems';
 import { useOneAtATime } from './useOneAtATime';
 
 const NOTICE_MS = 9000;

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { files } from '../device/files';
-import { photoCache } from '../stores/pack';
-import { useOffline } from '../stores/runtime';
+import { photoCache } from '../stores/map/pack';
+import { useEngineState } from '../stores/engine';
 import { useConnection } from './useConnection';
 
 /**
@@ -10,7 +10,7 @@ import { useConnection } from './useConnection';
  */
 export function usePhotoUri({ id, url, localPath, spotId }, isWanted = true) {
   const { online } = useConnection();
-  const syncedAt = useOffline(({ summary }) => summary.lastSyncedAt);
+  const syncedAt = useEngineState(({ summary }) => summary.lastSyncedAt);
   const source = localPath ?? url;
   const identity = id ?? source;
   const [found, setFound] = useState(null);

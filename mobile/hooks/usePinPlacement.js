@@ -1,8 +1,8 @@
 import { isInMoscow, MINUTE_MS, xOfLon, yOfLat } from '@free-parking-map/rules';
 import { useEffect, useRef, useState } from 'react';
-import { useMapStore } from '../stores/map';
-import { MAP_ZOOMS, worldPoints } from '../utils/mapView';
-import { positionOf } from '../utils/spotDraft';
+import { useMapStore } from '../stores/map/view';
+import { MAP_ZOOMS, worldPoints } from '../utils/map/mapView';
+import { positionOf } from '../utils/spotForm/spotDraft';
 import { useMyLocation } from './useMyLocation';
 
 const PLACING_ZOOM = MAP_ZOOMS.street + 1;

@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** Every spot's pin. The array is the same one until a pin changes. */
-export const usePins = () => useOffline((state) => state.pins);
+export const usePins = () => useEngineState((state) => state.pins);

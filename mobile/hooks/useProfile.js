@@ -1,4 +1,4 @@
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** As GET /me, with unsent work laid over it. Null until the account's first sync. */
-export const useProfile = () => useOffline((state) => state.profile);
+export const useProfile = () => useEngineState((state) => state.profile);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { offline, syncNow } from '../stores/runtime';
-import { showError } from '../stores/toast';
+import { engine, syncNow } from '../stores/engine';
+import { showError } from '../stores/messages/toast';
 import { useScreenInsets } from './useScreenInsets';
 
 /** The props of a RefreshControl that syncs. Syncs that the driver did not ask for stay unseen. */
@@ -11,7 +11,7 @@ export function usePullToSync() {
     setRefreshing(true);
     await syncNow();
     setRefreshing(false);
-    const { error } = offline.store.getState();
+    const { error } = engine.store.getState();
     if (error) showError(error);
   }
   return { refreshing, onRefresh, progressViewOffset: top };

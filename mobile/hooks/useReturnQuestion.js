@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useLastCheck } from '../stores/lastCheck';
-import { isTripRecent, markTripAsked, useTrip } from '../stores/trip';
+import { useLastCheck } from '../stores/trip/lastCheck';
+import { isTripRecent, markTripAsked, useTrip } from '../stores/trip/trip';
 import { useCanCheck } from './useCanCheck';
 import { useNow } from './useNow';
 

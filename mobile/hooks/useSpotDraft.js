@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { files } from '../device/files';
 import { newId } from '../device/ids';
-import { useMapStore } from '../stores/map';
-import { discardDraft, forgetDraft, keepDraft, readDraft } from '../stores/spotDrafts';
-import { draftOfSpot, hasUnsavedWork, newDraft } from '../utils/spotDraft';
+import { useMapStore } from '../stores/map/view';
+import { discardDraft, forgetDraft, keepDraft, readDraft } from '../stores/drafts/spotDrafts';
+import { draftOfSpot, hasUnsavedWork, newDraft } from '../utils/spotForm/spotDraft';
 import { useMySpotIds } from './useMySpotIds';
 
 /** The stored draft, less whatever reached the queue just before the app was killed. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { shallow } from 'zustand/shallow';
-import { offline, useOffline } from '../stores/runtime';
+import { engine, useEngineState } from '../stores/engine';
 
 const NOTHING_READ = { accountId: undefined, spots: new Map() };
 
@@ -10,19 +10,19 @@ const isUnread = (peeked) => typeof peeked === 'number';
 /** Those of the spots that exist, in the order of `ids`, with unsent work laid over them. */
 export function useSpots(ids) {
   const idList = ids.join(' ');
-  const accountId = useOffline((state) => state.session.accountId);
+  const accountId = useEngineState((state) => state.session.accountId);
   // A row redraws only for its own spot. One that is not in memory stands as the spots' version,
   // since any change may be to it.
-  const peeked = useOffline(
+  const peeked = useEngineState(
     useShallow(({ spotsVersion }) =>
-      ids.map(offline.peekSpot).map((spot) => (spot === undefined ? spotsVersion : spot)),
+      ids.map(engine.peekSpot).map((spot) => (spot === undefined ? spotsVersion : spot)),
     ),
   );
   const [read, setRead] = useState(NOTHING_READ);
 
   useEffect(() => {
     let isWanted = true;
-    offline.readSpots(idList.split(' ').filter(Boolean)).then((spots) => {
+    engine.readSpots(idList.split(' ').filter(Boolean)).then((spots) => {
       const isSame = (last) => last.accountId === accountId && shallow(last.spots, spots);
       if (isWanted) setRead((last) => (isSame(last) ? last : { accountId, spots }));
     });

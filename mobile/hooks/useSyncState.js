@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
-import { useOffline } from '../stores/runtime';
+import { useEngineState } from '../stores/engine';
 
 /** `{ lastSyncedAt, spotCount, bytes, syncing, error }`. The time (ms) is null before a whole sync. */
 export const useSyncState = () =>
-  useOffline(useShallow(({ summary, syncing, error }) => ({ ...summary, syncing, error })));
+  useEngineState(useShallow(({ summary, syncing, error }) => ({ ...summary, syncing, error })));

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { mapboxTileUrl, PROBE_AGAIN_MS, probeMapbox } from '../api/mapbox';
 import { packDir } from '../offline/pack/tileFiles';
-import { pack } from '../stores/pack';
-import { api } from '../stores/runtime';
+import { pack } from '../stores/map/pack';
+import { api } from '../stores/engine';
 import { useConnection } from './useConnection';
 
 /** Mapbox's URL template while it serves tiles, otherwise null. */

@@ -25,9 +25,9 @@ import { SpotFormScreen } from '../screens/SpotFormScreen';
 import { WaitingScreen } from '../screens/WaitingScreen';
 import { colors } from '../theme';
 import { links } from './links';
-import { navigationRef, openTab } from './navigationRef';
+import { navigationRef, openTab } from '../stores/navigation/navigationRef';
 import { TabBar } from './TabBar';
-import { closeSignInOnSuccess } from './withAccount';
+import { closeSignInOnSuccess } from '../stores/account/withAccount';
 
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();

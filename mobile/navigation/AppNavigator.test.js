@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { navigate, renderApp } from '../testing/renderApp';
 import { links } from './links';
-import { navigationRef } from './navigationRef';
+import { navigationRef } from '../stores/navigation/navigationRef';
 
 test('every screen has a link, so that the web build can reload on it', async () => {
   await renderApp();

@@ -126,8 +126,8 @@ export function createEngine(device) {
     syncNow: () => parts.sync.syncNow(),
     peekSpot: (id) => parts.view.peekSpot(id),
     readSpots: (ids) => parts.view.readSpots(ids),
-    readOutlines: (ids) => parts.view.readOutlines(ids),
-    forgetOutlines: () => parts.copy.forgetOutlines(),
+    readPhotoLists: (ids) => parts.view.readPhotoLists(ids),
+    forgetPhotoLists: () => parts.copy.forgetPhotoLists(),
     readSpotAddresses: () => parts.view.readAddresses(),
 
     async clearSpotCopy() {

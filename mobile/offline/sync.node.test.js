@@ -121,7 +121,7 @@ test('a sync with no news changes no spot', async () => {
 
 test("spots' photos are read from their details once, and again after a change", async () => {
   const photoCounts = async () =>
-    (await phone.engine.readOutlines([spots[0].id, spots[119].id])).map(
+    (await phone.engine.readPhotoLists([spots[0].id, spots[119].id])).map(
       ({ photos }) => photos.length,
     );
   await photoCounts();

@@ -7,7 +7,7 @@ import {
   overlayCounts,
   overlayFavoriteIds,
   overlayProfile,
-  takeIn,
+  ratingAndCheckOf,
 } from './overlay/account';
 import { overlaySpot, withHiddenItems } from './overlay/spot';
 import { isUnsent } from './queue/kinds';
@@ -69,7 +69,7 @@ export function createView({ store, copy, queue, session, districts, clock, sign
         hidden.spots.find((spot) => spot.id === id),
         stored.get(id),
       );
-      const context = { author, districtIdAt, stars: takeIn(activity, id).stars };
+      const context = { author, districtIdAt, stars: ratingAndCheckOf(activity, id).stars };
       const spot = overlaySpot(withHiddenItems(base, hidden), ops, context);
       return [id, keepIfSame(overlaid.get(id), spot)];
     });
@@ -167,9 +167,9 @@ export function createView({ store, copy, queue, session, districts, clock, sign
     },
 
     /** `{ lat, lon, photos }` of those spots that exist, which is far less to read than all of them. */
-    async readOutlines(ids) {
+    async readPhotoLists(ids) {
       const own = ids.map((id) => overlaid.get(id)).filter(Boolean);
-      return [...own, ...(await copy.readOutlines(ids.filter((id) => !overlaid.has(id))))];
+      return [...own, ...(await copy.readPhotoLists(ids.filter((id) => !overlaid.has(id))))];
     },
 
     async readAddresses() {

@@ -10,9 +10,9 @@ import { Logo } from '../components/ui/Logo';
 import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { showError, showToast } from '../stores/toast';
+import { showError, showToast } from '../stores/messages/toast';
 import { sizes, space } from '../theme';
-import { CREDIT_LINKS } from '../utils/credits';
+import { CREDIT_LINKS } from '../utils/map/credits';
 
 const CREDITS = ['osm', 'districts', 'mapbox', 'fonts', 'icons'];
 

@@ -13,10 +13,10 @@ import { SectionTitle } from '../components/ui/SectionTitle';
 import { useDistricts } from '../hooks/useDistricts';
 import { useNow } from '../hooks/useNow';
 import { usePins } from '../hooks/usePins';
-import { openTab } from '../navigation/navigationRef';
-import { aimMap } from '../stores/map';
+import { openTab } from '../stores/navigation/navigationRef';
+import { aimMap } from '../stores/map/view';
 import { space } from '../theme';
-import { mostTrustedFirst } from '../utils/districtList';
+import { mostTrustedFirst } from '../utils/search/districtList';
 
 function DistrictSpots({ district }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { useFavoriteIds } from '../hooks/useFavoriteIds';
-import { useSession } from '../stores/session';
+import { useSession } from '../stores/account/session';
 
 export function FavouritesScreen({ navigation }) {
   const { t } = useTranslation();

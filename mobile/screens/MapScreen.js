@@ -15,8 +15,8 @@ import { useMapCamera } from '../hooks/useMapCamera';
 import { useMyLocation } from '../hooks/useMyLocation';
 import { usePins } from '../hooks/usePins';
 import { useScreenInsets } from '../hooks/useScreenInsets';
-import { withAccount } from '../navigation/withAccount';
-import { selectSpot, useMapStore } from '../stores/map';
+import { withAccount } from '../stores/account/withAccount';
+import { selectSpot, useMapStore } from '../stores/map/view';
 import { colors, sizes, space } from '../theme';
 
 // The chips, the round buttons and a selected pin beneath them.

@@ -2,8 +2,8 @@ import { MOSCOW_CENTRE } from '@free-parking-map/rules';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { showOnMap } from '../stores/map';
-import { hideToast, showToast } from '../stores/toast';
+import { showOnMap } from '../stores/map/view';
+import { hideToast, showToast } from '../stores/messages/toast';
 import { gps, resetGps } from '../testing/doubles/location';
 import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
 import { press } from '../testing/forms';
@@ -16,7 +16,7 @@ import {
   setOnline,
 } from '../testing/renderApp';
 import { createTileServer } from '../testing/tileServer';
-import { MAP_ZOOMS } from '../utils/mapView';
+import { MAP_ZOOMS } from '../utils/map/mapView';
 
 const OSTANKINO = { lat: 55.81, lon: 37.61 };
 const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });

@@ -8,10 +8,10 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen, useContentStyle } from '../components/ui/Screen';
 import { Tabs } from '../components/ui/Tabs';
 import { useModerationQueue } from '../hooks/useModerationQueue';
-import { useSession } from '../stores/session';
-import { showError } from '../stores/toast';
+import { useSession } from '../stores/account/session';
+import { showError } from '../stores/messages/toast';
 import { space } from '../theme';
-import { describeError } from '../utils/problems';
+import { describeError } from '../utils/wording/problems';
 
 function Queue() {
   const { t } = useTranslation();

@@ -9,12 +9,12 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { usePackState } from '../hooks/usePackState';
 import { useSyncState } from '../hooks/useSyncState';
-import { confirm } from '../stores/dialog';
-import { clearOfflineData, downloadOfflineData, pack, photoCache } from '../stores/pack';
-import { showError } from '../stores/toast';
+import { confirm } from '../stores/messages/dialog';
+import { clearOfflineData, downloadOfflineData, pack, photoCache } from '../stores/map/pack';
+import { showError } from '../stores/messages/toast';
 import { colors } from '../theme';
-import { formatBytes, formatDateTime, formatNumber } from '../utils/format';
-import { describeError } from '../utils/problems';
+import { formatBytes, formatDateTime, formatNumber } from '../utils/wording/format';
+import { describeError } from '../utils/wording/problems';
 
 function SpotsCard() {
   const { t } = useTranslation();

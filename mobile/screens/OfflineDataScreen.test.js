@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { signOut } from '../stores/session';
+import { signOut } from '../stores/account/session';
 import { fileSystem } from '../testing/doubles/fileSystem';
 import { press } from '../testing/forms';
 import {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { PasswordForm } from '../components/profile/PasswordForm';
 import { ProfileGate } from '../components/profile/ProfileGate';
 import { Screen } from '../components/ui/Screen';
-import { goBack } from '../navigation/navigationRef';
-import { showToast } from '../stores/toast';
+import { goBack } from '../stores/navigation/navigationRef';
+import { showToast } from '../stores/messages/toast';
 
 export function PasswordScreen({ navigation }) {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useProfile } from '../hooks/useProfile';
 import { usePullToSync } from '../hooks/usePullToSync';
-import { useSession } from '../stores/session';
+import { useSession } from '../stores/account/session';
 import { space } from '../theme';
 
 export function ProfileScreen({ navigation }) {

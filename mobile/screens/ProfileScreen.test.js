@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { navigationRef } from '../navigation/navigationRef';
-import { writes } from '../stores/runtime';
-import { signOut } from '../stores/session';
+import { navigationRef } from '../stores/navigation/navigationRef';
+import { writes } from '../stores/engine';
+import { signOut } from '../stores/account/session';
 import { picker } from '../testing/doubles/imagePicker';
 import { keychain } from '../testing/doubles/secureStore';
 import { fill, press, see } from '../testing/forms';

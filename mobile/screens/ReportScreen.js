@@ -16,12 +16,12 @@ import { useActivity } from '../hooks/useActivity';
 import { useCanCheck } from '../hooks/useCanCheck';
 import { useOneAtATime } from '../hooks/useOneAtATime';
 import { useSpot } from '../hooks/useSpot';
-import { goBack } from '../navigation/navigationRef';
-import { withAccount } from '../navigation/withAccount';
-import { confirm } from '../stores/dialog';
-import { writes } from '../stores/runtime';
-import { showToast } from '../stores/toast';
-import { describeProblem } from '../utils/problems';
+import { goBack } from '../stores/navigation/navigationRef';
+import { withAccount } from '../stores/account/withAccount';
+import { confirm } from '../stores/messages/dialog';
+import { writes } from '../stores/engine';
+import { showToast } from '../stores/messages/toast';
+import { describeProblem } from '../utils/wording/problems';
 
 const targetSchema = reportSchema.pick({ targetType: true, targetId: true });
 

@@ -9,7 +9,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen, useContentStyle } from '../components/ui/Screen';
 import { Tabs } from '../components/ui/Tabs';
 import { colors, space } from '../theme';
-import { describeProblem } from '../utils/problems';
+import { describeProblem } from '../utils/wording/problems';
 
 const querySchema = textSchema(TEXT_LIMITS.search);
 

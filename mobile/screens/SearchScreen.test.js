@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mapView } from '../testing/doubles/maps';
 import { openTab, press } from '../testing/forms';
 import { addSpot, fakeServer, navigate, renderApp, setOnline, sync } from '../testing/renderApp';
-import { MAP_ZOOMS } from '../utils/mapView';
+import { MAP_ZOOMS } from '../utils/map/mapView';
 
 const HOUSE = { address: 'улица Усачёва, 9', lat: 55.7283, lon: 37.5724, match: 'nearest' };
 const MARKUP = `<b>Лесная</b> &amp; '); DROP TABLE spots; -- {{count}} $t(common.back)`;

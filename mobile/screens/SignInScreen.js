@@ -8,15 +8,15 @@ import { Logo } from '../components/ui/Logo';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useProfile } from '../hooks/useProfile';
-import { goBack } from '../navigation/navigationRef';
-import { useSession } from '../stores/session';
+import { goBack } from '../stores/navigation/navigationRef';
+import { useSession } from '../stores/account/session';
 import {
   addressAwaitingCode,
   forgetSentCode,
   requestCode,
   signInWithCode,
   signInWithPassword,
-} from '../stores/signInCalls';
+} from '../stores/account/signInCalls';
 import { sizes, space } from '../theme';
 
 /** Once the driver is in, navigation/withAccount.js closes this and resumes their action. */

@@ -20,8 +20,8 @@ import { Text } from '../components/ui/Text';
 import { usePullToSync } from '../hooks/usePullToSync';
 import { useSpot } from '../hooks/useSpot';
 import { useSyncState } from '../hooks/useSyncState';
-import { closeComposer, useComposer } from '../stores/commentDrafts';
-import { formatDate } from '../utils/format';
+import { closeComposer, useComposer } from '../stores/drafts/commentDrafts';
+import { formatDate } from '../utils/wording/format';
 
 /** Above the keyboard while a comment is being written, and the way to the spot otherwise. */
 function Footer({ spot }) {

@@ -4,7 +4,7 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
 import { AppState } from 'react-native';
-import { signOut } from '../stores/session';
+import { signOut } from '../stores/account/session';
 import {
   addDriver,
   addSpot,

@@ -4,9 +4,9 @@ import { SpotForm } from '../components/spotForm/SpotForm';
 import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { useSpot } from '../hooks/useSpot';
-import { goBack } from '../navigation/navigationRef';
-import { useSession } from '../stores/session';
-import { draftKey } from '../stores/spotDrafts';
+import { goBack } from '../stores/navigation/navigationRef';
+import { useSession } from '../stores/account/session';
+import { draftKey } from '../stores/drafts/spotDrafts';
 
 function EditableSpot({ spotId, accountId, form }) {
   const { t } = useTranslation();

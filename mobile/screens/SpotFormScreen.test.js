@@ -3,8 +3,8 @@ import { Linking, Platform } from 'react-native';
 import * as mapSurface from '../components/map/MapSurface';
 import * as jpeg from '../device/jpeg';
 import * as deviceLocation from '../device/location';
-import { navigationRef } from '../navigation/navigationRef';
-import { api, offline } from '../stores/runtime';
+import { navigationRef } from '../stores/navigation/navigationRef';
+import { api, engine } from '../stores/engine';
 import { fileSystem } from '../testing/doubles/fileSystem';
 import { picker } from '../testing/doubles/imagePicker';
 import { gps, resetGps } from '../testing/doubles/location';
@@ -269,7 +269,7 @@ test('bad input and a failed save are explained, and the form keeps its contents
   expect(screen.getByText('Use at most 500 characters')).toBeVisible();
 
   fireEvent.changeText(field('Description (optional)'), '🚗'.repeat(500));
-  jest.spyOn(offline.writes, 'createSpot').mockRejectedValueOnce({ code: 'storage_full' });
+  jest.spyOn(engine.writes, 'createSpot').mockRejectedValueOnce({ code: 'storage_full' });
   await press('Save');
   await screen.findByText(/the phone is out of space/);
   await press('Save');
@@ -303,8 +303,8 @@ test('an unsent photo shows how far its upload has come', async () => {
   await addPhotos(1);
   await press('Save');
   await screen.findByRole('button', { name: 'Still free' });
-  const { id } = offline.store.getState().pendingOps.find(({ kind }) => kind === 'photo');
-  act(() => offline.store.setState({ progress: { [id]: 0.4 } }));
+  const { id } = engine.store.getState().pendingOps.find(({ kind }) => kind === 'photo');
+  act(() => engine.store.setState({ progress: { [id]: 0.4 } }));
   expect(screen.getByRole('progressbar', { name: 'Sending 40%' })).toBeOnTheScreen();
 });
 
@@ -364,7 +364,7 @@ describe('a draft', () => {
     await start();
     await reachDetails();
     await addPhotos(1);
-    await act(() => offline.forgetAccount());
+    await act(() => engine.forgetAccount());
     expect(fileSystem.urisIn('outbox')).toEqual([]);
   });
 });

@@ -8,7 +8,7 @@ import { useConnection } from '../hooks/useConnection';
 import { usePendingOps } from '../hooks/usePendingOps';
 import { usePullToSync } from '../hooks/usePullToSync';
 import { heldIdsAmong } from '../offline/queue/schedule';
-import { useSession } from '../stores/session';
+import { useSession } from '../stores/account/session';
 import { space } from '../theme';
 
 export function WaitingScreen({ navigation }) {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { writes } from '../stores/runtime';
+import { writes } from '../stores/engine';
 import {
   addDriver,
   addSpot,

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { storage } from '../device/storage';
-import { showError } from './toast';
+import { showError } from './messages/toast';
 
 const FORMAT_VERSION = 1;
 

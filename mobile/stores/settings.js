@@ -1,4 +1,4 @@
-import { applyLanguage } from '../utils/i18n';
+import { applyLanguage } from '../utils/wording/i18n';
 import { persistedStore } from './persistedStore';
 
 // A null language follows the device; a null navigator is asked for at first use.

@@ -7,9 +7,9 @@ import { FAKE_CODE } from '../api/fakeServer/accounts';
 import { http } from '../api/http';
 import { App } from '../App';
 import { tokenStore } from '../device/token';
-import { navigationRef } from '../navigation/navigationRef';
+import { navigationRef } from '../stores/navigation/navigationRef';
 import { queryClient } from '../stores/queryClient';
-import { offline } from '../stores/runtime';
+import { engine } from '../stores/engine';
 import { useSettings } from '../stores/settings';
 import { fileSystem } from './doubles/fileSystem';
 import { setConnection } from './doubles/netInfo';
@@ -59,7 +59,7 @@ async function closeApp() {
   // Resetting the stores writes to the disk and clears caches, which closing an app does not.
   const stored = new Map(AsyncStorage.disk.values);
   const storedFiles = new Map(fileSystem.files);
-  await offline.stop();
+  await engine.stop();
   resetStores();
   queryClient.clear();
   await settle();
@@ -104,7 +104,7 @@ export async function navigate(name, params) {
   await settle();
 }
 
-export const sync = () => act(() => offline.syncNow());
+export const sync = () => act(() => engine.syncNow());
 
 // Waiting is by condition, so only a failing test meets this limit, however slow the machine.
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,10 +1,10 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { choose } from '../../stores/dialog';
-import { showError } from '../../stores/toast';
+import { choose } from '../../stores/messages/dialog';
+import { showError } from '../../stores/messages/toast';
 import { colors, radius, sizes, space } from '../../theme';
-import { CREDIT_LINKS } from '../../utils/credits';
+import { CREDIT_LINKS } from '../../utils/map/credits';
 import { Text, TEXT_SCALES } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

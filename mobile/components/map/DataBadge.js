@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePackState } from '../../hooks/usePackState';
 import { useSyncState } from '../../hooks/useSyncState';
 import { shadows, sizes } from '../../theme';
-import { formatAgo } from '../../utils/format';
+import { formatAgo } from '../../utils/wording/format';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,9 +1,9 @@
 import { SPOT_KINDS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { changeFilters, useMapStore } from '../../stores/map';
+import { changeFilters, useMapStore } from '../../stores/map/view';
 import { space } from '../../theme';
-import { hasFilters, NO_FILTERS } from '../../utils/pinFilters';
+import { hasFilters, NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Chip } from '../ui/Chip';
 
 /**

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useTileSources } from '../../hooks/useTileSources';
 import { colors, sizes } from '../../theme';
-import { createClusters } from '../../utils/clusters';
+import { createClusters } from '../../utils/pins/clusters';
 import {
   boxOfPoints,
   boxOfView,
@@ -13,8 +13,8 @@ import {
   MAP_ZOOMS,
   raiseView,
   viewOfBox,
-} from '../../utils/mapView';
-import { NO_FILTERS } from '../../utils/pinFilters';
+} from '../../utils/map/mapView';
+import { NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Attribution } from './Attribution';
 import { canDrawMap, MapSurface } from './MapSurface';
 import { createMarkerDrawer, drawFix, drawPlace } from './markerDrawings';

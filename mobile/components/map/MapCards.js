@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useToastFloor } from '../../hooks/useToastFloor';
-import { useMapStore } from '../../stores/map';
+import { useMapStore } from '../../stores/map/view';
 import { sizes, space } from '../../theme';
 import { ReturnCard } from '../spot/ReturnCard';
 import { TEXT_SCALES, TextScaleLimit } from '../ui/Text';

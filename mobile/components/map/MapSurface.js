@@ -4,7 +4,7 @@ import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 import { files } from '../../device/files';
-import { boxOfView, MAP_ZOOMS, viewOfBox } from '../../utils/mapView';
+import { boxOfView, MAP_ZOOMS, viewOfBox } from '../../utils/map/mapView';
 import { NativeMarker } from './NativeMarker';
 
 const MOVE_MS = 350;

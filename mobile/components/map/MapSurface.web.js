@@ -2,7 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import { MOSCOW_BOX } from '@free-parking-map/rules';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { MapContainer, TileLayer, useMapEvents } from 'react-leaflet';
-import { MAP_ZOOMS } from '../../utils/mapView';
+import { MAP_ZOOMS } from '../../utils/map/mapView';
 import { LeafletMarker } from './LeafletMarker.web';
 import { PackLayer } from './PackLayer.web';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMapStore } from '../../stores/map';
+import { useMapStore } from '../../stores/map/view';
 import { space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePackState } from '../../hooks/usePackState';
-import { formatBytes, formatDateTime, formatNumber } from '../../utils/format';
+import { formatBytes, formatDateTime, formatNumber } from '../../utils/wording/format';
 import { DataCard } from './DataCard';
 
 function describeDownload({ progress: { done, total, bytes }, percent }, t) {

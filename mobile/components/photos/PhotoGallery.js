@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import Gallery from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSession } from '../../stores/session';
+import { useSession } from '../../stores/account/session';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { navigationRef } from '../../navigation/navigationRef';
-import { showOnMap } from '../../stores/map';
-import { writes } from '../../stores/runtime';
-import { signIn } from '../../stores/session';
+import { navigationRef } from '../../stores/navigation/navigationRef';
+import { showOnMap } from '../../stores/map/view';
+import { writes } from '../../stores/engine';
+import { signIn } from '../../stores/account/session';
 import { fileSystem } from '../../testing/doubles/fileSystem';
 import { picker } from '../../testing/doubles/imagePicker';
 import { press, see } from '../../testing/forms';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePackState } from '../../hooks/usePackState';
-import { choose } from '../../stores/dialog';
+import { choose } from '../../stores/messages/dialog';
 import { useSettings } from '../../stores/settings';
-import { chooseNavigator } from '../../stores/trip';
-import { LANGUAGE_NAMES } from '../../utils/i18n';
+import { chooseNavigator } from '../../stores/trip/trip';
+import { LANGUAGE_NAMES } from '../../utils/wording/i18n';
 import { Row } from '../ui/Row';
 import { RowGroup } from './RowGroup';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOwnSpots } from '../../hooks/useOwnSpots';
 import { usePendingOps } from '../../hooks/usePendingOps';
-import { useSession } from '../../stores/session';
+import { useSession } from '../../stores/account/session';
 import { Row } from '../ui/Row';
 import { RowGroup } from './RowGroup';
 

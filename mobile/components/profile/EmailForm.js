@@ -7,7 +7,7 @@ import {
   describeEmailProblem,
   describeRefusal,
   describeSendFailure,
-} from '../../utils/signInWords';
+} from '../../utils/wording/signInWords';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Text } from '../ui/Text';

@@ -1,9 +1,9 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
-import { navigationRef, openTab } from '../../navigation/navigationRef';
-import { markAsked, setEditingName, useNamePrompt } from '../../stores/namePrompt';
-import { hideToast, showToast, useToast } from '../../stores/toast';
+import { navigationRef, openTab } from '../../stores/navigation/navigationRef';
+import { markAsked, setEditingName, useNamePrompt } from '../../stores/account/namePrompt';
+import { hideToast, showToast, useToast } from '../../stores/messages/toast';
 
 const OFFER_MS = 10_000;
 // On the other tabs a toast would cover the search field or the first favourite.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openTab } from '../../navigation/navigationRef';
+import { openTab } from '../../stores/navigation/navigationRef';
 import { EmptyState } from '../ui/EmptyState';
 
 /** An empty list of the driver's own. `list` is 'spots', 'checks' or 'comments'. */

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToSync } from '../../hooks/usePullToSync';
 import { useSyncState } from '../../hooks/useSyncState';
-import { useSession } from '../../stores/session';
+import { useSession } from '../../stores/account/session';
 import { EmptyState, Loading } from '../ui/EmptyState';
 
 /** Shows `children(profile)`, or says why there is no profile to show yet and what to do. */

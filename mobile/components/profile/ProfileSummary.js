@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { formatNumber } from '../../utils/format';
+import { formatNumber } from '../../utils/wording/format';
 import { DeliveryTag } from '../sync/DeliveryTag';
 import { Card } from '../ui/Card';
 import { CountStrip } from '../ui/CountStrip';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openSpot } from '../../navigation/openSpot';
+import { openSpot } from '../../stores/navigation/openSpot';
 import { radius, sizes } from '../../theme';
-import { viewOfBox } from '../../utils/mapView';
+import { viewOfBox } from '../../utils/map/mapView';
 import { MapCanvas } from '../map/MapCanvas';
 
 /** A small map around `box`. It gives its room to the list on a phone that cannot draw it. */

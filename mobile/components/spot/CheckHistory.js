@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../theme';
-import { formatDateWithWeekday } from '../../utils/format';
+import { formatDateWithWeekday } from '../../utils/wording/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useComments } from '../../hooks/useComments';
-import { openComposer, useCommentDrafts, useComposer } from '../../stores/commentDrafts';
+import { openComposer, useCommentDrafts, useComposer } from '../../stores/drafts/commentDrafts';
 import { colors, radius, sizes, space } from '../../theme';
-import { formatNumber } from '../../utils/format';
-import { describeError } from '../../utils/problems';
+import { formatNumber } from '../../utils/wording/format';
+import { describeError } from '../../utils/wording/problems';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openSpot } from '../../navigation/openSpot';
-import { openComposer } from '../../stores/commentDrafts';
-import { dismissLastCheck } from '../../stores/lastCheck';
+import { openSpot } from '../../stores/navigation/openSpot';
+import { openComposer } from '../../stores/drafts/commentDrafts';
+import { dismissLastCheck } from '../../stores/trip/lastCheck';
 import { colors, space } from '../../theme';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { assessTrust } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
-import { formatDateWithWeekday } from '../../utils/format';
+import { formatDateWithWeekday } from '../../utils/wording/format';
 import { Text } from '../ui/Text';
 
 export function LastConfirmed({ spot }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { startTrip } from '../../stores/trip';
+import { startTrip } from '../../stores/trip/trip';
 import { Button } from '../ui/Button';
 
 export function NavigateButton({ spot, style }) {

@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMyTake } from '../../hooks/useMyTake';
+import { useMyMarks } from '../../hooks/useMyMarks';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { goBack } from '../../navigation/navigationRef';
-import { withAccount } from '../../navigation/withAccount';
-import { choose, confirm } from '../../stores/dialog';
-import { showOnMap } from '../../stores/map';
-import { writes } from '../../stores/runtime';
-import { useSession } from '../../stores/session';
-import { showToast } from '../../stores/toast';
-import { chooseNavigator } from '../../stores/trip';
+import { goBack } from '../../stores/navigation/navigationRef';
+import { withAccount } from '../../stores/account/withAccount';
+import { choose, confirm } from '../../stores/messages/dialog';
+import { showOnMap } from '../../stores/map/view';
+import { writes } from '../../stores/engine';
+import { useSession } from '../../stores/account/session';
+import { showToast } from '../../stores/messages/toast';
+import { chooseNavigator } from '../../stores/trip/trip';
 import { colors } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 
 function FavouriteButton({ spotId }) {
   const { t } = useTranslation();
-  const { isFavorite } = useMyTake(spotId);
+  const { isFavorite } = useMyMarks(spotId);
   return (
     <IconButton
       icon={isFavorite ? 'heart' : 'heart-outline'}

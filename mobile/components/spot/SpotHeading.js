@@ -2,7 +2,7 @@ import { formatCoordinates } from '@free-parking-map/rules';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { showError, showToast } from '../../stores/toast';
+import { showError, showToast } from '../../stores/messages/toast';
 import { colors, sizes, space } from '../../theme';
 import { DeliveryTag } from '../sync/DeliveryTag';
 import { Icon } from '../ui/Icon';

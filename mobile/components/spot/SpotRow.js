@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { openSpot } from '../../navigation/openSpot';
-import { describeSpot } from '../../utils/spotWords';
+import { openSpot } from '../../stores/navigation/openSpot';
+import { describeSpot } from '../../utils/wording/spotWords';
 import { kindIcon } from './kindIcon';
 import { TaggedRow } from './TaggedRow';
 import { TrustBadge } from './TrustBadge';

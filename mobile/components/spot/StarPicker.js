@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
-import { useMyTake } from '../../hooks/useMyTake';
-import { withAccount } from '../../navigation/withAccount';
-import { writes } from '../../stores/runtime';
+import { useMyMarks } from '../../hooks/useMyMarks';
+import { withAccount } from '../../stores/account/withAccount';
+import { writes } from '../../stores/engine';
 import { colors, sizes, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -13,7 +13,7 @@ const STARS = [1, 2, 3, 4, 5];
 
 export function StarPicker({ spotId }) {
   const { t } = useTranslation();
-  const { stars } = useMyTake(spotId);
+  const { stars } = useMyMarks(spotId);
   const { ratings } = useActivity();
   return (
     <View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
-import { trustTags } from '../../utils/spotWords';
+import { trustTags } from '../../utils/wording/spotWords';
 import { Tag } from '../ui/Tag';
 
 /** How far to trust a spot, in words and colour. It ages while it is on screen. */

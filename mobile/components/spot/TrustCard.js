@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { colors, space } from '../../theme';
-import { formatNumber, formatOneDecimal } from '../../utils/format';
+import { formatNumber, formatOneDecimal } from '../../utils/wording/format';
 import { Card } from '../ui/Card';
 import { CountStrip } from '../ui/CountStrip';
 import { Text } from '../ui/Text';

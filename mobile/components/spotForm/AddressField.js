@@ -1,7 +1,7 @@
 import { countCharacters, spotFieldsSchema, TEXT_LIMITS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
-import { describeProblem } from '../../utils/problems';
-import { addressOf, foundAddress } from '../../utils/spotDraft';
+import { describeProblem } from '../../utils/wording/problems';
+import { addressOf, foundAddress } from '../../utils/spotForm/spotDraft';
 import { Field } from '../ui/Field';
 import { Suggestion } from './Suggestion';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { confirm } from '../../stores/dialog';
+import { confirm } from '../../stores/messages/dialog';
 import { radius, space, tones } from '../../theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

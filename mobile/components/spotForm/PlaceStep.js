@@ -7,15 +7,15 @@ import { useFieldInView } from '../../hooks/useFieldInView';
 import { usePackState } from '../../hooks/usePackState';
 import { usePinPlacement } from '../../hooks/usePinPlacement';
 import { useSpots } from '../../hooks/useSpots';
-import { openSpot } from '../../navigation/openSpot';
-import { showToast } from '../../stores/toast';
+import { openSpot } from '../../stores/navigation/openSpot';
+import { showToast } from '../../stores/messages/toast';
 import { colors, radius, sizes, space } from '../../theme';
 import {
   dropsConfirmations,
   hasNewPosition,
   hasValidAddress,
   hasValidPosition,
-} from '../../utils/spotDraft';
+} from '../../utils/spotForm/spotDraft';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { Tag } from '../ui/Tag';

@@ -2,7 +2,7 @@ import { distanceMetres } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { formatDistance } from '../../utils/format';
+import { formatDistance } from '../../utils/wording/format';
 import { TrustBadge } from '../spot/TrustBadge';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';

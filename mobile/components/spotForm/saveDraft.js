@@ -1,7 +1,12 @@
-import { confirm } from '../../stores/dialog';
-import { writes } from '../../stores/runtime';
-import { i18n } from '../../utils/i18n';
-import { changesOf, dropsConfirmations, fieldsOf, hasNewPosition } from '../../utils/spotDraft';
+import { confirm } from '../../stores/messages/dialog';
+import { writes } from '../../stores/engine';
+import { i18n } from '../../utils/wording/i18n';
+import {
+  changesOf,
+  dropsConfirmations,
+  fieldsOf,
+  hasNewPosition,
+} from '../../utils/spotForm/spotDraft';
 
 function confirmMove() {
   return confirm({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef } from '../../stores/navigation/navigationRef';
 import { sizes } from '../../theme';
 import { Touchable } from '../ui/Touchable';
 import { StateTag } from './StateTag';

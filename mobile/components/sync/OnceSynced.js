@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../hooks/useSyncState';
-import { syncNow } from '../../stores/runtime';
-import { describeError } from '../../utils/problems';
+import { syncNow } from '../../stores/engine';
+import { describeError } from '../../utils/wording/problems';
 import { EmptyState, Loading } from '../ui/EmptyState';
 
 /** Wraps a list's empty state, since "there are no spots" is not known before the first sync. */

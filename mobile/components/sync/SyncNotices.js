@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { navigationRef } from '../../navigation/navigationRef';
-import { choose } from '../../stores/dialog';
-import { offline, writes } from '../../stores/runtime';
-import { showError, showToast } from '../../stores/toast';
-import { i18n } from '../../utils/i18n';
+import { navigationRef } from '../../stores/navigation/navigationRef';
+import { choose } from '../../stores/messages/dialog';
+import { engine, writes } from '../../stores/engine';
+import { showError, showToast } from '../../stores/messages/toast';
+import { i18n } from '../../utils/wording/i18n';
 
 const openWaiting = () => navigationRef.navigate('Waiting');
 const isOpen = (name) => navigationRef.getCurrentRoute()?.name === name;
@@ -44,9 +44,9 @@ export function SyncNotices() {
   useEffect(() => {
     // The launch sync may have met trouble before the navigator was ready.
     const catchUp = setTimeout(() =>
-      announce(offline.store.getState(), offline.store.getInitialState()),
+      announce(engine.store.getState(), engine.store.getInitialState()),
     );
-    const unsubscribe = offline.store.subscribe(announce);
+    const unsubscribe = engine.store.subscribe(announce);
     return () => {
       clearTimeout(catchUp);
       unsubscribe();

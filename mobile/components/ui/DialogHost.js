@@ -9,7 +9,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { answerDialog, useDialogs } from '../../stores/dialog';
+import { answerDialog, useDialogs } from '../../stores/messages/dialog';
 import { colors, radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';

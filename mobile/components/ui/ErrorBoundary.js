@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { i18n } from '../../utils/i18n';
+import { i18n } from '../../utils/wording/i18n';
 import { EmptyState } from './EmptyState';
 
 /** Turns a render error into a way back. `onLeave` runs before the children are tried again. */

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack } from '../../navigation/navigationRef';
+import { goBack } from '../../stores/navigation/navigationRef';
 import { colors, sizes, space, type } from '../../theme';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';

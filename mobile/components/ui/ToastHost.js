@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { hideToast, useToast } from '../../stores/toast';
+import { hideToast, useToast } from '../../stores/messages/toast';
 import { colors, radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';

@@ -86,7 +86,7 @@ export function overlayCounts({ profile, activity: stored }, activity, spotCount
 }
 
 /** The driver's own rating of a spot, and when (ms) they may next check it. */
-export function takeIn(activity, spotId) {
+export function ratingAndCheckOf(activity, spotId) {
   const times = activity.checks
     .filter((check) => check.spotId === spotId && check.nextCheckAt)
     .map((check) => Date.parse(check.nextCheckAt));
@@ -96,4 +96,5 @@ export function takeIn(activity, spotId) {
   };
 }
 
-export const myTake = (snapshot, ops, spotId) => takeIn(overlayActivity(snapshot, ops, {}), spotId);
+export const myRatingAndCheck = (snapshot, ops, spotId) =>
+  ratingAndCheckOf(overlayActivity(snapshot, ops, {}), spotId);

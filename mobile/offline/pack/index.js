@@ -151,7 +151,7 @@ export function createPack(device) {
     },
 
     /** Adds the closer zooms around `allPlaces` to the pack in use, and forgets any other place. */
-    deepen(allPlaces) {
+    keepCloseTilesAround(allPlaces) {
       return enqueue(async (signal) => {
         const { installed } = getState();
         if (!installed?.hasStreets) return;

@@ -187,10 +187,10 @@ test("names past Android's value limit read back", async () => {
 test('a new favourite gets its closer zooms once, inside the Moscow box', async () => {
   const places = [MOSCOW_CENTRE, { lat: MOSCOW_BOX.north, lon: MOSCOW_BOX.west }];
   await download();
-  await pack.deepen(places);
+  await pack.keepCloseTilesAround(places);
   await startApp();
   const lookUps = jest.spyOn(files, 'exists');
-  await pack.deepen(places);
+  await pack.keepCloseTilesAround(places);
   expect(lookUps).not.toHaveBeenCalled();
   const tileCount = 31 + tilesAroundPlaces(places).length;
   expect([state().installed.tileCount, server.downloads.length]).toEqual([tileCount, tileCount]);

@@ -1,9 +1,9 @@
 // What the pack and the photo cache do by themselves as the connection and the spots change.
 
 /** The spots that get closer zooms and their photos ahead: favourites and the driver's own. */
-export function readKeptSpots(offline) {
-  const { favoriteIds, mySpotIds } = offline.store.getState();
-  return offline.readOutlines([...new Set([...favoriteIds, ...mySpotIds])]);
+export function readKeptSpots(engine) {
+  const { favoriteIds, mySpotIds } = engine.store.getState();
+  return engine.readPhotoLists([...new Set([...favoriteIds, ...mySpotIds])]);
 }
 
 /** Runs `task` now, or once more after the run that is under way. The next change retries a failure. */
@@ -23,11 +23,11 @@ function coalesced(task) {
 }
 
 /** Gives the function that stops it. */
-export function keepUpToDate({ offline, pack, photoCache }) {
-  const device = offline.store.getState;
+export function keepUpToDate({ engine, pack, photoCache }) {
+  const device = engine.store.getState;
 
   const followConnection = coalesced(async () => {
-    const places = await readKeptSpots(offline);
+    const places = await readKeptSpots(engine);
     const { online, onWifi } = device();
     const { unfinished, progress, error } = pack.store.getState();
     const mayDownload = onWifi || unfinished?.onMobileData;
@@ -41,8 +41,8 @@ export function keepUpToDate({ offline, pack, photoCache }) {
   const dropWithdrawn = coalesced(async () => {
     // Before a whole sync, a spot that is missing may only be yet to come.
     const isWhole = () => Boolean(device().summary.lastSyncedAt) && !device().syncing;
-    if (isWhole()) await photoCache.dropWithdrawn(offline.readOutlines, isWhole);
-    await photoCache.want(await readKeptSpots(offline));
+    if (isWhole()) await photoCache.dropWithdrawn(engine.readPhotoLists, isWhole);
+    await photoCache.want(await readKeptSpots(engine));
     fetchAhead();
   });
 
@@ -51,15 +51,22 @@ export function keepUpToDate({ offline, pack, photoCache }) {
     const { installed } = pack.store.getState();
     // On mobile data, only for a driver who has asked for offline data.
     if (!online || !(onWifi || installed)) return;
-    await Promise.all([photoCache.fetchAhead(), pack.deepen(await readKeptSpots(offline))]);
+    await Promise.all([
+      photoCache.fetchAhead(),
+      pack.keepCloseTilesAround(await readKeptSpots(engine)),
+    ]);
   });
 
   // Each of these would tell the next user of the phone what the last one kept.
   const forgetAccount = coalesced(() =>
-    Promise.all([photoCache.dropUnattached(), offline.forgetOutlines(), pack.deepen([])]),
+    Promise.all([
+      photoCache.dropUnattached(),
+      engine.forgetPhotoLists(),
+      pack.keepCloseTilesAround([]),
+    ]),
   );
   const stops = [
-    offline.store.subscribe((state, before) => {
+    engine.store.subscribe((state, before) => {
       const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
       const { accountId } = before.session;
       if (accountId && accountId !== state.session.accountId) forgetAccount();

@@ -39,7 +39,7 @@ export function afterRefusal(op, error) {
 }
 
 /** The op at the start of a new round of attempts. */
-export function afresh({ wait, duplicates, ...op }) {
+export function asUntried({ wait, duplicates, ...op }) {
   return { ...op, state: 'pending', attempts: 0, lastError: null };
 }
 

@@ -12,9 +12,9 @@ import {
   reportSchema,
   spotEditSchema,
 } from '@free-parking-map/rules';
-import { myTake } from '../overlay/account';
+import { myRatingAndCheck } from '../overlay/account';
 import { createdId, dependantsAmong, isUnsent, OP_KINDS } from './kinds';
-import { afresh, remainingWait } from './schedule';
+import { asUntried, remainingWait } from './schedule';
 
 // The offer to undo lasts five seconds, and a tap at its very end must still be in time.
 const UNDO_HOLD_MS = 5_500;
@@ -48,7 +48,7 @@ function mayHaveArrived(create, lull) {
 function takeBack(op, { unsent, make, lull }) {
   if (op.unedited) {
     const creates = unsent.filter((other) => createdId(other) === op.unedited.id);
-    return creates.map((create) => afresh({ ...create, payload: op.unedited }));
+    return creates.map((create) => asUntried({ ...create, payload: op.unedited }));
   }
   const id = createdId(op);
   return id && mayHaveArrived(op, lull)
@@ -68,7 +68,7 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
       const ops = queue.opsOf(accountId);
       let order = ops.at(-1)?.order ?? 0;
       const make = (kind, spotId, payload) =>
-        afresh({
+        asUntried({
           id: newId(),
           accountId,
           order: ++order,
@@ -103,7 +103,7 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
         (op) => op.kind === kind && (op.payload.id ?? op.spotId) === itemId,
       );
       const merged = [...earlier.map((op) => op.payload), changes].reduce(amended);
-      const amend = (op) => afresh({ ...op, payload: amended(op.payload, changes) });
+      const amend = (op) => asUntried({ ...op, payload: amended(op.payload, changes) });
       const unedited = earlier[0]?.unedited ?? creates[0]?.payload;
       const op = { ...make(kind, spotId, merged), unedited };
       return { put: [...creates.map(amend), op], remove: earlier };
@@ -162,7 +162,7 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
       });
       let op;
       await change(({ ops, unsent, make }) => {
-        const { nextCheckAt } = myTake(session.current().snapshot, ops, spotId);
+        const { nextCheckAt } = myRatingAndCheck(session.current().snapshot, ops, spotId);
         if (nextCheckAt > clock.now()) {
           throw new Refusal('check_too_soon', 'You can check again tomorrow', {
             nextCheckAt: new Date(nextCheckAt).toISOString(),
@@ -202,12 +202,12 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
       replace('rename', null, parseInput(profileEditSchema, { displayName })),
     setAvatar: (photo) => replace('avatar', null, photo ? { path: photo.path } : {}),
 
-    retry: (opId) => changeOp(opId, (op) => op.kind !== 'unreadable' && { put: [afresh(op)] }),
+    retry: (opId) => changeOp(opId, (op) => op.kind !== 'unreadable' && { put: [asUntried(op)] }),
 
     confirmDuplicate: (opId) =>
       changeOp(opId, (op, dependants) => ({
         put: [op, ...dependants.filter(({ kind }) => kind === 'editSpot')].map((allowed) =>
-          afresh({ ...allowed, payload: { ...allowed.payload, allowDuplicate: true } }),
+          asUntried({ ...allowed, payload: { ...allowed.payload, allowDuplicate: true } }),
         ),
       })),
 

@@ -1,8 +1,8 @@
 import { CODE_LIMITS } from '@free-parking-map/rules';
-import { newId } from '../device/ids';
-import { i18n } from '../utils/i18n';
-import { persistedStore } from './persistedStore';
-import { api } from './runtime';
+import { newId } from '../../device/ids';
+import { i18n } from '../../utils/wording/i18n';
+import { persistedStore } from '../persistedStore';
+import { api } from '../engine';
 import { signIn } from './session';
 
 /**

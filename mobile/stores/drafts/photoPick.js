@@ -1,7 +1,7 @@
-import { takeInterruptedPick } from '../device/imagePicker';
+import { takeInterruptedPick } from '../../device/imagePicker';
 import { navigationRef } from '../navigation/navigationRef';
-import { persistedStore } from './persistedStore';
-import { useSession } from './session';
+import { persistedStore } from '../persistedStore';
+import { useSession } from '../account/session';
 
 /**
  * Android may close the app behind the camera, and then keeps the picture but not its purpose. So

@@ -1,8 +1,8 @@
 import { MOSCOW_CENTRE } from '@free-parking-map/rules';
 import { openTab } from '../navigation/navigationRef';
-import { MAP_ZOOMS } from '../utils/mapView';
-import { NO_FILTERS } from '../utils/pinFilters';
-import { persistedStore } from './persistedStore';
+import { MAP_ZOOMS } from '../../utils/map/mapView';
+import { NO_FILTERS } from '../../utils/pins/pinFilters';
+import { persistedStore } from '../persistedStore';
 
 export const CITY_VIEW = { ...MOSCOW_CENTRE, zoom: MAP_ZOOMS.city };
 

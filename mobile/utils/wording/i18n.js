@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from '../locales/en';
-import ru from '../locales/ru';
+import en from '../../locales/en';
+import ru from '../../locales/ru';
 
 export const LANGUAGE_NAMES = { ru: 'Русский', en: 'English' };
 

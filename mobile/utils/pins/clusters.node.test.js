@@ -10,7 +10,7 @@ import {
 } from '@free-parking-map/rules';
 import fc from 'fast-check';
 import { createClusters, MAX_MARKERS } from './clusters';
-import { boxOfView, clampZoom, viewOfBox } from './mapView';
+import { boxOfView, clampZoom, viewOfBox } from '../map/mapView';
 import { duplicatePins, nearestPinIds } from './nearestPins';
 import { NO_FILTERS, passesFilters } from './pinFilters';
 

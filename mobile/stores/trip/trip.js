@@ -1,13 +1,13 @@
 import { HOUR_MS, moscowClock } from '@free-parking-map/rules';
 import { AppState } from 'react-native';
-import { openRoute } from '../device/navigators';
-import { i18n } from '../utils/i18n';
-import { NAVIGATORS } from '../utils/navigatorLinks';
-import { choose } from './dialog';
-import { persistedStore } from './persistedStore';
-import { offline } from './runtime';
-import { useSettings } from './settings';
-import { showToast } from './toast';
+import { openRoute } from '../../device/navigators';
+import { i18n } from '../../utils/wording/i18n';
+import { NAVIGATORS } from '../../utils/map/navigatorLinks';
+import { choose } from '../messages/dialog';
+import { persistedStore } from '../persistedStore';
+import { engine } from '../engine';
+import { useSettings } from '../settings';
+import { showToast } from '../messages/toast';
 
 const LATE_TRIP_MS = 2 * HOUR_MS;
 
@@ -55,7 +55,7 @@ export async function chooseNavigator() {
 export async function startTrip(spot) {
   const navigator = useSettings.getState().navigator ?? (await chooseNavigator());
   if (!navigator) return;
-  const trip = { spotId: spot.id, startedAt: offline.now() };
+  const trip = { spotId: spot.id, startedAt: engine.now() };
   useTrip.setState({ trip, phase: 'leaving', asked: false });
   try {
     await openRoute(navigator, spot);

@@ -1,6 +1,6 @@
 import { trustState } from '@free-parking-map/rules';
 import { combined, createLayer } from './clusterLayer.js';
-import { worldPoints } from './mapView.js';
+import { worldPoints } from '../map/mapView.js';
 import { GRID_BITS, gridOf, UNITS_PER_WORLD } from './pinGrid.js';
 import { isDisputed, totalPins } from './pinTotals.js';
 

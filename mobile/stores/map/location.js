@@ -1,10 +1,10 @@
 import { openSettings } from 'expo-linking';
 import { create } from 'zustand';
-import { locationPermission, readPosition } from '../device/location';
-import { fixDoubt } from '../utils/fixDoubt';
-import { formatDistance } from '../utils/format';
-import { i18n } from '../utils/i18n';
-import { showError, showToast } from './toast';
+import { locationPermission, readPosition } from '../../device/location';
+import { fixDoubt } from '../../utils/map/fixDoubt';
+import { formatDistance } from '../../utils/wording/format';
+import { i18n } from '../../utils/wording/i18n';
+import { showError, showToast } from '../messages/toast';
 
 export const NOTICE_MS = 7000;
 // A driver has moved on by then, so distances from the old position would mislead.

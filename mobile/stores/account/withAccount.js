@@ -1,6 +1,6 @@
-import { useSession } from '../stores/session';
-import { showError } from '../stores/toast';
-import { goBack, navigationRef } from './navigationRef';
+import { useSession } from './session';
+import { showError } from '../messages/toast';
+import { goBack, navigationRef } from '../navigation/navigationRef';
 
 const isSignedIn = ({ accountId, expired }) => Boolean(accountId) && !expired;
 const isSignInOpen = () =>

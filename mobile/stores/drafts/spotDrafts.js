@@ -1,6 +1,6 @@
-import { files } from '../device/files';
-import { persistedStore } from './persistedStore';
-import { onAccountForgotten } from './session';
+import { files } from '../../device/files';
+import { persistedStore } from '../persistedStore';
+import { onAccountForgotten } from '../account/session';
 
 /** Unsaved Add / Edit forms, by `draftKey`. Each belongs to one account, as queued writes do. */
 const useSpotDrafts = persistedStore('spotDrafts', { drafts: {} });

@@ -1,27 +1,27 @@
-import { keepAppShell } from '../device/appShell';
-import { files } from '../device/files';
-import { storage } from '../device/storage';
-import { createPack } from '../offline/pack';
-import { keepUpToDate, readKeptSpots } from '../offline/pack/upkeep';
-import { createPhotoCache } from '../offline/photoCache';
-import { formatBytes } from '../utils/format';
-import { i18n } from '../utils/i18n';
-import { confirm } from './dialog';
-import { useMapStore } from './map';
-import { api, clearSpotCopy, offline, syncNow } from './runtime';
+import { keepAppShell } from '../../device/appShell';
+import { files } from '../../device/files';
+import { storage } from '../../device/storage';
+import { createPack } from '../../offline/pack';
+import { keepUpToDate, readKeptSpots } from '../../offline/pack/upkeep';
+import { createPhotoCache } from '../../offline/photoCache';
+import { formatBytes } from '../../utils/wording/format';
+import { i18n } from '../../utils/wording/i18n';
+import { confirm } from '../messages/dialog';
+import { useMapStore } from './view';
+import { api, clearSpotCopy, engine, syncNow } from '../engine';
 
-export const pack = createPack({ api, files, storage, now: offline.now });
+export const pack = createPack({ api, files, storage, now: engine.now });
 export const photoCache = createPhotoCache({ api, files });
 
 let stopUpkeep;
 
-/** Call once the runtime has started. Reads the pack's record, and never waits for the network. */
+/** Call once the engine has started. Reads the pack's record, and never waits for the network. */
 export async function startPack() {
   keepAppShell();
   stopUpkeep?.();
   photoCache.open();
   await pack.open();
-  stopUpkeep = keepUpToDate({ offline, pack, photoCache });
+  stopUpkeep = keepUpToDate({ engine, pack, photoCache });
 }
 
 function agreeToMobileData({ bytes }) {
@@ -37,10 +37,10 @@ export async function downloadOfflineData() {
   syncNow();
   const offer = await pack.checkServer();
   const isCurrent = pack.store.getState().installed?.version === offer.version;
-  const onMobileData = !offline.store.getState().onWifi;
+  const onMobileData = !engine.store.getState().onWifi;
   if (onMobileData && !isCurrent && !(await agreeToMobileData(offer))) return;
   useMapStore.setState({ packOffered: true });
-  pack.download({ places: await readKeptSpots(offline), onMobileData });
+  pack.download({ places: await readKeptSpots(engine), onMobileData });
 }
 
 export async function clearOfflineData() {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { api } from '../stores/runtime';
-import { fieldOf, fill, press, see } from '../testing/forms';
-import { addDriver, fakeServer, renderApp, setOnline } from '../testing/renderApp';
+import { api } from '../engine';
+import { fieldOf, fill, press, see } from '../../testing/forms';
+import { addDriver, fakeServer, renderApp, setOnline } from '../../testing/renderApp';
 import { withAccount } from './withAccount';
 
 /** Taps without waiting, since a tap's result may itself wait for Sign-in. */

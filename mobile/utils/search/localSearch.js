@@ -4,7 +4,7 @@ import {
   createSpotAddressIndex,
   createWhereabouts,
 } from '@free-parking-map/rules';
-import { visitInSlices } from '../device/slices.js';
+import { visitInSlices } from '../slices.js';
 
 /** An index of the offline pack's street and metro names. */
 export async function indexPackNames(names, districts) {

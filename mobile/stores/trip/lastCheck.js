@@ -1,9 +1,9 @@
 import { isConfirmation } from '@free-parking-map/rules';
 import { create } from 'zustand';
-import { withAccount } from '../navigation/withAccount';
-import { i18n } from '../utils/i18n';
-import { writes } from './runtime';
-import { showError, showToast } from './toast';
+import { withAccount } from '../account/withAccount';
+import { i18n } from '../../utils/wording/i18n';
+import { writes } from '../engine';
+import { showError, showToast } from '../messages/toast';
 
 // The queue holds a check back for a little longer than this.
 const UNDO_MS = 5000;

@@ -1,8 +1,8 @@
 import { commentEditSchema } from '@free-parking-map/rules';
 import { create } from 'zustand';
-import { persistedStore } from './persistedStore';
-import { offline } from './runtime';
-import { useSession } from './session';
+import { persistedStore } from '../persistedStore';
+import { engine } from '../engine';
+import { useSession } from '../account/session';
 
 /** Unsent text: under the spot's id for a new comment, and under the comment's for an edit. */
 export const useCommentDrafts = persistedStore('commentDrafts', { drafts: {} });
@@ -16,7 +16,7 @@ export function setDraft(id, text) {
 
 /** An app killed just after Send has the text twice, and the draft would invite a second copy. */
 export function forgetQueuedDrafts() {
-  for (const { kind, spotId, payload } of offline.store.getState().pendingOps) {
+  for (const { kind, spotId, payload } of engine.store.getState().pendingOps) {
     if (kind !== 'comment' && kind !== 'editComment') continue;
     const id = kind === 'comment' ? spotId : payload.id;
     const draft = commentEditSchema.shape.text.safeParse(useCommentDrafts.getState().drafts[id]);

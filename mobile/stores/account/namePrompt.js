@@ -1,4 +1,4 @@
-import { persistedStore } from './persistedStore';
+import { persistedStore } from '../persistedStore';
 
 /** Which accounts this phone has asked for a name, and whether Profile's name is being edited. */
 export const useNamePrompt = persistedStore(

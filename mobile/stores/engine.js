@@ -9,7 +9,7 @@ import { storage } from '../device/storage';
 import { tokenStore } from '../device/token';
 import { createEngine } from '../offline/engine';
 
-export const offline = createEngine({
+export const engine = createEngine({
   storage,
   files,
   tokenStore,
@@ -24,7 +24,7 @@ export const offline = createEngine({
   },
 });
 
-export const { writes, api, syncNow, clearSpotCopy, readSpotAddresses } = offline;
-export const startRuntime = offline.start;
+export const { writes, api, syncNow, clearSpotCopy, readSpotAddresses } = engine;
+export const startEngine = engine.start;
 
-export const useOffline = (selector) => useStore(offline.store, selector);
+export const useEngineState = (selector) => useStore(engine.store, selector);

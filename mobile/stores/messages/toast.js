@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { describeError } from '../utils/problems';
+import { describeError } from '../../utils/wording/problems';
 
 /** `floor` is set by a screen that wants toasts at its foot: how far above the edge they stand. */
 export const useToast = create(() => ({ toast: null, floor: null }));
