@@ -6,6 +6,8 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function phoneProject(platform) {
@@ -34,6 +36,7 @@ function phoneProject(platform) {
 const nodeProject = {
   displayName: 'node',
   testMatch: ['**/*.node.test.js'],
+  transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue)/)'],
   transform: {
     '\\.js$': [
       'babel-jest',

@@ -1,5 +1,6 @@
 // The offline map. Each version has a folder of its own, and the stored record moves to it only
 // once every file is there, so the pack in use survives whatever happens to an update.
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { fetchManifest, MAX_PLACES, tilesAroundPlaces, tilesOfManifest } from './manifest';
 import { downloadNames, keepOnlyNames, readNames } from './names';
@@ -26,16 +27,12 @@ export function createPack(device) {
   }));
   const { getState, setState } = store;
   const filesChanged = () => setState(({ revision }) => ({ revision: revision + 1 }));
-  let lastJob = Promise.resolve();
+  const oneAtATime = pLimit(1);
   let stopper = new AbortController();
 
   /** Jobs run one at a time, so that none writes into a folder that another removes. */
-  function enqueue(job) {
-    const { signal } = stopper;
-    const result = lastJob.then(() => job(signal));
-    lastJob = result.catch(() => {});
-    return result;
-  }
+  const enqueue = (job) => oneAtATime(job, stopper.signal);
+  const jobsEnded = () => enqueue(() => {});
 
   function stopJobs() {
     stopper.abort();
@@ -108,7 +105,7 @@ export function createPack(device) {
 
     async open() {
       stopJobs();
-      await lastJob;
+      await jobsEnded();
       const record = await readRecord(storage);
       const { version, firstTile } = record.installed ?? {};
       // A restored backup may bring the record without the files.
@@ -125,7 +122,7 @@ export function createPack(device) {
 
     /** Downloads, resumes or updates. Never rejects: a failure's code is kept as `error`. */
     download(options) {
-      if (getState().progress) return lastJob;
+      if (getState().progress) return jobsEnded();
       stopJobs();
       setState({ error: null, progress: { done: 0, total: 0, bytes: 0 } });
       return enqueue(async (signal) => {

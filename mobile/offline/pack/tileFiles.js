@@ -1,4 +1,5 @@
 import { TILE_SIZE_PX } from '@free-parking-map/rules';
+import pLimit from 'p-limit';
 import { downloadChecked, hasBytesAt } from '../checkedDownload';
 import { tileName } from './manifest';
 
@@ -40,15 +41,10 @@ async function downloadTile({ api, files }, version, tile, signal) {
 /** Stops at the first tile that cannot be had, and settles only once nothing is being written. */
 export async function downloadTiles(device, { version, tiles, signal, onTile }) {
   const failures = [];
-  let next = 0;
-  async function work() {
-    while (next < tiles.length && failures.length === 0) {
-      await downloadTile(device, version, tiles[next++], signal).then(onTile, (error) =>
-        failures.push(error),
-      );
-    }
-  }
-  await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, work));
+  await pLimit(PARALLEL_DOWNLOADS).map(tiles, async (tile) => {
+    if (failures.length > 0) return;
+    await downloadTile(device, version, tile, signal).then(onTile, (error) => failures.push(error));
+  });
   if (failures.length > 0) throw failures[0];
 }
 

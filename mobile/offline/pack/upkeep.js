@@ -1,4 +1,5 @@
 // What the pack and the photo cache do by themselves as the connection and the spots change.
+import pLimit from 'p-limit';
 
 /** The spots that get closer zooms and their photos ahead: favourites and the driver's own. */
 export function readKeptSpots(engine) {
@@ -8,17 +9,9 @@ export function readKeptSpots(engine) {
 
 /** Runs `task` now, or once more after the run that is under way. The next change retries a failure. */
 function coalesced(task) {
-  let last = Promise.resolve();
-  let isWaiting = false;
+  const oneAtATime = pLimit(1);
   return () => {
-    if (isWaiting) return;
-    isWaiting = true;
-    last = last
-      .then(() => {
-        isWaiting = false;
-        return task();
-      })
-      .catch(() => {});
+    if (oneAtATime.pendingCount === 0) oneAtATime(task).catch(() => {});
   };
 }
 
