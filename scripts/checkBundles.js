@@ -5,7 +5,7 @@ import path from 'node:path';
 import { ROOT, runExpo } from './expo.js';
 
 const PLATFORMS = ['ios', 'android'];
-const NOT_FOR_RELEASE = /fakeServer|\/testing\/|\.web\.js$|\/leaflet\//;
+const NOT_FOR_RELEASE = /fakeServer|demoSpots|\/testing\/|\.web\.js$|\/leaflet\//;
 const output = path.join(ROOT, 'dist/phones');
 
 // Hermes' compiler is missing on some machines, and a store build runs it anyway.

@@ -1,24 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { FAKE_CODE } from '../api/fakeServer/accounts';
+import { signInTo } from '../api/fakeServer/seedDemo';
 
 /** Ways to fill the fake server that `current()` gives, through its own API. */
 export function seedingFor(current) {
   let placesMade = 0;
-
-  function callAs(token, method, path, body) {
-    const { status, data } = current().handle({ method, path, body, query: body, token });
-    if (status >= 400) throw new Error(`${method} ${path}: ${JSON.stringify(data)}`);
-    return data;
-  }
 
   /** `{ id, email, token, call(method, path, body) }`. moderator@example.org is a moderator. */
   function addDriver({
     email = `driver-${randomUUID()}@example.org`,
     displayName = 'Test driver',
   } = {}) {
-    callAs(null, 'POST', '/auth/code', { email });
-    const { token } = callAs(null, 'POST', '/auth/verify', { email, code: FAKE_CODE });
-    const call = (...args) => callAs(token, ...args);
+    const { token, call } = signInTo((request) => current().handle(request), email);
     if (displayName) call('PATCH', '/me', { displayName });
     return { id: call('GET', '/me').id, email, token, call };
   }

@@ -4,11 +4,11 @@ import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { DEMO_SPOTS } from '../../rules/demoSpots.js';
 import { assessTrust, DAY_MS, TRUST_STATES } from '../../rules/index.js';
 import { addSpot } from '../testing/actions.js';
 import { clientFor } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
-import { DEMO_SPOTS } from './demoSpots.js';
 import { seedDemo } from './seedDemo.js';
 
 const readSpots = async (api) => (await api.get('/spots').expect(200)).body.spots;
