@@ -1,29 +1,41 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { api, readSpotAddresses } from '../stores/engine';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { api, readSpotAddresses, useEngineState } from '../stores/engine';
+import { pack } from '../stores/map/pack';
 import { showError } from '../stores/messages/toast';
 import { createSpotIndexer, indexPackNames } from '../utils/search/localSearch';
 import { useConnection } from './useConnection';
 import { useDistricts } from './useDistricts';
-import { usePackNames } from './usePackNames';
-import { usePins } from './usePins';
 
 // Kept between visits to Search, since the first indexing of a large copy takes seconds.
 const updateSpots = createSpotIndexer(readSpotAddresses);
 
-/** `{ index }` once `build` has finished. While it runs again, the earlier one stays in use. */
-function useBuiltIndex(build, isActive, source) {
-  const [built, setBuilt] = useState(null);
-  const isCurrent = built?.build === build && built.source === source;
-  useEffect(() => {
-    if (!isActive || isCurrent) return undefined;
-    let isWanted = true;
-    build().then((index) => isWanted && setBuilt({ index, build, source }), showError);
-    return () => {
-      isWanted = false;
-    };
-  }, [build, isActive, isCurrent, source]);
-  return built;
+/** Gives `{ index }` as `data`. While it is built again, the earlier one stays in use. */
+function useIndex(queryKey, build, isActive) {
+  return useQuery({
+    queryKey,
+    queryFn: async () => ({ index: await build().catch(showError) }),
+    enabled: isActive,
+    placeholderData: keepPreviousData,
+    // An index is updated in place, so only a new wrapper tells of the change.
+    structuralSharing: false,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+function useSpotIndex(isActive) {
+  const spotsVersion = useEngineState((state) => state.spotsVersion);
+  return useIndex(['spotIndex', spotsVersion], updateSpots, isActive);
+}
+
+/** Over the downloaded street and metro names. */
+function useNameIndex(isActive) {
+  const { districts, version: districtsVersion } = useDistricts();
+  const version = useStore(pack.store, ({ installed }) => installed?.version);
+  const build = async () => indexPackNames(version ? await pack.readNames(version) : [], districts);
+  return useIndex(['nameIndex', version, districtsVersion], build, isActive);
 }
 
 /**
@@ -32,21 +44,17 @@ function useBuiltIndex(build, isActive, source) {
  */
 export function useAddressSearch(query, isActive) {
   const isOffline = useConnection().online === false;
-  const { districts } = useDistricts();
-  const names = usePackNames();
-  const buildNames = useCallback(() => indexPackNames(names, districts), [names, districts]);
-
   const geocoded = useQuery({
     queryKey: ['geocode', query],
     queryFn: ({ signal }) => api.get('/geocode', { params: { q: query }, signal }),
     enabled: Boolean(query) && !isOffline,
   });
   const fromServer = geocoded.data?.results ?? [];
-  const spotIndex = useBuiltIndex(updateSpots, isActive, usePins());
-  const nameIndex = useBuiltIndex(buildNames, isActive);
+  const spotIndex = useSpotIndex(isActive).data;
+  const nameIndex = useNameIndex(isActive).data;
 
-  const spots = useMemo(() => spotIndex?.index.search(query) ?? [], [spotIndex, query]);
-  const fromPack = useMemo(() => nameIndex?.index.search(query) ?? [], [nameIndex, query]);
+  const spots = useMemo(() => spotIndex?.index?.search(query) ?? [], [spotIndex, query]);
+  const fromPack = useMemo(() => nameIndex?.index?.search(query) ?? [], [nameIndex, query]);
   return {
     places: fromServer.length > 0 ? fromServer : fromPack,
     spots,

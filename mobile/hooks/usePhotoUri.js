@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { files } from '../device/files';
 import { photoCache } from '../stores/map/pack';
 import { useEngineState } from '../stores/engine';
@@ -12,28 +13,21 @@ export function usePhotoUri({ id, url, localPath, spotId }, isWanted = true) {
   const { online } = useConnection();
   const syncedAt = useEngineState(({ summary }) => summary.lastSyncedAt);
   const source = localPath ?? url;
-  const identity = id ?? source;
-  const [found, setFound] = useState(null);
-  const [failedSource, setFailedSource] = useState(null);
-  const isDue = Boolean(source) && isWanted && found?.source !== source;
+  const { data, isFetched, isEnabled, refetch } = useQuery({
+    queryKey: ['photoUri', source],
+    queryFn: async () => files.uri(localPath ?? (await photoCache.fetchPhoto(url, spotId))),
+    enabled: Boolean(source) && isWanted,
+    // The file may be evicted once the photo is off screen.
+    gcTime: 0,
+  });
 
-  // A photo that could not be fetched is tried again at each sync and change of connection.
+  const retry = useEffectEvent(() => isEnabled && isFetched && !data && refetch());
   useEffect(() => {
-    if (!isDue) return undefined;
-    let isCurrent = true;
-    Promise.resolve(localPath ?? photoCache.fetchPhoto(url, spotId))
-      .then(files.uri)
-      .catch(() => null)
-      .then((uri) => {
-        if (!isCurrent) return;
-        if (uri) setFound({ identity, source, uri });
-        else setFailedSource(source);
-      });
-    return () => {
-      isCurrent = false;
-    };
-  }, [isDue, identity, source, url, localPath, spotId, online, syncedAt]);
+    retry();
+  }, [online, syncedAt]);
 
-  const uri = found && found.identity === identity ? found.uri : null;
-  return { uri, failed: !uri && (!source || failedSource === source) };
+  const [shown, setShown] = useState({});
+  if (id && data && data !== shown.uri) setShown({ id, uri: data });
+  const uri = data ?? (id && shown.id === id ? shown.uri : null);
+  return { uri, failed: !uri && (!source || isFetched) };
 }

@@ -27,9 +27,9 @@ function hasChosenStreet() {
 
 /**
  * Keeps the draft's pin and the map's centre on the same point, whichever of them moves. While
- * `isBlind`, a drag can adjust a placed pin but cannot place one.
+ * `hasNoMap`, a drag can adjust a placed pin but cannot place one.
  */
-export function usePinPlacement(editor, { isBlind }) {
+export function usePinPlacement(editor, { hasNoMap }) {
   const { fix, status, locate, locateQuietly } = useMyLocation();
   const map = useRef(null);
   const touchCount = useRef(0);
@@ -55,7 +55,7 @@ export function usePinPlacement(editor, { isBlind }) {
     flyingUntil.current = 0;
     setCoarse(view.zoom < COARSEST_ZOOM);
     if (isOnPin) return;
-    const isPlaced = editor.read().isPlaced || !isBlind;
+    const isPlaced = editor.read().isPlaced || !hasNoMap;
     editor.change({ position: positionOf(view), isPlaced, typedCoordinates: null });
   }
 

@@ -14,7 +14,7 @@ import { useDistricts } from '../hooks/useDistricts';
 import { useNow } from '../hooks/useNow';
 import { usePins } from '../hooks/usePins';
 import { openTab } from '../stores/navigation/navigationRef';
-import { aimMap } from '../stores/map/view';
+import { moveMapWhenShown } from '../stores/map/view';
 import { space } from '../theme';
 import { mostTrustedFirst } from '../utils/search/districtList';
 
@@ -27,7 +27,7 @@ function DistrictSpots({ district }) {
   const pins = useMemo(() => allPins.filter((pin) => pin.districtId === id), [allPins, id]);
   const ids = useMemo(() => mostTrustedFirst(pins, now).map((pin) => pin.id), [pins, now]);
 
-  useEffect(() => aimMap({ box }), [box]);
+  useEffect(() => moveMapWhenShown({ box }), [box]);
 
   const summary = [
     okrug && t('search.okrug', { name: okrug }),

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { NothingYet } from '../components/profile/NothingYet';
+import { NoContributions } from '../components/profile/NoContributions';
 import { ProfileGate } from '../components/profile/ProfileGate';
 import { SpotList } from '../components/spot/SpotList';
 import { OnceSynced } from '../components/sync/OnceSynced';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { useOwnSpots } from '../hooks/useOwnSpots';
+import { useRankedOwnSpots } from '../hooks/useRankedOwnSpots';
 
 export function MySpotsScreen() {
   const { t } = useTranslation();
-  const { ids, toCheck } = useOwnSpots();
+  const { ids, toCheck } = useRankedOwnSpots();
   const header = toCheck > 0 ? <Text variant="muted">{t('profile.spots.order')}</Text> : null;
 
   const empty = (
     <OnceSynced>
-      <NothingYet list="spots" icon="location-outline" />
+      <NoContributions list="spots" icon="location-outline" />
     </OnceSynced>
   );
 

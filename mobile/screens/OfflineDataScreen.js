@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -64,10 +65,8 @@ export function OfflineDataScreen() {
   const { progress, unfinished } = usePackState();
   const [isAsking, setAsking] = useState(false);
 
-  useEffect(() => {
-    // With no answer, the card says that the size is unknown.
-    pack.checkServer().catch(() => {});
-  }, []);
+  // The answer goes to the pack's store. With none, the card says that the size is unknown.
+  useQuery({ queryKey: ['packOffer'], queryFn: pack.checkServer, gcTime: 0 });
 
   async function download() {
     setAsking(true);

@@ -11,7 +11,7 @@ import {
   boxOfView,
   clampZoom,
   MAP_ZOOMS,
-  raiseView,
+  shiftViewUp,
   viewOfBox,
 } from '../../utils/map/mapView';
 import { NO_FILTERS } from '../../utils/pins/pinFilters';
@@ -103,7 +103,7 @@ export function MapCanvas({
   }
 
   function moveClearOfInsets(target, zoom) {
-    moveTo(raiseView({ ...target, zoom: clampZoom(Math.floor(zoom)) }, rise));
+    moveTo(shiftViewUp({ ...target, zoom: clampZoom(Math.floor(zoom)) }, rise));
   }
 
   useImperativeHandle(ref, () => ({
@@ -116,11 +116,11 @@ export function MapCanvas({
     keepInView(point) {
       const from = heading.current ?? view;
       const height = Math.max(0, size.height - top - bottom - sizes.touch);
-      const clear = boxOfView(raiseView(from, -rise), {
+      const clear = boxOfView(shiftViewUp(from, -rise), {
         width: size.width - 2 * sizes.touch,
         height,
       });
-      if (!isInBox(point, clear)) moveTo(raiseView({ ...point, zoom: from.zoom }, rise));
+      if (!isInBox(point, clear)) moveTo(shiftViewUp({ ...point, zoom: from.zoom }, rise));
     },
   }));
 

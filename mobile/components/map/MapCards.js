@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { useToastFloor } from '../../hooks/useToastFloor';
+import { useToastsAtFoot } from '../../hooks/useToastsAtFoot';
 import { useMapStore } from '../../stores/map/view';
 import { sizes, space } from '../../theme';
 import { ReturnCard } from '../spot/ReturnCard';
@@ -15,7 +15,7 @@ export function MapCards() {
   const [height, setHeight] = useState(0);
   // Above the map's credit line.
   const bottom = useScreenInsets().bottom + space.xl;
-  useToastFloor(bottom + (height && height + space.sm));
+  useToastsAtFoot(bottom + (height && height + space.sm));
   return (
     <TextScaleLimit value={TEXT_SCALES.overlay}>
       <View

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePins } from '../../hooks/usePins';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSyncState } from '../../hooks/useSyncState';
-import { aimMap, CITY_VIEW, useMapStore } from '../../stores/map/view';
+import { moveMapWhenShown, CITY_VIEW, useMapStore } from '../../stores/map/view';
 import { colors, shadows, space } from '../../theme';
 import { passesFilters } from '../../utils/pins/pinFilters';
 import { Button } from '../ui/Button';
@@ -33,7 +33,9 @@ function EmptyMapHint() {
     [pins, filters, now],
   );
   if (isAway)
-    return <Button compact title={t('map.backToMoscow')} onPress={() => aimMap(CITY_VIEW)} />;
+    return (
+      <Button compact title={t('map.backToMoscow')} onPress={() => moveMapWhenShown(CITY_VIEW)} />
+    );
   if (hasPins) return null;
   const hint = (key) => <Tag tone="info" title={t(key)} style={styles.hint} />;
   if (!lastSyncedAt) return online === false && hint('map.connectOnce');

@@ -1,7 +1,7 @@
 // What a marker looks like and is called, for both the native map and the web's.
 import { opacity } from '../../theme';
 import { ClusterBubble } from './ClusterBubble';
-import { Landmark } from './Landmark';
+import { LocationDot } from './LocationDot';
 import { Pin, pinFrame } from './Pin';
 import { PIN } from './pinLooks';
 
@@ -50,7 +50,7 @@ export function createMarkerDrawer(t) {
 
 /** It has no `marker`, so it takes no taps. */
 function drawLandmark(id, { lat, lon }, kind, label) {
-  const content = <Landmark kind={kind} />;
+  const content = <LocationDot kind={kind} />;
   return { ...ROUND, id, testID: id, lat, lon, look: kind, label, zIndex: 0, content };
 }
 

@@ -6,10 +6,10 @@ import { useSpot } from '../../hooks/useSpot';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { space } from '../../theme';
 import { formatDateWithWeekday } from '../../utils/wording/format';
-import { TaggedRow } from '../spot/TaggedRow';
+import { RowWithStatus } from '../spot/RowWithStatus';
 import { Screen, useContentStyle } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { NothingYet } from './NothingYet';
+import { NoContributions } from './NoContributions';
 import { ProfileGate } from './ProfileGate';
 
 const LISTS = {
@@ -21,14 +21,14 @@ function ActivityRow({ item, children }) {
   const { t } = useTranslation();
   const { spot, loading } = useSpot(item.spotId);
   return (
-    <TaggedRow
+    <RowWithStatus
       item={item}
       title={spot?.address ?? t(loading ? 'common.loading' : 'spot.gone')}
       detail={formatDateWithWeekday(item.createdAt)}
       onPress={() => openSpot(item.spotId)}
     >
       {children}
-    </TaggedRow>
+    </RowWithStatus>
   );
 }
 
@@ -46,7 +46,7 @@ function ActivityList({ list, profile, renderDetail }) {
     <FlatList
       data={items}
       renderItem={({ item }) => <ActivityRow item={item}>{renderDetail(item)}</ActivityRow>}
-      ListEmptyComponent={<NothingYet list={list} icon={LISTS[list].icon} />}
+      ListEmptyComponent={<NoContributions list={list} icon={LISTS[list].icon} />}
       ListFooterComponent={total > items.length ? footer : null}
       contentContainerStyle={useContentStyle()}
       {...usePullToSync()}

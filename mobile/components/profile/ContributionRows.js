@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOwnSpots } from '../../hooks/useOwnSpots';
+import { useRankedOwnSpots } from '../../hooks/useRankedOwnSpots';
 import { usePendingOps } from '../../hooks/usePendingOps';
 import { useSession } from '../../stores/account/session';
 import { Row } from '../ui/Row';
@@ -10,7 +10,7 @@ export function ContributionRows() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { isModerator } = useSession();
-  const { toCheck } = useOwnSpots();
+  const { toCheck } = useRankedOwnSpots();
   const waiting = usePendingOps().length;
   return (
     <RowGroup title={t('profile.groups.contributions')}>

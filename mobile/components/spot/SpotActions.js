@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMyMarks } from '../../hooks/useMyMarks';
+import { useFavoriteIds } from '../../hooks/useFavoriteIds';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { goBack } from '../../stores/navigation/navigationRef';
 import { withAccount } from '../../stores/account/withAccount';
@@ -15,7 +15,7 @@ import { IconButton } from '../ui/IconButton';
 
 function FavouriteButton({ spotId }) {
   const { t } = useTranslation();
-  const { isFavorite } = useMyMarks(spotId);
+  const isFavorite = useFavoriteIds().includes(spotId);
   return (
     <IconButton
       icon={isFavorite ? 'heart' : 'heart-outline'}

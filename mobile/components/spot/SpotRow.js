@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { describeSpot } from '../../utils/wording/spotWords';
 import { kindIcon } from './kindIcon';
-import { TaggedRow } from './TaggedRow';
+import { RowWithStatus } from './RowWithStatus';
 import { TrustBadge } from './TrustBadge';
 
 /** A spot in a list, with its distance from `from` if that is given. */
@@ -10,7 +10,7 @@ export function SpotRow({ spot, from, onPress = () => openSpot(spot.id) }) {
   // The words are made outside React, so this redraws them when the language changes.
   useTranslation();
   return (
-    <TaggedRow
+    <RowWithStatus
       item={spot}
       icon={kindIcon(spot.kind)}
       title={spot.address}
@@ -18,6 +18,6 @@ export function SpotRow({ spot, from, onPress = () => openSpot(spot.id) }) {
       onPress={() => onPress(spot)}
     >
       <TrustBadge spot={spot} />
-    </TaggedRow>
+    </RowWithStatus>
   );
 }

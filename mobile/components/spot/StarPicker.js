@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
-import { useMyMarks } from '../../hooks/useMyMarks';
+import { useMyRatingAndCheck } from '../../hooks/useMyRatingAndCheck';
 import { withAccount } from '../../stores/account/withAccount';
 import { writes } from '../../stores/engine';
 import { colors, sizes, space } from '../../theme';
@@ -13,7 +13,7 @@ const STARS = [1, 2, 3, 4, 5];
 
 export function StarPicker({ spotId }) {
   const { t } = useTranslation();
-  const { stars } = useMyMarks(spotId);
+  const { stars } = useMyRatingAndCheck(spotId);
   const { ratings } = useActivity();
   return (
     <View>

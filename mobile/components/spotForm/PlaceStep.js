@@ -41,7 +41,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   // Streets that have been drawn stay through an outage.
   const [hadStreets, setHadStreets] = useState(false);
   if (online && !hadStreets) setHadStreets(true);
-  const placement = usePinPlacement(editor, { isBlind: isBlank && !hadStreets });
+  const placement = usePinPlacement(editor, { hasNoMap: isBlank && !hadStreets });
   // With no map or a blank one, the default position is one that the driver has never seen.
   const hasPin = (hasMap && !isBlank) || draft.isPlaced;
   const lookup = useAddressLookup(draft, editor, { enabled: hasMap || hasPin });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDuplicates } from '../../hooks/useDuplicates';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSpotDraft } from '../../hooks/useSpotDraft';
@@ -31,7 +31,7 @@ export function SpotForm({ draftKey, spot, onRestart }) {
   const { t } = useTranslation();
   const { draft, editor, isRestored } = useSpotDraft(draftKey, spot);
   const duplicates = useDuplicates(draft);
-  const { close, leaveBy, isLeaving } = useLeaveGuard(draft, editor);
+  const { close, leaveBy, isLeaving } = useAskBeforeLeaving(draft, editor);
   const [isSaving, setSaving] = useState(false);
   // Held here, so that Save waits for the photos even after a visit to step 1.
   const picker = usePhotoPicker({

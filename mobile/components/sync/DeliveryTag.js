@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { navigationRef } from '../../stores/navigation/navigationRef';
 import { sizes } from '../../theme';
 import { Touchable } from '../ui/Touchable';
-import { StateTag } from './StateTag';
+import { OpStateTag } from './OpStateTag';
 
 /** Marks an item that has not reached the server, and leads to the list of all such. */
 export function DeliveryTag({ delivery }) {
@@ -15,7 +15,7 @@ export function DeliveryTag({ delivery }) {
       onPress={() => navigationRef.navigate('Waiting')}
       style={styles.target}
     >
-      <StateTag state={delivery.state} />
+      <OpStateTag state={delivery.state} />
     </Touchable>
   );
 }

@@ -7,18 +7,18 @@ import { writes } from '../../stores/engine';
 import { showError, showToast } from '../../stores/messages/toast';
 import { colors, space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
-import { contentOf, reasonOf, titleOf } from '../../utils/wording/opWords';
+import { typedTextOf, describeWhyUnsent, describeOp } from '../../utils/wording/opWords';
 import { SamePlaceCard } from '../spotForm/SamePlaceCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { StateTag } from './StateTag';
+import { OpStateTag } from './OpStateTag';
 
 /** One unsent op: what it is, why it waits, and what the driver can do about it. */
 export function WaitingCard({ op, situation }) {
   const { t } = useTranslation();
   const { spot } = useSpot(op.spotId);
-  const content = contentOf(op);
+  const content = typedTextOf(op);
   const canRetry = op.state !== 'duplicate' && op.attempts > 0;
 
   async function discard() {
@@ -36,9 +36,9 @@ export function WaitingCard({ op, situation }) {
     <Card testID="waiting-op" style={styles.card}>
       <View style={styles.row}>
         <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
-          {titleOf(op)}
+          {describeOp(op)}
         </Text>
-        <StateTag state={op.state} />
+        <OpStateTag state={op.state} />
       </View>
       {spot && (
         <Text variant="muted" color={colors.text} numberOfLines={2}>
@@ -47,7 +47,7 @@ export function WaitingCard({ op, situation }) {
       )}
       {Boolean(content) && <Text selectable>{content}</Text>}
       <Text variant="muted" color={op.state === 'failed' ? colors.destructive : undefined}>
-        {reasonOf(op, situation)}
+        {describeWhyUnsent(op, situation)}
       </Text>
       {op.state === 'duplicate' && (
         <SamePlaceCard

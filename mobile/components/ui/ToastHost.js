@@ -6,9 +6,9 @@ import { colors, radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** Under the header, where the keyboard cannot cover it, unless the screen has set a floor. */
+/** Under the header, where the keyboard cannot cover it, unless the screen wants them low. */
 export function ToastHost() {
-  const { toast, floor } = useToast();
+  const { toast, aboveFoot } = useToast();
   const { top } = useScreenInsets();
 
   useEffect(() => {
@@ -20,7 +20,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.lane, floor === null ? { top } : { bottom: floor }]}>
+    <View style={[styles.lane, aboveFoot === null ? { top } : { bottom: aboveFoot }]}>
       <View role="alert" style={[styles.toast, toast.isError && styles.error]}>
         <View style={styles.message}>
           <Text variant="muted" color={colors.onColor}>

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { create } from 'zustand';
 import { locationPermission, readPosition } from '../../device/location';
-import { fixDoubt } from '../../utils/map/fixDoubt';
+import { doubtAboutFix } from '../../utils/map/doubtAboutFix';
 import { formatDistance } from '../../utils/wording/format';
 import { i18n } from '../../utils/wording/i18n';
 import { showError, showToast } from '../messages/toast';
@@ -22,7 +22,7 @@ async function findFix(ask) {
   useLocationStore.setState({ status: 'locating' });
   const position = await readPosition({ ask });
   if (!position) return { status: 'unavailable' };
-  const doubt = fixDoubt(position, useLocationStore.getState().lastTrusted);
+  const doubt = doubtAboutFix(position, useLocationStore.getState().lastTrusted);
   if (!doubt) useLocationStore.setState({ lastTrusted: position });
   return { status: 'located', fix: { ...position, doubt, doubtful: Boolean(doubt) } };
 }

@@ -33,13 +33,13 @@ export function selectSpot(selectedId) {
 }
 
 /** Sends the Map to `{ lat, lon, zoom?, spotId?, label? }` or `{ box }` when it is next in view. */
-export function aimMap(request) {
+export function moveMapWhenShown(request) {
   const { lat, lon, label, spotId = null } = request;
   const place = label ? { lat, lon, label } : null;
   useMapStore.setState({ request, place, selectedId: spotId, movedAt: Date.now() });
 }
 
 export function showOnMap(request) {
-  aimMap(request);
+  moveMapWhenShown(request);
   openTab('Map');
 }

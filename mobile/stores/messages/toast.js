@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 import { describeError } from '../../utils/wording/problems';
 
-/** `floor` is set by a screen that wants toasts at its foot: how far above the edge they stand. */
-export const useToast = create(() => ({ toast: null, floor: null }));
+/** `aboveFoot` is set by a screen that wants toasts at its foot: how far above the edge they stand. */
+export const useToast = create(() => ({ toast: null, aboveFoot: null }));
 
 /** `action` is `{ title, onPress }`. */
 export function showToast(message, { action, durationMs = 4000, isError } = {}) {

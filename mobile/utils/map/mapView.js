@@ -38,7 +38,7 @@ export function viewOfBox({ south, west, north, east }, { width, height }) {
 }
 
 /** The view that shows the centre of `view` that many points higher up the screen. */
-export function raiseView(view, points) {
+export function shiftViewUp(view, points) {
   return { ...view, lat: latOfY(yOfLat(view.lat) + points / worldPoints(view.zoom)) };
 }
 

@@ -2,7 +2,7 @@ import { MOSCOW_BOX } from '@free-parking-map/rules';
 import { cellCode, cellsOfBox, UNITS_PER_LAT, UNITS_PER_LON } from './pinGrid.js';
 
 /** `group` with `other`'s pins added, or taken out if its counts are negative. */
-export function combined(group, other) {
+export function mergeGroups(group, other) {
   const count = group.count + other.count;
   const share = other.count / count;
   return {
@@ -56,7 +56,7 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
     const group = { id: 2 * code + span, lat, lon, count, disputed, cells, slot: 0 };
     const other = findCovered(column, row, lat, lon);
     if (!other) return group;
-    const joined = combined(other, group);
+    const joined = mergeGroups(other, group);
     other.cells.forEach((cell) => (rows[cell.row][cell.column] = joined));
     if (found[other.slot] === other) found[other.slot] = joined;
     return joined;

@@ -1,5 +1,5 @@
 import { trustState } from '@free-parking-map/rules';
-import { combined, createLayer } from './clusterLayer.js';
+import { mergeGroups, createLayer } from './clusterLayer.js';
 import { worldPoints } from '../map/mapView.js';
 import { GRID_BITS, gridOf, UNITS_PER_WORLD } from './pinGrid.js';
 import { isDisputed, totalPins } from './pinTotals.js';
@@ -61,7 +61,7 @@ export function createClusters(pins, filters) {
     const removal = { lat: pin.lat, lon: pin.lon, count: -1, disputed, cells: [] };
     return groups.flatMap((group) => {
       if (!group.cells.some(({ from, to }) => rank >= from && rank < to)) return group;
-      return group.count === 1 ? [] : { ...combined(group, removal), apart: rank };
+      return group.count === 1 ? [] : { ...mergeGroups(group, removal), apart: rank };
     });
   }
 

@@ -1,13 +1,13 @@
 import { i18n } from './i18n';
 
-export function titleOf({ kind, payload }) {
+export function describeOp({ kind, payload }) {
   if (kind === 'check') return i18n.t(`sync.verdicts.${payload.verdict}`);
   if (kind === 'favorite' && !payload.isFavorite) return i18n.t('sync.kinds.unfavorite');
   return i18n.t(`sync.kinds.${kind}`, { stars: payload.stars });
 }
 
 /** What the driver typed, so that it can be read and copied even if its spot is gone. */
-export function contentOf({ kind, payload }) {
+export function typedTextOf({ kind, payload }) {
   const { address, description, text, displayName } = payload;
   const typed = [kind === 'editSpot' && address, description, text, displayName];
   return typed.filter(Boolean).join('\n');
@@ -18,7 +18,7 @@ function errorWords(code) {
 }
 
 /** Why `op` has not gone. `heldIds` are the ops that wait for another. */
-export function reasonOf(op, { online, expired, heldIds }) {
+export function describeWhyUnsent(op, { online, expired, heldIds }) {
   if (op.state !== 'pending') return errorWords(op.lastError);
   if (expired) return i18n.t('sync.reasons.expired');
   if (online === false) return i18n.t('sync.reasons.offline');

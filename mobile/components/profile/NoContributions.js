@@ -3,7 +3,7 @@ import { openTab } from '../../stores/navigation/navigationRef';
 import { EmptyState } from '../ui/EmptyState';
 
 /** An empty list of the driver's own. `list` is 'spots', 'checks' or 'comments'. */
-export function NothingYet({ list, icon }) {
+export function NoContributions({ list, icon }) {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -18,7 +18,7 @@ function isJump(position, previous) {
 }
 
 /** Why a position may be wrong: 'jump', 'airfield' or 'poor'; null when nothing speaks against it. */
-export function fixDoubt(position, lastTrusted) {
+export function doubtAboutFix(position, lastTrusted) {
   if (lastTrusted && isJump(position, lastTrusted)) return 'jump';
   if (AIRFIELDS.some((field) => distanceMetres(position, field) < RUNWAY_METRES)) return 'airfield';
   return position.accuracy > POOR_ACCURACY_METRES ? 'poor' : null;

@@ -1,5 +1,5 @@
 import { MINUTE_MS, MOSCOW_CENTRE } from '@free-parking-map/rules';
-import { fixDoubt } from './fixDoubt';
+import { doubtAboutFix } from './doubtAboutFix';
 
 const before = { ...MOSCOW_CENTRE, accuracy: 10, time: 0 };
 
@@ -10,5 +10,5 @@ test.each([
   ['approximate access', { accuracy: 2000 }, 'poor'],
   ['a runway at Vnukovo', { lat: 55.597, lon: 37.27, time: 60 * MINUTE_MS }, 'airfield'],
 ])('%s', (_, changes, doubt) => {
-  expect(fixDoubt({ ...before, ...changes }, before)).toBe(doubt);
+  expect(doubtAboutFix({ ...before, ...changes }, before)).toBe(doubt);
 });

@@ -4,7 +4,7 @@ import { Row } from '../ui/Row';
 import { StatusTags } from './StatusTags';
 
 /** A Row with the status of its `item` beneath. A tag can be a button, so it stays outside. */
-export function TaggedRow({ item, ...row }) {
+export function RowWithStatus({ item, ...row }) {
   return (
     <View style={styles.item}>
       <Row titleLines={2} style={styles.row} {...row} />

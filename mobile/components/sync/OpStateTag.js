@@ -8,7 +8,7 @@ const LOOKS = {
 };
 
 /** An op's state in words. Inside a row that can be pressed, it stands in for DeliveryTag. */
-export function StateTag({ state }) {
+export function OpStateTag({ state }) {
   const { t } = useTranslation();
   return <Tag title={t(`sync.states.${state}`)} {...LOOKS[state]} />;
 }

@@ -10,7 +10,7 @@ import { useOneAtATime } from './useOneAtATime';
  * Asks before the form's work is left behind, and makes the system's Back go from step 2 to 1.
  * `close()` is the form's own way out; `leaveBy(navigate)` asks nothing.
  */
-export function useLeaveGuard(draft, editor) {
+export function useAskBeforeLeaving(draft, editor) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [exit, setExit] = useState(null);

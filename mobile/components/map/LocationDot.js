@@ -11,7 +11,7 @@ const LOOKS = {
 };
 
 /** A dot in a halo for what is not a spot. `kind` is 'here', 'maybeHere' or 'place'. */
-export function Landmark({ kind }) {
+export function LocationDot({ kind }) {
   const { color, side, icon } = LOOKS[kind];
   return (
     <View aria-hidden style={styles.frame}>

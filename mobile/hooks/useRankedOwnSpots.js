@@ -5,7 +5,7 @@ import { useNow } from './useNow';
 import { usePins } from './usePins';
 
 /** `{ ids, toCheck }`: the driver's spots in the order of My spots, and how many need a check. */
-export function useOwnSpots() {
+export function useRankedOwnSpots() {
   const pins = usePins();
   const ids = useMySpotIds();
   const now = useNow();
