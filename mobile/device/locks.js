@@ -1,11 +1,15 @@
+import { Mutex } from 'async-mutex';
+
 /** Gives `lock(name, task)`, which runs the tasks of one name in turn. It is not re-entrant. */
 export function createLocks() {
-  const tails = new Map();
+  const mutexes = new Map();
   return (name, task) => {
-    const result = (tails.get(name) ?? Promise.resolve()).then(() => task());
-    const release = () => tails.get(name) === tail && tails.delete(name);
-    const tail = result.then(release, release);
-    tails.set(name, tail);
-    return result;
+    if (!mutexes.has(name)) mutexes.set(name, new Mutex());
+    // Each spot has names of its own, so idle ones are not kept.
+    const forgetIfIdle = () => mutexes.get(name)?.isLocked() || mutexes.delete(name);
+    return mutexes
+      .get(name)
+      .runExclusive(() => task())
+      .finally(forgetIfIdle);
   };
 }

@@ -1,7 +1,9 @@
 import { createClient } from '../api/client';
+import { createAccountCalls } from './accountCalls';
 import { createClock } from './clock';
 import { createCopy } from './copy';
 import { createDistricts } from './districts';
+import { deliver } from './queue/deliver';
 import { createOpStore } from './queue/opStore';
 import { createSender } from './queue/sender';
 import { createWrites } from './queue/writes';
@@ -9,70 +11,122 @@ import { createReachability } from './reachability';
 import { createSession } from './session';
 import { createSync } from './sync';
 import { createView } from './view';
+import { watchDevice } from './watchDevice';
 
-/** Joins the engine's parts for one run of the app, which `signal` ends. */
+/**
+ * Joins the engine's parts for one run of the app, which `signal` ends. Each part is handed those
+ * made before it, and reaches the later ones only through the listeners at the bottom.
+ */
 export function assemble(device, store, signal) {
-  const parts = { ...device, store, signal, isReady: false };
-  const send = createClient({ ...device, signal, onAnswer: () => parts.reachability.noteAnswer() });
-  const syncNow = () => parts.isReady && parts.sync.syncNow();
+  const { storage, files, tokenStore, http, timers, newId, bundledDistricts } = device;
+  const onStatus = store.setState;
+  let isLoaded = false;
 
-  async function onChange() {
-    if (!parts.isReady) return;
-    await parts.view.refresh();
-    parts.sender.wake();
+  const send = createClient({ http, timers, signal, onAnswer });
+  const reachability = createReachability({ askHealth, timers, signal, onChange: onConnection });
+  const clock = createClock({ storage, timers });
+  const copy = createCopy({ storage, newId, onDamage: syncNow });
+  const queue = createOpStore({ storage, files, newId, onChange });
+  const session = createSession({ storage, newId, tokenStore, onChange });
+  const calls = createAccountCalls({
+    send,
+    session,
+    reachability,
+    onAccountDeleted: forgetAccount,
+  });
+  const { request } = calls;
+  const districts = createDistricts({ storage, newId, bundledDistricts, request });
+  const view = createView({ store, copy, queue, session, districts, clock, signal });
+  const sync = createSync({
+    storage,
+    timers,
+    request,
+    session,
+    copy,
+    queue,
+    clock,
+    districts,
+    view,
+    reachability,
+    signal,
+    onStatus,
+  });
+  const sender = createSender({
+    storage,
+    timers,
+    queue,
+    session,
+    reachability,
+    signal,
+    store,
+    deliver: (op, options) => deliver({ request, files }, op, options),
+    onDrained: syncNow,
+  });
+  const writes = createWrites({ queue, session, copy, sender, clock, timers, newId, view });
+
+  function askHealth() {
+    return send({ method: 'GET', path: '/health' }).then(
+      (answer) => answer === null,
+      () => false,
+    );
   }
 
-  parts.forgetAccount = async () => {
-    const { session, queue } = parts;
+  function onAnswer() {
+    reachability.noteAnswer();
+  }
+
+  function onConnection(online, previous) {
+    store.setState({ online });
+    if (online && isLoaded) sender.wake();
+    if (online && previous === false) syncNow();
+  }
+
+  async function onChange() {
+    if (!isLoaded) return;
+    await view.refresh();
+    sender.wake();
+  }
+
+  function syncNow() {
+    if (isLoaded) sync.syncNow();
+  }
+
+  async function forgetAccount() {
     const { accountId } = session.current();
     if (!accountId) return;
     await queue.change(() => ({ remove: queue.opsOf(accountId) }));
     await session.signOut();
     store.setState({ forgottenAccountId: accountId });
     syncNow();
-  };
-  parts.request = (call) =>
-    send(call).catch(async (error) => {
-      // The server ends the old token before the answer with the new one gets here.
-      if (error.status === 401 && !call.replacesToken) await parts.tokenReplacement;
-      if (error.status === 401 && call.token && call.token === parts.session.current().token) {
-        await (error.details.accountDeleted
-          ? parts.forgetAccount()
-          : parts.session.expire(call.token));
-      }
-      throw error;
+  }
+
+  /** Brings the stored state into view, then starts sending and syncing. */
+  async function load() {
+    await Promise.all([
+      clock.load(),
+      districts.load(),
+      copy.load(),
+      queue.change(),
+      session.load(),
+    ]);
+    isLoaded = true;
+    await onChange();
+    watchDevice(device, {
+      store,
+      clock,
+      session,
+      queue,
+      copy,
+      view,
+      reachability,
+      sender,
+      sync,
+      signal,
     });
-  parts.reachability = createReachability({
-    ...parts,
-    askHealth: () =>
-      send({ method: 'GET', path: '/health' }).then(
-        (answer) => answer === null,
-        () => false,
-      ),
-    onChange(online, previous) {
-      store.setState({ online });
-      if (online && parts.isReady) parts.sender.wake();
-      if (online && previous === false) syncNow();
-    },
-  });
-  parts.clock = createClock(parts);
-  parts.districts = createDistricts(parts);
-  parts.copy = createCopy({ ...parts, onDamage: syncNow });
-  parts.queue = createOpStore({ ...parts, onChange });
-  parts.session = createSession({ ...parts, onChange });
-  parts.view = createView(parts);
-  parts.sync = createSync({ ...parts, onStatus: store.setState });
-  parts.sender = createSender({
-    ...parts,
-    onDrained: syncNow,
-    onProgress(opId, fraction) {
-      const { [opId]: previous, ...others } = store.getState().progress;
-      if (fraction === previous) return;
-      store.setState({
-        progress: fraction === undefined ? others : { ...others, [opId]: fraction },
-      });
-    },
-  });
-  parts.writes = createWrites(parts);
-  return parts;
+    syncNow();
+    // It only makes the next launch quicker, so a full disk can do without it.
+    copy.rewriteOutdated().catch(() => {});
+  }
+
+  return { load, forgetAccount, calls, clock, copy, session, view, sync, sender, writes };
 }

@@ -11,7 +11,7 @@ export function createClock({ storage, timers }) {
 
   return {
     async load() {
-      known = decodeRecord((await readEach(storage, [CLOCK_KEY]))[0]) ?? known;
+      known = decodeRecord('clock', (await readEach(storage, [CLOCK_KEY]))[0]) ?? known;
       latest = known.serverTime;
     },
 
@@ -29,7 +29,7 @@ export function createClock({ storage, timers }) {
     async correct(serverTime) {
       known = { offset: serverTime - timers.now(), serverTime };
       latest = serverTime;
-      await storage.set(CLOCK_KEY, encodeRecord(known));
+      await storage.set(CLOCK_KEY, encodeRecord('clock', known));
     },
   };
 }

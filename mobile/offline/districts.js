@@ -4,7 +4,7 @@ import { largeRecord } from './records';
 
 /** The bundled districts, until the server has given its own. */
 export function createDistricts({ storage, newId, bundledDistricts, request }) {
-  const record = largeRecord({ storage, newId }, 'districts');
+  const record = largeRecord({ storage, newId }, 'districts', 'districts');
   let current = bundledDistricts;
   let locate;
 

@@ -1,44 +1,6 @@
-import { MINUTE_MS } from '@free-parking-map/rules';
 import { createStore } from 'zustand/vanilla';
 import { assemble } from './assemble';
-import { MANIFEST_KEY } from './copy/manifest';
-import { QUEUE_PREFIX } from './queue/opStore';
-import { SNAPSHOT_PREFIX } from './session';
 import { EMPTY_VIEW } from './view';
-
-// A 401 from these means a wrong code or password, not that the session has ended.
-const SIGN_IN_PATHS = ['/auth/code', '/auth/verify', '/auth/password'];
-
-function watchDevice(parts) {
-  const { network, storage, tokenStore, timers, store, clock, session, queue, copy, view } = parts;
-  let ticker;
-  function tick() {
-    store.setState({ now: clock.now() });
-    ticker = timers.setTimeout(tick, MINUTE_MS);
-  }
-  tick();
-
-  const stops = [
-    () => timers.clearTimeout(ticker),
-    network.watch(({ onWifi }) => {
-      store.setState({ onWifi });
-      parts.reachability.probe();
-    }),
-    network.watchForeground(() => {
-      store.setState({ now: clock.now() });
-      parts.sender.wake();
-      parts.sync.syncNow();
-    }),
-    tokenStore.watch(() => session.load().then(parts.sync.syncNow)),
-    storage.watch(async (keys) => {
-      const touches = (prefix) => keys.some((key) => key.startsWith(prefix));
-      if (touches(MANIFEST_KEY)) await copy.load().then(view.refresh);
-      if (touches(SNAPSHOT_PREFIX)) await session.load();
-      if (touches(QUEUE_PREFIX)) await queue.change();
-    }),
-  ];
-  parts.signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
-}
 
 /**
  * The local copy, sync and the queue of one device. `device` has `storage`, `files`, `tokenStore`,
@@ -54,47 +16,18 @@ export function createEngine(device) {
     syncing: false,
     error: null,
     progress: {},
+    undoableOpIds: [],
     forgottenAccountId: null,
   }));
   let lifetime = new AbortController();
   let parts = assemble(device, store, lifetime.signal);
   let started;
 
-  async function load() {
-    const { clock, districts, copy, queue, session } = parts;
-    await Promise.all([
-      clock.load(),
-      districts.load(),
-      copy.load(),
-      queue.change(),
-      session.load(),
-    ]);
-    parts.isReady = true;
-    await parts.view.refresh();
-    watchDevice(parts);
-    parts.sender.wake();
-    parts.sync.syncNow();
-  }
-
-  /** The token to send, unless the server has turned it down. */
-  function liveToken() {
-    const { token, expired } = parts.session.current();
-    return expired ? null : token;
-  }
-
-  function call(method, path, options) {
-    const token = SIGN_IN_PATHS.includes(path) ? null : liveToken();
-    return parts.request({ method, path, token, ...options }).catch((error) => {
-      if (error.code === 'network' && !options?.signal?.aborted) parts.reachability.probe();
-      throw error;
-    });
-  }
-
   return {
     store,
     /** Resolves once the stored state is in view. It never waits for the network. */
     start: () =>
-      (started ??= load().catch((error) => {
+      (started ??= parts.load().catch((error) => {
         started = undefined;
         throw error;
       })),
@@ -115,11 +48,14 @@ export function createEngine(device) {
     ),
 
     api: {
-      get: (path, options) => call('GET', path, options),
-      post: (path, body) => call('POST', path, { body }),
-      delete: (path, body) => call('DELETE', path, { body }),
+      get: (path, options) => parts.calls.call('GET', path, options),
+      post: (path, body) => parts.calls.call('POST', path, { body }),
+      delete: (path, body) => parts.calls.call('DELETE', path, { body }),
       url: (path) => device.http.getUri({ url: path }),
-      authHeaders: () => (liveToken() ? { Authorization: `Bearer ${liveToken()}` } : {}),
+      authHeaders() {
+        const token = parts.session.liveToken();
+        return token ? { Authorization: `Bearer ${token}` } : {};
+      },
     },
 
     now: () => parts.clock.now(),
@@ -141,14 +77,8 @@ export function createEngine(device) {
       parts.sync.syncNow();
     },
 
-    /** The change ends every token, this phone's too, so the new one takes its place. */
     async savePassword(body) {
-      const oldToken = liveToken();
-      const saving = call('PUT', '/me/password', { body, replacesToken: true }).then(({ token }) =>
-        parts.session.renew(oldToken, token),
-      );
-      parts.tokenReplacement = Promise.allSettled([saving]);
-      await saving;
+      await parts.calls.savePassword(body);
       parts.sync.syncNow();
     },
 

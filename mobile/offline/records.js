@@ -1,5 +1,4 @@
-/** The version of everything that this folder stores. docs/offline.md describes it. */
-const FORMAT = 1;
+import { fromRecord, toRecord } from './formats';
 
 // At most three bytes a character, so well inside the 2 MB that Android can read back.
 const PART_CHARACTERS = 400_000;
@@ -12,13 +11,10 @@ export function parseOrNull(text) {
   }
 }
 
-export const encodeRecord = (value) => JSON.stringify({ format: FORMAT, value });
+export const encodeRecord = (kind, value) => JSON.stringify(toRecord(kind, value));
 
-/** The value, or null if the text is missing, damaged or of another format. */
-export function decodeRecord(text) {
-  const record = parseOrNull(text);
-  return record?.format === FORMAT ? (record.value ?? null) : null;
-}
+/** The value in today's shape, or null if the text is missing, damaged or from a later app. */
+export const decodeRecord = (kind, text) => fromRecord(kind, parseOrNull(text));
 
 export const isSameJson = (one, other) =>
   one === other || JSON.stringify(one) === JSON.stringify(other);
@@ -46,7 +42,7 @@ function splitText(text) {
 }
 
 /** A value of any size. Its parts are written first, then the list of them, so it changes whole. */
-export function largeRecord({ storage, newId }, key) {
+export function largeRecord({ storage, newId }, kind, key) {
   async function removeParts(kept = []) {
     const stored = await keysUnder(storage, `${key}/`);
     await storage.remove(stored.filter((partKey) => !kept.includes(partKey)));
@@ -55,8 +51,10 @@ export function largeRecord({ storage, newId }, key) {
   return {
     read: () =>
       storage.lock(key, async () => {
-        const partKeys = decodeRecord((await readEach(storage, [key]))[0]);
-        return partKeys && parseOrNull((await readEach(storage, partKeys)).join(''));
+        const list = parseOrNull((await readEach(storage, [key]))[0]);
+        if (!Array.isArray(list?.value)) return null;
+        const value = parseOrNull((await readEach(storage, list.value)).join(''));
+        return fromRecord(kind, { ...list, value });
       }),
     write: (value) =>
       storage.lock(key, async () => {
@@ -64,7 +62,7 @@ export function largeRecord({ storage, newId }, key) {
         const partKeys = parts.map(([partKey]) => partKey);
         try {
           await storage.setMany(parts);
-          await storage.set(key, encodeRecord(partKeys));
+          await storage.set(key, encodeRecord(kind, partKeys));
         } catch (error) {
           await storage.remove(partKeys);
           throw error;

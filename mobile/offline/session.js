@@ -1,6 +1,6 @@
 import { DAY_MS } from '@free-parking-map/rules';
+import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
-import { createLocks } from '../device/locks';
 import { largeRecord } from './records';
 
 const GUEST = { token: null, accountId: null, role: null, expired: false, snapshot: null };
@@ -19,9 +19,10 @@ function claimsOf(token) {
  * sync. The two change together, so one account never sees another's data.
  */
 export function createSession({ storage, newId, tokenStore, onChange }) {
-  const lock = createLocks();
-  const inTurn = (task) => lock('session', task);
-  const snapshotOf = (accountId) => largeRecord({ storage, newId }, SNAPSHOT_PREFIX + accountId);
+  const mutex = new Mutex();
+  const inTurn = (task) => mutex.runExclusive(task);
+  const snapshotOf = (accountId) =>
+    largeRecord({ storage, newId }, 'snapshot', SNAPSHOT_PREFIX + accountId);
   let current = GUEST;
 
   function change(next) {
@@ -41,6 +42,8 @@ export function createSession({ storage, newId, tokenStore, onChange }) {
 
   return {
     current: () => current,
+    /** The token to send, unless the server has turned it down. */
+    liveToken: () => (current.expired ? null : current.token),
     load: () => inTurn(async () => adopt(await tokenStore.read())),
     signIn: (token) => inTurn(() => store(token)),
 

@@ -1,9 +1,8 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { storage } from '../device/storage';
+import { migrate, versionAfter } from '../offline/formats';
 import { showError } from './messages/toast';
-
-const FORMAT_VERSION = 1;
 
 const deviceStorage = createJSONStorage(() => ({
   getItem: async (key) => (await storage.get(key)) ?? null,
@@ -13,12 +12,16 @@ const deviceStorage = createJSONStorage(() => ({
 
 const stores = [];
 
-/** A zustand store kept on the device. `options` are those of zustand's `persist`. */
-export function persistedStore(name, initialState, options) {
+/**
+ * A zustand store kept on the device. `migrations` are as in offline/formats.js, and the other
+ * `options` are those of zustand's `persist`.
+ */
+export function persistedStore(name, initialState, { migrations = [], ...options } = {}) {
   const store = create(
     persist(() => initialState, {
       name: `store:${name}`,
-      version: FORMAT_VERSION,
+      version: versionAfter(migrations),
+      migrate: (state, version) => migrate(migrations, state, version),
       storage: deviceStorage,
       skipHydration: true,
       ...options,

@@ -11,7 +11,7 @@ const placeOf = (pin) => pin && `${pin.segment}/${pin.row}`;
  * so reading them at every launch would go through most of the copy.
  */
 export function createPhotoLists({ storage, newId }, pins, readSpots) {
-  const record = largeRecord({ storage, newId }, 'copy/photos');
+  const record = largeRecord({ storage, newId }, 'photoLists', 'copy/photos');
   let loading;
 
   async function save(lists) {

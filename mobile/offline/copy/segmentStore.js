@@ -11,7 +11,7 @@ export function createSegmentStore({ storage, onDamage }) {
 
   async function commit(next, packed = []) {
     const entries = packed.flatMap((made) => made.entries);
-    const text = encodeRecord(next);
+    const text = encodeRecord('manifest', next);
     try {
       await storage.setMany(entries);
       await storage.set(MANIFEST_KEY, text);
@@ -46,7 +46,7 @@ export function createSegmentStore({ storage, onDamage }) {
   async function catchUp() {
     const [text] = await readEach(storage, [MANIFEST_KEY]);
     if (text === manifestText) return;
-    [manifest, manifestText] = [decodeRecord(text) ?? EMPTY_MANIFEST, text];
+    [manifest, manifestText] = [decodeRecord('manifest', text) ?? EMPTY_MANIFEST, text];
     const unseen = manifest.segments.filter((segment) => !pins.hasSegment(segment));
     const found = await readPart(storage, unseen, 'pins');
     pins.follow(manifest.segments, new Map(unseen.map(({ id }, at) => [id, found[at] ?? []])));

@@ -1,4 +1,5 @@
 import { trustFacts } from '@free-parking-map/rules';
+import { fromRecord, versionOf } from '../formats';
 import { parseOrNull, readEach } from '../records';
 
 // A segment is three stored values that never change, each with one row a spot. The small `pins`
@@ -12,6 +13,9 @@ const keyOf = (segmentId, part) => `${SEGMENT_PREFIX}${segmentId}/${part}`;
 export const keysOf = ({ id }) => PARTS.map((part) => keyOf(id, part));
 
 export const isSmall = ({ rows, bytes }) => rows < MAX_ROWS / 2 && bytes < MAX_CHARACTERS / 2;
+
+const formatOf = ({ format = 1 }) => format;
+export const isOutdated = (segment) => formatOf(segment) !== versionOf('segment');
 
 export function pinOf(spot) {
   const { id, lat, lon, kind, districtId, authorId } = spot;
@@ -67,7 +71,13 @@ export function packSegments(rows, newId) {
       group.map((row) => row.details).join('\n'),
     ];
     const bytes = new TextEncoder().encode(texts.join('')).length;
-    const segment = { id: newId().slice(-12), rows: group.length, bytes, dead: [] };
+    const segment = {
+      id: newId().slice(-12),
+      format: versionOf('segment'),
+      rows: group.length,
+      bytes,
+      dead: [],
+    };
     return { segment, pins, entries: keysOf(segment).map((key, part) => [key, texts[part]]) };
   });
 }
@@ -81,11 +91,35 @@ const DECODERS = {
   details: (text) => text?.split('\n'),
 };
 
+const PART_OF_SPOT = {
+  pins: pinOf,
+  addresses: (spot) => spot.address,
+  details: (spot) => JSON.stringify(spot),
+};
+
+/** One part of a segment in an older format, made anew from its migrated details. */
+async function readOutdated(storage, segment, part) {
+  const [text] = await readEach(storage, [keyOf(segment.id, 'details')]);
+  const spots = DECODERS.details(text)?.map((line) =>
+    fromRecord('segment', { format: formatOf(segment), value: parseOrNull(line) }),
+  );
+  return spots?.every(Boolean) ? spots.map(PART_OF_SPOT[part]) : null;
+}
+
 /** For each segment, the rows of one part, or null where it is damaged. */
 export async function readPart(storage, segments, part) {
-  const keys = segments.map(({ id }) => keyOf(id, part));
-  return (await readEach(storage, keys)).map((text, index) => {
-    const rows = DECODERS[part](text);
-    return Array.isArray(rows) && rows.length === segments[index].rows ? rows : null;
+  const current = segments.filter((segment) => !isOutdated(segment));
+  const texts = await readEach(
+    storage,
+    current.map(({ id }) => keyOf(id, part)),
+  );
+  const found = new Map(current.map((segment, index) => [segment, DECODERS[part](texts[index])]));
+  // One at a time, since all the details would not fit in memory.
+  for (const segment of segments.filter(isOutdated)) {
+    found.set(segment, await readOutdated(storage, segment, part));
+  }
+  return segments.map((segment) => {
+    const rows = found.get(segment);
+    return Array.isArray(rows) && rows.length === segment.rows ? rows : null;
   });
 }

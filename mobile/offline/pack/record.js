@@ -1,18 +1,17 @@
+import { fromRecord, versionOf } from '../formats';
 import { parseOrNull } from '../records';
 
 const KEY = 'pack:record';
-/** Also covers the street names and the layout of the tiles, which only the record points to. */
-const FORMAT = 1;
 
 export const NO_RECORD = { installed: null, unfinished: null };
 
-/** A pack of another format counts as none, and is downloaded again. */
+/** A pack from a later app counts as none, and is downloaded again. */
 export async function readRecord(storage) {
-  const { format = 1, ...record } = { ...NO_RECORD, ...parseOrNull(await storage.get(KEY)) };
-  return format === FORMAT ? record : NO_RECORD;
+  const { format = 1, ...value } = { ...NO_RECORD, ...parseOrNull(await storage.get(KEY)) };
+  return fromRecord('pack', { format, value }) ?? NO_RECORD;
 }
 
 export const writeRecord = (storage, { installed, unfinished }) =>
-  storage.set(KEY, JSON.stringify({ format: FORMAT, installed, unfinished }));
+  storage.set(KEY, JSON.stringify({ format: versionOf('pack'), installed, unfinished }));
 
 export const removeRecord = (storage) => storage.remove([KEY]);

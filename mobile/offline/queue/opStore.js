@@ -1,6 +1,7 @@
+import { fromRecord, toRecord } from '../formats';
 import { decodeRecord, encodeRecord, keysUnder, readEach } from '../records';
 import { OP_KINDS } from './kinds';
-import { createLull } from './lull';
+import { createNeverSentMark } from './neverSentMark';
 
 export const QUEUE_PREFIX = 'queue/';
 const OP_PREFIX = `${QUEUE_PREFIX}op/`;
@@ -13,16 +14,25 @@ const keyOf = ({ accountId, id }) => `${OP_PREFIX}${accountId}/${id}`;
 
 /** A record that this version cannot read stays on disk, and the driver is told of it. */
 function readOp(key, text) {
-  const op = decodeRecord(text);
+  const op = decodeRecord('op', text);
   if (OP_KINDS[op?.kind]) return op;
   const [accountId, id] = key.slice(OP_PREFIX.length).split('/');
   const flagged = { state: 'failed', lastError: 'unreadable', attempts: 0 };
   return { id, accountId, order: 0, kind: 'unreadable', spotId: null, payload: {}, ...flagged };
 }
 
+const encodeJournal = ({ put, removedKeys }) =>
+  encodeRecord('journal', { put: put.map((op) => toRecord('op', op)), removedKeys });
+
+function decodeJournal(text) {
+  const entry = decodeRecord('journal', text);
+  const put = entry?.put.map((record) => fromRecord('op', record));
+  return put?.every(Boolean) ? { ...entry, put } : null;
+}
+
 /** Every account's PendingOps, one stored value each. */
 export function createOpStore({ storage, files, newId, onChange }) {
-  const lull = createLull({ storage, newId });
+  const mark = createNeverSentMark({ storage, newId });
   let ops = new Map();
   let revision = null;
   let journal = null;
@@ -34,7 +44,7 @@ export function createOpStore({ storage, files, newId, onChange }) {
 
   async function applyOnDisk({ put, removedKeys }) {
     await storage.remove(removedKeys);
-    await storage.setMany(put.map((op) => [keyOf(op), encodeRecord(op)]));
+    await storage.setMany(put.map((op) => [keyOf(op), encodeRecord('op', op)]));
   }
 
   async function finishJournal() {
@@ -50,7 +60,7 @@ export function createOpStore({ storage, files, newId, onChange }) {
     const keys = await keysUnder(storage, OP_PREFIX);
     const [journalText, ...texts] = await readEach(storage, [JOURNAL_KEY, ...keys]);
     ops = new Map(keys.map((key, index) => [key, readOp(key, texts[index])]));
-    journal = decodeRecord(journalText);
+    journal = decodeJournal(journalText);
     if (journal) applyInMemory(journal);
     revision = storedRevision;
   }
@@ -62,10 +72,10 @@ export function createOpStore({ storage, files, newId, onChange }) {
     // A missing revision also makes other tabs look, and lets ops leave a full disk.
     await storage.set(REVISION_KEY, revision).catch(() => storage.remove([REVISION_KEY]));
     await finishJournal();
-    await lull.keepFor(put);
+    await mark.keepFor(put);
     if (put.length + remove.length === 1) await applyOnDisk(entry);
     else {
-      await storage.set(JOURNAL_KEY, encodeRecord(entry));
+      await storage.set(JOURNAL_KEY, encodeJournal(entry));
       journal = entry;
       // The change is safe in the journal now; the next one will finish this if need be.
       await finishJournal().catch(() => {});
@@ -89,14 +99,14 @@ export function createOpStore({ storage, files, newId, onChange }) {
 
     latest: (op) => ops.get(keyOf(op)),
 
-    /** Stores all or none of the `{ put, remove }` that `plan(lull)` gives from the freshest ops. */
+    /** Stores all or none of the `{ put, remove }` that `plan(mark)` gives from the freshest ops. */
     change: (plan = () => ({})) =>
       inTurn(async () => {
-        await lull.load();
-        await write(plan(lull.id()) || {});
+        await mark.load();
+        await write(plan(mark.current()) || {});
       }),
 
     /** Takes up the freshest ops, any of which may reach the server from now on. */
-    beforeSending: () => inTurn(lull.end),
+    beforeSending: () => inTurn(mark.drop),
   };
 }

@@ -8,6 +8,9 @@ export function remainingWait({ wait }, deviceNow) {
   return wait && deviceNow >= wait.from ? Math.max(0, wait.from + wait.ms - deviceNow) : 0;
 }
 
+/** A check is held back for a moment, in case the tap was a slip. */
+export const isUndoable = (op, deviceNow) => op.attempts === 0 && remainingWait(op, deviceNow) > 0;
+
 /** The pending ops that no earlier op holds back. */
 export function nextInLine(ops, deviceNow) {
   const missing = new Set(ops.filter(isUnsent).map(createdId));
@@ -16,7 +19,7 @@ export function nextInLine(ops, deviceNow) {
     if (op.state !== 'pending' || neededIds(op).some((id) => missing.has(id))) return false;
     if (takenLanes.has(laneOf(op))) return false;
     // A photo retries alone, and a check that can still be undone has not joined the line.
-    const standsAside = remainingWait(op, deviceNow) > 0 && (isMedia(op) || op.attempts === 0);
+    const standsAside = isMedia(op) ? remainingWait(op, deviceNow) > 0 : isUndoable(op, deviceNow);
     if (!standsAside) takenLanes.add(laneOf(op));
     return true;
   });

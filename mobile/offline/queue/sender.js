@@ -1,7 +1,6 @@
 import { isSameJson } from '../records';
-import { deliver } from './deliver';
 import { isMedia, laneOf } from './kinds';
-import { afterRefusal, afterSetback, nextInLine, remainingWait } from './schedule';
+import { afterRefusal, afterSetback, isUndoable, nextInLine, remainingWait } from './schedule';
 
 // A browser has six connections to a host. Uploads never take them all, and one is left for reads.
 const SLOTS = { media: 2, other: 3 };
@@ -9,18 +8,23 @@ const STORAGE_TROUBLE_PAUSE_MS = 30_000;
 
 const isRefusal = ({ status }) => status >= 400 && status < 500;
 
-/** Sends the signed-in account's ops whenever `wake` finds some that are due. */
+/**
+ * Sends the signed-in account's ops whenever `wake` finds some that are due. It keeps `progress`
+ * and `undoableOpIds` in `store`.
+ */
 export function createSender(parts) {
-  const { storage, timers, queue, session, reachability, signal, onProgress, onDrained } = parts;
+  const { storage, timers, queue, session, reachability, signal, store, deliver, onDrained } =
+    parts;
   const flights = new Map();
   let timer;
-  let isPaused = false;
+  let pause = {};
   let hasNews = false;
 
-  function mayBeSent() {
+  function mayBeSent(now) {
     const { accountId, expired } = session.current();
+    const isPaused = remainingWait(pause, now) > 0;
     if (!accountId || expired || isPaused || !reachability.isOnline() || signal.aborted) return [];
-    return nextInLine(queue.opsOf(accountId), timers.now());
+    return nextInLine(queue.opsOf(accountId), now);
   }
 
   /** The driver may have replaced or discarded the op while it was on its way. */
@@ -45,15 +49,15 @@ export function createSender(parts) {
   async function attempt(opId, flightSignal) {
     // Another tab may have sent it while this one waited for the lane.
     await queue.beforeSending();
-    const op = mayBeSent().find(({ id }) => id === opId);
+    const op = mayBeSent(timers.now()).find(({ id }) => id === opId);
     if (!op || remainingWait(op, timers.now()) > 0) return;
     let result;
     try {
-      result = await deliver(parts, op, {
+      result = await deliver(op, {
         // Taken in the same tick as the op, so the two are always of one account.
         token: session.current().token,
         signal: flightSignal,
-        onProgress: (fraction) => onProgress(op.id, fraction),
+        onProgress: (fraction) => showProgress(op.id, fraction),
       });
     } catch (error) {
       if (!flightSignal.aborted && !signal.aborted) await recordFailure(op, error);
@@ -67,13 +71,10 @@ export function createSender(parts) {
     );
   }
 
-  function wakeIn(ms) {
-    timers.clearTimeout(timer);
-    if (signal.aborted) return;
-    timer = timers.setTimeout(() => {
-      isPaused = false;
-      wake();
-    }, ms);
+  function showProgress(opId, fraction) {
+    const { [opId]: previous, ...others } = store.getState().progress;
+    if (fraction === previous) return;
+    store.setState({ progress: fraction === undefined ? others : { ...others, [opId]: fraction } });
   }
 
   function launch(op) {
@@ -82,12 +83,11 @@ export function createSender(parts) {
       .lock(`send/${laneOf(op)}`, () => attempt(op.id, controller.signal))
       .catch(() => {
         // An outcome that cannot be stored would otherwise be sought again without a pause.
-        isPaused = true;
-        wakeIn(STORAGE_TROUBLE_PAUSE_MS);
+        pause = { wait: { from: timers.now(), ms: STORAGE_TROUBLE_PAUSE_MS } };
       })
       .then(() => {
         flights.delete(laneOf(op));
-        onProgress(op.id, undefined);
+        showProgress(op.id, undefined);
         wake();
       });
     flights.set(laneOf(op), { op, controller, done });
@@ -99,13 +99,22 @@ export function createSender(parts) {
   }
 
   function wake() {
-    let soonest = Infinity;
-    for (const op of mayBeSent()) {
-      const wait = remainingWait(op, timers.now());
-      if (wait > 0) soonest = Math.min(soonest, wait);
-      else if (hasSlotFor(op)) launch(op);
-    }
-    if (soonest < Infinity) wakeIn(soonest);
+    timers.clearTimeout(timer);
+    if (signal.aborted) return;
+    const now = timers.now();
+    const inLine = mayBeSent(now);
+    for (const op of inLine) if (remainingWait(op, now) === 0 && hasSlotFor(op)) launch(op);
+
+    // The offer to undo ends with the hold, with or without a connection.
+    const undoable = queue.opsOf(session.current().accountId).filter((op) => isUndoable(op, now));
+    const undoableOpIds = undoable.map(({ id }) => id);
+    if (!isSameJson(undoableOpIds, store.getState().undoableOpIds))
+      store.setState({ undoableOpIds });
+
+    const waits = [...inLine, ...undoable, pause]
+      .map((item) => remainingWait(item, now))
+      .filter(Boolean);
+    if (waits.length > 0) timer = timers.setTimeout(wake, Math.min(...waits));
     if (hasNews && [...flights.values()].every((flight) => isMedia(flight.op))) {
       hasNews = false;
       onDrained();

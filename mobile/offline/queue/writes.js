@@ -14,10 +14,9 @@ import {
 } from '@free-parking-map/rules';
 import { myRatingAndCheck } from '../overlay/account';
 import { createdId, dependantsAmong, isUnsent, OP_KINDS } from './kinds';
-import { asUntried, remainingWait } from './schedule';
+import { asUntried, isUndoable } from './schedule';
 
-// The offer to undo lasts five seconds, and a tap at its very end must still be in time.
-const UNDO_HOLD_MS = 5_500;
+const UNDO_HOLD_MS = 5_000;
 
 const photoFields = ({ id, path, width, height }) => ({ id, path, width, height });
 
@@ -37,21 +36,21 @@ const withoutUndefined = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
 /** Whether the server may have what `create` makes: a call can arrive and go unanswered. */
-function mayHaveArrived(create, lull) {
+function mayHaveArrived(create, neverSentMark) {
   const { state, lastError } = create;
   // The server knows a replay before any other rule, but not before its rate limit.
   const isRefusal = ERROR_STATUS[lastError] < 500 && lastError !== 'rate_limited';
-  return create.lull !== lull && (state === 'pending' || !isRefusal);
+  return create.neverSentMark !== neverSentMark && (state === 'pending' || !isRefusal);
 }
 
 /** The ops to store so that nothing of a discarded `op` is, or stays, published. */
-function takeBack(op, { unsent, make, lull }) {
+function takeBack(op, { unsent, make, neverSentMark }) {
   if (op.unedited) {
     const creates = unsent.filter((other) => createdId(other) === op.unedited.id);
     return creates.map((create) => asUntried({ ...create, payload: op.unedited }));
   }
   const id = createdId(op);
-  return id && mayHaveArrived(op, lull)
+  return id && mayHaveArrived(op, neverSentMark)
     ? [make(OP_KINDS[op.kind].undoneBy, op.spotId, { id })]
     : [];
 }
@@ -60,11 +59,11 @@ function takeBack(op, { unsent, make, lull }) {
 export function createWrites({ queue, session, copy, sender, clock, timers, newId, view }) {
   const nowIso = () => new Date(clock.now()).toISOString();
 
-  /** Runs `plan({ ops, unsent, make, lull })` on the signed-in account's freshest ops. */
+  /** Runs `plan({ ops, unsent, make, neverSentMark })` on the signed-in account's freshest ops. */
   async function change(plan) {
     const { accountId } = session.current();
     if (!accountId) throw new Refusal('unauthorized', 'Sign in first.');
-    await queue.change((lull) => {
+    await queue.change((neverSentMark) => {
       const ops = queue.opsOf(accountId);
       let order = ops.at(-1)?.order ?? 0;
       const make = (kind, spotId, payload) =>
@@ -76,9 +75,9 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
           spotId,
           payload,
           createdAt: nowIso(),
-          lull,
+          neverSentMark,
         });
-      return plan({ ops, unsent: ops.filter(isUnsent), make, lull });
+      return plan({ ops, unsent: ops.filter(isUnsent), make, neverSentMark });
     });
   }
 
@@ -110,10 +109,10 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
     });
 
   const erase = (kind, spotId, id) =>
-    change(({ unsent, make, lull }) => {
+    change(({ unsent, make, neverSentMark }) => {
       const create = unsent.find((op) => createdId(op) === id);
       return {
-        put: !create || mayHaveArrived(create, lull) ? [make(kind, spotId, { id })] : [],
+        put: !create || mayHaveArrived(create, neverSentMark) ? [make(kind, spotId, { id })] : [],
         remove: unsent.filter((op) => op.spotId === id || op.payload.id === id),
       };
     });
@@ -217,7 +216,7 @@ export function createWrites({ queue, session, copy, sender, clock, timers, newI
       await changeOp(opId, (op, dependants, context) => {
         wasWaiting = sender.recall(op);
         if (!wasWaiting) return {};
-        const isUndo = op.attempts === 0 && remainingWait(op, timers.now()) > 0;
+        const isUndo = isUndoable(op, timers.now());
         return { remove: [op, ...dependants], put: isUndo ? op.displaced : takeBack(op, context) };
       });
       return wasWaiting;

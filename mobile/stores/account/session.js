@@ -1,15 +1,20 @@
-import { create } from 'zustand';
 import { queryClient } from '../queryClient';
-import { engine } from '../engine';
+import { engine, useEngineState } from '../engine';
 
 /** `expired` means that the server turned the token down: the data stays, and the queue waits. */
-export const useSession = create(() => engine.store.getState().session);
+export const currentSession = () => engine.store.getState().session;
 
-engine.store.subscribe(({ session }, before) => {
-  if (session === before.session) return;
-  if (session.accountId !== before.session.accountId) queryClient.clear();
-  useSession.setState(session);
-});
+export const useSession = (select = (session) => session) =>
+  useEngineState(({ session }) => select(session));
+
+/** Calls `listener(session, before)` on each change. Gives the function that stops it. */
+export function onSessionChange(listener) {
+  return engine.store.subscribe(({ session }, before) => {
+    if (session !== before.session) listener(session, before.session);
+  });
+}
+
+onSessionChange(({ accountId }, before) => accountId !== before.accountId && queryClient.clear());
 
 export const { signIn, savePassword, signOut, forgetAccount } = engine;
 

@@ -1,4 +1,4 @@
-import { useSession } from './session';
+import { currentSession, onSessionChange } from './session';
 import { showError } from '../messages/toast';
 import { goBack, navigationRef } from '../navigation/navigationRef';
 
@@ -14,7 +14,7 @@ function askToSignIn() {
   stopWaiting?.(false);
   return new Promise((resolve) => {
     const unsubscribe = navigationRef.addListener('state', () => {
-      if (!isSignInOpen()) stopWaiting(isSignedIn(useSession.getState()));
+      if (!isSignInOpen()) stopWaiting(isSignedIn(currentSession()));
     });
     stopWaiting = (signedIn) => {
       unsubscribe();
@@ -26,14 +26,14 @@ function askToSignIn() {
 }
 
 async function runAsAccount(action) {
-  if (!useSession.getState().accountId && !(await askToSignIn())) return undefined;
-  const { accountId } = useSession.getState();
+  if (!currentSession().accountId && !(await askToSignIn())) return undefined;
+  const { accountId } = currentSession();
   try {
     return await action();
   } catch (error) {
     if (error.code !== 'unauthorized') throw error;
     // What one account began is never finished as another.
-    const isBack = (await askToSignIn()) && useSession.getState().accountId === accountId;
+    const isBack = (await askToSignIn()) && currentSession().accountId === accountId;
     return isBack ? action() : undefined;
   }
 }
@@ -48,7 +48,7 @@ export function withAccount(action) {
 
 /** Returns the driver from Sign-in to where they were. Gives the function that stops watching. */
 export function closeSignInOnSuccess() {
-  return useSession.subscribe((session, before) => {
+  return onSessionChange((session, before) => {
     const succeeded = isSignedIn(session) && !isSignedIn(before);
     if (succeeded && navigationRef.getCurrentRoute()?.name === 'SignIn') goBack();
   });

@@ -2,7 +2,7 @@ import { commentEditSchema } from '@free-parking-map/rules';
 import { create } from 'zustand';
 import { persistedStore } from '../persistedStore';
 import { engine } from '../engine';
-import { useSession } from '../account/session';
+import { onSessionChange } from '../account/session';
 
 /** Unsent text: under the spot's id for a new comment, and under the comment's for an edit. */
 export const useCommentDrafts = persistedStore('commentDrafts', { drafts: {} });
@@ -38,7 +38,7 @@ export function forgetComment(id) {
 }
 
 // A guest's draft follows them through Sign-in, but a driver's is not left for the next one.
-useSession.subscribe(({ accountId }, before) => {
+onSessionChange(({ accountId }, before) => {
   if (!before.accountId || accountId === before.accountId) return;
   useCommentDrafts.setState({ drafts: {} });
   closeComposer();

@@ -1,0 +1,39 @@
+// Each kind of stored record has a version of its own: 1, plus the number of its migrations. To
+// change a record's shape, append a function from the last shape to the new one. Never edit one.
+
+function renameLull({ lull, displaced, ...op }) {
+  return { ...op, neverSentMark: lull, displaced: displaced?.map(renameLull) };
+}
+
+export const MIGRATIONS = {
+  op: [renameLull],
+  // Its ops are records with a version of their own.
+  journal: [(entry) => ({ ...entry, put: entry.put.map((value) => ({ format: 1, value })) })],
+  manifest: [],
+  // Of one spot in a segment's details. The pin and the address are then made from that anew.
+  segment: [],
+  photoLists: [],
+  snapshot: [],
+  districts: [],
+  clock: [],
+  // Also covers the street names and the layout of the tiles, which only this record points to.
+  pack: [],
+};
+
+export const versionAfter = (migrations) => migrations.length + 1;
+
+/** `value`, stored as `version`, in today's shape. Null if it is damaged or from a later app. */
+export function migrate(migrations, value, version) {
+  if (!value || !(version >= 1 && version <= versionAfter(migrations))) return null;
+  try {
+    return migrations.slice(version - 1).reduce((older, step) => step(older), value);
+  } catch {
+    return null;
+  }
+}
+
+export const versionOf = (kind) => versionAfter(MIGRATIONS[kind]);
+
+export const toRecord = (kind, value) => ({ format: versionOf(kind), value });
+export const fromRecord = (kind, record) =>
+  migrate(MIGRATIONS[kind], record?.value, record?.format);
