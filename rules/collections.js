@@ -3,3 +3,19 @@ export function remember(map, key, make) {
   if (!map.has(key)) map.set(key, make());
   return map.get(key);
 }
+
+/** Those of `names` that have a value in `object`. */
+export function pick(object, names) {
+  const picked = {};
+  for (const name of names) if (object[name] !== undefined) picked[name] = object[name];
+  return picked;
+}
+
+export const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
+
+/** Whether two JSON values are equal, in whatever order their keys stand. */
+export function isSameValue(one, other) {
+  if (!one || !other || typeof one !== 'object' || typeof other !== 'object') return one === other;
+  return Object.keys({ ...one, ...other }).every((key) => isSameValue(one[key], other[key]));
+}

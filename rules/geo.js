@@ -26,6 +26,8 @@ export function boxAround({ lat, lon }, metres) {
   return { south: lat - latSpan, west: lon - lonSpan, north: lat + latSpan, east: lon + lonSpan };
 }
 
+export const isSamePoint = (one, other) => one.lat === other.lat && one.lon === other.lon;
+
 export function isSamePlace(one, other) {
   return distanceMetres(one, other) <= SAME_PLACE_METRES;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { REPORT_REASONS, REPORT_TARGETS, SPOT_KINDS, TEXT_LIMITS, VERDICTS } from './limits.js';
+import { REPORT_REASONS, REPORT_TARGETS, TEXT_LIMITS, VERDICTS } from './limits.js';
 
 // Neither Hermes nor the web build's content security policy lets zod compile code.
 z.config({ jitless: true });
@@ -47,18 +47,6 @@ export const positionSchema = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
 });
-
-export const spotFieldsSchema = positionSchema.extend({
-  address: textSchema(TEXT_LIMITS.address),
-  kind: z.enum(SPOT_KINDS),
-  description: textSchema(TEXT_LIMITS.description).optional(),
-  allowDuplicate: z.boolean().optional(),
-});
-export const newSpotSchema = spotFieldsSchema.extend({
-  id: idSchema,
-  createdAt: timeSchema.optional(),
-});
-export const spotEditSchema = spotFieldsSchema.partial();
 
 export const checkSchema = positionSchema
   .partial()

@@ -7,10 +7,10 @@ import {
   passwordSchema,
   positionSchema,
   ratingSchema,
-  spotEditSchema,
   textSchema,
   timeSchema,
 } from './schemas.js';
+import { spotEditSchema } from './spot.js';
 
 const ID = '0b7e8c1e-52d4-4f0a-9d55-3c1f6a2b7e90';
 const accepts = (schema, value) => schema.safeParse(value).success;

@@ -1,9 +1,9 @@
-import { isInMoscow } from '@free-parking-map/rules';
+import { isInMoscow, isSamePoint } from '@free-parking-map/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 import { api } from '../stores/engine';
-import { hasNewPosition, isSamePoint } from '../utils/spotForm/spotDraft';
+import { hasNewPosition } from '../utils/spotForm/spotDraft';
 import { useConnection } from './useConnection';
 
 const PAUSE_MS = 250;

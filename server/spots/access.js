@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/index.js';
 
-const SPOT_COLUMNS = 'id, author_id, lat, lon, address, district_id, kind, description, status';
+// Enough to tell who may see or change a spot, and where it is.
+const SPOT_COLUMNS = 'id, author_id, lat, lon, status';
 
 function canSeeHidden(authorId, account) {
   return Boolean(account) && (account.id === authorId || account.role === 'moderator');

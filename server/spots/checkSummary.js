@@ -1,37 +1,29 @@
-import { checkApplies, checksForTrust, isConfirmation } from '../../rules/index.js';
-
-const total = (groups) => groups.reduce((sum, { count }) => sum + count, 0);
-const kindOf = ({ verdict, byAuthor, lat, lon, time }) =>
-  [verdict, byAuthor, lat, lon, time].join();
-
-function checkView({ verdict, time, byAuthor, lat, lon }, position) {
-  const view = { verdict, createdAt: new Date(time).toISOString(), byAuthor };
-  const madeElsewhere = lat !== position.lat || lon !== position.lon;
-  // With this a phone can warn of the confirmations that a further move would drop.
-  return isConfirmation(view) && madeElsewhere ? { ...view, lat, lon } : view;
-}
+import { applyChecks, checksForTrust } from '../../rules/index.js';
+import { RECENT_CHECKS_SHOWN } from './limits.js';
 
 /**
- * What a spot at `position` shows of its checks, without reading its whole history into memory.
- * `groups` count all checks by verdict, place and authorship, each with its latest `time` (ms).
+ * The checks of `spots.id`, without its whole history: those made since `recentSince` one by one,
+ * and the rest counted by kind, each kind with its latest time.
  */
-export function summariseChecks({ groups, recent }, position, now) {
-  const applies = (check) => checkApplies(check, position);
-  const counted = groups.filter(applies);
-  const confirmations = counted.filter(isConfirmation);
-  const listed = new Set(recent.map(kindOf));
-  const candidates = [
-    ...recent.filter(applies),
-    ...counted.filter((group) => !listed.has(kindOf(group))),
-  ];
-  const checks = checksForTrust(
-    candidates.map((check) => checkView(check, position)),
-    now,
-  );
-  return {
-    confirmFree: total(confirmations),
-    confirmPaid: total(counted) - total(confirmations),
-    lastConfirmedAt: checks.find(isConfirmation)?.createdAt ?? null,
-    checks,
-  };
+export const selectChecks = (recentSince) => `
+  SELECT verdict, lat, lon, user_id = spots.author_id AS "byAuthor",
+    (extract(epoch FROM max(created_at)) * 1000)::bigint AS time, count(*)
+  FROM (
+    SELECT *, row_number() OVER (ORDER BY created_at DESC, id) AS place
+    FROM checks WHERE spot_id = spots.id
+  ) checks
+  GROUP BY 1, 2, 3, 4,
+    CASE WHEN created_at >= ${recentSince} AND place <= ${RECENT_CHECKS_SHOWN} THEN place END
+  ORDER BY min(place)`;
+
+/** The spot with the rows of `selectChecks` counted in. */
+export function withChecks(spot, rows, now) {
+  const checks = rows.map(({ time, ...row }) => ({
+    ...row,
+    createdAt: new Date(time).toISOString(),
+  }));
+  const checked = applyChecks(spot, checks);
+  const decisive = checksForTrust(checked.checks, Infinity);
+  const newest = checksForTrust(checked.checks, now).slice(0, RECENT_CHECKS_SHOWN);
+  return { ...checked, checks: [...new Set([...newest, ...decisive])] };
 }

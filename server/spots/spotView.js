@@ -1,27 +1,18 @@
-import { COMMENTS_PER_PAGE, RECENT_CHECKS_MS } from '../../rules/index.js';
+import { COMMENTS_PER_PAGE, RECENT_CHECKS_MS, withSpotDefaults } from '../../rules/index.js';
 import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
 import { seenByViewer, spotAsSeenBy, viewerValues } from './access.js';
-import { summariseChecks } from './checkSummary.js';
+import { selectChecks, withChecks } from './checkSummary.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
-import { RECENT_CHECKS_SHOWN } from './limits.js';
+import { fieldsOfRow, SPOT_COLUMNS } from './spotColumns.js';
 
-const asMs = (time) => `(extract(epoch FROM ${time}) * 1000)::bigint`;
-const CHECK_FIELDS = 'verdict, lat, lon, user_id = spots.author_id AS "byAuthor"';
 const SEEN_COMMENTS = `WHERE spot_id = spots.id AND ${seenByViewer('comments')}`;
 
 // One statement, so that a spot and its counts come from one moment.
 const SELECT_SPOTS = `
-  SELECT id, author_id, lat, lon, address, district_id, kind, description, status,
-    created_at, updated_at, rated.*,
+  SELECT ${SPOT_COLUMNS}, rated.*,
     (SELECT display_name FROM profiles WHERE id = spots.author_id) AS author_name,
-    ${asList(`
-      SELECT ${CHECK_FIELDS}, ${asMs('max(created_at)')} AS time, count(*)
-      FROM checks WHERE spot_id = spots.id GROUP BY 1, 2, 3, 4`)} AS check_groups,
-    ${asList(`
-      SELECT ${CHECK_FIELDS}, ${asMs('created_at')} AS time
-      FROM checks WHERE spot_id = spots.id AND created_at >= $4
-      ORDER BY created_at DESC, id LIMIT ${RECENT_CHECKS_SHOWN}`)} AS recent_checks,
+    ${asList(selectChecks('$4'))} AS checks,
     (SELECT count(*) FROM comments ${SEEN_COMMENTS}) AS comment_count,
     ${asList(`
       ${SELECT_COMMENTS} ${SEEN_COMMENTS}
@@ -38,26 +29,16 @@ const SELECT_ONE = `${SELECT_SPOTS} WHERE id = $3`;
 const SELECT_MANY = `${SELECT_SPOTS} WHERE id = ANY($3::uuid[])`;
 
 function spotView(row, now) {
-  return {
-    id: row.id,
-    authorId: row.author_id,
+  const spot = withSpotDefaults({
+    ...fieldsOfRow(row),
     authorName: row.author_name,
-    lat: row.lat,
-    lon: row.lon,
-    address: row.address,
-    districtId: row.district_id,
-    kind: row.kind,
-    description: row.description,
-    status: row.status,
     ratingSum: row.rating_sum,
     ratingCount: row.rating_count,
-    ...summariseChecks({ groups: row.check_groups, recent: row.recent_checks }, row, now),
     commentCount: row.comment_count,
     comments: row.comments.map(commentView),
     photos: row.photos.map(photoView),
-    createdAt: row.created_at.toISOString(),
-    updatedAt: row.updated_at.toISOString(),
-  };
+  });
+  return withChecks(spot, row.checks, now);
 }
 
 async function selectSpots(db, [sql, wanted], now, viewer) {

@@ -1,71 +1,47 @@
-import { applyRating, checkApplies, isConfirmation } from '@free-parking-map/rules';
+import {
+  applyChecks,
+  applyEdit,
+  applyRating,
+  isConfirmation,
+  isSamePoint,
+  withSpotDefaults,
+  writtenFields,
+} from '@free-parking-map/rules';
 import { hasId, newestFirst, overlayComments, tagged, withDeletion } from './items';
 
-const lastConfirmation = (checks) => checks.find(isConfirmation)?.createdAt ?? null;
-
-function newSpot(op, { author, districtIdAt }) {
-  const { allowDuplicate, description = '', ...fields } = op.payload;
-  return {
-    ...fields,
+function newSpot({ payload }, { author, districtIdAt }) {
+  const { id, createdAt } = payload;
+  return withSpotDefaults({
+    ...writtenFields(payload),
     ...author,
-    description,
-    districtId: districtIdAt(fields),
-    status: 'active',
-    ratingSum: 0,
-    ratingCount: 0,
-    confirmFree: 0,
-    confirmPaid: 0,
-    lastConfirmedAt: null,
-    updatedAt: fields.createdAt,
-    checks: [],
-    comments: [],
-    commentCount: 0,
-    photos: [],
-  };
-}
-
-/** Confirmations stay with the place where they were made. */
-function moved(spot, to, districtIdAt) {
-  const checks = spot.checks
-    .map((check) => (isConfirmation(check) ? { lat: spot.lat, lon: spot.lon, ...check } : check))
-    .filter((check) => checkApplies(check, to));
-  const lastConfirmedAt = lastConfirmation(checks);
-  const confirmFree = lastConfirmedAt ? spot.confirmFree - (spot.checks.length - checks.length) : 0;
-  return { ...spot, checks, lastConfirmedAt, confirmFree, districtId: districtIdAt(to) };
+    id,
+    districtId: districtIdAt(payload),
+    createdAt,
+    updatedAt: createdAt,
+  });
 }
 
 function withEdit(spot, op, { districtIdAt }) {
-  const { allowDuplicate, ...changes } = op.payload;
-  const { lat, lon } = { ...spot, ...changes };
-  const stays = lat === spot.lat && lon === spot.lon;
-  return tagged({ ...(stays ? spot : moved(spot, { lat, lon }, districtIdAt)), ...changes }, op);
+  const edited = applyEdit(spot, op.payload);
+  const districtId = isSamePoint(spot, edited) ? spot.districtId : districtIdAt(edited);
+  return tagged({ ...edited, districtId }, op);
 }
 
 function withCheck(spot, op, { author }) {
-  const { verdict, createdAt, lat, lon } = op.payload;
+  const { id, ...check } = op.payload;
   // The feed's checks have no ids, but a time to the millisecond tells them apart.
-  const isThere = spot.checks.some((one) => one.createdAt === createdAt && one.verdict === verdict);
+  const isThere = spot.checks.some(
+    (one) => one.createdAt === check.createdAt && one.verdict === check.verdict,
+  );
   // A refused confirmation must not turn a pin green. A refused dispute errs on the safe side.
-  const isRefused = op.state === 'failed' && isConfirmation(op.payload);
-  if (isThere || isRefused || !checkApplies(op.payload, spot)) return spot;
-  const isElsewhere = isConfirmation(op.payload) && (lat !== spot.lat || lon !== spot.lon);
-  const byAuthor = spot.authorId === author.authorId;
-  const check = tagged({ verdict, createdAt, byAuthor, ...(isElsewhere && { lat, lon }) }, op);
-  const checks = [check, ...spot.checks].sort(newestFirst);
-  return isConfirmation(check)
-    ? {
-        ...spot,
-        checks,
-        confirmFree: spot.confirmFree + 1,
-        lastConfirmedAt: lastConfirmation(checks),
-      }
-    : { ...spot, checks, confirmPaid: spot.confirmPaid + 1 };
+  const isRefused = op.state === 'failed' && isConfirmation(check);
+  if (isThere || isRefused) return spot;
+  return applyChecks(spot, [tagged({ ...check, byAuthor: spot.authorId === author.authorId }, op)]);
 }
 
-function withRating(spot, op, { starsBefore }) {
+function withRating(spot, op, { ratingBefore }) {
   if (op.state === 'failed') return spot;
-  if (op.state !== 'sent')
-    return { ...spot, ...applyRating(spot, starsBefore(op), op.payload.stars) };
+  if (op.state !== 'sent') return applyRating(spot, ratingBefore(op), op.payload);
   const { ratingSum, ratingCount, updatedAt } = op.result;
   return spot.updatedAt > updatedAt ? spot : { ...spot, ratingSum, ratingCount };
 }
@@ -105,7 +81,7 @@ export function withHiddenItems(spot, hidden) {
     return [...shown.filter(({ id }) => !hasId(here, id)), ...here];
   }
   return {
-    ...spot,
+    ...withSpotDefaults(spot),
     comments: merged(spot.comments, hidden.comments).sort(newestFirst),
     photos: merged(spot.photos, hidden.photos).sort((one, other) => newestFirst(other, one)),
   };
@@ -114,10 +90,10 @@ export function withHiddenItems(spot, hidden) {
 /** A spot, or null, as it will be once its `ops` have arrived. */
 export function overlaySpot(stored, ops, { stars, ...context }) {
   const ratings = ops.filter(({ kind }) => kind === 'rating');
-  const starsBefore = (op) => ratings[ratings.indexOf(op) - 1]?.payload.stars ?? stars;
+  const ratingBefore = (op) => ratings[ratings.indexOf(op) - 1]?.payload ?? (stars && { stars });
   return ops.reduce((spot, op) => {
     if (op.kind === 'createSpot') return spot ?? tagged(newSpot(op, context), op);
     const effect = EFFECTS[op.kind];
-    return spot && effect ? effect(spot, op, { ...context, starsBefore }) : spot;
+    return spot && effect ? effect(spot, op, { ...context, ratingBefore }) : spot;
   }, stored);
 }

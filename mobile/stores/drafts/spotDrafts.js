@@ -1,4 +1,5 @@
 import { files } from '../../device/files';
+import { withDraftDefaults } from '../../utils/spotForm/spotDraft';
 import { persistedStore } from '../persistedStore';
 import { onAccountForgotten } from '../account/session';
 
@@ -7,7 +8,10 @@ const useSpotDrafts = persistedStore('spotDrafts', { drafts: {} });
 
 export const draftKey = (accountId, spotId) => `${accountId}/${spotId ?? 'new'}`;
 
-export const readDraft = (key) => useSpotDrafts.getState().drafts[key];
+export function readDraft(key) {
+  const draft = useSpotDrafts.getState().drafts[key];
+  return draft && withDraftDefaults(draft);
+}
 
 export function draftsOf(accountId) {
   return Object.entries(useSpotDrafts.getState().drafts).filter(([key]) =>

@@ -1,15 +1,19 @@
 // A draft is what the Add / Edit form holds. It is plain JSON, so that it can outlive the app.
 import {
-  checkApplies,
+  applyEdit,
+  changedFields,
   isConfirmation,
   isInMoscow,
   isSamePlace,
+  isSamePoint,
+  mapValues,
+  OPTIONAL_SPOT_FIELDS,
   parseCoordinates,
   spotFieldsSchema,
+  writtenFields,
 } from '@free-parking-map/rules';
 
 export const positionOf = ({ lat, lon }) => ({ lat, lon });
-export const isSamePoint = (one, other) => one.lat === other.lat && one.lon === other.lon;
 
 export function newDraft(id, position) {
   return {
@@ -26,23 +30,31 @@ export function newDraft(id, position) {
     lookup: null,
     acceptedDuplicateIds: [],
     kind: null,
-    description: '',
+    ...OPTIONAL_SPOT_FIELDS,
     photos: [],
     // When editing, the fields as they were.
     original: null,
   };
 }
 
-export function draftOfSpot({ id, lat, lon, address, kind, description = '' }) {
+export function draftOfSpot(spot) {
+  const original = writtenFields(spot);
+  const { lat, lon, address, ...details } = original;
   return {
-    ...newDraft(id, { lat, lon }),
+    ...newDraft(spot.id, spot),
     isPlaced: true,
     typedAddress: address,
-    kind,
-    description,
-    original: { lat, lon, address, kind, description },
+    ...details,
+    original,
   };
 }
+
+/** A draft that was stored before some field existed has not changed that field. */
+export const withDraftDefaults = (draft) => ({
+  ...OPTIONAL_SPOT_FIELDS,
+  ...draft,
+  original: draft.original && writtenFields(draft.original),
+});
 
 /** Whether the rules about a spot's position have to run. */
 export const hasNewPosition = ({ original, position }) =>
@@ -65,16 +77,14 @@ export function hasValidPosition({ position, typedCoordinates }) {
 }
 
 export function fieldsOf(draft) {
-  const { position, kind, description } = draft;
-  return { ...position, address: addressOf(draft).trim(), kind, description: description.trim() };
+  const fields = writtenFields({ ...draft, ...draft.position, address: addressOf(draft) });
+  return mapValues(fields, (value) => (typeof value === 'string' ? value.trim() : value));
 }
 
 /** Only what the driver changed, so that an old draft undoes no edit made on another phone. */
 export function changesOf(draft) {
-  const changed = Object.entries(fieldsOf(draft)).filter(
-    ([name, value]) => value !== draft.original[name],
-  );
-  return { ...Object.fromEntries(changed), ...(hasNewPosition(draft) && draft.position) };
+  const changed = changedFields(draft.original, fieldsOf(draft));
+  return { ...changed, ...(hasNewPosition(draft) && draft.position) };
 }
 
 export function hasUnsavedWork(draft) {
@@ -90,5 +100,5 @@ export function dropsConfirmations(spot, position) {
   const listed = spot.checks.filter(isConfirmation);
   const hasMovedBefore = listed.some((check) => check.lat !== undefined);
   if (hasMovedBefore && spot.confirmFree > listed.length) return true;
-  return listed.some((check) => !checkApplies({ ...positionOf(spot), ...check }, position));
+  return applyEdit(spot, position).checks.length < spot.checks.length;
 }

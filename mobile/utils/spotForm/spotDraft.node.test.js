@@ -7,6 +7,7 @@ import {
   hasValidAddress,
   hasValidPosition,
   newDraft,
+  withDraftDefaults,
 } from './spotDraft';
 
 const HERE = { lat: 55.75, lon: 37.61 };
@@ -80,4 +81,12 @@ describe('a move drops confirmations', () => {
       false,
     );
   });
+});
+
+test('a draft stored before a field existed has its default, and does not send it as an edit', () => {
+  const without = ({ description, ...rest }) => rest;
+  const draft = { ...draftOfSpot(SPOT), kind: 'park' };
+  const opened = withDraftDefaults({ ...without(draft), original: without(draft.original) });
+  expect(opened).toEqual(draft);
+  expect(changesOf(opened)).toEqual({ kind: 'park' });
 });

@@ -1,0 +1,130 @@
+// Every rule that the two servers share, and the phone's forecast of what they will do.
+import { pick, SPOT_DEFAULTS, spotSchema } from '@free-parking-map/rules';
+import { randomUUID } from 'node:crypto';
+import { newSpot } from '../../server/testing/client.js';
+import { startFakeBackend, startRealBackend } from '../offline/testing/backends';
+import { createDevice, LINKS } from '../offline/testing/device';
+
+const LONG_AGO = '2020-02-04T09:00:00.000Z';
+const north = ({ lat, lon }, metres) => ({ lat: lat + metres / 111_195, lon });
+
+describe.each([
+  ['the real server', startRealBackend],
+  ['the fake server', startFakeBackend],
+])('%s', (name, start) => {
+  let backend, author, other, spot, path;
+  beforeAll(async () => (backend = await start()));
+  afterAll(() => backend.stop());
+  beforeEach(async () => {
+    [author, other] = [await backend.signIn(), await backend.signIn()];
+    spot = await author.addSpot();
+    path = `/spots/${spot.id}`;
+  });
+
+  const check = (driver, verdict, more) =>
+    driver.call('POST', `${path}/checks`, { id: randomUUID(), verdict, ...more });
+  const edit = async (changes) => (await author.call('PATCH', path, changes)).data;
+  const rate = async (driver, stars) =>
+    (await driver.call('PUT', `${path}/rating`, { stars })).data;
+
+  test('a spot has the one shape, with its defaults, in an answer and in the feed', async () => {
+    expect(spot).toMatchObject({ ...SPOT_DEFAULTS, districtId: expect.any(String) });
+    await check(other, 'free');
+    await other.addComment(spot, 'Fine');
+    const stored = await other.read(path);
+    expect(spotSchema.parse(stored)).toEqual(stored);
+    expect((await backend.readFeed()).get(spot.id)).toEqual(stored);
+  });
+
+  test('only writable fields are taken from a request', async () => {
+    const forged = { status: 'hidden', authorId: other.id, districtId: 'x', confirmFree: 9 };
+    expect(await edit({ ...forged, kind: 'park' })).toMatchObject({
+      ...pick(spot, Object.keys(forged)),
+      kind: 'park',
+    });
+    expect(await author.addSpot(forged)).toMatchObject({ status: 'active', confirmFree: 0 });
+  });
+
+  test('a write that changes nothing leaves the feed alone', async () => {
+    await rate(other, 4);
+    const comment = await other.addComment(spot, 'Fine');
+    const { syncedAt } = await other.read('/spots');
+    await edit({ kind: spot.kind, lat: spot.lat });
+    await rate(other, 4);
+    await other.call('PATCH', `/comments/${comment.id}`, { text: 'Fine' });
+    const { data } = await backend.guest('GET', '/spots', { updatedAfter: syncedAt });
+    expect(data.spots).toEqual([]);
+  });
+
+  test("a driver's new rating replaces their old one", async () => {
+    await rate(author, 4);
+    await rate(other, 2);
+    expect(await rate(author, 5)).toMatchObject({ ratingSum: 7, ratingCount: 2 });
+  });
+
+  test('a check keeps its date, but never one in the future, and marks the author', async () => {
+    await check(author, 'free', { createdAt: '2999-01-01T00:00:00Z' });
+    const { spot: checked } = (await check(other, 'free', { createdAt: LONG_AGO })).data;
+    const [newest, oldest] = checked.checks;
+    expect(newest).toMatchObject({ byAuthor: true, createdAt: checked.lastConfirmedAt });
+    expect(newest.createdAt <= checked.updatedAt).toBe(true);
+    expect(oldest).toEqual({ verdict: 'free', createdAt: LONG_AGO, byAuthor: false });
+    expect((await check(other, 'free')).status).toBe(429);
+  });
+
+  test('moves add up to drop confirmations, queued ones too, and disputes stay', async () => {
+    await check(other, 'free');
+    await check(await backend.signIn(), 'paid_or_forbidden');
+    expect((await edit(north(spot, 20))).checks).toContainEqual(
+      expect.objectContaining({ verdict: 'free', lat: spot.lat, lon: spot.lon }),
+    );
+    await edit(north(spot, 40));
+    const late = await check(await backend.signIn(), 'free', pick(spot, ['lat', 'lon']));
+    expect(late.data.spot).toMatchObject({ confirmFree: 0, confirmPaid: 1, lastConfirmedAt: null });
+  });
+
+  test('a move reruns the box, duplicate and district rules', async () => {
+    const neighbour = pick(await other.addSpot(), ['lat', 'lon']);
+    expect((await edit({ lat: 59.9 })).error.code).toBe('outside_moscow');
+    expect((await edit(neighbour)).error.spots).toMatchObject([neighbour]);
+    expect(await edit({ ...neighbour, allowDuplicate: true })).toMatchObject(neighbour);
+    expect((await edit({ lat: 55.11, lon: 37.99 })).districtId).toBeNull();
+  });
+
+  test('a replayed create changes nothing, even after an edit or a deletion', async () => {
+    const replay = () => author.call('POST', '/spots', newSpot({ id: spot.id }));
+    await edit({ kind: 'park' });
+    expect(await replay()).toMatchObject({ status: 200, data: { kind: 'park', lat: spot.lat } });
+    await author.call('DELETE', path);
+    expect(await replay()).toMatchObject({ status: 200, data: { status: 'deleted' } });
+  });
+
+  test('a deleted spot takes its comments and favourites with it', async () => {
+    const comment = await other.addComment(spot, 'Fine');
+    await other.call('PUT', `/favorites/${spot.id}`);
+    await author.call('DELETE', path);
+    expect((await other.call('PATCH', `/comments/${comment.id}`, { text: 'x' })).status).toBe(404);
+    expect(await other.read('/favorites')).toEqual({ favorites: [] });
+  });
+
+  test('a phone with no signal shows what the server will make of its work', async () => {
+    await check(other, 'free');
+    await rate(author, 2);
+    const phone = await (await createDevice(backend).launch()).signIn(author);
+    phone.link = LINKS.down;
+    await phone.writes.editSpot(spot.id, { ...north(spot, 20), description: 'Moved' });
+    await phone.writes.check(await phone.spot(spot.id), 'paid_or_forbidden', { canUndo: false });
+    await phone.writes.rate(spot.id, 5);
+    await phone.writes.editSpot(spot.id, north(spot, 40));
+    // A test phone has no district borders.
+    const { delivery, updatedAt, districtId, checks, ...forecast } = await phone.spot(spot.id);
+
+    phone.link = LINKS.working;
+    await phone.launch();
+    await phone.sync();
+    await phone.advance(5_000);
+    const stored = await other.read(path);
+    expect(stored).toMatchObject({ ...forecast, confirmFree: 0, confirmPaid: 1, ratingSum: 5 });
+    expect(stored.checks).toMatchObject(checks.map((one) => pick(one, ['verdict', 'byAuthor'])));
+  });
+});

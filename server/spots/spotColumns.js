@@ -1,0 +1,35 @@
+// The columns of `spots` follow from the fields in rules/spot.js: `districtId` is `district_id`.
+import { pick, STORED_SPOT_FIELDS } from '../../rules/index.js';
+
+const columnOf = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const COLUMNS = STORED_SPOT_FIELDS.map((field) => [field, columnOf(field)]);
+
+export const SPOT_COLUMNS = COLUMNS.map(([, column]) => column).join(', ');
+
+/** A row's stored fields, as the API names and writes them. */
+export function fieldsOfRow(row) {
+  const fields = {};
+  for (const [field, column] of COLUMNS) {
+    fields[field] = row[column] instanceof Date ? row[column].toISOString() : row[column];
+  }
+  return fields;
+}
+
+// Sent as one JSON value, from which the database reads each column in that column's type.
+function asRecord(fields) {
+  const entries = Object.entries(pick(fields, STORED_SPOT_FIELDS));
+  const row = Object.fromEntries(entries.map(([field, value]) => [columnOf(field), value]));
+  const columns = Object.keys(row).join(', ');
+  const select = `SELECT ${columns} FROM json_populate_record(NULL::spots, $1::text::json)`;
+  return { columns, select, json: JSON.stringify(row) };
+}
+
+export function insertSpot(tx, fields) {
+  const { columns, select, json } = asRecord(fields);
+  return tx.query(`INSERT INTO spots (${columns}) ${select}`, [json]);
+}
+
+export function updateSpot(tx, spotId, fields) {
+  const { columns, select, json } = asRecord(fields);
+  return tx.query(`UPDATE spots SET (${columns}) = (${select}) WHERE id = $2`, [json, spotId]);
+}
