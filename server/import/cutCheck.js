@@ -1,9 +1,8 @@
 // The format has no end mark, so a file that is cut exactly between two blocks still reads.
 // But extracts list nodes, then ways, then relations, and an element without tags exists only to
-// be part of a later one. A cut leaves such elements loose.
+// be part of a later one. A cut leaves such elements loose. So do mappers, by mistake: loose
+// elements alone prove nothing, and count only beside what the file has lost (see losses.js).
 
-// Mappers leave a few loose by mistake.
-const MOST_LOOSE = 50;
 // What osmium and Osmosis put in each block but the last of its type.
 const FULL_BLOCK = 8000;
 
@@ -25,29 +24,22 @@ export function createCutCheck(pbf) {
       endsInFullRelations = counts.relation - relationsBefore === FULL_BLOCK;
     },
 
-    /** Refuses a file that was cut. `looseNodes` counts the nodes with no tags that no way uses. */
+    /**
+     * Refuses a file that ends before its ways. Gives any other sign of a cut, in words.
+     * `looseNodes` counts the nodes with no tags that no way uses.
+     */
     finish(looseNodes) {
-      const refuse = (sign, ifWhole) => {
-        const advice = ifWhole
-          ? `Download it again or, if it is whole, ${ifWhole}`
-          : 'Download it again';
-        throw pbf.refuse(`seems cut off: ${sign}. ${advice}`);
-      };
-      if (hasBareNodes && counts.way === 0) refuse('it has nodes but no ways');
+      if (hasBareNodes && counts.way === 0) {
+        throw pbf.refuse('is cut off: it has nodes but no ways. Download it again');
+      }
       const loose = looseNodes + looseWays.size;
-      if (counts.relation === 0 && loose > MOST_LOOSE) {
-        refuse(
-          `it has no relations, and ${loose} nodes and ways belong to nothing`,
-          'use one that keeps its relations',
-        );
+      if (counts.relation === 0 && loose > 0) {
+        return `it has no relations, and ${loose} nodes and ways belong to nothing`;
       }
-      // A whole file ends like this on one day in 8,000, and the next day's does not.
       if (endsInFullRelations && looseWays.size > 0) {
-        refuse(
-          `it ends with a full block, and ${looseWays.size} ways belong to no relation`,
-          "take another day's",
-        );
+        return `it ends with a full block, and ${looseWays.size} ways belong to no relation`;
       }
+      return null;
     },
   };
 }

@@ -113,27 +113,61 @@ test('clipped ways and broken relations leave the rest, and the current district
   expect((await get('/districts')).districts).toEqual(districts);
 });
 
-/** Blocks as osmium writes them: nodes, tagged ways, bare ways, and relations that use those. */
-function sortedBlocks(relationCount) {
+/**
+ * Blocks as osmium writes them: nodes, two of ways, and relations. One house in ten is a relation,
+ * and those come last. A mapper has left `looseCount` ways that belong to nothing.
+ */
+function sortedBlocks({ relationCount, looseCount = 0 }) {
   const extract = createExtract();
-  const outlines = Array.from({ length: 60 }, (_, index) => outline(55.7 + index / 1000, 37.5));
-  extract.way(outline(55.6, 37.5), { building: 'yes', ...address('Главная улица', '1') });
-  const outers = outlines.map((ring) => extract.way(ring));
-  for (let left = relationCount; left > 0; left--) {
-    extract.relation({ outer: outers.slice(left - 1, left) }, { type: 'site' });
+  const houseAt = (index) => outline(55.7 + index / 1000, 37.5);
+  const tagsOf = (index) => ({ building: 'yes', ...address('Главная улица', `${index + 1}`) });
+  for (let index = 0; index < 18; index++) extract.way(houseAt(index), tagsOf(index));
+  for (let index = 0; index < looseCount; index++) extract.way(houseAt(100 + index));
+  for (let left = relationCount; left > 2; left--) extract.relation({}, { type: 'site' });
+  for (const index of [18, 19].slice(0, relationCount)) {
+    const outer = [extract.way(houseAt(index))];
+    extract.relation({ outer }, { type: 'multipolygon', ...tagsOf(index) });
   }
   const [nodes, ways, relations] = extract.blocks();
-  const blocks = [nodes, ways.slice(0, 1), ways.slice(1), relations.slice(0, 8000)];
+  const blocks = [nodes, ways.slice(0, 15), ways.slice(15), relations.slice(0, 8000)];
   if (relationCount > 8000) blocks.push(relations.slice(8000));
   return [headerBlock(), ...blocks.map((block) => dataBlock(block))];
 }
 
-test.each([8000, 8001])('a whole file with %i relations is not taken for a cut one', async (n) => {
-  expect(await load(Buffer.concat(sortedBlocks(n)))).toMatchObject({ addresses: 1 });
+const loadGuarded = (bytes) => importInto(server.services, bytes, {});
+
+test.each([
+  [{ relationCount: 8000, looseCount: 1 }, 20],
+  [{ relationCount: 8001, looseCount: 1 }, 20],
+  [{ relationCount: 0, looseCount: 60 }, 18],
+])('a whole file is not taken for a cut one: %j', async (contents, addresses) => {
+  const bytes = Buffer.concat(sortedBlocks(contents));
+  await server.db.query('TRUNCATE addresses, places');
+  expect(await loadGuarded(bytes)).toMatchObject({ addresses });
+  expect(await loadGuarded(bytes)).toMatchObject({ addresses });
+});
+
+test.each([
+  ['no relations, and 20 nodes and ways', 2],
+  ['no relations, and 2 nodes and ways', 3],
+  ['ends with a full block', 4],
+])('a file that is cut between blocks does not replace a whole one: %s', async (sign, count) => {
+  const blocks = sortedBlocks({ relationCount: 8001 });
+  await load(Buffer.concat(blocks));
+  const refusal = loadGuarded(Buffer.concat(blocks.slice(0, count + 1)));
+  await expect(refusal).rejects.toThrow(sign);
+  await expect(refusal).rejects.toThrow('addresses where 20 are stored');
+  expect(await addresses()).toHaveLength(20);
+});
+
+test('a whole file that would lose most of what is stored needs the flag', async () => {
+  await load(Buffer.concat(sortedBlocks({ relationCount: 2 })));
+  const smaller = createNeighbourhood().toBuffer();
+  await expect(loadGuarded(smaller)).rejects.toThrow(/only 5 addresses where 20 .*--allow-loss/);
+  expect(await load(smaller)).toMatchObject({ addresses: 5 });
 });
 
 describe('a failed import changes nothing', () => {
-  const cutAfter = (count) => Buffer.concat(sortedBlocks(8001).slice(0, count + 1));
   const whole = createNeighbourhood().toBuffer();
   const [nodes] = createNeighbourhood().blocks();
   const withHeader = (block) => Buffer.concat([headerBlock(), block]);
@@ -159,10 +193,6 @@ describe('a failed import changes nothing', () => {
     ['is cut off', whole.subarray(0, -1)],
     ['is cut off', whole.subarray(0, headerBlock().length + 2)],
     ['nodes but no ways', withHeader(dataBlock(nodes))],
-    ['no relations, and 240 nodes and ways', cutAfter(2)],
-    ['no relations, and 60 nodes and ways', cutAfter(3)],
-    ['ends with a full block', cutAfter(4)],
-    ["if it is whole, take another day's", cutAfter(4)],
     ['is damaged', Buffer.from(whole).fill(7, whole.length - 40, whole.length - 20)],
     ['is damaged', Buffer.concat([whole, Buffer.from('trailing text')])],
     ['zstd compression', withHeader(dataBlock(nodes, 'zstd_data'))],

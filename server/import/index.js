@@ -5,12 +5,13 @@ import { createMapBuilder } from '../tiles/mapBuilder.js';
 import { planPack } from '../tiles/pack.js';
 import { createAddressBook } from './addresses.js';
 import { mergeDistricts } from './districts.js';
+import { refuseLosses } from './losses.js';
 import { addMapFeatures } from './mapFeatures.js';
 import { createPlaceList } from './places.js';
 import { readExtract } from './readExtract.js';
-import { reclaimSpace, storeImport, takeImportTurn } from './store.js';
+import { countStored, reclaimSpace, storeImport, takeImportTurn } from './store.js';
 
-async function prepare(pbf, currentDistricts, progress) {
+async function prepare(pbf, { currentDistricts, stored }, progress) {
   const addressBook = createAddressBook();
   const placeList = createPlaceList();
   const map = createMapBuilder();
@@ -19,7 +20,7 @@ async function prepare(pbf, currentDistricts, progress) {
     placeList.read(element);
     addMapFeatures(map, element);
   };
-  const boundaries = await readExtract(pbf, readElement, progress);
+  const { boundaries, cutSign } = await readExtract(pbf, readElement, progress);
   const { districts, importedCount } = mergeDistricts(boundaries, currentDistricts);
   const addresses = addressBook.rows;
   const featureCount = map.countShapes();
@@ -28,6 +29,10 @@ async function prepare(pbf, currentDistricts, progress) {
   }
 
   const places = placeList.rowsWith(addresses);
+  const countPlaces = (kind) => places.filter((place) => place.kind === kind).length;
+  const found = { addresses: addresses.length, streets: countPlaces('street') };
+  if (stored) refuseLosses(pbf, { stored, found, cutSign });
+
   const locate = createDistrictLocator(districts);
   for (const row of [...addresses, ...places]) row.districtId = locate(row);
   for (const { isBuilding, lon, lat, house } of addresses) {
@@ -40,7 +45,6 @@ async function prepare(pbf, currentDistricts, progress) {
     cellFor,
     (zooms) => progress.over('Sizing the pack', zooms),
   );
-  const countPlaces = (kind) => places.filter((place) => place.kind === kind).length;
   return {
     contents: {
       addresses,
@@ -50,8 +54,8 @@ async function prepare(pbf, currentDistricts, progress) {
       districts: importedCount > 0 ? districts : undefined,
     },
     summary: {
-      addresses: addresses.length,
-      streets: countPlaces('street'),
+      ...found,
+      cutSign,
       metroStations: countPlaces('metro'),
       features: featureCount,
       importedDistricts: importedCount,
@@ -63,12 +67,13 @@ async function prepare(pbf, currentDistricts, progress) {
 }
 
 /** Replaces the geographic data with that of an open extract, wholly or not at all. */
-export async function importExtract({ db, geo, now }, pbf, progress) {
+export async function importExtract({ db, geo, now }, pbf, progress, { allowLoss } = {}) {
   const result = await db.transaction(async (tx) => {
     await tx.allowPauses();
     await takeImportTurn(tx);
-    const { districts } = await geo.currentDistricts(tx);
-    const { contents, summary } = await prepare(pbf, districts, progress);
+    const { districts: currentDistricts } = await geo.currentDistricts(tx);
+    const stored = allowLoss ? null : await countStored(tx);
+    const { contents, summary } = await prepare(pbf, { currentDistricts, stored }, progress);
     const version = randomBytes(6).toString('hex');
     const reassignedSpots = await storeImport(tx, { ...contents, version }, { now, progress });
     return { ...summary, reassignedSpots };

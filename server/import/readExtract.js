@@ -58,8 +58,9 @@ function assembleRings(relation, memberLines) {
 
 /**
  * Calls `onElement` for each tagged thing in the Moscow box, with `{ tags }` and its `position`,
- * `lines` and `gates`, or `rings`, the largest first. Gives the administrative boundaries.
- * Nodes and relations are read first and ways after them, so the file may be in any order.
+ * `lines` and `gates`, or `rings`, the largest first. Gives the administrative `boundaries`, and
+ * `cutSign` if the file may be cut off. Nodes and relations are read first and ways after them,
+ * so the file may be in any order.
  */
 export async function readExtract(pbf, onElement, progress) {
   const nodes = createNodeStore();
@@ -125,7 +126,7 @@ export async function readExtract(pbf, onElement, progress) {
       if (element.type === 'way') readWay(element);
     }
   }
-  cutCheck.finish(nodes.countUnused());
+  const cutSign = cutCheck.finish(nodes.countUnused());
 
   const boundaries = [];
   for (const relation of relations) {
@@ -133,5 +134,5 @@ export async function readExtract(pbf, onElement, progress) {
     if (isBoundary(relation.tags)) boundaries.push({ ...relation, rings, isComplete });
     else if (meetsMoscow(rings)) emit(relation, { rings });
   }
-  return boundaries;
+  return { boundaries, cutSign };
 }

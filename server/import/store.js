@@ -66,6 +66,14 @@ export async function takeImportTurn(tx) {
   await tx.query('LOCK TABLE geo_import IN EXCLUSIVE MODE');
 }
 
+export async function countStored(tx) {
+  const [counts] = await tx.query(
+    `SELECT (SELECT count(*)::int FROM addresses) AS addresses,
+            (SELECT count(*)::int FROM places WHERE kind = 'street') AS streets`,
+  );
+  return counts;
+}
+
 /** Gives the number of spots whose district changed. `districts` is left out to keep them. */
 export async function storeImport(tx, contents, { now, progress }) {
   const { version, pack, districts, addresses, places, cells } = contents;

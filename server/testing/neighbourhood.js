@@ -56,13 +56,18 @@ export function createNeighbourhood() {
 }
 
 /** Imports an extract's bytes, by default the neighbourhood's, with a test server's `services`. */
-export async function importInto(services, bytes = createNeighbourhood().toBuffer()) {
+export async function importInto(
+  services,
+  bytes = createNeighbourhood().toBuffer(),
+  options = { allowLoss: true },
+) {
   const directory = await mkdtemp(path.join(os.tmpdir(), 'free-parking-extract-'));
   const file = path.join(directory, 'extract.osm.pbf');
   try {
     await writeFile(file, bytes);
     const pbf = await openPbfFile(file);
-    return await importExtract(services, pbf, { over: (title, items) => items }).finally(pbf.close);
+    const progress = { over: (title, items) => items };
+    return await importExtract(services, pbf, progress, options).finally(pbf.close);
   } finally {
     await rm(directory, { recursive: true });
   }
