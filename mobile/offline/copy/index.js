@@ -1,3 +1,4 @@
+import { withSpotDefaults } from '@free-parking-map/rules';
 import { parseOrNull } from '../records';
 import { afterPage, restarted } from './manifest';
 import { createPhotoLists } from './photoLists';
@@ -40,9 +41,9 @@ export function createCopy({ storage, newId, onDamage }) {
     const left = [];
     for (const pin of wanted) {
       const at = batch.findIndex(({ id }) => id === pin.segment);
-      const spot = at >= 0 && parseOrNull(found[at]?.[pin.row]);
+      const spot = at >= 0 && withSpotDefaults(parseOrNull(found[at]?.[pin.row]));
       if (at < 0) left.push(pin.id);
-      else if (spot?.id !== pin.id) await store.reportDamage(batch[at]);
+      else if (spot.id !== pin.id) await store.reportDamage(batch[at]);
       else {
         spots.set(pin.id, spot);
         remember(pin, spot);
