@@ -4,11 +4,13 @@ import { createGeo } from './geo/index.js';
 import { createLog } from './log.js';
 import { createMedia } from './media/index.js';
 import { createSearch } from './search/index.js';
+import { createRepublisher } from './spots/republish.js';
 import { createTiles } from './tiles/index.js';
 
 // In order: each may use the ones before it.
 const FACTORIES = {
   db: ({ config, log }) => openDatabase(config, log),
+  republisher: createRepublisher,
   geo: createGeo,
   search: createSearch,
   tiles: createTiles,

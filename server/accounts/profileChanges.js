@@ -1,16 +1,17 @@
 import { Refusal } from '../../rules/index.js';
-import { publishAuthor } from '../spots/publish.js';
 import { isRepeatedEdit } from '../spots/replay.js';
+import { markSpotsNaming } from '../spots/republish.js';
 import { lockAccount, saveAvatarKey, saveDisplayName } from './profiles.js';
 
-export function renameDriver({ db, now }, req) {
+export async function renameDriver({ db, now, republisher }, req) {
   const { displayName } = req.input.body;
-  return db.transaction(async (tx) => {
+  await db.transaction(async (tx) => {
     const before = await lockAccount(tx, req.account.id);
     if (await isRepeatedEdit(tx, req, now())) return;
     await saveDisplayName(tx, before.id, displayName);
-    if (displayName !== before.displayName) await publishAuthor(tx, before.id, now());
+    if (displayName !== before.displayName) await markSpotsNaming(tx, before.id);
   });
+  await republisher.catchUp();
 }
 
 /** A request without a file removes the avatar. */

@@ -3,7 +3,7 @@ import { SetupError } from '../config.js';
 import { openDatabase } from '../db/index.js';
 import { copyImages, copySecret, listImages } from './files.js';
 import { readManifest } from './manifest.js';
-import { listMigrations, listTables, loadTable, lockTables } from './tables.js';
+import { liftForeignKeys, listMigrations, listTables, loadTable, lockTables } from './tables.js';
 
 const damaged = (what) =>
   new SetupError(`The backup is damaged, and nothing was restored: ${what}.`);
@@ -29,16 +29,20 @@ async function refuseOtherFormat(tx, manifest) {
   );
 }
 
-async function loadTables(tx, tables, directory, manifest) {
+// Class 22 is bad data and 23 a broken constraint. Any other fault is not the backup's.
+const blame = (part) => (error) => {
+  throw /^(ENOENT|2[23])/.test(error.code) ? damaged(`${part}: ${error.message}`) : error;
+};
+
+export async function loadTables(tx, tables, directory, manifest) {
+  const putKeysBack = await liftForeignKeys(tx);
   for (const table of tables) {
-    const count = await loadTable(tx, table, directory).catch((error) => {
-      // Class 22 is bad data and 23 a broken constraint. Any other fault is not the backup's.
-      throw /^(ENOENT|2[23])/.test(error.code) ? damaged(`${table}: ${error.message}`) : error;
-    });
+    const count = await loadTable(tx, table, directory).catch(blame(table));
     if (count !== manifest.rows[table]) {
       throw damaged(`${table} has ${count} of ${manifest.rows[table]} rows`);
     }
   }
+  await putKeysBack().catch(blame('a row is missing'));
 }
 
 /**

@@ -14,7 +14,6 @@ const INSERT_CHARACTERS = 2 ** 21;
 const quote = pg.escapeIdentifier;
 const fileOf = (directory, table) => path.join(directory, 'tables', `${table}.jsonl`);
 
-/** In the order of their making, in which a table comes after those that it refers to. */
 export async function listTables(db) {
   const rows = await db.query(
     `SELECT relname FROM pg_class
@@ -73,13 +72,18 @@ async function* readBatches(file) {
   yield batch;
 }
 
-async function advanceSequences(tx, table) {
-  const columns = await tx.query(
-    `SELECT column_name AS name FROM information_schema.columns
-     WHERE table_schema = 'public' AND table_name = $1 AND is_identity = 'YES'`,
-    [table],
+/** Without those that the database computes from others. */
+function listStoredColumns(tx, table) {
+  return tx.query(
+    `SELECT attname AS name, pg_get_serial_sequence($1::text, attname) IS NOT NULL AS "hasSequence"
+     FROM pg_attribute
+     WHERE attrelid = $1::text::regclass AND attnum > 0 AND NOT attisdropped AND attgenerated = ''`,
+    [quote(table)],
   );
-  for (const { name } of columns) {
+}
+
+async function advanceSequences(tx, table, columns) {
+  for (const { name } of columns.filter(({ hasSequence }) => hasSequence)) {
     await tx.query(
       `SELECT setval(pg_get_serial_sequence($1, $2), max(${quote(name)})) FROM ${quote(table)}`,
       [table, name],
@@ -90,16 +94,37 @@ async function advanceSequences(tx, table) {
 /** Replaces the table's rows with the saved ones, and gives their number. */
 export async function loadTable(tx, table, directory) {
   let count = 0;
+  const columns = await listStoredColumns(tx, table);
+  const names = columns.map(({ name }) => quote(name)).join();
+  // The saved rows already hold all that triggers once did.
+  await tx.query(`ALTER TABLE ${quote(table)} DISABLE TRIGGER USER`);
   await tx.query(`DELETE FROM ${quote(table)}`);
   for await (const lines of readBatches(fileOf(directory, table))) {
     await tx.query(
-      `INSERT INTO ${quote(table)} OVERRIDING SYSTEM VALUE
-       SELECT * FROM json_populate_recordset(NULL::${quote(table)}, $1::text::json)`,
+      `INSERT INTO ${quote(table)} (${names}) OVERRIDING SYSTEM VALUE
+       SELECT ${names} FROM json_populate_recordset(NULL::${quote(table)}, $1::text::json)`,
       [`[${lines.join()}]`],
     );
     count += lines.length;
   }
-  await advanceSequences(tx, table);
+  await tx.query(`ALTER TABLE ${quote(table)} ENABLE TRIGGER USER`);
+  await advanceSequences(tx, table, columns);
   await tx.query(`ANALYZE ${quote(table)}`);
   return count;
+}
+
+/** Lets tables be loaded in any order. Gives a function that puts the keys back and checks them. */
+export async function liftForeignKeys(tx) {
+  const keys = await tx.query(
+    `SELECT conrelid::regclass::text AS owner, conname AS name, pg_get_constraintdef(oid) AS rule
+     FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace`,
+  );
+  for (const { owner, name } of keys) {
+    await tx.query(`ALTER TABLE ${owner} DROP CONSTRAINT ${quote(name)}`);
+  }
+  return async () => {
+    for (const { owner, name, rule } of keys) {
+      await tx.query(`ALTER TABLE ${owner} ADD CONSTRAINT ${quote(name)} ${rule}`);
+    }
+  };
 }

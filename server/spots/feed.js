@@ -14,7 +14,7 @@ async function readHead(db) {
 async function positionAt(db, time, head) {
   if (time >= head.time) return head.position;
   const [first] = await db.query(
-    `SELECT feed_position FROM spots WHERE updated_at > $1
+    `SELECT feed_position FROM spots WHERE updated_at > $1 AND feed_position IS NOT NULL
      ORDER BY updated_at, feed_position LIMIT 1`,
     [new Date(Math.max(time, 0))],
   );

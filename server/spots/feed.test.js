@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../rules/index.js';
 import { addComment, addPhoto, addSpot, postCheck, syncFrom } from '../testing/actions.js';
+import { publishMany } from '../testing/manySpots.js';
 import { importInto } from '../testing/neighbourhood.js';
 import { startTestServer } from '../testing/testServer.js';
 import { FEED_PAGE_BYTES, FEED_PAGE_SPOTS } from './limits.js';
-import { publishSpots } from './publish.js';
 
 let server, driver;
 beforeAll(async () => {
@@ -18,19 +18,6 @@ const sync = (cursor) => syncFrom(server.guest, cursor);
 const cursorNow = async () => (await sync()).syncedAt;
 const readPage = (updatedAfter) => server.guest.get('/spots').query({ updatedAfter });
 const idsOf = (spots) => spots.map(({ id }) => id);
-
-function publishMany(count, description = '') {
-  return server.db.transaction(async (tx) => {
-    const rows = await tx.query(
-      `INSERT INTO spots (id, author_id, lat, lon, address, kind, description, created_at, updated_at)
-       SELECT gen_random_uuid(), $1, 56, 37, 'Лесная улица', 'street', $2, $3, $3
-       FROM generate_series(1, $4::int) RETURNING id`,
-      [driver.id, description, new Date(server.clock.now()), count],
-    );
-    await publishSpots(tx, idsOf(rows), server.clock.now());
-    return idsOf(rows).sort();
-  });
-}
 
 test('an empty database gives a cursor that later finds the first spot', async () => {
   const { body } = await server.guest.get('/spots?updatedAfter=').expect(200);
@@ -140,7 +127,7 @@ describe('a cursor from another history starts a full sync', () => {
 
   test('when it is ahead of the server, and also once the server has passed it', async () => {
     const [{ position, updated_at: time }] = await server.db.query('SELECT * FROM feed');
-    await publishMany(2);
+    await publishMany(server.services, driver, 2);
     const cursor = await cursorNow();
     await server.db.query('DELETE FROM spots WHERE feed_position > $1', [position]);
     await server.db.query('UPDATE feed SET position = $1, updated_at = $2', [position, time]);
@@ -156,7 +143,7 @@ describe('pages', () => {
   test('split tied times and miss nothing, also when a spot changes between them', async () => {
     const cursor = await cursorNow();
     await addSpot(driver);
-    const ids = await publishMany(FEED_PAGE_SPOTS + 200);
+    const ids = await publishMany(server.services, driver, FEED_PAGE_SPOTS + 200);
     const { body: first } = await readPage(cursor).expect(200);
     expect(first.spots).toHaveLength(FEED_PAGE_SPOTS);
     expect(first.hasMore).toBe(true);
@@ -169,7 +156,7 @@ describe('pages', () => {
 
   test('are bounded in bytes', async () => {
     const cursor = await cursorNow();
-    const ids = await publishMany(600, '🚗'.repeat(500));
+    const ids = await publishMany(server.services, driver, 600, '🚗'.repeat(500));
     const { body, text } = await readPage(cursor).expect(200);
     expect(body.hasMore).toBe(true);
     expect(Buffer.byteLength(text)).toBeLessThan(FEED_PAGE_BYTES * 1.05);

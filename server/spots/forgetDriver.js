@@ -1,7 +1,7 @@
 import { withdrawReports } from '../moderation/reports.js';
 import { lockSpots } from './access.js';
 import { eraseComments } from './comments.js';
-import { findSpotsNaming, publishSpots } from './publish.js';
+import { markSpotsNaming, markStale } from './republish.js';
 
 /**
  * Locks every spot that a driver's deletion touches, in one step.
@@ -21,11 +21,11 @@ export async function lockDriverSpots(tx, accountId) {
 }
 
 /** The last step of deleting an account, once its profile is empty and its spots are locked. */
-export async function forgetDriver(tx, accountId, now, alsoPublishSpotIds) {
-  const named = await findSpotsNaming(tx, accountId);
+export async function forgetDriver(tx, accountId, alsoStaleSpotIds) {
+  await markSpotsNaming(tx, accountId);
   await eraseComments(tx, 'author_id', accountId);
   await tx.query('DELETE FROM favorites WHERE user_id = $1', [accountId]);
   await tx.query('DELETE FROM applied_edits WHERE account_id = $1', [accountId]);
   const uncovered = await withdrawReports(tx, accountId);
-  await publishSpots(tx, [...named, ...uncovered, ...alsoPublishSpotIds], now);
+  await markStale(tx, [...uncovered, ...alsoStaleSpotIds]);
 }

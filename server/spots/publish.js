@@ -1,4 +1,5 @@
 import { lockSpots, spotAsSeenBy } from './access.js';
+import { FEED_SHAPE } from './feedShape.js';
 import { loadSpot, loadSpots } from './spotView.js';
 
 const BATCH_SPOTS = 500;
@@ -7,6 +8,8 @@ const BATCH_SPOTS = 500;
 const APPEND_TO_FEED = `
   WITH head AS (
     UPDATE feed SET position = position + cardinality($1::uuid[]),
+      shaped_position = shaped_position
+        + CASE WHEN shape = $4 AND shaped_position = position THEN cardinality($1::uuid[]) ELSE 0 END,
       updated_at = greatest($3::timestamptz, updated_at + interval '1 millisecond')
     RETURNING position - cardinality($1::uuid[]) AS start, updated_at
   )
@@ -17,18 +20,18 @@ const APPEND_TO_FEED = `
   WHERE spots.id = entry.id
   RETURNING spots.updated_at`;
 
+const entryOf = (spot) => JSON.stringify({ ...spotAsSeenBy(spot), updatedAt: undefined });
+
 async function appendToFeed(tx, spots, now) {
-  const entries = spots.map((spot) =>
-    JSON.stringify({ ...spotAsSeenBy(spot), updatedAt: undefined }),
-  );
+  const entries = spots.map(entryOf);
   const ids = spots.map(({ id }) => id);
-  const [row] = await tx.query(APPEND_TO_FEED, [ids, entries, new Date(now)]);
+  const [row] = await tx.query(APPEND_TO_FEED, [ids, entries, new Date(now), FEED_SHAPE]);
   return row.updated_at.toISOString();
 }
 
 /**
  * Recounts these spots and moves them to the end of the feed. It must be the last call in any
- * transaction that changes what a spot shows.
+ * transaction that changes what a spot shows. For more than a few spots, see `markStale`.
  */
 export async function publishSpots(tx, spotIds, now) {
   const ids = (await lockSpots(tx, spotIds)).map(({ id }) => id);
@@ -43,16 +46,12 @@ export async function publishLockedSpot(tx, spotId, now) {
   return { ...spot, updatedAt: await appendToFeed(tx, [spot], now) };
 }
 
-/** The ids of the spots that show this driver's name. */
-export async function findSpotsNaming(tx, accountId) {
-  const rows = await tx.query(
-    `SELECT id FROM spots WHERE author_id = $1 AND status <> 'deleted'
-     UNION SELECT spot_id FROM comments WHERE author_id = $1 AND status <> 'deleted'`,
-    [accountId],
-  );
-  return rows.map(({ id }) => id);
-}
-
-export async function publishAuthor(tx, accountId, now) {
-  await publishSpots(tx, await findSpotsNaming(tx, accountId), now);
+/** The same for those of a few locked spots whose entry would differ, so phones fetch no others. */
+export async function publishChangedSpots(tx, spotIds, now) {
+  const stored = await tx.query('SELECT feed_entry FROM spots WHERE id = ANY($1::uuid[])', [
+    spotIds,
+  ]);
+  const entries = new Set(stored.map((row) => row.feed_entry));
+  const changed = (await loadSpots(tx, spotIds, now)).filter((spot) => !entries.has(entryOf(spot)));
+  if (changed.length > 0) await appendToFeed(tx, changed, now);
 }
