@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { createDocument } from 'zod-openapi';
 import { ANSWERS, SHAPES } from './shapes.js';
 
 const BEARER = { bearer: [] };
 const SECURITY = { public: [], optional: [{}, BEARER], driver: [BEARER], moderator: [BEARER] };
-
-const uri = (id) => `#/components/schemas/${id}`;
+const JPEG_FILE = z.string().meta({ contentMediaType: 'image/jpeg' });
 
 export const callName = ({ method, path }) => `${method.toUpperCase()} ${path}`;
 
@@ -16,27 +16,11 @@ function tidy({ jsonSchema }) {
   if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
 }
 
-const withoutHeader = ({ $schema, $id, ...schema }) => schema;
-const inputSchema = (schema) =>
-  withoutHeader(z.toJSONSchema(schema, { io: 'input', override: tidy }));
-
-function parametersOf(schema, place) {
-  if (!schema) return [];
-  const { properties, required = [] } = inputSchema(schema);
-  return Object.entries(properties).map(([name, property]) => ({
-    name,
-    in: place,
-    required: required.includes(name),
-    schema: property,
-  }));
-}
+const json = (schema) => ({ 'application/json': { schema } });
 
 function requestBodyOf({ body, upload }) {
-  if (!body && !upload) return undefined;
-  const schema = inputSchema(body ?? z.object({}));
-  if (!upload) return { required: true, content: { 'application/json': { schema } } };
-  schema.properties.file = { type: 'string', contentMediaType: 'image/jpeg' };
-  schema.required = [...(schema.required ?? []), 'file'];
+  if (!upload) return body && { required: true, content: json(body) };
+  const schema = z.object({ ...body?.shape, file: JPEG_FILE });
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
@@ -53,43 +37,38 @@ export function answersOf({ method, access, params, query, body, upload, answers
   };
 }
 
+function contentOf(route, status) {
+  if (status >= 400) return json(SHAPES.Failure);
+  if (status === 204 || status === 304) return undefined;
+  const answer = ANSWERS[callName(route)];
+  if (!answer) throw new Error(`ANSWERS has no entry for ${callName(route)}.`);
+  return typeof answer === 'string' ? { [answer]: {} } : json(answer);
+}
+
+function operationOf(route) {
+  const { method, path, summary, access, params, query } = route;
+  const words = path.match(/\w+/g).map((word) => word[0].toUpperCase() + word.slice(1));
+  const responses = Object.entries(answersOf(route)).map(([status, description]) => [
+    status,
+    { description, content: contentOf(route, Number(status)) },
+  ]);
+  return {
+    operationId: method + words.join(''),
+    summary,
+    security: SECURITY[access],
+    requestParams: { ...(params && { path: params }), ...(query && { query }) },
+    requestBody: requestBodyOf(route),
+    responses: Object.fromEntries(responses),
+  };
+}
+
 /** An OpenAPI 3.1 document for these route descriptions. */
 export function describeApi(routes) {
-  const schemas = z.registry();
-  const refer = (schema, id) => {
-    if (!schemas.has(schema)) schemas.add(schema, { id });
-    return { 'application/json': { schema: { $ref: uri(schemas.get(schema).id) } } };
-  };
-  for (const [id, schema] of Object.entries(SHAPES)) refer(schema, id);
-
-  function contentOf(route, status, operationId) {
-    if (status >= 400) return refer(SHAPES.Failure);
-    if (status === 204 || status === 304) return undefined;
-    const answer = ANSWERS[callName(route)];
-    if (!answer) throw new Error(`ANSWERS has no entry for ${callName(route)}.`);
-    return typeof answer === 'string' ? { [answer]: {} } : refer(answer, `${operationId}Answer`);
-  }
-
   const paths = {};
   for (const route of routes) {
-    const words = route.path.match(/\w+/g).map((word) => word[0].toUpperCase() + word.slice(1));
-    const operationId = route.method + words.join('');
-    const responses = Object.entries(answersOf(route)).map(([status, description]) => [
-      status,
-      { description, content: contentOf(route, Number(status), operationId) },
-    ]);
-    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = {
-      operationId,
-      summary: route.summary,
-      security: SECURITY[route.access],
-      parameters: [...parametersOf(route.params, 'path'), ...parametersOf(route.query, 'query')],
-      requestBody: requestBodyOf(route),
-      responses: Object.fromEntries(responses),
-    };
+    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = operationOf(route);
   }
-
-  const converted = z.toJSONSchema(schemas, { uri, override: tidy }).schemas;
-  return {
+  const description = {
     openapi: '3.1.0',
     info: {
       title: 'Free Parking Map',
@@ -99,9 +78,8 @@ export function describeApi(routes) {
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
-      schemas: Object.fromEntries(
-        Object.entries(converted).map(([id, schema]) => [id, withoutHeader(schema)]),
-      ),
+      schemas: SHAPES,
     },
   };
+  return createDocument(description, { override: tidy });
 }
