@@ -1,12 +1,23 @@
-const { createHash } = require('node:crypto');
+const os = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
-const appConfig = require('./app.config');
 const { expo } = require('./app.json');
 
-// The web bundle has the app's settings written into it, and Metro's cache does not know that.
-const settings = JSON.stringify(appConfig({ config: expo }));
+const config = getDefaultConfig(__dirname);
+
+// On the web, expo-constants has the app's settings written into it, and Metro's cache does not
+// know that. The settings change with each commit, so only that module is left out of the cache.
+const holdsSettings = ({ output }) => output.some(({ data }) => data.code.includes(expo.slug));
+const withoutSettings = (store) => ({
+  get: (key) => store.get(key),
+  set: async (key, module) => holdsSettings(module) || store.set(key, module),
+  clear: () => store.clear(),
+});
 
 module.exports = {
-  ...getDefaultConfig(__dirname),
-  cacheVersion: createHash('sha256').update(settings).digest('hex'),
+  ...config,
+  // Other Expo projects on the machine use the same cache directory.
+  cacheVersion: expo.slug,
+  cacheStores: config.cacheStores.map(withoutSettings),
+  // Metro leaves a core spare, which is half of a small machine.
+  maxWorkers: Math.min(os.availableParallelism(), 8),
 };
