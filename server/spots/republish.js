@@ -7,6 +7,8 @@ import { publishChangedSpots, publishSpots } from './publish.js';
 
 // Few enough that no other write waits long for a batch's locks.
 const BATCH_SPOTS = 25;
+// At a start everyone waits for the end instead, which larger batches reach sooner.
+const STARTING_BATCH_SPOTS = 250;
 
 /**
  * For a change to many spots, in place of `publishSpots`: call this in the change's transaction,
@@ -27,11 +29,10 @@ export function markSpotsNaming(tx, accountId) {
 }
 
 /** Gives the id of the last mark that it dealt with, or nothing if there was none. */
-async function republishBatch(tx, after, upTo, now) {
+async function republishBatch(tx, { after, upTo, size }, now) {
   const marks = await tx.query(
-    `SELECT id, spot_id FROM stale_spots WHERE id > $1 AND id <= $2
-     ORDER BY id LIMIT ${BATCH_SPOTS}`,
-    [after, upTo],
+    'SELECT id, spot_id FROM stale_spots WHERE id > $1 AND id <= $2 ORDER BY id LIMIT $3',
+    [after, upTo, size],
   );
   if (marks.length === 0) return undefined;
   const spotIds = [...new Set(marks.map((mark) => mark.spot_id))];
@@ -53,6 +54,7 @@ async function republishBatch(tx, after, upTo, now) {
 export async function createRepublisher({ db, log, now }) {
   // Batches would only wait for each other's locks, each on a connection that others need.
   const inTurn = pLimit(1);
+  let size = STARTING_BATCH_SPOTS;
   let isClosed = false;
 
   /** Ends when the feed shows every change that was marked before the call, by any process. */
@@ -60,7 +62,8 @@ export async function createRepublisher({ db, log, now }) {
     const [{ upTo }] = await db.query('SELECT max(id) AS "upTo" FROM stale_spots');
     for (let after = 0; after < upTo;) {
       if (isClosed) throw new Error('The server stopped before the feed had caught up.');
-      after = await inTurn(() => db.transaction((tx) => republishBatch(tx, after, upTo, now())));
+      const batch = { after, upTo, size };
+      after = await inTurn(() => db.transaction((tx) => republishBatch(tx, batch, now())));
       // The embedded database runs on this thread, and would let no request in.
       await nextTurn();
     }
@@ -75,6 +78,7 @@ export async function createRepublisher({ db, log, now }) {
 
   await claimFeedShape(db);
   await repair();
+  size = BATCH_SPOTS;
   const repairing = setInterval(
     () => repair().catch((error) => log.warn({ err: error }, 'feed not brought up to date')),
     MINUTE_MS,

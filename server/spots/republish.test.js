@@ -8,7 +8,7 @@ let server, driver, ids;
 beforeAll(async () => {
   server = await startTestServer();
   driver = await server.signIn();
-  ids = await publishMany(server.services, driver, 120);
+  ids = await publishMany(server.services, driver, 300);
 });
 afterAll(() => server.close());
 afterEach(() => jest.restoreAllMocks());
@@ -48,7 +48,7 @@ test('after a change of shape a phone gets every spot once, though two processes
 test('the next start finishes what a kill cut short', async () => {
   const before = await sync();
   await storeOlderShape();
-  dieAtTransaction(4);
+  dieAtTransaction(3);
   await expect(start()).rejects.toThrow('killed');
   jest.restoreAllMocks();
   const first = await sync(before.syncedAt);
@@ -94,13 +94,13 @@ test('a rename that dies halfway is finished by its repeat', async () => {
 
 test('another write gets its turn between the batches', async () => {
   const other = await server.signIn();
-  await publishMany(server.services, driver, 600);
+  await publishMany(server.services, driver, 300);
   const { syncedAt } = await sync();
   const renaming = driver.api.patch('/me').send({ displayName: 'Третье имя' }).then();
   while ((await sync(syncedAt)).spots.length === 0);
   const { id } = await addSpot(other);
   await renaming;
   const order = idsOf(await sync(syncedAt));
-  expect(order).toHaveLength(721);
+  expect(order).toHaveLength(601);
   expect(order.at(-1)).not.toBe(id);
 });
