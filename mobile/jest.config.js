@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const UNCOMPILED = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -11,17 +13,18 @@ const UNCOMPILED = [
 ];
 
 function phoneProject(platform) {
+  const babelOptions = {
+    configFile: `${__dirname}/babel.config.js`,
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  };
   return {
     displayName: platform,
+    // Names the cache of transformed files, which is otherwise lost with each change here.
+    id: `free-parking-map-${platform}`,
     preset: `jest-expo/${platform}`,
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: `${__dirname}/babel.config.js`,
-          caller: { name: 'metro', bundler: 'jest', platform },
-        },
-      ],
+      '/node_modules/.*\\.[jt]sx?$': ['<rootDir>/testing/transformLibrary.js', babelOptions],
+      '\\.[jt]sx?$': ['babel-jest', babelOptions],
     },
     setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
     testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.js$'],
@@ -47,6 +50,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(os.availableParallelism(), 4),
+  workerIdleMemoryLimit: '1GB',
   projects: [phoneProject('ios'), phoneProject('android'), nodeProject].map((project) => ({
     rootDir: __dirname,
     ...project,
