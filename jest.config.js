@@ -1,3 +1,5 @@
+import os from 'node:os';
+
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
 // The rules and the server. The app has its own config in mobile/.
@@ -5,7 +7,11 @@ export default {
   roots: ['rules', 'server', 'scripts'],
   transform: {},
   testTimeout: 60_000,
+  maxWorkers: Math.min(os.availableParallelism(), 4),
+  // Jest keeps each file's ES modules for good, and a worker slows as they pile up.
+  workerIdleMemoryLimit: '500MB',
   globalSetup: './server/testing/prepareTemplate.js',
-  // Races need several connections, which the embedded database does not have.
-  testPathIgnorePatterns: onPostgres ? [] : ['\\.postgres\\.test\\.js$'],
+  setupFiles: ['./server/testing/quickWasm.cjs'],
+  // Races need several connections, and serve.test.js is about the embedded database alone.
+  testPathIgnorePatterns: [onPostgres ? '/server/serve\\.test\\.js$' : '\\.postgres\\.test\\.js$'],
 };

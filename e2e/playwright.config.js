@@ -9,7 +9,7 @@ export default defineConfig({
   globalSetup: '../server/testing/prepareTemplate.js',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: Math.min(os.availableParallelism(), 4),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -8,11 +8,13 @@ const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_RELEASE = /fakeServer|demoSpots|\/testing\/|\.web\.js$|\/leaflet\//;
 const output = path.join(ROOT, 'dist/phones');
 
-// Hermes' compiler is missing on some machines, and a store build runs it anyway.
+// Hermes' compiler is missing on some machines, and a store build runs it anyway. Minifying
+// changes no import.
 await runExpo(
   [
     'export',
     '--no-bytecode',
+    '--no-minify',
     '--source-maps',
     '--output-dir',
     output,

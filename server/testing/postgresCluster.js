@@ -33,13 +33,13 @@ async function findFreePort() {
 }
 
 /** A throwaway PostgreSQL server on 127.0.0.1, for tests that need one of their own. */
-export async function startCluster() {
+export async function startCluster({ durable = true } = {}) {
   const [programs, owner, port] = await Promise.all([findPrograms(), findOwner(), findFreePort()]);
   const directory = await mkdtemp(path.join(os.tmpdir(), 'free-parking-postgres-'));
   await chown(directory, owner.uid, owner.gid);
   const call = (program, ...args) =>
     run(path.join(programs, program), ['-D', 'data', ...args], { ...owner, cwd: directory });
-  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''`;
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories='' -c fsync=${durable}`;
   const start = () => call('pg_ctl', 'start', '-l', 'log', '-o', settings);
   const crash = () => call('pg_ctl', 'stop', '-m', 'immediate');
 

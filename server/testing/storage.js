@@ -21,7 +21,9 @@ export async function createTestStorage({ embedded = !process.env.TEST_DATABASE_
     // Copying a ready database is several times quicker than making one.
     const template = process.env.TEST_DATA_TEMPLATE;
     if (template) await cp(template, dataDir, { recursive: true });
-    return { env: { DATA_DIR: dataDir, DATABASE_URL: '' }, remove: removeDir };
+    // Benchmarks have no template, and get the database as it is shipped.
+    const tuning = template && { NODE_OPTIONS: '--require ./server/testing/quickWasm.cjs' };
+    return { env: { DATA_DIR: dataDir, DATABASE_URL: '', ...tuning }, remove: removeDir };
   }
   const serverUrl = process.env.TEST_DATABASE_URL;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
