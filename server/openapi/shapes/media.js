@@ -1,18 +1,6 @@
-import { z } from 'zod';
-import { count, id, shape, text, time } from './parts.js';
+import { photoSchema } from '../../../rules/index.js';
 
-export const Photo = shape({
-  id,
-  spotId: id,
-  authorId: id,
-  storageKey: text.nullable(),
-  status: z.enum(['ready', 'hidden', 'deleted']),
-  width: count,
-  height: count,
-  createdAt: time,
-  url: text,
-  thumbnailUrl: text,
-});
+export const Photo = photoSchema;
 
 export const ANSWERS = {
   'POST /photos': Photo,
