@@ -23,7 +23,8 @@ test('acceptance check 12: Account deletion', async ({ openPhone, server, storag
   await answer(phone, 'Cancel');
   await driver.api.get('/me').expect(200);
   // Until its next sync, a phone may still ask for the deleted photo.
-  for (const device of [second, phone]) device.expectFailure(/status of 404.*\/photos\/.*jpg/);
+  for (const device of [second, phone]) device.expectRefusal(404, 'GET /photos/*');
+  phone.expectTokenToEnd();
   await phone.row('Delete account').click();
   await answer(phone, 'Delete for good');
   await expect(phone.text('Your account has been deleted')).toBeVisible();
@@ -43,7 +44,7 @@ test('acceptance check 12: Account deletion', async ({ openPhone, server, storag
 test("the driver's other phone forgets a deleted account", async ({ openPhone, server }) => {
   const driver = await server.signIn();
   const phone = await openProfile(openPhone, driver);
-  phone.expectFailure(/status of 401/);
+  phone.expectTokenToEnd();
   await driver.api.delete('/me').expect(204);
   await phone.restart();
   await expect(phone.text('You are browsing as a guest')).toBeVisible();
@@ -66,7 +67,7 @@ test('a new driver gets past slips and a restart, and is asked for a name once',
 }) => {
   const email = newEmail();
   const phone = await openPhone();
-  phone.expectFailure(/status of 401/);
+  phone.expectRefusal(401, 'POST /auth/verify');
   await phone.tab('Profile').click();
   await phone.button('Sign in').click();
   await field(phone, 'E-mail').fill('driv\u0435r@example.org');
@@ -97,8 +98,12 @@ test('a new driver gets past slips and a restart, and is asked for a name once',
 test('a password is set, used, changed and recovered', async ({ openPhone, server }) => {
   const driver = await server.signIn();
   const phone = await openProfile(openPhone, driver);
-  phone.expectFailure(/status of 40[13]/);
-  const save = () => phone.button('Save password').click();
+  phone.expectRefusal(401, 'POST /auth/password');
+  phone.expectRefusal(403, 'PUT /me/password');
+  const save = () => {
+    phone.expectTokenToEnd();
+    return phone.button('Save password').click();
+  };
   const signInWith = (password) =>
     server.guest.post('/auth/password').send({ email: driver.email, password });
 
@@ -146,12 +151,14 @@ test('a deletion that meets a 401 goes through Sign-in and finishes', async ({
 }) => {
   const driver = await server.signIn();
   const phone = await openProfile(openPhone, driver);
-  phone.expectFailure(/status of 401/);
+  phone.expectTokenToEnd();
   await phone.row('Delete account').click();
   await driver.api.put('/me/password').send({ password: PASSWORD }).expect(200);
   await answer(phone, 'Delete for good');
 
   await expect(field(phone, 'E-mail')).toHaveValue(driver.email);
+  // The deletion ends the new token too, which a sync may be using.
+  phone.expectRefusal(401, 'GET /*');
   await phone.completeSignIn(driver.email);
 
   await expect(phone.text('Your account has been deleted')).toBeVisible();

@@ -64,7 +64,7 @@ test('acceptance check 3: Outside Moscow', async ({ openPhone, server }) => {
   await expect(phone.button('Save')).toBeHidden();
   await expect(form.address).toHaveValue(ADDRESS);
 
-  phone.expectFailure(/status of 404.*\/tiles\//);
+  phone.expectRefusal(404, 'GET /tiles/*');
   await form.coordinates.fill('55.9, 37.9995');
   await expect(phone.text(OUTSIDE)).toBeHidden();
   await expect(async () => {
@@ -204,7 +204,7 @@ test('a pending spot can be edited, and another deleted', async ({ openPhone, se
   await phone.button('Delete spot').click();
   await phone.button('Delete').click();
 
-  phone.expectFailure(/status of 404/);
+  phone.expectRefusal(404, 'DELETE /spots/*');
   await phone.goOnline();
   await expect.poll(() => photoCounts(server)).toEqual([1]);
   expect(await liveSpots(server)).toMatchObject([
@@ -241,7 +241,7 @@ test('a duplicate that only the server finds asks later, and keeps the photos', 
   await form.addPhotos(2);
   await form.save();
   await addSpot(await server.signIn(), { ...northOf(PLACE, 10), address: 'Соседний двор' });
-  phone.expectFailure(/status of 409/);
+  phone.expectRefusal(409, 'POST /spots');
   await phone.goOnline();
   const question = phone.page.getByRole('dialog', { name: 'Same place?' });
   await expect(question).toContainText('Соседний двор');
@@ -279,7 +279,7 @@ test('any driver adds a photo to a spot, and deletes only their own', async ({
   await phone.expectAccessible();
   await phone.button('Next photo').click();
   // The deletion may overtake the photo's download.
-  phone.expectFailure(/status of 404.*\/photos\/.*jpg/);
+  phone.expectRefusal(404, 'GET /photos/*');
   await phone.button('Delete photo').click();
   await phone.button('Delete').click();
   await expect(phone.button('Open photo 1 of 1')).toBeVisible();

@@ -126,7 +126,7 @@ for (const [status, source] of [
     const { page } = phone;
     const create = { width: 512, height: 512, channels: 3, background: 'teal' };
     const body = await sharp({ create }).png().toBuffer();
-    phone.expectFailure(/status of 401/);
+    if (status === 401) phone.expectRefusal(401, 'GET /mapbox/*');
     await page.route('**/mapbox/**', (route) =>
       route.fulfill({ status, body, contentType: 'image/png' }),
     );

@@ -1,14 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { newEmail } from '../server/testing/client.js';
+import { FaultWatch } from './faultWatch.js';
 
 const ACCEPT = { en: 'I understand', ru: 'Понятно' };
 const APP_FILE = /^\/(_expo\/|assets\/|favicon\.ico|sw\.js|index\.html)/;
 
 /** A phone-sized browser with its own storage, watched for faults. */
 export class Phone {
-  #faults = [];
-  #expected = [];
+  #watch;
   #isApiBlocked = false;
 
   constructor(server) {
@@ -32,12 +32,8 @@ export class Phone {
       ...options,
     });
     await this.context.route('**/*', (route) => this.#screenRequest(route));
+    this.#watch = new FaultWatch(this.context);
     this.page = await this.context.newPage();
-    this.page.on('pageerror', (error) => this.#faults.push(`Uncaught: ${error.stack}`));
-    this.page.on('console', (message) => {
-      if (message.type() === 'error')
-        this.#faults.push(`${message.text()} ${message.location().url}`);
-    });
     if (offline) this.#blockApi();
     await this.page.goto('/');
     if (fresh) return;
@@ -80,7 +76,7 @@ export class Phone {
     const request = route.request();
     const url = new URL(request.url());
     if (url.origin !== this.server.url) {
-      this.#faults.push(`Request to another host: ${url}`);
+      this.#watch.faults.push(`Request to another host: ${url}`);
       return route.abort();
     }
     const isApi = request.resourceType() !== 'document' && !APP_FILE.test(url.pathname);
@@ -112,13 +108,23 @@ export class Phone {
     await this.#announceNetwork(true);
   }
 
-  /** Excuses the console errors that the test itself causes, such as /status of 409/. */
+  /** From now on, excuses a console error that the test causes, such as a cut connection. */
   expectFailure(pattern) {
-    this.#expected.push(pattern);
+    this.#watch.excuseConsoleError(pattern);
+  }
+
+  /** From now on, excuses one status from one call, such as `(404, 'GET /photos/*')`. */
+  expectRefusal(status, call) {
+    this.#watch.excuseRefusal(status, call);
+  }
+
+  /** Excuses a 401 for the token now in use, which the test is about to end, and for no other. */
+  expectTokenToEnd() {
+    this.#watch.excuseEndOfToken();
   }
 
   faults() {
-    return this.#faults.filter((fault) => !this.#expected.some((pattern) => pattern.test(fault)));
+    return this.#watch?.faults ?? [];
   }
 
   button(name) {

@@ -36,7 +36,7 @@ test('markup and SQL typed into any field stay plain text', async ({ server, ope
   await author.page.getByRole('button', { name: /^Password/ }).click();
   await author.page.getByLabel('New password', { exact: true }).fill(hostile('Password'));
   // A new password ends the old token, which a sync may be using.
-  author.expectFailure(/status of 401/);
+  author.expectTokenToEnd();
   await author.button('Save password').click();
   await expectPlain(author, 'Password saved');
   await server.guest

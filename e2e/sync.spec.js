@@ -49,7 +49,7 @@ test("two tabs see and keep each other's unsent work", async () => {
 });
 
 test('a refused comment waits with its text and reason', async () => {
-  phone.expectFailure(/status of 404/);
+  phone.expectRefusal(404, `POST /spots/${spot.id}/comments`);
   await writeComment(phone.page, 'The gate is open');
   await phone.button('pending. Waiting to send').click();
   await author.api.delete(`/spots/${spot.id}`).expect(204);
