@@ -9,7 +9,7 @@ beforeEach(() => {
 
 test('the token is kept in the keychain alone', async () => {
   expect(await tokenStore.read()).toBe('secret');
-  expect([...AsyncStorage.disk.values.values()]).not.toContain('secret');
+  expect([...AsyncStorage.disk.values.values()].join()).not.toContain('secret');
 });
 
 test('a reinstall starts signed out, although the keychain outlives it', async () => {
