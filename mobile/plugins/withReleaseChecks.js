@@ -1,25 +1,19 @@
 const { withAppBuildGradle } = require('expo/config-plugins');
 
-const MARKER = '// Release checks';
-
-/** A store build without these would have no map or no server, so Gradle refuses to make it. */
-function findMissing({ hasGoogleMapsKey, apiUrl }) {
-  return [
-    ...(hasGoogleMapsKey ? [] : ['GOOGLE_MAPS_API_KEY']),
-    ...(apiUrl?.startsWith('https://') ? [] : ['an https EXPO_PUBLIC_API_URL']),
-  ];
-}
-
-const refuseRelease = (missing) => `${MARKER}
-tasks.matching { it.name == 'preReleaseBuild' }.configureEach {
-    doFirst { throw new GradleException('A release needs ${missing.join(' and ')}. Run expo prebuild again with that set.') }
+const MARK_RELEASE = `
+// app.config.js checks the settings of a release, and knows one by Xcode's variable.
+gradle.taskGraph.whenReady { graph ->
+    if (graph.hasTask(':app:preReleaseBuild')) {
+        graph.allTasks.findAll { it.name == 'createExpoConfig' }*.environment('CONFIGURATION', 'Release')
+    }
 }
 `;
 
+/** expo-constants embeds the settings during the native build, in Gradle's `createExpoConfig`. */
 module.exports = (config) =>
   withAppBuildGradle(config, (gradle) => {
-    const missing = findMissing(config.extra);
-    const [script] = gradle.modResults.contents.split(MARKER);
-    gradle.modResults.contents = missing.length > 0 ? script + refuseRelease(missing) : script;
+    if (!gradle.modResults.contents.includes(MARK_RELEASE)) {
+      gradle.modResults.contents += MARK_RELEASE;
+    }
     return gradle;
   });
