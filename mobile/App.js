@@ -3,7 +3,6 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { SyncNotices } from './components/sync/SyncNotices';
 import { DialogHost } from './components/ui/DialogHost';
 import { EmptyState } from './components/ui/EmptyState';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { ThemeProvider } from './components/ui/ThemeProvider';
 import { ToastHost } from './components/ui/ToastHost';
 import { UnfinishedWork } from './components/UnfinishedWork';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -24,7 +24,7 @@ import { loadPersistedStores } from './stores/persistedStore';
 import { queryClient } from './stores/queryClient';
 import { startEngine } from './stores/engine';
 import { useSettings } from './stores/settings';
-import { colors, HEADER_FONT } from './theme';
+import { HEADER_FONT } from './theme';
 import { describeError } from './utils/wording/problems';
 
 SplashScreen.preventAutoHideAsync();
@@ -78,17 +78,18 @@ export function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <StatusBar style="dark" />
-          <DialogHost>
-            <ErrorBoundary>
-              <LoadedApp />
-            </ErrorBoundary>
-          </DialogHost>
-          <ToastHost />
+          <ThemeProvider>
+            <DialogHost>
+              <ErrorBoundary>
+                <LoadedApp />
+              </ErrorBoundary>
+            </DialogHost>
+            <ToastHost />
+          </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.surface } });
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -3,7 +3,7 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { PIN, PIN_LOOKS } from '../mobile/components/map/pinLooks.js';
-import { colors } from '../mobile/theme.js';
+import { markerColors } from '../mobile/theme.js';
 
 const require = createRequire(import.meta.url);
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
@@ -40,7 +40,7 @@ function drawPin({ fill, ring, ink, letter, badge }, density) {
   pen.scale(density, density);
 
   pen.save();
-  Object.assign(pen, { shadowColor: colors.scrim, shadowBlur: PIN.ring * density });
+  Object.assign(pen, { shadowColor: markerColors.scrim, shadowBlur: PIN.ring * density });
   // One shape, so that the shadow outlines the point too.
   pen.fillStyle = ring;
   pen.beginPath();
@@ -55,9 +55,9 @@ function drawPin({ fill, ring, ink, letter, badge }, density) {
 
   if (badge) {
     const corner = [PIN.frame - PIN.badge / 2, PIN.badge / 2];
-    disc(pen, ...corner, PIN.badge, colors.title);
+    disc(pen, ...corner, PIN.badge, markerColors.title);
     const glyph = String.fromCodePoint(glyphs[badge]);
-    centredText(pen, glyph, ...corner, `${PIN.badgeIcon}px Ionicons`, colors.onColor);
+    centredText(pen, glyph, ...corner, `${PIN.badgeIcon}px Ionicons`, markerColors.onColor);
   }
   return canvas.toBuffer('image/png');
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { SpotDetailScreen } from '../screens/SpotDetailScreen';
 import { SpotFormScreen } from '../screens/SpotFormScreen';
 import { WaitingScreen } from '../screens/WaitingScreen';
-import { colors } from '../theme';
+import { useTheme } from '../hooks/useTheme';
 import { links } from './links';
 import { navigationRef, openTab } from '../stores/navigation/navigationRef';
 import { TabBar } from './TabBar';
@@ -32,7 +32,6 @@ import { closeSignInOnSuccess } from '../stores/account/withAccount';
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 const TAB_OPTIONS = { headerShown: false };
 // Since iOS 26 a swipe anywhere goes back, so dragging a map or the photos would close the screen.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -40,6 +39,12 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const withWayBack = ({ children }) => (
   <ErrorBoundary onLeave={() => openTab('Map')}>{children}</ErrorBoundary>
 );
+
+function useNavigationTheme() {
+  const { colors, isNight } = useTheme();
+  const base = isNight ? DarkTheme : DefaultTheme;
+  return { ...base, colors: { ...base.colors, background: colors.surface } };
+}
 
 function Tabs() {
   return (
@@ -63,7 +68,7 @@ export function AppNavigator({ children }) {
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={theme}
+      theme={useNavigationTheme()}
       linking={links}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

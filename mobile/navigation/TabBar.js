@@ -4,17 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
-import { colors, radius, shadows, sizes, space } from '../theme';
+import { themedStyles, useTheme } from '../hooks/useTheme';
+import { radius, shadows, sizes, space } from '../theme';
 
 const ICONS = { Map: 'map', Search: 'search', Favourites: 'heart', Profile: 'person' };
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const { colors, isNight } = useTheme();
+  const styles = useStyles();
   return (
     <View style={[styles.lane, { bottom: insets.bottom + sizes.tabBarGap }]}>
       <View style={styles.pill}>
         <View style={styles.frost}>
-          <BlurView intensity={80} tint="light" style={StyleSheet.absoluteFill} />
+          <BlurView
+            intensity={80}
+            tint={isNight ? 'dark' : 'light'}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[StyleSheet.absoluteFill, styles.tint]} />
         </View>
         <View role="tablist" style={styles.tabs}>
@@ -50,7 +57,7 @@ export function TabBar({ state, navigation, insets }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   lane: {
     position: 'absolute',
     left: space.lg,
@@ -70,4 +77,4 @@ const styles = StyleSheet.create({
   tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: space.sm },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   selected: { fontWeight: '700' },
-});
+}));

@@ -15,9 +15,10 @@ import { useMapCamera } from '../hooks/useMapCamera';
 import { useMyLocation } from '../hooks/useMyLocation';
 import { usePins } from '../hooks/usePins';
 import { useScreenInsets } from '../hooks/useScreenInsets';
+import { themedStyles } from '../hooks/useTheme';
 import { withAccount } from '../stores/account/withAccount';
 import { selectSpot, useMapStore } from '../stores/map/view';
-import { colors, sizes, space } from '../theme';
+import { sizes, space } from '../theme';
 
 // The chips, the round buttons and a selected pin beneath them.
 const ROOM_FOR_CONTROLS = 5 * sizes.touch;
@@ -26,6 +27,7 @@ const closePreview = () => selectSpot(null);
 
 function ListInPlaceOfMap({ place }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const header = (
     <View>
       <Text variant="muted">{t('map.unavailable')}</Text>
@@ -42,6 +44,7 @@ function ListInPlaceOfMap({ place }) {
 
 export function MapScreen({ navigation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { top, bottom } = useScreenInsets();
   const { height } = useWindowDimensions();
   const pins = usePins();
@@ -110,7 +113,7 @@ export function MapScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden' },
   list: { backgroundColor: colors.surface },
-});
+}));

@@ -10,10 +10,10 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { usePackState } from '../hooks/usePackState';
 import { useSyncState } from '../hooks/useSyncState';
+import { useTheme } from '../hooks/useTheme';
 import { confirm } from '../stores/messages/dialog';
 import { clearOfflineData, downloadOfflineData, pack, photoCache } from '../stores/map/pack';
 import { showError } from '../stores/messages/toast';
-import { colors } from '../theme';
 import { formatBytes, formatDateTime, formatNumber } from '../utils/wording/format';
 import { describeError } from '../utils/wording/problems';
 
@@ -62,6 +62,7 @@ function PhotosCard() {
 
 export function OfflineDataScreen() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { progress, unfinished } = usePackState();
   const [isAsking, setAsking] = useState(false);
 

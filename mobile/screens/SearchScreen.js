@@ -8,13 +8,15 @@ import { Field } from '../components/ui/Field';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen, useContentStyle } from '../components/ui/Screen';
 import { Tabs } from '../components/ui/Tabs';
-import { colors, space } from '../theme';
+import { useTheme } from '../hooks/useTheme';
+import { space } from '../theme';
 import { describeProblem } from '../utils/wording/problems';
 
 const querySchema = textSchema(TEXT_LIMITS.search);
 
 export function SearchScreen() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [text, setText] = useState('');
   const [tab, setTab] = useState('address');
   const problem = describeProblem(querySchema, text);

@@ -1,9 +1,10 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
 import { choose } from '../../stores/messages/dialog';
 import { showError } from '../../stores/messages/toast';
-import { colors, radius, sizes, space } from '../../theme';
+import { radius, sizes, space } from '../../theme';
 import { CREDIT_LINKS } from '../../utils/map/credits';
 import { Text, TEXT_SCALES } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -15,6 +16,7 @@ const openCredit = (name) => openURL(CREDIT_LINKS[name]).catch(showError);
 /** Mapbox asks for its logo and three links, which a phone has room for only behind one button. */
 export function Attribution({ showsMapbox, bottom }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const wordsOf = (name) => t(`map.credits.${name}`);
 
   async function chooseCredit() {
@@ -48,7 +50,7 @@ export function Attribution({ showsMapbox, bottom }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: {
     position: 'absolute',
     left: space.xs,
@@ -71,4 +73,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.headerVeil[0],
   },
-});
+}));

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme';
+import { markerColors, radius } from '../../theme';
 import { Text } from '../ui/Text';
 import { PIN } from './pinLooks';
 
@@ -10,7 +10,7 @@ export function ClusterBubble({ count, disputed }) {
   return (
     <View aria-hidden collapsable={false} style={styles.frame}>
       <View style={styles.bubble}>
-        <Text variant="tag" color={colors.onColor} allowFontScaling={false}>
+        <Text variant="tag" color={markerColors.onColor} allowFontScaling={false}>
           {shortCount(count)}
         </Text>
       </View>
@@ -18,7 +18,7 @@ export function ClusterBubble({ count, disputed }) {
         <View style={styles.badge}>
           <Text
             variant="caption"
-            color={colors.onColor}
+            color={markerColors.onColor}
             allowFontScaling={false}
             style={styles.mark}
           >
@@ -43,15 +43,15 @@ const styles = StyleSheet.create({
   bubble: {
     ...round(PIN.bubble + 2 * PIN.ring),
     borderWidth: PIN.ring,
-    borderColor: colors.mauve,
-    backgroundColor: colors.primary,
+    borderColor: markerColors.mauve,
+    backgroundColor: markerColors.primary,
   },
   badge: {
     ...round(PIN.badge),
     position: 'absolute',
     top: 0,
     right: 0,
-    backgroundColor: colors.destructive,
+    backgroundColor: markerColors.destructive,
   },
   mark: { fontWeight: '700' },
 });

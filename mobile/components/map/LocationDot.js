@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes } from '../../theme';
+import { markerColors, radius, sizes } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { PIN } from './pinLooks';
 
 const HALO_OPACITY = 0.18;
 const LOOKS = {
-  here: { color: colors.locate, side: sizes.icon },
-  maybeHere: { color: colors.locate, side: sizes.icon + 2 * PIN.ring, icon: 'help' },
-  place: { color: colors.title, side: sizes.icon + 2 * PIN.ring, icon: 'flag' },
+  here: { color: markerColors.locate, side: sizes.icon },
+  maybeHere: { color: markerColors.locate, side: sizes.icon + 2 * PIN.ring, icon: 'help' },
+  place: { color: markerColors.title, side: sizes.icon + 2 * PIN.ring, icon: 'flag' },
 };
 
 /** A dot in a halo for what is not a spot. `kind` is 'here', 'maybeHere' or 'place'. */
@@ -17,7 +17,7 @@ export function LocationDot({ kind }) {
     <View aria-hidden style={styles.frame}>
       <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: color }]} />
       <View style={[styles.dot, { width: side, height: side, backgroundColor: color }]}>
-        {icon && <Icon name={icon} size={sizes.iconSmall - 2} color={colors.onColor} />}
+        {icon && <Icon name={icon} size={sizes.iconSmall - 2} color={markerColors.onColor} />}
       </View>
     </View>
   );
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     ...centred,
     borderRadius: radius.pill,
     borderWidth: PIN.ring,
-    borderColor: colors.surface,
+    borderColor: markerColors.surface,
   },
 });

@@ -1,10 +1,11 @@
 import { isInBox } from '@free-parking-map/rules';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useTileSources } from '../../hooks/useTileSources';
-import { colors, sizes } from '../../theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { sizes } from '../../theme';
 import { createClusters } from '../../utils/pins/clusters';
 import {
   boxOfPoints,
@@ -48,6 +49,7 @@ export function MapCanvas({
   ...handlers
 }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const now = useNow();
   const { top = 0, bottom = 0 } = insets;
   const rise = (bottom - top) / 2;
@@ -174,6 +176,6 @@ export function MapCanvas({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
-});
+}));

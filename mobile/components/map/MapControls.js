@@ -9,8 +9,9 @@ import { useNow } from '../../hooks/useNow';
 import { usePins } from '../../hooks/usePins';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSyncState } from '../../hooks/useSyncState';
+import { useTheme } from '../../hooks/useTheme';
 import { moveMapWhenShown, CITY_VIEW, useMapStore } from '../../stores/map/view';
-import { colors, shadows, space } from '../../theme';
+import { shadows, space } from '../../theme';
 import { passesFilters } from '../../utils/pins/pinFilters';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -45,6 +46,7 @@ function EmptyMapHint() {
 /** What floats over the top of the map. */
 export function MapControls({ onLocate }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { top } = useScreenInsets();
   const isLocating = useMyLocation().status === 'locating';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, shadows } from '../../theme';
+import { markerColors, radius, shadows } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { PIN, PIN_LOOKS } from './pinLooks';
@@ -22,7 +22,7 @@ export function Pin({ state, selected }) {
         </View>
         {badge && (
           <View style={styles.badge}>
-            <Icon name={badge} size={PIN.badgeIcon} color={colors.onColor} />
+            <Icon name={badge} size={PIN.badgeIcon} color={markerColors.onColor} />
           </View>
         )}
       </View>
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     height: PIN.point,
     transform: [{ rotate: '45deg' }],
     // A white point would be lost on the pale map.
-    boxShadow: `0 0 ${PIN.ring}px ${colors.scrim}`,
+    boxShadow: `0 0 ${PIN.ring}px ${markerColors.scrim}`,
   },
   letter: { fontSize: PIN.letter, fontWeight: '700' },
   badge: {
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: 0,
-    backgroundColor: colors.title,
+    backgroundColor: markerColors.title,
   },
 });

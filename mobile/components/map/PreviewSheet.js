@@ -2,19 +2,28 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { colors, radius, shadows, sizes, space } from '../../theme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, shadows, sizes, space } from '../../theme';
 import { SpotPreview } from '../spot/SpotPreview';
 import { IconButton } from '../ui/IconButton';
 
 // The library's own handle and background are named in English and announced as sliders.
-const Background = ({ style }) => <View style={[style, styles.background]} />;
-const Handle = () => <View style={styles.handle} />;
+const Background = ({ style }) => {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+};
+const Handle = () => {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+};
 
 /** `onHeight` gets how much of the screen the sheet covers. */
 export function PreviewSheet({ spotId, from, onClose, onHeight }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { top, bottom } = useScreenInsets();
   const maxHeight = useWindowDimensions().height - top - 2 * sizes.touch;
 
@@ -64,11 +73,11 @@ export function PreviewSheet({ spotId, from, onClose, onHeight }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.floating,
     pointerEvents: 'none',
     ...shadows.floating,
   },
@@ -89,4 +98,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
   },
   close: { position: 'absolute', top: 0, right: space.xs },
-});
+}));

@@ -1,5 +1,5 @@
 // Read by Pin, and by the script that draws the same pins as Android's bundled icons.
-import { colors } from '../../theme.js';
+import { markerColors } from '../../theme.js';
 
 /** In points. The frame is the touch target; the tip of the point is the middle of its foot. */
 export const PIN = {
@@ -14,17 +14,22 @@ export const PIN = {
   selectedScale: 1.3,
 };
 
-const solid = (fill, ring = colors.surface) => ({ fill, ring, ink: colors.onColor, letter: 'P' });
-const hollow = (ink, ring = ink) => ({ fill: colors.surface, ring, ink, letter: 'P' });
+const solid = (fill, ring = markerColors.surface) => ({
+  fill,
+  ring,
+  ink: markerColors.onColor,
+  letter: 'P',
+});
+const hollow = (ink, ring = ink) => ({ fill: markerColors.surface, ring, ink, letter: 'P' });
 
 /** One look for each trust state. Fill, letter and badge tell them all apart without colour. */
 export const PIN_LOOKS = {
-  fresh: { ...solid(colors.green), badge: 'checkmark-sharp' },
-  ageing: { ...solid(colors.grey, colors.amber), badge: 'time-outline' },
-  stale: solid(colors.grey),
-  freshUnconfirmed: { ...hollow(colors.green), badge: 'add-sharp' },
-  ageingUnconfirmed: { ...hollow(colors.muted, colors.amber), badge: 'time-outline' },
-  staleUnconfirmed: hollow(colors.muted, colors.grey),
-  disputed: { ...hollow(colors.destructive), letter: '!' },
-  reportedPaid: { ...solid(colors.red), letter: '!' },
+  fresh: { ...solid(markerColors.green), badge: 'checkmark-sharp' },
+  ageing: { ...solid(markerColors.grey, markerColors.amber), badge: 'time-outline' },
+  stale: solid(markerColors.grey),
+  freshUnconfirmed: { ...hollow(markerColors.green), badge: 'add-sharp' },
+  ageingUnconfirmed: { ...hollow(markerColors.muted, markerColors.amber), badge: 'time-outline' },
+  staleUnconfirmed: hollow(markerColors.muted, markerColors.grey),
+  disputed: { ...hollow(markerColors.destructive), letter: '!' },
+  reportedPaid: { ...solid(markerColors.red), letter: '!' },
 };

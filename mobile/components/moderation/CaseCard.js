@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { decide } from '../../hooks/useModerationQueue';
 import { useSpot } from '../../hooks/useSpot';
+import { useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { withAccount } from '../../stores/account/withAccount';
 import { showToast } from '../../stores/messages/toast';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,6 +19,7 @@ import { ReportedTarget } from './ReportedTarget';
 /** One reported target, with its reports and what a moderator may do about it. */
 export function CaseCard({ targetType, spotId, target, reports }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { spot } = useSpot(spotId);
   const [running, setRunning] = useState(null);
   const isHidden = target.status === 'hidden';

@@ -1,13 +1,16 @@
 import { REPORT_REASONS } from '@free-parking-map/rules';
 import { Picker } from '@react-native-picker/picker';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, space, type } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { sizes, space, type } from '../../theme';
 import { Text } from '../ui/Text';
 
 /** `reason` is '' until the driver chooses, so that no report goes with a reason they did not. */
 export function ReasonPicker({ reason, onChange, error }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View style={styles.field}>
       <Text variant="section" aria-hidden>
@@ -38,7 +41,7 @@ export function ReasonPicker({ reason, onChange, error }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   field: { gap: space.xs + 2 },
   pill: {
     paddingHorizontal: space.md,
@@ -57,4 +60,4 @@ const styles = StyleSheet.create({
     fontSize: type.body.fontSize,
   },
   item: { color: colors.text, fontSize: type.body.fontSize },
-});
+}));

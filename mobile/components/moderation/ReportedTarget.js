@@ -1,12 +1,14 @@
 import { formatCoordinates } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { radius, sizes, space } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Text } from '../ui/Text';
 
 function Photo({ target }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.photo}>
       <PhotoImage photo={target} label={t('moderation.queue.reportedPhoto')} resizeMode="contain" />
@@ -20,6 +22,7 @@ function Author({ target }) {
 }
 
 function Comment({ target }) {
+  const styles = useStyles();
   return (
     <View style={styles.lines}>
       <Text>{target.text}</Text>
@@ -30,6 +33,7 @@ function Comment({ target }) {
 
 function Spot({ target }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.lines}>
       <Text variant="strong">{target.address}</Text>
@@ -48,7 +52,7 @@ export function ReportedTarget({ targetType, target }) {
   return <Target target={target} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   lines: { gap: space.xs },
   photo: {
     height: sizes.picture,
@@ -56,4 +60,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.mauveSoft,
   },
-});
+}));

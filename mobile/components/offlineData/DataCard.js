@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, space } from '../../theme';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -8,6 +9,8 @@ import { Text } from '../ui/Text';
 /** One kind of stored data. `percent` shows a progress bar; empty `notes` are left out. */
 export function DataCard({ icon, title, summary, notes, problem, isReady, percent, testID }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const isBusy = percent !== undefined;
   return (
     <Card testID={testID} style={styles.card}>
@@ -51,10 +54,10 @@ export function DataCard({ icon, title, summary, notes, problem, isReady, percen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: { gap: space.xs },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: space.xs },
   title: { flex: 1 },
   track: { marginTop: space.xs, borderRadius: radius.pill, backgroundColor: colors.mauveSoft },
   bar: { height: space.sm, borderRadius: radius.pill, backgroundColor: colors.primary },
-});
+}));

@@ -1,17 +1,17 @@
 import { PHOTO_LIMITS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { themedStyles } from '../../hooks/useTheme';
 import { withAccount } from '../../stores/account/withAccount';
 import { writes } from '../../stores/engine';
 import { showToast } from '../../stores/messages/toast';
-import { colors } from '../../theme';
 import { Button } from '../ui/Button';
 import { roomForPhotos } from './roomForPhotos';
 
 /** `onAdded` is called once at least one photo is queued. `quiet` leaves out the toast that says so. */
 export function AddPhotoButton({ spot, title, quiet, onAdded, style }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const limit = roomForPhotos(spot);
   const { pick, isPreparing } = usePhotoPicker({
     home: ['SpotDetail', { spotId: spot.id }],
@@ -37,4 +37,4 @@ export function AddPhotoButton({ spot, title, quiet, onAdded, style }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { backgroundColor: colors.surface } });
+const useStyles = themedStyles(({ colors }) => ({ button: { backgroundColor: colors.surface } }));

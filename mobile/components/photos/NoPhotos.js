@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, space } from '../../theme';
 import { Text } from '../ui/Text';
 import { AddPhotoButton } from './AddPhotoButton';
 
 export function NoPhotos({ spot }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View style={styles.strip}>
       <Text variant="muted" color={colors.title}>
@@ -16,7 +19,7 @@ export function NoPhotos({ spot }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -27,4 +30,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.mauveSoft,
   },
-});
+}));

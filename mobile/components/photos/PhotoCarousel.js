@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { themedStyles } from '../../hooks/useTheme';
 import { navigationRef } from '../../stores/navigation/navigationRef';
 import { withAccount } from '../../stores/account/withAccount';
 import { confirm } from '../../stores/messages/dialog';
 import { writes } from '../../stores/engine';
-import { colors, radius, sizes, space } from '../../theme';
+import { radius, sizes, space } from '../../theme';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 import { AddPhotoButton } from './AddPhotoButton';
@@ -25,6 +26,7 @@ function swipeSidewaysOnly(gesture) {
 
 function Slides({ photos, initialIndex, onOpen }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const width = Math.min(windowWidth, sizes.content) - 2 * space.gutter;
   // A browser ends a drag with a click on the photo that was dragged.
@@ -95,6 +97,7 @@ function useJustAdded(photos) {
 /** For a spot that has photos, sent or not. A tap opens the gallery, to delete or report one. */
 export function PhotoCarousel({ spot }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [openedIndex, setOpenedIndex] = useState(null);
   const { photos } = spot;
   const added = useJustAdded(photos);
@@ -141,9 +144,9 @@ export function PhotoCarousel({ spot }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.mauveSoft },
   fill: { flex: 1 },
   add: { position: 'absolute', right: space.sm, bottom: space.sm },
   counter: { position: 'absolute', left: space.sm, bottom: space.sm, pointerEvents: 'none' },
-});
+}));

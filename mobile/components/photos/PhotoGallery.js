@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import Gallery from 'react-native-awesome-gallery';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useSession } from '../../stores/account/session';
-import { colors, radius, space } from '../../theme';
+import { radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { PhotoImage } from './PhotoImage';
@@ -15,6 +16,7 @@ const OPENING = Platform.OS === 'web' ? 'none' : 'fade';
 
 function ZoomablePhoto({ item, index, setImageDimensions }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { width, height } = item;
   // The gallery needs the size to know how far a zoomed photo may pan.
   const tellSize = useRef(setImageDimensions);
@@ -22,18 +24,22 @@ function ZoomablePhoto({ item, index, setImageDimensions }) {
     tellSize.current({ width, height });
   }, [width, height]);
   const label = t('adding.photos.photo', { number: index + 1 });
-  return <PhotoImage photo={item} label={label} resizeMode="contain" ink={colors.onColor} />;
+  return <PhotoImage photo={item} label={label} resizeMode="contain" ink={colors.onGallery} />;
 }
 
 const renderPhoto = (props) => <ZoomablePhoto {...props} />;
 
 function Control(props) {
-  return <IconButton color={colors.onColor} style={styles.control} {...props} />;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return <IconButton color={colors.onGallery} style={styles.control} {...props} />;
 }
 
 /** Photos on the whole screen, with pinch and double-tap zoom. `photos` is never empty. */
 export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const accountId = useSession((session) => session.accountId);
   const gallery = useRef(null);
@@ -90,7 +96,11 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
             disabled={index === 0}
             onPress={() => turnTo(index - 1)}
           />
-          <Text color={colors.onColor} aria-live="polite" style={[styles.control, styles.counter]}>
+          <Text
+            color={colors.onGallery}
+            aria-live="polite"
+            style={[styles.control, styles.counter]}
+          >
             {t('adding.photos.position', { number: index + 1, total: photos.length })}
           </Text>
           <Control
@@ -105,7 +115,7 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   gallery: { overflow: 'hidden', backgroundColor: colors.gallery },
   bar: {
     position: 'absolute',
@@ -118,4 +128,4 @@ const styles = StyleSheet.create({
   },
   control: { backgroundColor: colors.scrim },
   counter: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card },
-});
+}));

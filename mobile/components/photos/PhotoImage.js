@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
-import { colors, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -9,14 +10,10 @@ import { Text } from '../ui/Text';
  * Fills its parent with a photo: the thumbnail as soon as it comes, and the full image over it.
  * `thumbnailOnly` spares the larger download, and `ink` colours what stands in for the photo.
  */
-export function PhotoImage({
-  photo,
-  label,
-  resizeMode = 'cover',
-  thumbnailOnly,
-  ink = colors.title,
-}) {
+export function PhotoImage({ photo, label, resizeMode = 'cover', thumbnailOnly, ink: ownInk }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const ink = ownInk ?? colors.title;
   const { thumbnailUrl, spotId } = photo;
   const thumbnail = usePhotoUri({ url: thumbnailUrl, spotId });
   // One after the other, so that on a slow line the thumbnail has it to itself.

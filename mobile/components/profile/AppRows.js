@@ -12,7 +12,7 @@ import { RowGroup } from './RowGroup';
 export function AppRows() {
   const { t, i18n } = useTranslation();
   const { navigate } = useNavigation();
-  const { language, navigator } = useSettings();
+  const { language, colorScheme, navigator } = useSettings();
   const { tilesState } = usePackState();
 
   async function chooseLanguage() {
@@ -22,6 +22,20 @@ export function AppRows() {
       options: names.map(([value, title]) => ({ value, title, selected: value === language })),
     });
     if (chosen !== undefined) useSettings.setState({ language: chosen });
+  }
+
+  const nameOfScheme = (scheme) => t(`profile.colorSchemes.${scheme ?? 'ofPhone'}`);
+
+  async function chooseColorScheme() {
+    const chosen = await choose({
+      title: t('profile.rows.colorScheme'),
+      options: [null, 'light', 'dark'].map((value) => ({
+        value,
+        title: nameOfScheme(value),
+        selected: value === colorScheme,
+      })),
+    });
+    if (chosen !== undefined) useSettings.setState({ colorScheme: chosen });
   }
 
   return (
@@ -37,6 +51,12 @@ export function AppRows() {
         title={t('profile.rows.language')}
         value={LANGUAGE_NAMES[i18n.language]}
         onPress={chooseLanguage}
+      />
+      <Row
+        icon="moon-outline"
+        title={t('profile.rows.colorScheme')}
+        value={nameOfScheme(colorScheme)}
+        onPress={chooseColorScheme}
       />
       <Row
         icon="navigate-outline"

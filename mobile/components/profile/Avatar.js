@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, View } from 'react-native';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { choose } from '../../stores/messages/dialog';
 import { writes } from '../../stores/engine';
 import { showError } from '../../stores/messages/toast';
-import { colors, radius, sizes, space } from '../../theme';
+import { radius, sizes, space } from '../../theme';
 import { initialsOf } from '../../utils/wording/initials';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -14,6 +15,8 @@ import { Touchable } from '../ui/Touchable';
 
 /** A round picture, or initials, or a silhouette for a name without letters. */
 function Face({ name, uri, isBusy }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const initials = initialsOf(name);
   let content = <Icon name="person" size={sizes.iconLarge} color={colors.title} />;
   if (isBusy) content = <ActivityIndicator color={colors.title} aria-hidden />;
@@ -32,6 +35,8 @@ function Face({ name, uri, isBusy }) {
 /** The driver's own avatar, which a tap changes or removes. */
 export function Avatar({ profile: { displayName, avatarUrl, avatarLocalPath } }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { uri } = usePhotoUri({ url: avatarUrl, localPath: avatarLocalPath });
   const { pick, isPreparing } = usePhotoPicker({
     home: ['Tabs', { screen: 'Profile' }],
@@ -74,7 +79,7 @@ export function Avatar({ profile: { displayName, avatarUrl, avatarLocalPath } })
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   face: {
     width: sizes.avatar,
     height: sizes.avatar,
@@ -93,4 +98,4 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.primary,
   },
-});
+}));

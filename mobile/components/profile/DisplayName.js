@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useTheme } from '../../hooks/useTheme';
 import { setEditingName, useNamePrompt } from '../../stores/account/namePrompt';
 import { writes } from '../../stores/engine';
-import { colors, sizes, space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { describeError, describeProblem } from '../../utils/wording/problems';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -65,6 +66,7 @@ function NameEditor({ profile: { displayName, hasDefaultName } }) {
 /** The name, which a tap turns into a field. */
 export function DisplayName({ profile }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isEditing = useNamePrompt((state) => state.isEditing);
   if (isEditing) return <NameEditor profile={profile} />;
   return (

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../theme';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 
 /** `isNew` lets the phone's password manager suggest a password instead of filling one in. */
 export function PasswordField({ isNew, ...props }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [isShown, setShown] = useState(false);
   return (
     <Field

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, tones } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** A warning too important for a tag. `tone` names a pair in the theme's `tones`. */
 export function Banner({ tone, icon, title, message }) {
+  const { tones } = useTheme();
   const { background, text } = tones[tone];
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: background, borderColor: text }]}>

@@ -1,12 +1,13 @@
 import { assessTrust, isConfirmation } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
 import { useCanCheck } from '../../hooks/useCanCheck';
 import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { checkSpot, undoCheck, useLastCheck } from '../../stores/trip/lastCheck';
-import { colors, sizes, space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -16,6 +17,8 @@ import { FailureTag } from './FailureTag';
 
 function Verdicts({ spot, disabled }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const check = useOneAtATime((verdict) => checkSpot(spot, verdict));
   // A solid green button reads as a verdict, so a doubtful spot does not get one.
   const isTrusted = assessTrust(spot, useNow()).state === 'fresh';
@@ -45,6 +48,7 @@ function Verdicts({ spot, disabled }) {
 
 function DailyLimit({ nextCheckAt, lastCheck }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.limit}>
       <View aria-live="polite" style={styles.words}>
@@ -69,6 +73,7 @@ function DailyLimit({ nextCheckAt, lastCheck }) {
 
 /** Both verdicts, one tap each. After a dispute, the offer to add evidence takes their place. */
 export function CheckButtons({ spot }) {
+  const styles = useStyles();
   const myChecks = useActivity().checks.filter(({ spotId }) => spotId === spot.id);
   const { canCheck, nextCheckAt } = useCanCheck(spot.id);
   const lastCheck = useLastCheck(spot.id);
@@ -86,11 +91,11 @@ export function CheckButtons({ spot }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   block: { gap: space.sm },
   hollow: { backgroundColor: colors.surface },
   // As high with Undo as without, so that nothing jumps under the thumb when it goes.
   limit: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
   undo: { maxWidth: '60%' },
-});
+}));

@@ -1,8 +1,9 @@
 import { isConfirmation } from '@free-parking-map/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { formatDateWithWeekday } from '../../utils/wording/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -15,6 +16,8 @@ const MORE_SHOWN = 10;
 
 function PastCheck({ check }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [icon, color] = isConfirmation(check)
     ? ['checkmark-circle', colors.green]
     : ['alert-circle', colors.destructive];
@@ -56,7 +59,7 @@ export function CheckHistory({ checks }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   check: {
     minHeight: sizes.field + space.xs,
     flexDirection: 'row',
@@ -66,4 +69,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   words: { flex: 1, paddingVertical: space.xs },
-});
+}));

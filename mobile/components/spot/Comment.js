@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { withAccount } from '../../stores/account/withAccount';
 import { choose, confirm } from '../../stores/messages/dialog';
 import { forgetComment, openComposer, useCommentDrafts } from '../../stores/drafts/commentDrafts';
 import { writes } from '../../stores/engine';
 import { useSession } from '../../stores/account/session';
-import { colors, sizes, space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { formatAgo } from '../../utils/wording/format';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -16,6 +17,8 @@ import { StatusTags } from './StatusTags';
 
 export function Comment({ comment }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const now = useNow();
   const { id, spotId, text } = comment;
@@ -73,7 +76,7 @@ export function Comment({ comment }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   comment: { paddingBottom: space.md, borderBottomWidth: 1, borderBottomColor: colors.hairline },
   top: { flexDirection: 'row', alignItems: 'center' },
   byline: {
@@ -87,4 +90,4 @@ const styles = StyleSheet.create({
   },
   name: { maxWidth: '100%' },
   menu: { marginRight: -space.md },
-});
+}));

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useComments } from '../../hooks/useComments';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openComposer, useCommentDrafts, useComposer } from '../../stores/drafts/commentDrafts';
-import { colors, radius, sizes, space } from '../../theme';
+import { radius, sizes, space } from '../../theme';
 import { formatNumber } from '../../utils/wording/format';
 import { describeError } from '../../utils/wording/problems';
 import { Button } from '../ui/Button';
@@ -15,6 +16,8 @@ import { Comment } from './Comment';
 /** Looks like the field that it opens above the keyboard, and shows any unsent text. */
 function Invitation({ spotId }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const draft = useCommentDrafts(({ drafts }) => drafts[spotId]?.trim());
   const isOpen = useComposer(({ target }) => target?.spotId === spotId && !target.comment);
   if (isOpen) return null;
@@ -33,6 +36,8 @@ function Invitation({ spotId }) {
 
 export function Comments({ spot }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { comments, hasOlder, loadOlder, isLoading, error } = useComments(spot);
   const count = hasOlder ? spot.commentCount : comments.length;
   const title = [t('spot.comments.title'), count > 0 && formatNumber(count)];
@@ -66,7 +71,7 @@ export function Comments({ spot }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   section: { gap: space.sm },
   invitation: {
     minHeight: sizes.field,
@@ -79,4 +84,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   words: { flex: 1 },
-});
+}));

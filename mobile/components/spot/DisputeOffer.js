@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { openComposer } from '../../stores/drafts/commentDrafts';
 import { dismissLastCheck } from '../../stores/trip/lastCheck';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -13,6 +14,8 @@ import { Text } from '../ui/Text';
 /** After a dispute, asks for its evidence without demanding it. */
 export function DisputeOffer({ spot }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
 
   function comment() {
     dismissLastCheck();
@@ -42,9 +45,9 @@ export function DisputeOffer({ spot }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   offer: { gap: space.xs },
   hollow: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
-});
+}));

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** A line of small print after an icon. */
 export function Note({ icon, children }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.note}>
       <Icon name={icon} size={sizes.iconSmall + 2} color={colors.muted} />

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { Row } from '../ui/Row';
 import { StatusTags } from './StatusTags';
 
 /** A Row with the status of its `item` beneath. A tag can be a button, so it stays outside. */
 export function RowWithStatus({ item, ...row }) {
+  const styles = useStyles();
   return (
     <View style={styles.item}>
       <Row titleLines={2} style={styles.row} {...row} />
@@ -13,9 +15,9 @@ export function RowWithStatus({ item, ...row }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   item: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   row: { borderBottomWidth: 0 },
   status: { marginTop: -space.sm, marginBottom: space.sm },
   indented: { marginLeft: sizes.icon + space.md },
-});
+}));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFavoriteIds } from '../../hooks/useFavoriteIds';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useTheme } from '../../hooks/useTheme';
 import { goBack } from '../../stores/navigation/navigationRef';
 import { withAccount } from '../../stores/account/withAccount';
 import { choose, confirm } from '../../stores/messages/dialog';
@@ -10,11 +11,11 @@ import { writes } from '../../stores/engine';
 import { useSession } from '../../stores/account/session';
 import { showToast } from '../../stores/messages/toast';
 import { chooseNavigator } from '../../stores/trip/trip';
-import { colors } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 
 function FavouriteButton({ spotId }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isFavorite = useFavoriteIds().includes(spotId);
   return (
     <IconButton

@@ -2,8 +2,9 @@ import { formatCoordinates } from '@free-parking-map/rules';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
 import { showError, showToast } from '../../stores/messages/toast';
-import { colors, sizes, space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { DeliveryTag } from '../sync/DeliveryTag';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -15,6 +16,7 @@ const LONG_ADDRESS = 70;
 
 export function SpotHeading({ spot }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const coordinates = formatCoordinates(spot);
   const copy = () =>
     setStringAsync(coordinates).then(

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
+import { useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { useLastCheck } from '../../stores/trip/lastCheck';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { describeSpot } from '../../utils/wording/spotWords';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -20,6 +21,7 @@ import { TrustBadge } from './TrustBadge';
 /** What the map's sheet holds. The sheet gives it its padding. */
 export function SpotPreview({ spotId, from }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { spot, loading } = useSpot(spotId);
   const isAsking = useReturnQuestion(spotId);
   // What follows a check needs room on a small phone, so the small print makes way for it.

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
 import { useMyRatingAndCheck } from '../../hooks/useMyRatingAndCheck';
+import { useTheme } from '../../hooks/useTheme';
 import { withAccount } from '../../stores/account/withAccount';
 import { writes } from '../../stores/engine';
-import { colors, sizes, space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { SectionTitle } from '../ui/SectionTitle';
 import { FailureTag } from './FailureTag';
@@ -13,6 +14,7 @@ const STARS = [1, 2, 3, 4, 5];
 
 export function StarPicker({ spotId }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { stars } = useMyRatingAndCheck(spotId);
   const { ratings } = useActivity();
   return (

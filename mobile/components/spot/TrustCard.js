@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
-import { colors, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../theme';
 import { formatNumber, formatOneDecimal } from '../../utils/wording/format';
 import { Card } from '../ui/Card';
 import { CountStrip } from '../ui/CountStrip';
@@ -21,6 +22,7 @@ function explanationKey({ state, sundaysOnly }) {
 /** How far to trust the spot and why, with the buttons that change it. */
 export function TrustCard({ spot }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const trust = assessTrust(spot, useNow());
   // The card that asks has the same buttons, at the foot of the screen.
   const isAskedBelow = useReturnQuestion(spot.id);

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { colors, radius, sizes, space } from '../../theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { radius, sizes, space } from '../../theme';
 import { Tag } from '../ui/Tag';
 
 const PULSE_MS = 1600;
@@ -15,6 +16,7 @@ const RING = sizes.crosshair * 0.6;
 
 /** Marks the centre of its parent, with a `hint` above. Touches pass through to the map. */
 export function Crosshair({ hint }) {
+  const styles = useStyles();
   // Reanimated holds the pulse still for a driver who has asked the system for less motion.
   const wave = useSharedValue(0);
   useEffect(() => {
@@ -45,7 +47,7 @@ export function Crosshair({ hint }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   overlay: {
     position: 'absolute',
     inset: 0,
@@ -66,4 +68,4 @@ const styles = StyleSheet.create({
     marginBottom: sizes.crosshair / 2 + space.xs,
   },
   hint: { alignSelf: 'center' },
-});
+}));

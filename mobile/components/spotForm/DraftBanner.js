@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { confirm } from '../../stores/messages/dialog';
-import { radius, space, tones } from '../../theme';
+import { radius, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 /** A restored draft may be about another place than the one where the driver now stands. */
 export function DraftBanner({ onStartOver }) {
   const { t } = useTranslation();
+  const { tones } = useTheme();
+  const styles = useStyles();
 
   async function startOver() {
     const isSure = await confirm({
@@ -28,7 +31,7 @@ export function DraftBanner({ onStartOver }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ tones }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -37,4 +40,4 @@ const styles = StyleSheet.create({
     backgroundColor: tones.info.background,
   },
   words: { flex: 1 },
-});
+}));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space } from '../../theme';
+import { ActivityIndicator, View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, sizes, space } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
 import { roomForPhotos } from '../photos/roomForPhotos';
 import { Icon } from '../ui/Icon';
@@ -10,6 +11,8 @@ import { Touchable } from '../ui/Touchable';
 
 function Preview({ photo, number, onRemove }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View style={styles.tile}>
       <PhotoImage photo={{ localPath: photo.path }} label={t('adding.photos.photo', { number })} />
@@ -29,6 +32,8 @@ function Preview({ photo, number, onRemove }) {
 /** The photos to be added. `spot` is the one being edited, and `picker` is `usePhotoPicker`'s. */
 export function DraftPhotos({ draft: { photos }, editor, spot, picker: { pick, isPreparing } }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const limit = roomForPhotos(spot);
   if (limit === 0 && photos.length === 0) return null;
   const addLabel = t(`adding.photos.${isPreparing ? 'preparing' : 'add'}`);
@@ -70,7 +75,7 @@ export function DraftPhotos({ draft: { photos }, editor, spot, picker: { pick, i
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   section: { gap: space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
@@ -91,4 +96,4 @@ const styles = StyleSheet.create({
     padding: space.xs,
   },
   cross: { padding: space.xs, borderRadius: radius.pill, backgroundColor: colors.title },
-});
+}));

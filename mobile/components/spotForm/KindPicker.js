@@ -1,7 +1,8 @@
 import { SPOT_KINDS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../theme';
 import { kindIcon } from '../spot/kindIcon';
 import { Chip } from '../ui/Chip';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -9,6 +10,7 @@ import { Text } from '../ui/Text';
 
 export function KindPicker({ value, onChange, isChecked }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <View style={styles.picker}>
       <SectionTitle>{t('adding.kind.label')}</SectionTitle>

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePins } from '../../hooks/usePins';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { colors, sizes, space } from '../../theme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { MapCanvas } from '../map/MapCanvas';
 import { IconButton } from '../ui/IconButton';
 import { Text, TEXT_SCALES, TextScaleLimit } from '../ui/Text';
@@ -14,6 +15,8 @@ const INSETS = { top: 0, bottom: space.lg };
 /** The map under the crosshair, with the other spots on it. `placement` is `usePinPlacement`'s. */
 export function PinMap({ draft, placement, hasMap, isBlank, onHasMap }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { top } = useScreenInsets();
   const allPins = usePins();
   const pins = useMemo(() => allPins.filter(({ id }) => id !== draft.id), [allPins, draft.id]);
@@ -64,7 +67,7 @@ export function PinMap({ draft, placement, hasMap, isBlank, onHasMap }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   area: { flex: 1, marginBottom: -space.lg },
   map: { flex: 1 },
   unavailable: {
@@ -75,4 +78,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   locate: { position: 'absolute', top: space.md, left: space.md },
-});
+}));

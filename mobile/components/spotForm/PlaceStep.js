@@ -1,15 +1,16 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useAddressLookup } from '../../hooks/useAddressLookup';
 import { useConnection } from '../../hooks/useConnection';
 import { useFieldInView } from '../../hooks/useFieldInView';
 import { usePackState } from '../../hooks/usePackState';
 import { usePinPlacement } from '../../hooks/usePinPlacement';
 import { useSpots } from '../../hooks/useSpots';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { showToast } from '../../stores/messages/toast';
-import { colors, radius, sizes, space } from '../../theme';
+import { radius, sizes, space } from '../../theme';
 import {
   dropsConfirmations,
   hasNewPosition,
@@ -28,6 +29,8 @@ import { SamePlaceCard } from './SamePlaceCard';
 /** Step 1: the pin, its address, and "Same place?". `spot` is the one being edited. */
 export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [hasMap, setHasMap] = useState(true);
   const [isChecked, setChecked] = useState(false);
   const [isAddressChecked, setAddressChecked] = useState(false);
@@ -135,7 +138,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   sheet: {
     maxHeight: '62%',
     paddingTop: space.lg,
@@ -150,4 +153,4 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.gutter,
   },
-});
+}));

@@ -5,11 +5,11 @@ import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSpotDraft } from '../../hooks/useSpotDraft';
+import { useTheme } from '../../hooks/useTheme';
 import { goBack } from '../../stores/navigation/navigationRef';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { withAccount } from '../../stores/account/withAccount';
 import { showOnMap, useMapStore } from '../../stores/map/view';
-import { colors } from '../../theme';
 import { MAP_ZOOMS } from '../../utils/map/mapView';
 import { roomForPhotos } from '../photos/roomForPhotos';
 import { IconButton } from '../ui/IconButton';
@@ -29,6 +29,7 @@ function showNewSpot({ id, position }) {
 /** The two steps. `spot` is the one being edited; `onRestart` must mount the form afresh. */
 export function SpotForm({ draftKey, spot, onRestart }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { draft, editor, isRestored } = useSpotDraft(draftKey, spot);
   const duplicates = useDuplicates(draft);
   const { close, leaveBy, isLeaving } = useAskBeforeLeaving(draft, editor);

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSpot } from '../../hooks/useSpot';
+import { useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { confirm } from '../../stores/messages/dialog';
 import { writes } from '../../stores/engine';
 import { showError, showToast } from '../../stores/messages/toast';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
 import { typedTextOf, describeWhyUnsent, describeOp } from '../../utils/wording/opWords';
 import { SamePlaceCard } from '../spotForm/SamePlaceCard';
@@ -17,6 +18,7 @@ import { OpStateTag } from './OpStateTag';
 /** One unsent op: what it is, why it waits, and what the driver can do about it. */
 export function WaitingCard({ op, situation }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { spot } = useSpot(op.spotId);
   const content = typedTextOf(op);
   const canRetry = op.state !== 'duplicate' && op.attempts > 0;

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radius, sizes, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -9,13 +10,15 @@ export function Button({
   title,
   icon,
   variant = 'filled',
-  color = colors.primary,
+  color: ownColor,
   compact,
   busy,
   disabled,
   style,
   ...props
 }) {
+  const { colors } = useTheme();
+  const color = ownColor ?? colors.primary;
   const ink = variant === 'filled' ? colors.onColor : color;
   return (
     <Touchable

@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, shadows, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { radius, shadows, space } from '../../theme';
 
 /** `floating` is for a card over the map. */
 export function Card({ floating, style, ...props }) {
+  const styles = useStyles();
   return <View style={[styles.card, floating && styles.floating, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   card: {
     gap: space.md,
     padding: space.lg,
@@ -16,7 +18,7 @@ const styles = StyleSheet.create({
   floating: {
     gap: space.sm,
     padding: space.md,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.floating,
     ...shadows.floating,
   },
-});
+}));

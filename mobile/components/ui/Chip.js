@@ -1,11 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A choice that is on or off. `role` is 'checkbox', 'radio' or 'tab'; `titleLines` cuts a long title. */
 export function Chip({ title, titleLines, icon, selected, role = 'checkbox', style, ...props }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const ink = selected ? colors.onColor : colors.text;
   const state = { [role === 'tab' ? 'aria-selected' : 'aria-checked']: Boolean(selected) };
   return (
@@ -25,7 +28,7 @@ export function Chip({ title, titleLines, icon, selected, role = 'checkbox', sty
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   target: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
@@ -37,9 +40,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.floating,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   title: { flexShrink: 1 },
   selectedTitle: { fontWeight: '600' },
-});
+}));

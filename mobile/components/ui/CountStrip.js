@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { sizes } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** `counts` is a list of `{ value, label, color?, onPress? }`. */
 export function CountStrip({ counts }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.strip}>
       {counts.map(({ value, label, color = colors.primary, onPress }) => {

@@ -9,13 +9,16 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { answerDialog, useDialogs } from '../../stores/messages/dialog';
-import { colors, radius, shadows, sizes, space } from '../../theme';
+import { radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
 function Dialog({ dialog }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { title, message, options, cancelTitle = t('common.cancel') } = dialog;
   const cancel = () => answerDialog(dialog, undefined);
 
@@ -70,6 +73,7 @@ function Dialog({ dialog }) {
 
 /** Not a native Modal, since iOS cannot open the camera while one is still closing. */
 export function DialogHost({ children }) {
+  const styles = useStyles();
   const dialog = useDialogs(({ dialogs }) => dialogs[0]);
   return (
     <>
@@ -86,7 +90,7 @@ export function DialogHost({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   app: { flex: 1 },
   scrim: {
     position: 'absolute',
@@ -101,9 +105,9 @@ const styles = StyleSheet.create({
     maxWidth: sizes.dialog,
     maxHeight: '88%',
     borderRadius: radius.sheet,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.floating,
     ...shadows.floating,
   },
   content: { gap: space.md, padding: space.gutter, paddingBottom: space.sm },
   options: { gap: space.sm, marginTop: space.xs },
-});
+}));

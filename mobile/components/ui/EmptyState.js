@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, sizes, space } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Says why there is nothing to show, and what to do next. `action` is `{ title, onPress }`. */
 export function EmptyState({ icon, title, message, action }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.centre}>
       {icon && <Icon name={icon} size={sizes.iconLarge} color={colors.mauve} />}
@@ -25,6 +27,7 @@ export function EmptyState({ icon, title, message, action }) {
 
 export function Loading() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <View style={styles.centre}>
       <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />

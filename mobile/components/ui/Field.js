@@ -1,7 +1,8 @@
 import { countCharacters } from '@free-parking-map/rules';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, sizes, space, type } from '../../theme';
+import { TextInput, View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, sizes, space, type } from '../../theme';
 import { Icon } from './Icon';
 import { Text, TEXT_SCALES } from './Text';
 
@@ -25,6 +26,8 @@ export function Field({
   inputStyle,
   ...props
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const length = limit ? countCharacters(value.trim()) : 0;
   return (
@@ -90,7 +93,7 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   field: { gap: space.xs + 2 },
   pill: {
     minHeight: sizes.field,
@@ -124,4 +127,4 @@ const styles = StyleSheet.create({
   },
   notes: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },
   note: { flex: 1 },
-});
+}));

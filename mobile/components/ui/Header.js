@@ -3,8 +3,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/useTheme';
 import { goBack } from '../../stores/navigation/navigationRef';
-import { colors, sizes, space, type } from '../../theme';
+import { sizes, space, type } from '../../theme';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -15,10 +16,11 @@ import { Text } from './Text';
  */
 export function Header({ title, onBack = goBack, actions }) {
   const { t } = useTranslation();
+  const { colors, isNight } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top, height: top + sizes.header }]}>
-      <BlurView intensity={60} tint="light" style={StyleSheet.absoluteFill} />
+      <BlurView intensity={60} tint={isNight ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={colors.headerVeil} style={StyleSheet.absoluteFill} />
       <LinearGradient colors={colors.headerFade} style={StyleSheet.absoluteFill} />
       {title ? (

@@ -1,19 +1,14 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radius, shadows, sizes } from '../../theme';
+import { ActivityIndicator } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { radius, shadows, sizes } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** `label` is the accessible name. `raised` makes it a round white map button, and `busy` a spinner. */
-export function IconButton({
-  icon,
-  label,
-  color = colors.title,
-  size,
-  raised,
-  busy,
-  style,
-  ...props
-}) {
+/** `label` is the accessible name. `raised` makes it a round map button, and `busy` a spinner. */
+export function IconButton({ icon, label, color, size, raised, busy, style, ...props }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const ink = color ?? colors.title;
   return (
     <Touchable
       aria-label={label}
@@ -22,15 +17,15 @@ export function IconButton({
       {...props}
     >
       {busy ? (
-        <ActivityIndicator color={color} aria-hidden />
+        <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        <Icon name={icon} color={color} size={size} />
+        <Icon name={icon} color={ink} size={size} />
       )}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   button: {
     width: sizes.touch,
     height: sizes.touch,
@@ -38,5 +33,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  raised: { backgroundColor: colors.surface, ...shadows.control },
-});
+  raised: { backgroundColor: colors.floating, ...shadows.control },
+}));

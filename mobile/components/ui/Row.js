@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, sizes, space } from '../../theme';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +20,8 @@ export function Row({
   style,
   ...props
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const color = destructive ? colors.destructive : undefined;
   return (
     <Touchable style={[styles.row, style]} {...props}>
@@ -40,7 +43,7 @@ export function Row({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: {
     minHeight: sizes.field,
     flexDirection: 'row',
@@ -52,4 +55,4 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: space.xs },
   value: { maxWidth: '40%', textAlign: 'right' },
-});
+}));

@@ -1,12 +1,14 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useFieldInView } from '../../hooks/useFieldInView';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { colors, sizes, space } from '../../theme';
+import { themedStyles } from '../../hooks/useTheme';
+import { sizes, space } from '../../theme';
 import { Header } from './Header';
 
 /** For a list's `contentContainerStyle`: the page's column, clear of the header and tab bar. */
 export function useContentStyle() {
+  const styles = useStyles();
   const { top, bottom } = useScreenInsets();
   return [
     styles.column,
@@ -30,6 +32,7 @@ export function Screen({
   children,
   ...scrollProps
 }) {
+  const styles = useStyles();
   const { bottom } = useScreenInsets();
   const contentStyle = useContentStyle();
   const fieldInView = useFieldInView(ref);
@@ -82,7 +85,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
@@ -96,4 +99,4 @@ const styles = StyleSheet.create({
   aboveFooter: { paddingBottom: space.lg },
   footer: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderTopColor: 'transparent' },
   overContent: { borderTopColor: colors.hairline },
-});
+}));

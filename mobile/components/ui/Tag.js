@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, space, tones } from '../../theme';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A small pill of words. `tone` names a pair in the theme's `tones`. */
 export function Tag({ title, icon, tone = 'neutral', style }) {
+  const { tones } = useTheme();
   const { background, text } = tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: background }, style]}>

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
 import { type } from '../../theme';
 
 /** How far the system may enlarge text. Text that floats over a map cannot scroll, so gets less. */
@@ -9,10 +10,12 @@ export const TextScaleLimit = createContext(TEXT_SCALES.page);
 
 /** `variant` names a style in the theme's `type`. */
 export function Text({ variant = 'body', color, centred, style, ...props }) {
+  const { colors } = useTheme();
+  const { ink, ...font } = type[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(TextScaleLimit)}
-      style={[type[variant], color && { color }, centred && { textAlign: 'center' }, style]}
+      style={[font, { color: color ?? colors[ink] }, centred && { textAlign: 'center' }, style]}
       {...props}
     />
   );

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useTheme } from '../../hooks/useTheme';
 import { hideToast, useToast } from '../../stores/messages/toast';
-import { colors, radius, shadows, sizes, space } from '../../theme';
+import { radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
 /** Under the header, where the keyboard cannot cover it, unless the screen wants them low. */
 export function ToastHost() {
+  const { tones } = useTheme();
   const { toast, aboveFoot } = useToast();
   const { top } = useScreenInsets();
 
@@ -19,11 +21,12 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
+  const tone = toast.isError ? tones.alarm : tones.strong;
   return (
     <View style={[styles.lane, aboveFoot === null ? { top } : { bottom: aboveFoot }]}>
-      <View role="alert" style={[styles.toast, toast.isError && styles.error]}>
+      <View role="alert" style={[styles.toast, { backgroundColor: tone.background }]}>
         <View style={styles.message}>
-          <Text variant="muted" color={colors.onColor}>
+          <Text variant="muted" color={tone.text}>
             {toast.message}
           </Text>
         </View>
@@ -31,7 +34,7 @@ export function ToastHost() {
           <Button
             compact
             variant="plain"
-            color={colors.onColor}
+            color={tone.text}
             title={toast.action.title}
             style={styles.action}
             onPress={() => {
@@ -59,12 +62,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.card,
-    backgroundColor: colors.title,
     pointerEvents: 'box-none',
     ...shadows.floating,
   },
   action: { maxWidth: '50%' },
-  error: { backgroundColor: colors.destructive },
   message: {
     flex: 1,
     paddingHorizontal: space.lg,

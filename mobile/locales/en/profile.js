@@ -36,7 +36,9 @@ export default {
     deviceLanguage: 'Same as the phone',
     navigator: 'Navigator',
     noNavigator: 'Not chosen',
+    colorScheme: 'Theme',
   },
+  colorSchemes: { ofPhone: 'Automatic', light: 'Day', dark: 'Night' },
   tilesState: {
     none: 'No map yet',
     downloading: 'Downloading',

@@ -36,7 +36,9 @@ export default {
     deviceLanguage: 'Как в телефоне',
     navigator: 'Навигатор',
     noNavigator: 'Не выбран',
+    colorScheme: 'Тема',
   },
+  colorSchemes: { ofPhone: 'Автоматически', light: 'Дневная', dark: 'Ночная' },
   tilesState: {
     none: 'Нет карты',
     downloading: 'Загрузка',

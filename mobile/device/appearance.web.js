@@ -1,0 +1,3 @@
+export function overrideColorScheme(scheme) {
+  document.documentElement.style.colorScheme = scheme ?? 'light dark';
+}
