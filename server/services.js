@@ -18,13 +18,17 @@ const FACTORIES = {
   accounts: createAccounts,
 };
 
-/** What routes work with. Tests replace `now` (ms), `log` and `print` (a line of output). */
+/**
+ * What routes work with. Tests replace `now` (ms), `log`, `print` (a line of output) and
+ * `passwordCost` (bcrypt's).
+ */
 export async function openServices(config, overrides = {}) {
   const opened = [];
   const services = {
     config,
     log: createLog(config),
     now: Date.now,
+    passwordCost: 11,
     print: (line) => process.stdout.write(`${line}\n`),
     async close() {
       while (opened.length > 0) await opened.pop().close?.();

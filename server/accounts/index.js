@@ -20,7 +20,7 @@ export async function createAccounts(services) {
     codes: createCodes(services, digest),
     devices: createDevices(db, digest),
     limits: createLimits(db, digest),
-    passwords: createPasswords(),
+    passwords: createPasswords(services),
     tokens: createTokens(secret, now),
   };
 

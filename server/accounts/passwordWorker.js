@@ -1,10 +1,9 @@
 import { createHmac } from 'node:crypto';
 import bcrypt from 'bcryptjs';
-
-const COST = 11;
+import { workerData } from 'piscina';
 
 // Has the cost of a real hash, so that an account without a password takes as long to refuse.
-const DECOY = bcrypt.genSaltSync(COST).padEnd(60, '.');
+const DECOY = bcrypt.genSaltSync(workerData.cost).padEnd(60, '.');
 
 /**
  * bcrypt reads only 72 bytes, which is 36 Cyrillic letters, so it is given a digest of the whole.
@@ -13,7 +12,7 @@ const DECOY = bcrypt.genSaltSync(COST).padEnd(60, '.');
 const condense = (password) =>
   createHmac('sha256', 'free-parking-map').update(password.normalize('NFKC')).digest('base64');
 
-export const hash = ({ password }) => bcrypt.hashSync(condense(password), COST);
+export const hash = ({ password }) => bcrypt.hashSync(condense(password), workerData.cost);
 
 export const matches = ({ password, passwordHash }) =>
   bcrypt.compareSync(condense(password), passwordHash ?? DECOY) && Boolean(passwordHash);

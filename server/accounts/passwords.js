@@ -5,9 +5,10 @@ import { MINUTE_MS, Refusal } from '../../rules/index.js';
 const MAX_WAITING = 100;
 
 /** Hashes in worker threads: on the event loop, each hash would stall every other request. */
-export function createPasswords() {
+export function createPasswords({ passwordCost }) {
   const pool = new Piscina({
     filename: new URL('./passwordWorker.js', import.meta.url).href,
+    workerData: { cost: passwordCost },
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: MINUTE_MS,

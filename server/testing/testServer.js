@@ -24,6 +24,7 @@ export async function startTestServer(env = {}) {
   };
   const { url, services, close } = await serve(config, {
     now: clock.now,
+    passwordCost: 4,
     print: (line) => output.push(line),
     log: createLog(config, { write: (line) => logLines.push(line) }),
   });
