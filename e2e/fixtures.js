@@ -1,3 +1,5 @@
+import { mkdir, symlink } from 'node:fs/promises';
+import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startServerProcess } from '../server/testing/serverProcess.js';
 import { createTestStorage } from '../server/testing/storage.js';
@@ -8,8 +10,12 @@ export { expect };
 export const test = base.extend({
   /** Settings for an empty database and data directory of the test's own. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from its pattern
-  async storage({}, use) {
+  async storage({}, use, { project, parallelIndex }) {
     const storage = await createTestStorage();
+    // A worker's tests share the drawn tiles, which the server keeps by the version of its map.
+    const tiles = path.join(project.outputDir, `tiles-${parallelIndex}`);
+    await mkdir(tiles, { recursive: true });
+    await symlink(tiles, path.join(storage.env.DATA_DIR, 'tiles'), 'junction');
     await use(storage.env);
     await storage.remove();
   },

@@ -10,6 +10,7 @@ const APP_FILE = /^\/(_expo\/|assets\/|favicon\.ico|sw\.js|index\.html)/;
 export class Phone {
   #watch;
   #isApiBlocked = false;
+  #screening;
 
   constructor(server) {
     this.server = server;
@@ -31,10 +32,10 @@ export class Phone {
       serviceWorkers: 'block',
       ...options,
     });
-    await this.context.route('**/*', (route) => this.#screenRequest(route));
+    this.context.on('request', (request) => this.#noteOtherHost(request));
     this.#watch = new FaultWatch(this.context);
     this.page = await this.context.newPage();
-    if (offline) this.#blockApi();
+    if (offline) await this.#blockApi();
     await this.page.goto('/');
     if (fresh) return;
     await this.button(ACCEPT[language]).click();
@@ -72,20 +73,27 @@ export class Phone {
     });
   }
 
+  /** The browser can reach none: see playwright.config.js. */
+  #noteOtherHost(request) {
+    const url = new URL(request.url());
+    if (url.protocol !== 'data:' && url.origin !== this.server.url) {
+      this.#watch.faults.push(`Request to another host: ${url}`);
+    }
+  }
+
   #screenRequest(route) {
     const request = route.request();
-    const url = new URL(request.url());
-    if (url.origin !== this.server.url) {
-      this.#watch.faults.push(`Request to another host: ${url}`);
-      return route.abort();
-    }
-    const isApi = request.resourceType() !== 'document' && !APP_FILE.test(url.pathname);
+    const { pathname } = new URL(request.url());
+    const isApi = request.resourceType() !== 'document' && !APP_FILE.test(pathname);
     return this.#isApiBlocked && isApi ? route.abort('internetdisconnected') : route.continue();
   }
 
-  #blockApi() {
+  async #blockApi() {
     this.#isApiBlocked = true;
     this.expectFailure(/ERR_INTERNET_DISCONNECTED/);
+    // Routing turns the browser's cache off, so it begins only when it is needed.
+    this.#screening ??= this.context.route('**/*', (route) => this.#screenRequest(route));
+    await this.#screening;
   }
 
   /** NetInfo listens to the connection where the browser has one. */
@@ -98,7 +106,7 @@ export class Phone {
 
   /** Cuts off the API. The app's own files still load, as on a phone. */
   async goOffline() {
-    this.#blockApi();
+    await this.#blockApi();
     await this.#announceNetwork(false);
   }
 
@@ -160,7 +168,11 @@ export class Phone {
   }
 
   async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page }).analyze();
+    // Legacy mode opens no second page, which only frames from other origins need.
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
     const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
     expect(serious.map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }))).toEqual(
       [],
