@@ -16,12 +16,14 @@ const TOOLS = [
 
 exports.createTransformer = (babelOptions) => {
   const babel = babelJest.createTransformer(babelOptions);
-  const { platform } = babelOptions.caller;
+  const { caller } = babelOptions;
   return {
     // Holds no absolute path, so that every checkout on a machine shares one cache.
     getCacheKey: (source, file) =>
       createHash('sha1')
-        .update([...TOOLS, platform, path.relative(__dirname, file), source].join('\0'))
+        .update(
+          [...TOOLS, JSON.stringify(caller), path.relative(__dirname, file), source].join('\0'),
+        )
         .digest('hex'),
 
     process(source, file, options) {
@@ -31,7 +33,7 @@ exports.createTransformer = (babelOptions) => {
         format: 'cjs',
         jsx: 'automatic',
         supported: { 'dynamic-import': false },
-        define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+        define: { 'process.env.EXPO_OS': JSON.stringify(caller.platform) },
       });
       return { code };
     },
