@@ -1,4 +1,5 @@
 import { isInMoscow } from './geo.js';
+import { readMapLinks } from './mapLinks.js';
 import { positionSchema } from './schemas.js';
 
 /** Five decimals are about a metre. */
@@ -9,33 +10,18 @@ export function formatCoordinates({ lat, lon }) {
 const MAX_LENGTH = 2000;
 
 const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
-const MINUTES = String.raw` ?(${DECIMAL}) ?'(?: ?(${DECIMAL}) ?")?`;
+const MINUTES = String.raw`(${DECIMAL})(?: ?'|(?= |$|[nsew]))(?: ?(${DECIMAL})(?: ?")?)?`;
 // A sign, degrees, minutes and seconds, with the hemisphere before or after.
 const ANGLE = new RegExp(
-  String.raw`^(?:([nsew]) ?)?([+-])?(${DECIMAL})(?: ?°(?:${MINUTES})?)?(?: ?([nsew]))?$`,
+  String.raw`^(?:([nsew]) ?)?([+-])?(${DECIMAL})(?:( ?° ?| )(?:${MINUTES})?)?(?: ?([nsew]))?$`,
 );
-
-// Each link gives latitude and longitude in its own order. A pin's position beats the view's.
-const LINK_PAIR = String.raw`(-?\d+\.\d+), ?(-?\d+\.\d+)`;
-const LINKS = [
-  { host: /google\./, pair: String.raw`!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)` },
-  { host: /^geo:|google\.|apple\./, pair: `[?&](?:q|query|ll|coordinate)=${LINK_PAIR}` },
-  { host: /google\./, pair: `/@${LINK_PAIR}` },
-  { host: /^geo:/, pair: `^geo:${LINK_PAIR}` },
-  { host: /yandex\./, pair: String.raw`[?&](?:pt|\w+\[point\])=${LINK_PAIR}`, lonFirst: true },
-  { host: /yandex\./, pair: `[?&]ll=${LINK_PAIR}`, lonFirst: true },
-  { host: /2gis\./, pair: `/${LINK_PAIR}`, lonFirst: true },
-  { host: /2gis\./, pair: `[?&]m=${LINK_PAIR}`, lonFirst: true },
-];
-
-function readLink(text) {
-  const link = text.replace(/%(2c|5b|5d|20)/g, decodeURIComponent);
-  for (const { host, pair, lonFirst } of LINKS) {
-    const [lat, lon] = (host.test(link) && link.match(pair)?.slice(1).map(Number)) || [];
-    if (lat !== undefined) return [lonFirst ? { lat: lon, lon: lat } : { lat, lon }];
-  }
-  return [];
-}
+// Four decimals are too many for a price or a time.
+const PAIR_AMONG_WORDS = /(?:^|[^\d.,-])(\d\d[.,]\d{4,}[,;]? ?\d\d[.,]\d{4,})(?![.,]?\d)/g;
+const ANGLE_AMONG_WORDS = String.raw`\d{2,3}(?:[.,]\d{1,15})? ?°(?:[\d '".,]*[\d'"])?`;
+const ANGLES_AMONG_WORDS = new RegExp(
+  `n ?${ANGLE_AMONG_WORDS},? e ?${ANGLE_AMONG_WORDS}|${ANGLE_AMONG_WORDS} ?n,? ${ANGLE_AMONG_WORDS} ?e`,
+  'g',
+);
 
 function tidy(text) {
   return text
@@ -49,21 +35,28 @@ function tidy(text) {
     .replace(/ю\.? ?ш\.?/g, 's')
     .replace(/в\.? ?д\.?/g, 'e')
     .replace(/з\.? ?д\.?/g, 'w')
+    .replace(/(^|[^а-я])([св])(?![а-я])/g, (all, start, side) => start + (side === 'с' ? 'n' : 'e'))
     .replace(/(?:latitude|lat|широта) ?[:=]?/g, 'n')
     .replace(/(?:longitude|long|lon|lng|долгота) ?[:=]?/g, 'e')
+    .replace(/([\d°'"][ns])(?=\d)|([\d°'"])(?=[ew] ?\d)/g, '$& ')
     .replace(/^ | ?[.,;]? ?$/g, '');
 }
 
 function readAngle(text) {
-  const [, before, sign, ...rest] = text.match(ANGLE) ?? [];
+  const [isAngle, before, sign, whole, mark, ...rest] = text.match(ANGLE) ?? [];
   const after = rest.pop();
-  const [degrees, minutes, seconds] = rest.map((part) => Number(part?.replace(',', '.') ?? 0));
-  if (!(minutes < 60 && seconds < 60) || (before && after)) return undefined;
+  if (!isAngle || (before && after)) return undefined;
+  const parts = [whole, ...rest].filter(Boolean).map((part) => Number(part.replace(',', '.')));
+  const [degrees, minutes = 0, seconds = 0] = parts;
+  if (minutes >= 60 || seconds >= 60 || !parts.slice(0, -1).every(Number.isInteger))
+    return undefined;
   const hemisphere = before ?? after;
   const isNegative = sign === '-' || hemisphere === 's' || hemisphere === 'w';
   return {
     value: (isNegative ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600),
     axis: hemisphere && ('ns'.includes(hemisphere) ? 'lat' : 'lon'),
+    partCount: parts.length,
+    isBare: parts.length > 1 && mark === ' ',
   };
 }
 
@@ -73,23 +66,35 @@ function readPairs(text) {
     const first = readAngle(text.slice(0, index));
     const second = readAngle(text.slice(index + separator.length));
     if (!first || !second || (first.axis && first.axis === second.axis)) return [];
+    // With only spaces between the numbers, nothing else shows where one angle ends.
+    if ((first.isBare || second.isBare) && first.partCount !== second.partCount) return [];
     const lonFirst = first.axis === 'lon' || second.axis === 'lat';
     const [lat, lon] = lonFirst ? [second, first] : [first, second];
     return [{ lat: lat.value, lon: lon.value }];
   });
 }
 
+function readTyped(text) {
+  const readings = readPairs(tidy(text));
+  if (readings.length > 0) return readings;
+  const pairs = [...text.matchAll(PAIR_AMONG_WORDS)].map(([, pair]) => pair);
+  return [...pairs, ...(tidy(text).match(ANGLES_AMONG_WORDS) ?? [])].flatMap(readPairs);
+}
+
 /**
  * Reads coordinates as people paste them: "55.75, 37.61", "55,75 37,61", degrees and minutes, or
- * a map's link. Gives `{ position }`, which may lie outside Moscow, or `{ problem }`: 'unreadable',
+ * a map's link, alone or among words.
+ * Gives `{ position }`, which may lie outside Moscow, or `{ problem }`: 'unreadable',
  * 'link' (it holds no position), 'ambiguous', 'outOfRange', or 'swapped' with a `suggestion`.
  */
 export function parseCoordinates(input) {
   if (input.length > MAX_LENGTH) return { problem: 'unreadable' };
   const text = input.trim().toLowerCase();
-  const isLink = /^geo:|https?:\/\//.test(text);
-  const readings = isLink ? readLink(text) : readPairs(tidy(text));
-  if (readings.length === 0) return { problem: isLink ? 'link' : 'unreadable' };
+  const { targets, rest } = readMapLinks(text);
+  // Two whole numbers in a link are a search for a house.
+  const inLinks = targets.map((target) => (/[.°]/.test(target) ? readPairs(tidy(target)) : []));
+  const readings = inLinks.find((found) => found.length > 0) ?? readTyped(rest);
+  if (readings.length === 0) return { problem: targets.length > 0 ? 'link' : 'unreadable' };
   // "55,75" is more likely half a position than a whole one.
   if (readings.length > 1 || /^\d+,\d+$/.test(text)) return { problem: 'ambiguous' };
   const [position] = readings;
