@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { answerErrors, answerNotFound } from './http/errors.js';
+import { serveFrozenLinks } from './http/frozenLinks.js';
 import { createRouter } from './http/router.js';
 import { serveWebBuild } from './http/webBuild.js';
 import { logRequests } from './log.js';
@@ -39,7 +40,8 @@ export function createApp(services) {
   app.set('etag', false);
   app.use(logRequests(log), securityHeaders(config));
   if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins }));
-  app.use(compression(), forbidCaching, createRouter(listRoutes(services), services.accounts));
+  app.use(compression(), forbidCaching, serveFrozenLinks);
+  app.use(createRouter(listRoutes(services), services.accounts));
   app.use(serveWebBuild(config.webDir), answerNotFound, answerErrors(log));
   return app;
 }

@@ -36,15 +36,15 @@ const SELECT_PAGE = `
     SELECT feed_position, updated_at, feed_entry,
       sum(octet_length(feed_entry)) OVER (ORDER BY feed_position ROWS UNBOUNDED PRECEDING)
         - octet_length(feed_entry) AS bytes_before
-    FROM spots WHERE feed_position > $1 ORDER BY feed_position LIMIT ${FEED_PAGE_SPOTS}
+    FROM spots WHERE feed_position > $1 ORDER BY feed_position LIMIT $2
   ) page WHERE bytes_before < ${FEED_PAGE_BYTES}`;
 
 /**
  * The next `entries` after `position` with commas between them, the cursor at their `end`, and
  * the time of the change before them.
  */
-async function readAfter(db, position, head) {
-  const [page] = position < head.position ? await db.query(SELECT_PAGE, [position]) : [];
+async function readAfter(db, position, head, limit) {
+  const [page] = position < head.position ? await db.query(SELECT_PAGE, [position, limit]) : [];
   if (!page?.entries) return { entries: Buffer.alloc(0), end: head, previousTime: head.time };
   return {
     entries: Buffer.from(page.entries, 'base64'),
@@ -58,20 +58,21 @@ async function readAfter(db, position, head) {
  * copy with its old epoch is either behind the cursor, or has since filled its positions at later
  * times.
  */
-async function readAfterCursor(db, cursor, head) {
-  if (!cursor) return readAfter(db, 0, head);
-  if (!cursor.tag) return readAfter(db, await positionAt(db, cursor.time, head), head);
+async function readAfterCursor(db, cursor, head, limit) {
+  if (!cursor) return readAfter(db, 0, head, limit);
+  if (!cursor.tag) return readAfter(db, await positionAt(db, cursor.time, head), head, limit);
   if (cursor.tag !== head.tag || cursor.position > head.position) return undefined;
   if (cursor.position === head.position && cursor.time !== head.time) return undefined;
-  const page = await readAfter(db, cursor.position, head);
+  const page = await readAfter(db, cursor.position, head, limit);
   return page.previousTime <= cursor.time ? page : undefined;
 }
 
 /** One page of changes as the bytes of its JSON, made without parsing the stored entries. */
-export async function readFeedPage({ db, geo, now }, cursor) {
+export async function readFeedPage({ db, geo, now }, { updatedAfter: cursor, limit: wanted }) {
+  const limit = Math.min(wanted ?? Infinity, FEED_PAGE_SPOTS);
   const head = await readHead(db.shared);
-  const page = await readAfterCursor(db, cursor, head);
-  const { entries, end } = page ?? (await readAfter(db, 0, head));
+  const page = await readAfterCursor(db, cursor, head, limit);
+  const { entries, end } = page ?? (await readAfter(db, 0, head, limit));
   const rest = JSON.stringify({
     syncedAt: writeCursor(end),
     hasMore: end.position < head.position,

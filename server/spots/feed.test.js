@@ -154,6 +154,20 @@ describe('pages', () => {
     expect(idsOf([...first.spots.slice(1), ...rest.spots])).toEqual([...ids, ids[0]]);
   });
 
+  test('hold no more than `limit` asks for, nor than the most', async () => {
+    const updatedAfter = await cursorNow();
+    const ids = await publishMany(server.services, driver, 3);
+    const read = (query) => server.guest.get('/spots').query(query);
+    const { body: first } = await read({ updatedAfter, limit: 2 });
+    const { body: second } = await read({ updatedAfter: first.syncedAt, limit: 2 });
+    expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+    expect([idsOf(first.spots), idsOf(second.spots)]).toEqual([ids.slice(0, 2), ids.slice(2)]);
+    expect((await read({ limit: 1e12 })).body.spots).toHaveLength(FEED_PAGE_SPOTS);
+    for (const limit of [0, -1, 1.5, 'all']) {
+      expect((await read({ limit }).expect(400)).body.error.field).toBe('limit');
+    }
+  });
+
   test('are bounded in bytes', async () => {
     const cursor = await cursorNow();
     const ids = await publishMany(server.services, driver, 600, '🚗'.repeat(500));

@@ -11,16 +11,18 @@ const NOT_THE_AUTHOR = { 403: 'The caller is not the author' };
 const DUPLICATE = '`duplicate_nearby`: `error.spots` lists active spots within 30 m';
 const OUTSIDE = { 422: 'The position is outside Moscow' };
 
+const pageLimit = z.coerce.number().int().min(1).describe('The most spots in the page');
+
 export const spotRecordRoutes = (services) => [
   {
     method: 'get',
     path: '/spots',
     access: 'public',
     summary: 'Read the next page of changes to spots',
-    query: z.object({ updatedAfter: cursorSchema.optional() }),
+    query: z.object({ updatedAfter: cursorSchema.optional(), limit: pageLimit.optional() }),
     answers: { 200: 'Changed spots in commit order' },
     async handle(req, res) {
-      res.type('json').send(await readFeedPage(services, req.input.query.updatedAfter));
+      res.type('json').send(await readFeedPage(services, req.input.query));
     },
   },
   {

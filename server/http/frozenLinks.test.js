@@ -1,0 +1,39 @@
+import { publishMany } from '../testing/manySpots.js';
+import { startTestServer } from '../testing/testServer.js';
+import { PART_BYTES } from './frozenLinks.js';
+
+let server, driver;
+beforeAll(async () => {
+  server = await startTestServer();
+  driver = await server.signIn();
+  await publishMany(server.services, driver, 12, 'ж🚗'.repeat(250));
+});
+afterAll(() => server.close());
+
+const readPart = (path, from) => server.guest.get(path).set('X-Part-From', from);
+
+test('a client can have its connection closed', async () => {
+  const ask = () => server.guest.get('/health').set('Connection', 'keep-alive');
+  await ask().expect('Connection', 'keep-alive');
+  await ask().set('X-Close-Connection', '1').expect('Connection', 'close');
+});
+
+test.each(['/spots', '/districts'])('the parts of %s add up to its answer', async (path) => {
+  const parts = [];
+  for (let from = 0; from !== null; from = parts.at(-1).next) {
+    parts.push((await readPart(path, from).expect(200)).body);
+  }
+  expect(parts.length).toBeGreaterThan(1);
+  expect(parts.filter(({ part }) => Buffer.byteLength(part) > PART_BYTES)).toEqual([]);
+  expect(new Set(parts.map(({ digest }) => digest)).size).toBe(1);
+  const { serverTime, ...whole } = (await server.guest.get(path)).body;
+  expect(JSON.parse(parts.map(({ part }) => part).join(''))).toMatchObject(whole);
+});
+
+test('the digest tells that the answer has changed, and a refusal comes whole', async () => {
+  const { digest } = (await readPart('/spots', 0)).body;
+  await publishMany(server.services, driver, 1);
+  expect((await readPart('/spots', 0)).body.digest).not.toBe(digest);
+  expect((await readPart('/me', 0).expect(401)).body.error.code).toBe('unauthorized');
+  expect((await readPart('/spots', 999_999_999)).body).toMatchObject({ part: '', next: null });
+});
