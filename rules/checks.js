@@ -2,10 +2,31 @@ import { isSamePlace } from './geo.js';
 import { DAY_MS } from './limits.js';
 
 export const isConfirmation = (check) => check.verdict === 'free';
+export const isIndependentConfirmation = (check) => isConfirmation(check) && !check.byAuthor;
+export const timeOfCheck = (check) => Date.parse(check.createdAt);
 
-/** When a driver may check a spot again, given when the server accepted their last check (ms). */
-export function nextCheckTime(acceptedAt) {
-  return acceptedAt + DAY_MS;
+export function latestCheck(checks, matches) {
+  let found;
+  for (const check of checks) {
+    if (matches(check) && (!found || timeOfCheck(check) > timeOfCheck(found))) found = check;
+  }
+  return found;
+}
+
+/** A check's `nextCheckAt`, given when the server accepted it (ms). */
+export const nextCheckAfter = (acceptedAt) => new Date(acceptedAt + DAY_MS).toISOString();
+
+/**
+ * From when (ms) a driver may give `verdict`, or 0, given their checks of that spot, each with its
+ * `nextCheckAt`. A confirmation that was sent late holds a dispute back only for a day from when
+ * it was made.
+ */
+export function nextCheckTime(ownChecks, verdict) {
+  return ownChecks.reduce((latest, check) => {
+    const yields = isConfirmation(check) && !isConfirmation({ verdict });
+    const end = Date.parse(check.nextCheckAt);
+    return Math.max(latest, yields ? Math.min(end, timeOfCheck(check) + DAY_MS) : end);
+  }, 0);
 }
 
 /** The time (ms) to record for a spot or check: when the driver made it, never in the future. */
@@ -14,9 +35,11 @@ export function recordedTime(claimedIso, now) {
 }
 
 /**
- * Whether a check speaks for a spot at `position`. A confirmation belongs to the place where it
- * was made, and one without a position was made right here. A dispute follows the spot.
+ * Whether a check speaks for a spot. A dispute always does. A confirmation belongs to the place
+ * where it was made (right here, if it has no position), and to conditions no looser than then.
  */
-export function checkApplies(check, position) {
-  return !isConfirmation(check) || check.lat === undefined || isSamePlace(check, position);
+export function checkApplies(check, spot) {
+  if (!isConfirmation(check)) return true;
+  if (spot.loosenedAt && timeOfCheck(check) <= Date.parse(spot.loosenedAt)) return false;
+  return check.lat === undefined || isSamePlace(check, spot);
 }

@@ -1,9 +1,19 @@
-import { checkApplies, nextCheckTime, recordedTime } from './checks.js';
+import { checkApplies, nextCheckAfter, nextCheckTime, recordedTime } from './checks.js';
 
 const NOW = Date.parse('2025-06-18T09:00:00Z');
 
 test('the next check is allowed 24 hours after the last was accepted', () => {
-  expect(nextCheckTime(NOW)).toBe(Date.parse('2025-06-19T09:00:00Z'));
+  expect(nextCheckAfter(NOW)).toBe('2025-06-19T09:00:00.000Z');
+});
+
+test.each([
+  ['free', 'free', '2025-06-19T09:00:00Z'],
+  ['free', 'paid_or_forbidden', '2025-06-18T19:00:00Z'],
+  ['paid_or_forbidden', 'free', '2025-06-19T09:00:00Z'],
+  ['paid_or_forbidden', 'paid_or_forbidden', '2025-06-19T09:00:00Z'],
+])('after a late "%s", "%s" is allowed from %s', (verdict, next, time) => {
+  const late = { verdict, createdAt: '2025-06-17T19:00:00Z', nextCheckAt: nextCheckAfter(NOW) };
+  expect(nextCheckTime([late], next)).toBe(Date.parse(time));
 });
 
 test('a check keeps the time when it was made, unless that is in the future', () => {

@@ -8,6 +8,9 @@ export const SAME_PLACE_METRES = 30;
 
 export const SPOT_KINDS = ['courtyard', 'street', 'mall_lot', 'metro', 'park', 'other'];
 export const VERDICTS = ['free', 'paid_or_forbidden'];
+export const DISPUTE_REASONS = ['paid', 'no_parking', 'barrier', 'other_hours'];
+export const SPOT_SIZES = ['1-5', '5-10', '10-20', '20+'];
+export const CONDITION_LIMITS = { freeTimes: 4, stayMinutes: 31 * 24 * 60 };
 export const REPORT_TARGETS = ['spot', 'comment', 'photo'];
 export const REPORT_REASONS = ['wrong_location', 'paid_or_forbidden', 'offensive', 'spam', 'other'];
 export const REPORTS_TO_HIDE = 3;

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { REPORT_REASONS, REPORT_TARGETS, TEXT_LIMITS, VERDICTS } from './limits.js';
+import {
+  DISPUTE_REASONS,
+  REPORT_REASONS,
+  REPORT_TARGETS,
+  TEXT_LIMITS,
+  VERDICTS,
+} from './limits.js';
 
 // Neither Hermes nor the web build's content security policy lets zod compile code.
 z.config({ jitless: true });
@@ -48,15 +54,29 @@ export const positionSchema = z.object({
   lon: z.number().min(-180).max(180),
 });
 
+export const disputeReasonSchema = z.object({ reason: z.enum(DISPUTE_REASONS) });
+
 export const checkSchema = positionSchema
   .partial()
-  .extend({ id: idSchema, verdict: z.enum(VERDICTS), createdAt: timeSchema.optional() })
+  .extend({
+    id: idSchema,
+    verdict: z.enum(VERDICTS),
+    reason: disputeReasonSchema.shape.reason.nullish(),
+    createdAt: timeSchema.optional(),
+  })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
     message: 'lat and lon go together',
     path: ['lat'],
+  })
+  .refine(({ verdict, reason }) => !reason || verdict !== 'free', {
+    message: 'only a dispute has one',
+    path: ['reason'],
   });
 
-export const ratingSchema = z.object({ stars: z.int().min(1).max(5) });
+export const ratingSchema = z.object({
+  stars: z.int().min(1).max(5),
+  createdAt: timeSchema.optional(),
+});
 
 export const commentEditSchema = z.object({ text: textSchema(TEXT_LIMITS.comment) });
 export const newCommentSchema = commentEditSchema.extend({

@@ -1,6 +1,7 @@
 // What a spot is. docs/architecture.md has the recipe for a new field.
 import { z } from 'zod';
 import { isSameValue, mapValues, pick } from './collections.js';
+import { conditionsSchema } from './conditions.js';
 import { SPOT_KINDS, TEXT_LIMITS } from './limits.js';
 import { idSchema, positionSchema, textSchema, timeSchema } from './schemas.js';
 import { commentSchema, listedCheckSchema, photoSchema, shapes } from './spotItems.js';
@@ -25,6 +26,8 @@ const FIELDS = {
   districtId: stored(z.string().nullable(), null),
   kind: written(z.enum(SPOT_KINDS)),
   description: written(textSchema(TEXT_LIMITS.description), ''),
+  conditions: written(conditionsSchema, {}),
+  loosenedAt: stored(time.nullable().describe('Confirmations made up to then do not count'), null),
   status: stored(z.enum(['active', 'hidden']), 'active'),
   ratingSum: derived(count, 0),
   ratingCount: derived(count, 0),

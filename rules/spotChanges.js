@@ -1,6 +1,7 @@
 // What a check, a rating and an edit do to a spot. The server, the fake server and the app's view
 // of unsent work all call these, so they cannot disagree.
 import { checkApplies, isConfirmation } from './checks.js';
+import { isLoosened } from './conditions.js';
 import { isSamePoint } from './geo.js';
 import { changedFields } from './spot.js';
 
@@ -9,9 +10,10 @@ const newestFirst = (one, other) => Date.parse(other.createdAt) - Date.parse(one
 const lastConfirmation = (checks) => checks.find(isConfirmation)?.createdAt ?? null;
 
 /** With its position a phone can warn of the confirmations that a further move would drop. */
-function asListed({ count, lat, lon, ...check }, spot) {
-  const isElsewhere = lat !== undefined && !isSamePoint({ lat, lon }, spot);
-  return isConfirmation(check) && isElsewhere ? { ...check, lat, lon } : check;
+function asListed({ count, lat, lon, reason, repeat, ...check }, spot) {
+  if (!isConfirmation(check))
+    return { ...check, ...(reason && { reason }), ...(repeat && { repeat }) };
+  return lat === undefined || isSamePoint({ lat, lon }, spot) ? check : { ...check, lat, lon };
 }
 
 /**
@@ -32,9 +34,13 @@ export function applyChecks(spot, checks) {
   };
 }
 
+/** A rating that waited on one phone loses to a later one from another. */
+export const isOutdatedRating = (rating, previous) =>
+  new Date(previous?.updatedAt) > new Date(rating.updatedAt);
+
 /** The spot once a driver's `rating` replaces their `previous` one. The same spot if it need not. */
 export function applyRating(spot, previous, rating) {
-  if (previous?.stars === rating.stars) return spot;
+  if (previous?.stars === rating.stars || isOutdatedRating(rating, previous)) return spot;
   return {
     ...spot,
     ratingSum: spot.ratingSum - (previous?.stars ?? 0) + rating.stars,
@@ -43,13 +49,15 @@ export function applyRating(spot, previous, rating) {
 }
 
 /**
- * The spot after its author's edit, or the same spot if `input` changes nothing. Confirmations
- * stay with the place where they were made.
+ * The spot after its author's edit at `now` (ms), or the same spot if `input` changes nothing.
+ * Confirmations stay with the place where they were made, and do not cover looser conditions.
  */
-export function applyEdit(spot, input) {
+export function applyEdit(spot, input, now) {
   const changes = changedFields(spot, input);
   if (Object.keys(changes).length === 0) return spot;
   const edited = { ...spot, ...changes };
+  if (isLoosened(spot.conditions, edited.conditions))
+    edited.loosenedAt = new Date(now).toISOString();
   const checks = spot.checks
     .map((check) => ({ lat: spot.lat, lon: spot.lon, ...check }))
     .filter((check) => checkApplies(check, edited))

@@ -1,7 +1,7 @@
 // The items that a spot lists. Strict, so that a test which parses a real answer fails on any
 // field not named here.
 import { z } from 'zod';
-import { VERDICTS } from './limits.js';
+import { DISPUTE_REASONS, VERDICTS } from './limits.js';
 
 /** The plain values that answers are made of. */
 export const shapes = {
@@ -16,6 +16,8 @@ export const listedCheckSchema = z.strictObject({
   verdict: z.enum(VERDICTS),
   createdAt: time,
   byAuthor: z.boolean(),
+  reason: z.enum(DISPUTE_REASONS).optional(),
+  repeat: z.literal(true).optional().describe('A further dispute from one mailbox'),
   lat: z.number().optional().describe('Only on a confirmation made before a small move'),
   lon: z.number().optional(),
 });

@@ -1,71 +1,90 @@
-import { isConfirmation } from './checks.js';
-import { DAY_MS, HOUR_MS } from './limits.js';
+// How far to trust a spot for a stay. docs/trust.md gives the rules and their reasons.
+import { minuteOfWeek, periodOf, periodsBetween, vouches } from './calendar.js';
+import { isConfirmation, isIndependentConfirmation, latestCheck, timeOfCheck } from './checks.js';
+import { freeMinutesFrom } from './conditions.js';
+import { findAnswer, RECENT_CHECKS_MS, sortChecks, standingDisputes } from './disputes.js';
+import { DAY_MS, MINUTE_MS } from './limits.js';
+import { DISPUTES_TO_REPORT_PAID, FRESH_MS, trustFacts } from './trustFacts.js';
 
-const FRESH_MS = 30 * DAY_MS;
 const AGEING_MS = 180 * DAY_MS;
-export const RECENT_CHECKS_MS = 60 * DAY_MS;
-const REPORTED_PAID_BALANCE = -3;
-// Moscow keeps no summer time.
-const MOSCOW_OFFSET_MS = 3 * HOUR_MS;
 
+const UNFIT_STATES = ['tooShort', 'outsideHours', 'underReview', 'disputed', 'reportedPaid'];
+
+/** Best first. Only `fresh` is solid green, and the others that begin so are hollow green. */
 export const TRUST_STATES = [
   'fresh',
-  'ageing',
-  'stale',
+  'freshDaysOff',
+  'freshNights',
+  'freshRecheck',
+  'freshAuthor',
   'freshUnconfirmed',
+  'ageing',
   'ageingUnconfirmed',
+  'stale',
   'staleUnconfirmed',
-  'disputed',
-  'reportedPaid',
+  'listed',
+  ...UNFIT_STATES,
 ];
 
-const timeOf = (check) => Date.parse(check.createdAt);
-const isDispute = (check) => !isConfirmation(check);
-const isIndependentConfirmation = (check) => isConfirmation(check) && !check.byAuthor;
-const isRecent = (time, now) => now - time <= RECENT_CHECKS_MS;
+/** Whether nothing that is known speaks against parking there. */
+export const isOffered = (state) => !UNFIT_STATES.includes(state);
 
-function latest(checks, matches) {
-  let found;
-  for (const check of checks) {
-    if (matches(check) && (!found || timeOf(check) > timeOf(found))) found = check;
+/** What the driver asks at `now` (ms), worked out once for any number of spots. */
+export function stayAt(now, parkAt = now, minutes = 0) {
+  const periods = periodsBetween(parkAt, parkAt + minutes * MINUTE_MS);
+  return { now, parkAt, minutes, periods, weekMinute: minuteOfWeek(parkAt) };
+}
+
+function countRecent(times, now) {
+  let count = 0;
+  for (let at = 0; at < times.length; at++) if (now - times[at] <= RECENT_CHECKS_MS) count++;
+  return count;
+}
+
+/** 'reportedPaid', 'disputed' or null. */
+export function warningOf({ votes, disputedUntil }, now) {
+  if (votes) {
+    const lead = countRecent(votes.paid, now) - countRecent(votes.free, now);
+    if (lead >= DISPUTES_TO_REPORT_PAID) {
+      // The author's word can lift the banner, but never clears the spot.
+      const isLifted = lead - countRecent(votes.authors, now) < DISPUTES_TO_REPORT_PAID;
+      return isLifted ? 'disputed' : 'reportedPaid';
+    }
   }
-  return found;
+  return now <= disputedUntil ? 'disputed' : null;
 }
 
-/** The dispute that no driver but the author has answered with a later confirmation. */
-function standingDispute(checks) {
-  const dispute = latest(checks, isDispute);
-  const answer = dispute && latest(checks, isIndependentConfirmation);
-  return answer && timeOf(answer) > timeOf(dispute) ? undefined : dispute;
+/** 'outsideHours' or 'tooShort' if the spot's conditions do not cover the stay, else null. */
+function misfitOf({ hours, maxStayMinutes }, { weekMinute, minutes }) {
+  const freeMinutes = freeMinutesFrom(hours, weekMinute);
+  if (freeMinutes === 0 || freeMinutes < minutes) return 'outsideHours';
+  return maxStayMinutes && maxStayMinutes < minutes ? 'tooShort' : null;
 }
 
-/** A Date whose UTC fields show the wall clock in Moscow. */
-export function moscowClock(time) {
-  return new Date(time + MOSCOW_OFFSET_MS);
+// Plain loops, since a filter asks this of every pin on an engine with no JIT.
+function isPartlyVouched(times, { now, periods }) {
+  let vouched = 0;
+  for (let at = 0; at < times.length && now - times[at] <= FRESH_MS; at++) {
+    if (!vouches(periodOf(times[at]), periods[vouched])) continue;
+    if (++vouched === periods.length) return true;
+    // The next period starts again from the newest confirmation.
+    at = -1;
+  }
+  return false;
 }
 
-/** The checks that trust depends on from `now` onwards, newest first. */
-export function checksForTrust(checks, now) {
-  const decisive = [isDispute, isConfirmation, isIndependentConfirmation].map((matches) =>
-    latest(checks, matches),
+export function isSolidGreen(facts, stay) {
+  const { now } = stay;
+  const isVouched =
+    now - facts.vouchedAt <= FRESH_MS ||
+    (facts.partlyVouchedAt !== null && isPartlyVouched(facts.partlyVouchedAt, stay));
+  return (
+    isVouched &&
+    now > facts.disputedUntil &&
+    !facts.fixedState &&
+    !(facts.votes && warningOf(facts, now)) &&
+    !(facts.limits && misfitOf(facts.limits, stay))
   );
-  return checks
-    .filter((check) => isRecent(timeOf(check), now) || decisive.includes(check))
-    .sort((one, other) => timeOf(other) - timeOf(one));
-}
-
-/** The little that a pin must keep to know its state at any later time, without the spot. */
-export function trustFacts({ checks, createdAt, lastConfirmedAt }) {
-  const disputes = checks.filter(isDispute);
-  const canBeReportedPaid = -disputes.length <= REPORTED_PAID_BALANCE;
-  return {
-    since: Date.parse(lastConfirmedAt ?? createdAt),
-    confirmed: Boolean(lastConfirmedAt),
-    disputed: Boolean(standingDispute(checks)),
-    votes: canBeReportedPaid
-      ? { free: checks.filter(isConfirmation).map(timeOf), paid: disputes.map(timeOf) }
-      : null,
-  };
 }
 
 function freshnessOf({ since }, now) {
@@ -73,35 +92,72 @@ function freshnessOf({ since }, now) {
   return now - since <= AGEING_MS ? 'ageing' : 'stale';
 }
 
-function isReportedPaid({ free, paid }, now) {
-  const countRecent = (times) => times.filter((time) => isRecent(time, now)).length;
-  return countRecent(free) - countRecent(paid) <= REPORTED_PAID_BALANCE;
+const partlyVouchedPeriods = ({ partlyVouchedAt }, now) =>
+  (partlyVouchedAt ?? []).filter((time) => now - time <= FRESH_MS).map(periodOf);
+
+/** Why a spot that was confirmed within 30 days is not solid green. */
+function shortfallOf(facts, { now, periods }) {
+  const seen = partlyVouchedPeriods(facts, now);
+  if (seen.length === 0) return facts.byAuthor ? 'freshAuthor' : 'freshRecheck';
+  const isNight = (period) => period.isNight;
+  return seen.every(isNight) && !periods.every(isNight) ? 'freshNights' : 'freshDaysOff';
 }
 
-/** One of TRUST_STATES. Only `fresh` means confirmed, recent and undisputed. */
-export function trustState(facts, now) {
-  if (facts.votes && isReportedPaid(facts.votes, now)) return 'reportedPaid';
-  if (facts.disputed) return 'disputed';
-  const freshness = freshnessOf(facts, now);
-  return facts.confirmed ? freshness : `${freshness}Unconfirmed`;
+/** One of TRUST_STATES, from a spot's `trustFacts` and a `stayAt`. */
+export function trustState(facts, stay) {
+  if (isSolidGreen(facts, stay)) return 'fresh';
+  const { fixedState, limits } = facts;
+  const warning = warningOf(facts, stay.now);
+  if (warning || fixedState === 'underReview') return warning ?? fixedState;
+  const overriding = (limits && misfitOf(limits, stay)) ?? fixedState;
+  if (overriding) return overriding;
+  const freshness = freshnessOf(facts, stay.now);
+  if (!facts.confirmed) return `${freshness}Unconfirmed`;
+  return freshness === 'fresh' ? shortfallOf(facts, stay) : freshness;
 }
 
-/** How far to trust a spot at `now` (ms). Every pin, badge and list shows this one answer. */
-export function assessTrust(spot, now) {
-  const facts = trustFacts(spot);
-  const dispute = standingDispute(spot.checks);
-  const recentConfirmations = spot.checks.filter(
-    (check) => isConfirmation(check) && isRecent(timeOf(check), now),
-  );
+/**
+ * How far to trust a spot, at `now` (ms), for parking at `parkAt`. Every pin, badge and list shows
+ * this one answer. `dispute` is the check behind a warning, and `excused` the newest dispute that
+ * the spot's hours explain and that no driver has confirmed the spot after.
+ */
+export function assessTrust(spot, now, parkAt = now, stayMinutes = 0) {
+  const sorted = sortChecks(spot.checks, spot.conditions ?? {});
+  const facts = trustFacts(spot, sorted);
+  const standing = standingDisputes(sorted, now);
+  const [excused] = sorted.excused;
+  const isDispute = (check) => !isConfirmation(check);
   return {
-    state: trustState(facts, now),
+    state: trustState(facts, stayAt(now, parkAt, stayMinutes)),
     freshness: freshnessOf(facts, now),
     since: facts.since,
     confirmed: facts.confirmed,
-    confirmedByAuthor: latest(spot.checks, isConfirmation)?.byAuthor ?? false,
-    disputedAt: dispute ? timeOf(dispute) : null,
-    sundaysOnly:
-      recentConfirmations.length > 0 &&
-      recentConfirmations.every((check) => moscowClock(timeOf(check)).getUTCDay() === 0),
+    confirmedByAuthor: facts.byAuthor,
+    confirmedOnWorkingNight: partlyVouchedPeriods(facts, now).some(({ isWorking }) => isWorking),
+    dispute: warningOf(facts, now) && (standing[0] ?? latestCheck(spot.checks, isDispute)),
+    excused: excused && !(sorted.answers[0]?.time > excused.time) ? excused.check : null,
   };
+}
+
+/** The checks that trust depends on from `now` onwards, newest first. */
+export function checksForTrust({ checks, conditions }, now) {
+  const { disputes, excused, answers } = sortChecks(checks, conditions);
+  const isRecent = (check) => now - timeOfCheck(check) <= RECENT_CHECKS_MS;
+  const needed = new Set(
+    [isConfirmation, isIndependentConfirmation].map((matches) => latestCheck(checks, matches)),
+  );
+  for (const list of [disputes, excused]) {
+    // The newest stays even when answered, since it stands again if a move drops its answer.
+    needed.add(list[0]?.check).add(list[0] && findAnswer(list[0], answers)?.check);
+    // What answers the newest of a kind answers the older ones too.
+    const kinds = new Set();
+    for (const { check, period } of list.filter((dispute) => !findAnswer(dispute, answers))) {
+      const kind = [period.isOff, period.isNight, isRecent(check)].join();
+      if (!kinds.has(kind)) needed.add(check);
+      kinds.add(kind);
+    }
+  }
+  return checks
+    .filter((check) => isRecent(check) || needed.has(check))
+    .sort((one, other) => timeOfCheck(other) - timeOfCheck(one));
 }

@@ -5,13 +5,19 @@ function renameLull({ lull, displaced, ...op }) {
   return { ...op, neverSentMark: lull, displaced: displaced?.map(renameLull) };
 }
 
+/** Release 1.0.0 listed only the last of a spot's old disputes. */
+function markUnlistedDisputes(spot) {
+  const listed = spot.checks.filter(({ verdict }) => verdict !== 'free').length;
+  return spot.confirmPaid > listed ? { ...spot, hasUnlistedDisputes: true } : spot;
+}
+
 export const MIGRATIONS = {
   op: [renameLull],
   // Its ops are records with a version of their own.
   journal: [(entry) => ({ ...entry, put: entry.put.map((value) => ({ format: 1, value })) })],
   manifest: [],
   // Of one spot in a segment's details. The pin and the address are then made from that anew.
-  segment: [],
+  segment: [markUnlistedDisputes],
   photoLists: [],
   snapshot: [],
   districts: [],

@@ -7,7 +7,7 @@ import {
   overlayCounts,
   overlayFavoriteIds,
   overlayProfile,
-  ratingAndCheckOf,
+  ratingOfSpot,
 } from './overlay/account';
 import { overlaySpot, withHiddenItems } from './overlay/spot';
 import { isUnsent } from './queue/kinds';
@@ -34,11 +34,7 @@ const isSameMap = (one, other) =>
 const newerOf = (hidden, stored) =>
   !hidden || stored?.updatedAt > hidden.updatedAt ? stored : hidden;
 
-/** A spot under review must not look safe, even to its author. */
-function ownPinOf(spot) {
-  const pin = { ...pinOf(spot), delivery: spot.delivery };
-  return spot.status === 'hidden' ? { ...pin, facts: { ...pin.facts, disputed: true } } : pin;
-}
+const ownPinOf = (spot) => ({ ...pinOf(spot), delivery: spot.delivery });
 
 /** What screens see: the copy and the account's snapshot, with the account's ops laid over them. */
 export function createView({ store, copy, queue, session, districts, clock, signal }) {
@@ -69,7 +65,7 @@ export function createView({ store, copy, queue, session, districts, clock, sign
         hidden.spots.find((spot) => spot.id === id),
         stored.get(id),
       );
-      const context = { author, districtIdAt, stars: ratingAndCheckOf(activity, id).stars };
+      const context = { author, districtIdAt, rating: ratingOfSpot(activity, id) };
       const spot = overlaySpot(withHiddenItems(base, hidden), ops, context);
       return [id, keepIfSame(overlaid.get(id), spot)];
     });

@@ -11,7 +11,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { useDistricts } from '../hooks/useDistricts';
-import { useNow } from '../hooks/useNow';
+import { useStay } from '../hooks/useStay';
 import { usePins } from '../hooks/usePins';
 import { openTab } from '../stores/navigation/navigationRef';
 import { moveMapWhenShown } from '../stores/map/view';
@@ -20,12 +20,12 @@ import { mostTrustedFirst } from '../utils/search/districtList';
 
 function DistrictSpots({ district }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const stay = useStay();
   const allPins = usePins();
   const { id, name, okrug, approximate } = district;
   const box = useMemo(() => districtBox(district), [district]);
   const pins = useMemo(() => allPins.filter((pin) => pin.districtId === id), [allPins, id]);
-  const ids = useMemo(() => mostTrustedFirst(pins, now).map((pin) => pin.id), [pins, now]);
+  const ids = useMemo(() => mostTrustedFirst(pins, stay).map((pin) => pin.id), [pins, stay]);
 
   useEffect(() => moveMapWhenShown({ box }), [box]);
 

@@ -21,7 +21,7 @@ export function LegendScreen() {
   return (
     <Screen title={t('map.legend.title')} tabIndex={0}>
       {TRUST_STATES.map((state) => (
-        <Entry key={state} words={t(`map.states.${state}`)}>
+        <Entry key={state} words={t(`trust.states.${state}`)}>
           <Pin state={state} />
         </Entry>
       ))}

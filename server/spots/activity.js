@@ -1,6 +1,6 @@
+import { nextCheckAfter } from '../../rules/index.js';
 import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
-import { nextCheckAfter } from './checks.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
 import { ACTIVITY_ITEMS_SHOWN } from './limits.js';
 import { loadSpots } from './spotView.js';
@@ -41,7 +41,7 @@ export async function readActivity(db, account, now) {
       spotId: row.spot_id,
       verdict: row.verdict,
       createdAt: new Date(row.created_at),
-      nextCheckAt: nextCheckAfter(new Date(row.accepted_at)),
+      nextCheckAt: nextCheckAfter(Date.parse(row.accepted_at)),
     })),
     comments,
     reports: lists.reports,

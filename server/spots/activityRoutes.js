@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { checkSchema, idSchema, ratingSchema } from '../../rules/index.js';
+import { checkSchema, disputeReasonSchema, idSchema, ratingSchema } from '../../rules/index.js';
 import { readActivity } from './activity.js';
-import { recordCheck } from './checks.js';
+import { explainDispute, recordCheck } from './checks.js';
 import { addFavorite, listFavorites, removeFavorite } from './favorites.js';
 import { rateSpot } from './ratings.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
@@ -31,15 +31,29 @@ export const activityRoutes = (services) => [
   },
   {
     method: 'put',
+    path: '/checks/:id/reason',
+    access: 'driver',
+    summary: 'Say why, for an own dispute',
+    params: idParams,
+    body: disputeReasonSchema,
+    answers: { 204: 'The dispute has this reason', 404: 'The caller made no such dispute' },
+    async handle(req, res) {
+      const { params, body } = req.input;
+      await editOnce(services, req, (write) => explainDispute(write, params.id, body.reason));
+      res.status(204).end();
+    },
+  },
+  {
+    method: 'put',
     path: '/spots/:id/rating',
     access: 'driver',
-    summary: 'Rate a spot, replacing an earlier rating',
+    summary: 'Rate a spot, replacing a rating made earlier',
     params: idParams,
     body: ratingSchema,
     answers: { 200: 'The spot', ...NO_SUCH_SPOT },
     async handle(req, res) {
       const { params, body } = req.input;
-      const rate = (write) => rateSpot(write, params.id, body.stars);
+      const rate = (write) => rateSpot(write, params.id, body);
       res.json(await editOnce(services, req, rate, (write) => loadSpotForReplay(write, params.id)));
     },
   },

@@ -1,29 +1,36 @@
-import { applyChecks, checksForTrust } from '../../rules/index.js';
+import { applyChecks, checksForTrust, RECENT_CHECKS_MS } from '../../rules/index.js';
 import { RECENT_CHECKS_SHOWN } from './limits.js';
 
+// In the order of arrival, so that a backdated dispute never makes a repeat of one that stands.
+const IS_REPEAT = `verdict <> 'free' AND abs(extract(epoch FROM created_at - lag(created_at)
+  OVER (PARTITION BY user_id, verdict ORDER BY accepted_at, id))) <= ${RECENT_CHECKS_MS / 1000}`;
+
 /**
- * The checks of `spots.id`, without its whole history: those made since `recentSince` one by one,
- * and the rest counted by kind, each kind with its latest time.
+ * The checks of `spots.id`, without a history of any length: the newest one by one, and the rest
+ * counted by kind, each kind with its latest time.
  */
-export const selectChecks = (recentSince) => `
-  SELECT verdict, lat, lon, user_id = spots.author_id AS "byAuthor",
+export const SELECT_CHECKS = `
+  SELECT verdict, lat, lon, reason, repeat, "byAuthor",
     (extract(epoch FROM max(created_at)) * 1000)::bigint AS time, count(*)
   FROM (
-    SELECT *, row_number() OVER (ORDER BY created_at DESC, id) AS place
+    SELECT *, coalesce(user_id = spots.author_id, false) AS "byAuthor",
+      coalesce(${IS_REPEAT}, false) AS repeat,
+      row_number() OVER (ORDER BY created_at DESC, id) AS place
     FROM checks WHERE spot_id = spots.id
   ) checks
-  GROUP BY 1, 2, 3, 4,
-    CASE WHEN created_at >= ${recentSince} AND place <= ${RECENT_CHECKS_SHOWN} THEN place END
+  GROUP BY 1, 2, 3, 4, 5, 6, created_at > spots.loosened_at,
+    CASE WHEN place <= ${RECENT_CHECKS_SHOWN} THEN place END
   ORDER BY min(place)`;
 
-/** The spot with the rows of `selectChecks` counted in. */
+/** The spot with the rows of SELECT_CHECKS counted in. */
 export function withChecks(spot, rows, now) {
   const checks = rows.map(({ time, ...row }) => ({
     ...row,
     createdAt: new Date(time).toISOString(),
   }));
   const checked = applyChecks(spot, checks);
-  const decisive = checksForTrust(checked.checks, Infinity);
-  const newest = checksForTrust(checked.checks, now).slice(0, RECENT_CHECKS_SHOWN);
-  return { ...checked, checks: [...new Set([...newest, ...decisive])] };
+  const needed = checksForTrust(checked, now);
+  const decisive = needed.length > RECENT_CHECKS_SHOWN ? checksForTrust(checked, Infinity) : [];
+  const listed = new Set([...needed.slice(0, RECENT_CHECKS_SHOWN), ...decisive]);
+  return { ...checked, checks: [...listed] };
 }

@@ -1,18 +1,28 @@
-import { nextCheckTime, recordedTime, Refusal } from '../../rules/index.js';
-import { lockVisibleSpot } from './access.js';
+import {
+  isConfirmation,
+  nextCheckAfter,
+  nextCheckTime,
+  recordedTime,
+  Refusal,
+} from '../../rules/index.js';
+import { lockSpot, lockVisibleSpot } from './access.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
 import { loadSpotForReplay } from './spotView.js';
 
-export const nextCheckAfter = (acceptedAt) => new Date(nextCheckTime(acceptedAt.getTime()));
-
-/** When the driver may check this spot again, or undefined if they never have. */
-async function readNextCheck(tx, spotId, account) {
-  const [{ latest }] = await tx.query(
-    'SELECT max(accepted_at) AS latest FROM checks WHERE user_id = $1 AND spot_id = $2',
+/** When the driver may give `verdict` on this spot. */
+async function readNextCheck({ tx, account }, spotId, verdict) {
+  const rows = await tx.query(
+    `SELECT DISTINCT ON (verdict) verdict, created_at, accepted_at FROM checks
+     WHERE user_id = $1 AND spot_id = $2 ORDER BY verdict, accepted_at DESC`,
     [account.id, spotId],
   );
-  return latest ? nextCheckAfter(latest) : undefined;
+  const ownChecks = rows.map((row) => ({
+    verdict: row.verdict,
+    createdAt: row.created_at.toISOString(),
+    nextCheckAt: nextCheckAfter(row.accepted_at.getTime()),
+  }));
+  return new Date(nextCheckTime(ownChecks, verdict));
 }
 
 export async function recordCheck(write, spotId, check) {
@@ -20,24 +30,36 @@ export async function recordCheck(write, spotId, check) {
   const earlier = await findReplay(tx, 'checks', check.id, account);
   if (earlier) {
     const spot = await loadSpotForReplay(write, earlier.spot_id);
-    return {
-      created: false,
-      item: { spot, nextCheckAt: await readNextCheck(tx, spot.id, account) },
-    };
+    const nextCheckAt = await readNextCheck(write, spot.id, 'free');
+    return { created: false, item: { spot, nextCheckAt } };
   }
   const position = await lockVisibleSpot(tx, spotId, account);
-  const nextCheckAt = await readNextCheck(tx, spotId, account);
-  if (nextCheckAt && now < nextCheckAt.getTime()) {
+  const { id, verdict, reason = null, lat = position.lat, lon = position.lon } = check;
+  const nextCheckAt = await readNextCheck(write, spotId, verdict);
+  if (now < nextCheckAt.getTime()) {
     throw new Refusal('check_too_soon', 'You can check again tomorrow', { nextCheckAt });
   }
-  const { id, verdict, lat = position.lat, lon = position.lon } = check;
   const createdAt = new Date(recordedTime(check.createdAt, now));
-  const acceptedAt = new Date(now);
   await tx.query(
-    `INSERT INTO checks (id, spot_id, user_id, verdict, lat, lon, created_at, accepted_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
-    [id, spotId, account.id, verdict, lat, lon, createdAt, acceptedAt],
+    `INSERT INTO checks (id, spot_id, user_id, verdict, reason, lat, lon, created_at, accepted_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+    [id, spotId, account.id, verdict, reason, lat, lon, createdAt, new Date(now)],
   );
   const spot = await publishLockedSpot(tx, spotId, now);
-  return { created: true, item: { spot, nextCheckAt: nextCheckAfter(acceptedAt) } };
+  return { created: true, item: { spot, nextCheckAt: nextCheckAfter(now) } };
+}
+
+/** The reason is asked after the dispute is saved, so it may follow the dispute here. */
+export async function explainDispute({ tx, account, now }, checkId, reason) {
+  const [check] = await tx.query(
+    'SELECT spot_id, verdict FROM checks WHERE id = $1 AND user_id = $2',
+    [checkId, account.id],
+  );
+  if (!check || isConfirmation(check)) throw new Refusal('not_found', 'There is no such dispute.');
+  await lockSpot(tx, check.spot_id);
+  const changed = await tx.query(
+    'UPDATE checks SET reason = $2 WHERE id = $1 AND reason IS DISTINCT FROM $2 RETURNING id',
+    [checkId, reason],
+  );
+  if (changed.length > 0) await publishLockedSpot(tx, check.spot_id, now);
 }

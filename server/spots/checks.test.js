@@ -49,7 +49,7 @@ describe('the daily limit', () => {
     await check(driver, { createdAt: inDays(-10) });
     const nextCheckAt = inDays(1);
     server.clock.advance(DAY_MS - 1);
-    const { body } = await postCheck(driver, spot, DISPUTE).expect(429);
+    const { body } = await postCheck(driver, spot).expect(429);
     expect(body.error).toMatchObject({ code: 'check_too_soon', nextCheckAt });
     server.clock.advance(1);
     expect((await check(driver)).confirmFree).toBe(2);

@@ -1,8 +1,8 @@
-import { COMMENTS_PER_PAGE, RECENT_CHECKS_MS, withSpotDefaults } from '../../rules/index.js';
+import { COMMENTS_PER_PAGE, withSpotDefaults } from '../../rules/index.js';
 import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
 import { seenByViewer, spotAsSeenBy, viewerValues } from './access.js';
-import { selectChecks, withChecks } from './checkSummary.js';
+import { SELECT_CHECKS, withChecks } from './checkSummary.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
 import { fieldsOfRow, SPOT_COLUMNS } from './spotColumns.js';
 
@@ -12,7 +12,7 @@ const SEEN_COMMENTS = `WHERE spot_id = spots.id AND ${seenByViewer('comments')}`
 const SELECT_SPOTS = `
   SELECT ${SPOT_COLUMNS}, rated.*,
     (SELECT display_name FROM profiles WHERE id = spots.author_id) AS author_name,
-    ${asList(selectChecks('$4'))} AS checks,
+    ${asList(SELECT_CHECKS)} AS checks,
     (SELECT count(*) FROM comments ${SEEN_COMMENTS}) AS comment_count,
     ${asList(`
       ${SELECT_COMMENTS} ${SEEN_COMMENTS}
@@ -42,8 +42,7 @@ function spotView(row, now) {
 }
 
 async function selectSpots(db, [sql, wanted], now, viewer) {
-  const recentSince = new Date(now - RECENT_CHECKS_MS);
-  const rows = await db.query(sql, [...viewerValues(viewer), wanted, recentSince]);
+  const rows = await db.query(sql, [...viewerValues(viewer), wanted]);
   return rows.map((row) => spotView(row, now));
 }
 

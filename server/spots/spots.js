@@ -44,7 +44,7 @@ export async function editSpot(write, spotId, changes) {
   if ('lat' in changes || 'lon' in changes) await lockPlacement(tx);
   requireAuthor(await lockSpot(tx, spotId), account, 'spot');
   const before = await loadSpot(tx, spotId, now);
-  const after = applyEdit(before, changes);
+  const after = applyEdit(before, changes, now);
   if (after === before) return before;
   const districtId = isSamePoint(before, after)
     ? before.districtId

@@ -13,7 +13,7 @@ import { Chip } from '../ui/Chip';
 export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck }) {
   const { t } = useTranslation();
   const filters = useMapStore((state) => state.filters);
-  const { kinds, confirmedOnly } = filters;
+  const { kinds, confirmedOnly, noBarrier } = filters;
   const toggled = (kind) =>
     kinds.includes(kind) ? kinds.filter((other) => other !== kind) : [...kinds, kind];
 
@@ -49,6 +49,11 @@ export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck
         icon="checkmark-circle-outline"
         selected={confirmedOnly}
         onPress={() => change({ confirmedOnly: !confirmedOnly }, false)}
+      />
+      <Chip
+        title={t('map.filters.noBarrier')}
+        selected={noBarrier}
+        onPress={() => change({ noBarrier: !noBarrier })}
       />
       {SPOT_KINDS.map((kind) => (
         <Chip

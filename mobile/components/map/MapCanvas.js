@@ -2,7 +2,7 @@ import { isInBox } from '@free-parking-map/rules';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useStay } from '../../hooks/useStay';
 import { useTileSources } from '../../hooks/useTileSources';
 import { themedStyles } from '../../hooks/useTheme';
 import { sizes } from '../../theme';
@@ -50,7 +50,7 @@ export function MapCanvas({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const now = useNow();
+  const stay = useStay();
   const { top = 0, bottom = 0 } = insets;
   const rise = (bottom - top) / 2;
   const sources = useTileSources();
@@ -65,8 +65,8 @@ export function MapCanvas({
 
   const clusters = useMemo(() => createClusters(pins, filters), [pins, filters]);
   const markers = useMemo(
-    () => clusters.markersIn(boxOfView(view, size), view.zoom, { now, selectedId }),
-    [clusters, view, size, now, selectedId],
+    () => clusters.markersIn(boxOfView(view, size), view.zoom, { stay, selectedId }),
+    [clusters, view, size, stay, selectedId],
   );
   const drawMarker = useMemo(() => createMarkerDrawer(t), [t]);
   const drawings = useMemo(

@@ -1,11 +1,11 @@
-import { isInMoscow, trustState } from '@free-parking-map/rules';
+import { isInMoscow } from '@free-parking-map/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
 import { useMyLocation } from '../../hooks/useMyLocation';
-import { useNow } from '../../hooks/useNow';
+import { useStay } from '../../hooks/useStay';
 import { usePins } from '../../hooks/usePins';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { useSyncState } from '../../hooks/useSyncState';
@@ -24,14 +24,14 @@ import { FilterChips } from './FilterChips';
 function EmptyMapHint() {
   const { t } = useTranslation();
   const pins = usePins();
-  const now = useNow();
+  const stay = useStay();
   const filters = useMapStore((state) => state.filters);
   const isAway = useMapStore((state) => !isInMoscow(state.view));
   const { lastSyncedAt } = useSyncState();
   const { online } = useConnection();
   const hasPins = useMemo(
-    () => pins.some((pin) => passesFilters(filters, pin.kind, trustState(pin.facts, now))),
-    [pins, filters, now],
+    () => pins.some((pin) => passesFilters(filters, pin, stay)),
+    [pins, filters, stay],
   );
   if (isAway)
     return (

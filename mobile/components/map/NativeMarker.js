@@ -5,11 +5,19 @@ import { Marker } from 'react-native-maps';
 // Drawn by `npm run pins:draw`.
 const PIN_ICONS = {
   fresh: require('../../assets/pins/fresh.png'),
-  ageing: require('../../assets/pins/ageing.png'),
-  stale: require('../../assets/pins/stale.png'),
+  freshDaysOff: require('../../assets/pins/freshDaysOff.png'),
+  freshNights: require('../../assets/pins/freshNights.png'),
+  freshRecheck: require('../../assets/pins/freshRecheck.png'),
+  freshAuthor: require('../../assets/pins/freshAuthor.png'),
   freshUnconfirmed: require('../../assets/pins/freshUnconfirmed.png'),
+  ageing: require('../../assets/pins/ageing.png'),
   ageingUnconfirmed: require('../../assets/pins/ageingUnconfirmed.png'),
+  stale: require('../../assets/pins/stale.png'),
   staleUnconfirmed: require('../../assets/pins/staleUnconfirmed.png'),
+  listed: require('../../assets/pins/listed.png'),
+  tooShort: require('../../assets/pins/tooShort.png'),
+  outsideHours: require('../../assets/pins/outsideHours.png'),
+  underReview: require('../../assets/pins/underReview.png'),
   disputed: require('../../assets/pins/disputed.png'),
   reportedPaid: require('../../assets/pins/reportedPaid.png'),
 };

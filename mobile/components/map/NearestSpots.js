@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMyLocation } from '../../hooks/useMyLocation';
-import { useNow } from '../../hooks/useNow';
+import { useStay } from '../../hooks/useStay';
 import { usePins } from '../../hooks/usePins';
 import { changeFilters, useMapStore } from '../../stores/map/view';
 import { space } from '../../theme';
@@ -35,7 +35,7 @@ function NothingListed({ hasPins, filters }) {
 export function NearestSpots({ place, header }) {
   const { t } = useTranslation();
   const pins = usePins();
-  const now = useNow();
+  const stay = useStay();
   const { fix, status, locate } = useMyLocation();
   const filters = useMapStore((state) => state.filters);
   const centre = useMapStore((state) => state.view);
@@ -46,8 +46,8 @@ export function NearestSpots({ place, header }) {
   const isFromFix = wantsFix && Boolean(fix);
   const origin = isFromFix ? fix : (place ?? centre);
   const ids = useMemo(
-    () => nearestPinIds(pins, origin, { filters, needsCheck, now }),
-    [pins, origin, filters, needsCheck, now],
+    () => nearestPinIds(pins, origin, { filters, needsCheck, stay }),
+    [pins, origin, filters, needsCheck, stay],
   );
 
   const choices = (

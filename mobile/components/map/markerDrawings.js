@@ -23,7 +23,7 @@ function drawCluster(marker, t) {
 }
 
 function drawPin({ id, kind, state, selected, unsent }, t) {
-  const words = [t(`common.kinds.${kind}`), t(`map.states.${state}`)];
+  const words = [t(`common.kinds.${kind}`), t(`trust.states.${state}`)];
   if (unsent) words.push(t('map.unsent'));
   return {
     side: pinFrame(selected),

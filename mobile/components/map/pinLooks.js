@@ -22,14 +22,24 @@ const solid = (fill, ring = markerColors.surface) => ({
 });
 const hollow = (ink, ring = ink) => ({ fill: markerColors.surface, ring, ink, letter: 'P' });
 
+const { green, amber, grey, muted } = markerColors;
+
 /** One look for each trust state. Fill, letter and badge tell them all apart without colour. */
 export const PIN_LOOKS = {
-  fresh: { ...solid(markerColors.green), badge: 'checkmark-sharp' },
-  ageing: { ...solid(markerColors.grey, markerColors.amber), badge: 'time-outline' },
-  stale: solid(markerColors.grey),
-  freshUnconfirmed: { ...hollow(markerColors.green), badge: 'add-sharp' },
-  ageingUnconfirmed: { ...hollow(markerColors.muted, markerColors.amber), badge: 'time-outline' },
-  staleUnconfirmed: hollow(markerColors.muted, markerColors.grey),
+  fresh: { ...solid(green), badge: 'checkmark-sharp' },
+  freshDaysOff: { ...hollow(green), badge: 'calendar-clear' },
+  freshNights: { ...hollow(green), badge: 'moon' },
+  freshRecheck: { ...hollow(green), badge: 'help-sharp' },
+  freshAuthor: { ...hollow(green), badge: 'person' },
+  freshUnconfirmed: { ...hollow(green), badge: 'add-sharp' },
+  ageing: { ...solid(grey, amber), badge: 'refresh-sharp' },
+  ageingUnconfirmed: { ...hollow(muted, amber), badge: 'refresh-sharp' },
+  stale: solid(grey),
+  staleUnconfirmed: hollow(muted, grey),
+  listed: { ...hollow(muted, grey), badge: 'list-sharp' },
+  tooShort: { ...solid(grey), badge: 'hourglass' },
+  outsideHours: { ...solid(grey), badge: 'time-outline' },
+  underReview: { ...hollow(muted, grey), badge: 'eye-off' },
   disputed: { ...hollow(markerColors.destructive), letter: '!' },
   reportedPaid: { ...solid(markerColors.red), letter: '!' },
 };

@@ -1,10 +1,10 @@
-import { assessTrust, isConfirmation } from '@free-parking-map/rules';
+import { isConfirmation } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
 import { useCanCheck } from '../../hooks/useCanCheck';
-import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useTrust } from '../../hooks/useTrust';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { checkSpot, undoCheck, useLastCheck } from '../../stores/trip/lastCheck';
 import { sizes, space } from '../../theme';
@@ -21,7 +21,7 @@ function Verdicts({ spot, disabled }) {
   const styles = useStyles();
   const check = useOneAtATime((verdict) => checkSpot(spot, verdict));
   // A solid green button reads as a verdict, so a doubtful spot does not get one.
-  const isTrusted = assessTrust(spot, useNow()).state === 'fresh';
+  const isTrusted = useTrust(spot).state === 'fresh';
   const buttonFor = (verdict) => ({
     compact: true,
     title: t(`spot.check.${verdict}`),

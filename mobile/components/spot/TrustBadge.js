@@ -1,7 +1,7 @@
-import { assessTrust } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
+import { useTrust } from '../../hooks/useTrust';
 import { space } from '../../theme';
 import { trustTags } from '../../utils/wording/spotWords';
 import { Tag } from '../ui/Tag';
@@ -11,9 +11,10 @@ export function TrustBadge({ spot }) {
   // The words are made outside React, so this redraws them when the language changes.
   useTranslation();
   const now = useNow();
+  const trust = useTrust(spot);
   return (
     <View style={styles.tags}>
-      {trustTags(assessTrust(spot, now), now).map((tag) => (
+      {trustTags(trust, now).map((tag) => (
         <Tag key={tag.icon} {...tag} />
       ))}
     </View>

@@ -1,8 +1,8 @@
-import { assessTrust, averageRating } from '@free-parking-map/rules';
+import { averageRating } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
+import { useTrust } from '../../hooks/useTrust';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
 import { formatNumber, formatOneDecimal } from '../../utils/wording/format';
@@ -14,19 +14,14 @@ import { CheckButtons } from './CheckButtons';
 import { LastConfirmed } from './LastConfirmed';
 import { TrustBadge } from './TrustBadge';
 
-function explanationKey({ state, sundaysOnly }) {
-  if (state === 'disputed') return 'spot.trust.disputedDetail';
-  return sundaysOnly && state !== 'reportedPaid' ? 'spot.trust.sundaysOnlyDetail' : null;
-}
-
 /** How far to trust the spot and why, with the buttons that change it. */
 export function TrustCard({ spot }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const trust = assessTrust(spot, useNow());
+  const trust = useTrust(spot);
   // The card that asks has the same buttons, at the foot of the screen.
   const isAskedBelow = useReturnQuestion(spot.id);
-  const explanation = explanationKey(trust);
+  const explanation = t(`trust.explanations.${trust.state}`, { defaultValue: '' });
   const average = averageRating(spot);
   const counts = [
     {
@@ -53,15 +48,15 @@ export function TrustCard({ spot }) {
           <Banner
             tone="danger"
             icon="warning"
-            title={t('spot.trust.reportedPaid')}
-            message={t('spot.trust.reportedPaidDetail')}
+            title={t('trust.badges.reportedPaid')}
+            message={explanation}
           />
         ) : (
           <TrustBadge spot={spot} />
         )}
-        {explanation && (
+        {Boolean(explanation) && trust.state !== 'reportedPaid' && (
           <Text variant="muted" color={colors.text}>
-            {t(explanation)}
+            {explanation}
           </Text>
         )}
         <LastConfirmed spot={spot} />

@@ -4,12 +4,15 @@ import { radius, sizes, space } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** A small pill of words. `tone` names a pair in the theme's `tones`. */
-export function Tag({ title, icon, tone = 'neutral', style }) {
+/** A small pill of words. `tone` names a pair in the theme's `tones`; a `hollow` one has no fill. */
+export function Tag({ title, icon, tone = 'neutral', hollow, style }) {
   const { tones } = useTheme();
   const { background, text } = tones[tone];
+  const ground = hollow
+    ? { boxShadow: `inset 0 0 0 1px ${text}` }
+    : { backgroundColor: background };
   return (
-    <View style={[styles.tag, { backgroundColor: background }, style]}>
+    <View style={[styles.tag, ground, style]}>
       {icon && <Icon name={icon} size={sizes.iconSmall} color={text} />}
       <Text variant="tag" color={text} style={styles.title}>
         {title}

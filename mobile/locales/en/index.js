@@ -6,5 +6,6 @@ import profile from './profile';
 import search from './search';
 import spot from './spot';
 import sync from './sync';
+import trust from './trust';
 
-export default { adding, common, map, moderation, profile, search, spot, sync };
+export default { adding, common, map, moderation, profile, search, spot, sync, trust };

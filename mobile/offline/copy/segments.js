@@ -1,4 +1,5 @@
 import { trustFacts } from '@free-parking-map/rules';
+import { packFacts, unpackFacts } from './packedFacts';
 import { fromRecord, versionOf } from '../formats';
 import { parseOrNull, readEach } from '../records';
 
@@ -29,8 +30,7 @@ export const rowOf = (spot) => ({
 });
 
 function encodePin({ id, lat, lon, kind, districtId, authorId, facts }) {
-  const { since, confirmed, disputed, votes } = facts;
-  return [id, lat, lon, kind, districtId, authorId, since, +confirmed, +disputed, votes];
+  return [id, lat, lon, kind, districtId, authorId, ...packFacts(facts)];
 }
 
 // By index, since destructuring an array runs an iterator, which is slow without a JIT.
@@ -41,7 +41,7 @@ const decodePin = (cells) => ({
   kind: cells[3],
   districtId: cells[4],
   authorId: cells[5],
-  facts: { since: cells[6], confirmed: cells[7] === 1, disputed: cells[8] === 1, votes: cells[9] },
+  facts: unpackFacts(cells, 6),
   segment: '',
   row: 0,
 });

@@ -1,5 +1,5 @@
-import { nextCheckTime } from '@free-parking-map/rules';
-import { hasId, overlayComments, tagged } from './items';
+import { isOutdatedRating, nextCheckAfter, nextCheckTime } from '@free-parking-map/rules';
+import { hasId, overlayComments, ratingOf, tagged } from './items';
 
 export const NO_ACTIVITY = {
   ratings: [],
@@ -11,10 +11,12 @@ export const NO_ACTIVITY = {
 
 const standing = (ops, kind) => ops.filter((op) => op.kind === kind && op.state !== 'failed');
 
+export const ratingOfSpot = ({ ratings }, spotId) => ratings.find((one) => one.spotId === spotId);
+
 function checkOf(op) {
   const { id, verdict, createdAt } = op.payload;
   // Until the server has said when the next check may come, the time of this one stands in.
-  const estimate = new Date(nextCheckTime(Date.parse(createdAt))).toISOString();
+  const estimate = nextCheckAfter(Date.parse(createdAt));
   const nextCheckAt = op.state === 'failed' ? createdAt : (op.result?.nextCheckAt ?? estimate);
   return tagged({ id, spotId: op.spotId, verdict, createdAt, nextCheckAt }, op);
 }
@@ -28,7 +30,8 @@ function withOp(activity, op, author) {
         ? activity
         : { ...activity, checks: [checkOf(op), ...checks] };
     case 'rating': {
-      const rating = tagged({ spotId, stars: payload.stars, updatedAt: op.createdAt }, op);
+      const rating = tagged(ratingOf(op), op);
+      if (isOutdatedRating(rating, ratingOfSpot(activity, spotId))) return activity;
       return { ...activity, ratings: [rating, ...ratings.filter((old) => old.spotId !== spotId)] };
     }
     case 'report': {
@@ -85,14 +88,13 @@ export function overlayCounts({ profile, activity: stored }, activity, spotCount
   };
 }
 
-/** The driver's own rating of a spot, and when (ms) they may next check it. */
+/** The driver's own rating of a spot, and from when (ms) they may confirm it, and dispute it. */
 export function ratingAndCheckOf(activity, spotId) {
-  const times = activity.checks
-    .filter((check) => check.spotId === spotId && check.nextCheckAt)
-    .map((check) => Date.parse(check.nextCheckAt));
+  const checks = activity.checks.filter((check) => check.spotId === spotId && check.nextCheckAt);
   return {
-    stars: activity.ratings.find((rating) => rating.spotId === spotId)?.stars ?? null,
-    nextCheckAt: times.length > 0 ? Math.max(...times) : null,
+    stars: ratingOfSpot(activity, spotId)?.stars ?? null,
+    nextCheckAt: nextCheckTime(checks, 'free') || null,
+    nextDisputeAt: nextCheckTime(checks, 'paid_or_forbidden') || null,
   };
 }
 

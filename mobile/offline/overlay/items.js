@@ -45,3 +45,9 @@ export function overlayComments(comments, op, author) {
       return comments;
   }
 }
+
+export const ratingOf = ({ spotId, payload, createdAt }) => ({
+  spotId,
+  stars: payload.stars,
+  updatedAt: createdAt,
+});

@@ -2,12 +2,12 @@ import {
   applyChecks,
   applyEdit,
   applyRating,
-  isConfirmation,
+  isOutdatedRating,
   isSamePoint,
   withSpotDefaults,
   writtenFields,
 } from '@free-parking-map/rules';
-import { hasId, newestFirst, overlayComments, tagged, withDeletion } from './items';
+import { hasId, newestFirst, overlayComments, ratingOf, tagged, withDeletion } from './items';
 
 function newSpot({ payload }, { author, districtIdAt }) {
   const { id, createdAt } = payload;
@@ -22,7 +22,7 @@ function newSpot({ payload }, { author, districtIdAt }) {
 }
 
 function withEdit(spot, op, { districtIdAt }) {
-  const edited = applyEdit(spot, op.payload);
+  const edited = applyEdit(spot, op.payload, Date.parse(op.createdAt));
   const districtId = isSamePoint(spot, edited) ? spot.districtId : districtIdAt(edited);
   return tagged({ ...edited, districtId }, op);
 }
@@ -33,15 +33,13 @@ function withCheck(spot, op, { author }) {
   const isThere = spot.checks.some(
     (one) => one.createdAt === check.createdAt && one.verdict === check.verdict,
   );
-  // A refused confirmation must not turn a pin green. A refused dispute errs on the safe side.
-  const isRefused = op.state === 'failed' && isConfirmation(check);
-  if (isThere || isRefused) return spot;
+  if (isThere || op.state === 'failed') return spot;
   return applyChecks(spot, [tagged({ ...check, byAuthor: spot.authorId === author.authorId }, op)]);
 }
 
 function withRating(spot, op, { ratingBefore }) {
   if (op.state === 'failed') return spot;
-  if (op.state !== 'sent') return applyRating(spot, ratingBefore(op), op.payload);
+  if (op.state !== 'sent') return applyRating(spot, ratingBefore(op), ratingOf(op));
   const { ratingSum, ratingCount, updatedAt } = op.result;
   return spot.updatedAt > updatedAt ? spot : { ...spot, ratingSum, ratingCount };
 }
@@ -88,9 +86,11 @@ export function withHiddenItems(spot, hidden) {
 }
 
 /** A spot, or null, as it will be once its `ops` have arrived. */
-export function overlaySpot(stored, ops, { stars, ...context }) {
+export function overlaySpot(stored, ops, { rating, ...context }) {
   const ratings = ops.filter(({ kind }) => kind === 'rating');
-  const ratingBefore = (op) => ratings[ratings.indexOf(op) - 1]?.payload ?? (stars && { stars });
+  const later = (one, other) => (isOutdatedRating(other, one) ? one : other);
+  const ratingBefore = (op) =>
+    ratings.slice(0, ratings.indexOf(op)).map(ratingOf).reduce(later, rating);
   return ops.reduce((spot, op) => {
     if (op.kind === 'createSpot') return spot ?? tagged(newSpot(op, context), op);
     const effect = EFFECTS[op.kind];

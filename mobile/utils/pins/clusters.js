@@ -21,7 +21,7 @@ export function createClusters(pins, filters) {
   const { sorted } = grid;
   const layers = new Map();
   let totals;
-  let judgedAt;
+  let judgedFor;
   let selection = { id: undefined, rank: -1 };
 
   function layerAt(step, cellBits, unitsPerPoint) {
@@ -57,7 +57,7 @@ export function createClusters(pins, filters) {
 
   function setApart(groups, rank) {
     const pin = sorted[rank];
-    const disputed = isDisputed(pin, judgedAt) ? -1 : 0;
+    const disputed = isDisputed(pin, judgedFor.now) ? -1 : 0;
     const removal = { lat: pin.lat, lon: pin.lon, count: -1, disputed, cells: [] };
     return groups.flatMap((group) => {
       if (!group.cells.some(({ from, to }) => rank >= from && rank < to)) return group;
@@ -67,11 +67,11 @@ export function createClusters(pins, filters) {
 
   function markerOf(group) {
     if (group.count > 1) return group;
-    if (group.judgedAt !== judgedAt) {
+    if (group.judgedFor !== judgedFor) {
       const pin = pinsIn(group)[0];
-      const state = trustState(pin.facts, judgedAt);
+      const state = trustState(pin.facts, judgedFor);
       if (state !== group.marker?.state) group.marker = pinMarker(pin, state, false);
-      group.judgedAt = judgedAt;
+      group.judgedFor = judgedFor;
     }
     return group.marker;
   }
@@ -80,16 +80,16 @@ export function createClusters(pins, filters) {
     pinsIn,
 
     /**
-     * Never more than MAX_MARKERS. A pin has its trust `state` at `now`. A cluster has a `count`,
+     * Never more than MAX_MARKERS. A pin has its trust `state` for `stay`. A cluster has a `count`,
      * and `disputed` says how many of those are disputed. The selected pin is in no cluster.
      * A marker that has not changed is the same object as before, so it need not be drawn again.
      */
-    markersIn(box, zoom, { now, selectedId }) {
-      if (now !== judgedAt && !totals?.holdAt(now)) {
-        totals = totalPins(sorted, filters, now);
+    markersIn(box, zoom, { stay, selectedId }) {
+      if (stay !== judgedFor && !totals?.holdFor(stay)) {
+        totals = totalPins(sorted, filters, stay);
         layers.clear();
       }
-      judgedAt = now;
+      judgedFor = stay;
       if (selectedId !== selection.id) {
         const rank = selectedId ? sorted.findIndex(({ id }) => id === selectedId) : -1;
         selection = { id: selectedId, rank };
@@ -100,7 +100,7 @@ export function createClusters(pins, filters) {
       if (rank < 0) return groups.map(markerOf);
       const others = passes(rank) ? setApart(groups, rank) : groups;
       const pin = sorted[rank];
-      return [...others.map(markerOf), pinMarker(pin, trustState(pin.facts, now), true)];
+      return [...others.map(markerOf), pinMarker(pin, trustState(pin.facts, stay), true)];
     },
   };
 }

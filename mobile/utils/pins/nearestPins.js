@@ -2,8 +2,8 @@ import {
   boxAround,
   findDuplicates,
   isSamePlace,
+  isSolidGreen,
   SAME_PLACE_METRES,
-  trustState,
 } from '@free-parking-map/rules';
 import { passesFilters } from './pinFilters.js';
 import { pinsAround } from './pinGrid.js';
@@ -19,9 +19,9 @@ export const duplicatePins = (place, pins) =>
 
 /**
  * The ids of the pins nearest to `origin`, nearest first: fifty, and beyond that all those at
- * the origin itself. `needsCheck` keeps the ones that are not confirmed, recent and undisputed.
+ * the origin itself. `needsCheck` keeps the ones that are not solid green for `stay`.
  */
-export function nearestPinIds(pins, origin, { filters, needsCheck, now }) {
+export function nearestPinIds(pins, origin, { filters, needsCheck, stay }) {
   const lonScale = Math.cos((origin.lat * Math.PI) / 180);
   const keys = new Float64Array(pins.length);
   for (let at = 0; at < pins.length; at++) {
@@ -32,8 +32,7 @@ export function nearestPinIds(pins, origin, { filters, needsCheck, now }) {
   for (const key of keys.sort()) {
     const pin = pins[key % POSITIONS];
     if (ids.length >= LISTED && !isSamePlace(origin, pin)) break;
-    const state = trustState(pin.facts, now);
-    if (passesFilters(filters, pin.kind, state) && !(needsCheck && state === 'fresh')) {
+    if (passesFilters(filters, pin, stay) && !(needsCheck && isSolidGreen(pin.facts, stay))) {
       ids.push(pin.id);
     }
   }

@@ -1,9 +1,10 @@
-import { trustState } from '@free-parking-map/rules';
+import { stayAt, trustState } from '@free-parking-map/rules';
 
 // Most urgent first.
 const STATES_TO_CHECK = [
   'reportedPaid',
   'disputed',
+  'underReview',
   'stale',
   'staleUnconfirmed',
   'ageing',
@@ -12,8 +13,10 @@ const STATES_TO_CHECK = [
 
 /** Orders a driver's pins: disputed and ageing ones, then unsent ones, then the newest. */
 export function rankOwnSpots(pins, now) {
+  const stay = stayAt(now);
   const ranked = pins.map(({ id, facts, delivery }) => {
-    const urgency = STATES_TO_CHECK.indexOf(trustState(facts, now));
+    // Whether it needs a check does not depend on the hour.
+    const urgency = STATES_TO_CHECK.indexOf(trustState({ ...facts, limits: null }, stay));
     if (urgency >= 0) return { id, rank: urgency, order: facts.since };
     return { id, rank: STATES_TO_CHECK.length + (delivery ? 0 : 1), order: -facts.since };
   });

@@ -1,9 +1,13 @@
-export const NO_FILTERS = { kinds: [], confirmedOnly: false };
+import { isSolidGreen } from '@free-parking-map/rules';
 
-export const hasFilters = ({ kinds, confirmedOnly }) => kinds.length > 0 || confirmedOnly;
+export const NO_FILTERS = { kinds: [], confirmedOnly: false, noBarrier: false };
 
-/** Whether a spot of `kind` in the trust `state` is shown. No chosen kind means every kind. */
-export function passesFilters(filters, kind, state) {
-  if (filters.confirmedOnly && state !== 'fresh') return false;
-  return filters.kinds.length === 0 || filters.kinds.includes(kind);
+export const hasFilters = ({ kinds, confirmedOnly, noBarrier }) =>
+  kinds.length > 0 || confirmedOnly || Boolean(noBarrier);
+
+/** Whether a pin is shown for a `stayAt`. No chosen kind means every kind. */
+export function passesFilters(filters, pin, stay) {
+  if (filters.kinds.length > 0 && !filters.kinds.includes(pin.kind)) return false;
+  if (filters.noBarrier && pin.facts.limits?.barrier) return false;
+  return !filters.confirmedOnly || isSolidGreen(pin.facts, stay);
 }

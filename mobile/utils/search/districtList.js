@@ -29,9 +29,9 @@ export function listDistricts(districts, query) {
 }
 
 /** Confirmed spots first and disputed ones last; among equals, the most recent. */
-export function mostTrustedFirst(pins, now) {
+export function mostTrustedFirst(pins, stay) {
   return pins
-    .map((pin) => ({ pin, rank: TRUST_STATES.indexOf(trustState(pin.facts, now)) }))
+    .map((pin) => ({ pin, rank: TRUST_STATES.indexOf(trustState(pin.facts, stay)) }))
     .sort((one, other) => one.rank - other.rank || other.pin.facts.since - one.pin.facts.since)
     .map(({ pin }) => pin);
 }

@@ -100,5 +100,5 @@ export function dropsConfirmations(spot, position) {
   const listed = spot.checks.filter(isConfirmation);
   const hasMovedBefore = listed.some((check) => check.lat !== undefined);
   if (hasMovedBefore && spot.confirmFree > listed.length) return true;
-  return applyEdit(spot, position).checks.length < spot.checks.length;
+  return applyEdit(spot, position, Date.now()).checks.length < spot.checks.length;
 }

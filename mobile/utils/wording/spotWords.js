@@ -2,42 +2,48 @@ import { averageRating, distanceMetres } from '@free-parking-map/rules';
 import { formatAgo, formatDistance, formatOneDecimal } from './format';
 import { i18n } from './i18n';
 
+// For each state: its icon, and the tone where that is not the one of its freshness.
+const BADGES = {
+  fresh: ['checkmark-circle'],
+  freshDaysOff: ['calendar-clear-outline'],
+  freshNights: ['moon-outline'],
+  freshRecheck: ['help-circle-outline'],
+  freshAuthor: ['person-outline'],
+  unconfirmed: ['add-circle-outline'],
+  ageing: ['refresh'],
+  stale: ['archive-outline'],
+  listed: ['list', 'neutral'],
+  tooShort: ['hourglass-outline', 'neutral'],
+  outsideHours: ['time-outline', 'neutral'],
+  underReview: ['eye-off-outline', 'neutral'],
+  disputed: ['alert-circle', 'danger'],
+  reportedPaid: ['warning', 'danger'],
+};
 const FRESHNESS_TONES = { fresh: 'good', ageing: 'caution', stale: 'neutral' };
-const FRESHNESS_ICONS = { fresh: 'checkmark-circle', ageing: 'time', stale: 'hourglass-outline' };
 
-function mainTag({ state, freshness, since, confirmed, disputedAt }, now) {
-  if (state === 'reportedPaid') {
-    return { title: i18n.t('spot.trust.reportedPaid'), icon: 'warning', tone: 'danger' };
-  }
-  if (state === 'disputed') {
-    const title = i18n.t('spot.trust.disputed', { ago: formatAgo(disputedAt, now) });
-    return { title, icon: 'alert-circle', tone: 'danger' };
-  }
-  const ago = formatAgo(since, now);
-  return {
-    title: i18n.t(`spot.trust.${confirmed ? freshness : 'unconfirmed'}`, { ago }),
-    icon: confirmed ? FRESHNESS_ICONS[freshness] : 'help-circle-outline',
-    tone: FRESHNESS_TONES[freshness],
-  };
+function badgeKey(badge, { dispute, confirmedOnWorkingNight }) {
+  if (badge === 'disputed' && dispute?.reason) return `trust.found.${dispute.reason}`;
+  if (badge === 'freshDaysOff' && confirmedOnWorkingNight)
+    return 'trust.badges.freshDaysOffAndNights';
+  return `trust.badges.${badge}`;
 }
 
-/** The answer of `assessTrust` as tags: the state first, then what weakens its confirmation. */
+/** The answer of `assessTrust` as tags. A tag is `hollow` where its green pin is. */
 export function trustTags(trust, now) {
-  const main = mainTag(trust, now);
-  if (main.tone === 'danger') return [main];
-  return [
-    main,
-    trust.confirmedByAuthor && {
-      title: i18n.t('spot.trust.authorsWord'),
+  const { state, freshness, dispute } = trust;
+  const badge = state.endsWith('Unconfirmed') ? 'unconfirmed' : state;
+  const [icon, tone = FRESHNESS_TONES[freshness]] = BADGES[badge];
+  const ago = formatAgo(dispute?.createdAt ?? trust.since, now);
+  const title = i18n.t(badgeKey(badge, trust), { ago });
+  const tags = [{ title, icon, tone, hollow: tone === 'good' && state !== 'fresh' }];
+  if (trust.confirmedByAuthor && ['ageing', 'stale'].includes(state)) {
+    tags.push({
+      title: i18n.t('trust.badges.authorsWord'),
       icon: 'person-outline',
       tone: 'neutral',
-    },
-    trust.sundaysOnly && {
-      title: i18n.t('spot.trust.sundaysOnly'),
-      icon: 'calendar-outline',
-      tone: 'caution',
-    },
-  ].filter(Boolean);
+    });
+  }
+  return tags;
 }
 
 /** "Courtyard · 350 m · ★ 4.5 (12)". The distance is from `from`, if that is known. */
