@@ -16,4 +16,11 @@ export const network = {
     });
     return () => subscription.remove();
   },
+  /** On iOS the app switcher, from which an app is closed, makes it only 'inactive'. */
+  watchLeaving(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') listener({ isClosing: false });
+    });
+    return () => subscription.remove();
+  },
 };

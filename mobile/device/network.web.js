@@ -16,4 +16,15 @@ export const network = {
   },
   watchForeground: (listener) =>
     listen(document, ['visibilitychange'], () => !document.hidden && listener()),
+  watchLeaving(listener) {
+    const stops = [
+      listen(
+        document,
+        ['visibilitychange'],
+        () => document.hidden && listener({ isClosing: false }),
+      ),
+      listen(window, ['pagehide'], () => listener({ isClosing: true })),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
 };

@@ -5,6 +5,7 @@ import { createCopy } from './copy';
 import { createDistricts } from './districts';
 import { deliver } from './queue/deliver';
 import { createOpStore } from './queue/opStore';
+import { createStrandedWork } from './queue/restore';
 import { createSender } from './queue/sender';
 import { createWrites } from './queue/writes';
 import { createReachability } from './reachability';
@@ -50,6 +51,7 @@ export function assemble(device, store, signal) {
     reachability,
     signal,
     onStatus,
+    newId,
   });
   const sender = createSender({
     storage,
@@ -60,9 +62,12 @@ export function assemble(device, store, signal) {
     signal,
     store,
     deliver: (op, options) => deliver({ request, files }, op, options),
+    clock,
+    readEpoch: () => copy.position().then(({ epoch }) => epoch),
     onDrained: syncNow,
   });
-  const writes = createWrites({ queue, session, copy, sender, clock, timers, newId, view });
+  const writes = createWrites({ queue, session, view, sender, clock, timers, newId, syncNow });
+  const stranded = createStrandedWork({ queue, session, store });
 
   function askHealth() {
     return send({ method: 'GET', path: '/health' }).then(
@@ -84,6 +89,7 @@ export function assemble(device, store, signal) {
   async function onChange() {
     if (!isLoaded) return;
     await view.refresh();
+    stranded.publish();
     sender.wake();
   }
 
@@ -128,5 +134,5 @@ export function assemble(device, store, signal) {
     copy.rewriteOutdated().catch(() => {});
   }
 
-  return { load, forgetAccount, calls, clock, copy, session, view, sync, sender, writes };
+  return { load, forgetAccount, calls, clock, copy, session, view, sync, sender, writes, stranded };
 }

@@ -17,6 +17,7 @@ export function createEngine(device) {
     error: null,
     progress: {},
     undoableOpIds: [],
+    strandedCount: 0,
     forgottenAccountId: null,
   }));
   let lifetime = new AbortController();
@@ -73,6 +74,7 @@ export function createEngine(device) {
     },
 
     async signIn(token) {
+      await parts.stranded.noteOwner();
       await parts.session.signIn(token);
       parts.sync.syncNow();
     },
@@ -82,7 +84,9 @@ export function createEngine(device) {
       parts.sync.syncNow();
     },
 
-    signOut: () => parts.session.signOut(),
+    signOut: () => parts.stranded.noteOwner().then(parts.session.signOut),
+    adoptStrandedWork: () => parts.stranded.adopt(),
+    discardStrandedWork: () => parts.stranded.discard(),
     forgetAccount: () => parts.forgetAccount(),
   };
 }

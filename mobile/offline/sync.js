@@ -1,4 +1,5 @@
 import { noAnswer } from '../api/client';
+import { planAfterSync } from './queue/restore';
 import { isSameJson } from './records';
 
 const RETRY_MS = 30_000;
@@ -9,7 +10,7 @@ const isPowerOfTwo = (number) => Number.isInteger(Math.log2(number));
 /** Brings the account's snapshot, the copy and the districts up to date. */
 export function createSync(parts) {
   const { storage, timers, request, session, copy, queue, clock, districts, view } = parts;
-  const { reachability, signal: lifetime, onStatus } = parts;
+  const { reachability, signal: lifetime, onStatus, newId } = parts;
   let running;
   let following;
   let cancel = () => {};
@@ -70,11 +71,13 @@ export function createSync(parts) {
     const delivered = queue.opsOf(account.accountId).filter(({ state }) => state === 'sent');
     // Trouble with the account must not keep the map out of date.
     const accountError = isSignedIn && (await pullAccount(account, signal).catch((error) => error));
-    const { districtsVersion } = await pullFeed(signal);
+    const { districtsVersion, epoch } = await pullFeed(signal);
     await view.refresh();
     if (accountError && accountError.status !== 401) throw accountError;
     if (isSignedIn && !accountError) {
-      await queue.change(() => ({ remove: delivered }));
+      await queue.change(() =>
+        planAfterSync(queue.opsOf(account.accountId), delivered, epoch, newId),
+      );
       if (session.current().token === account.token && session.isDueForRenewal(clock.now())) {
         const { token } = account;
         const answer = await request({ method: 'POST', path: '/auth/refresh', token, signal });

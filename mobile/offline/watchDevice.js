@@ -24,6 +24,9 @@ export function watchDevice({ network, storage, tokenStore, timers }, parts) {
       sender.wake();
       sync.syncNow();
     }),
+    network.watchLeaving(({ isClosing }) =>
+      isClosing ? sender.sendChecksAtOnce() : sender.endHolds(),
+    ),
     tokenStore.watch(() => session.load().then(sync.syncNow)),
     storage.watch(async (keys) => {
       const touches = (prefix) => keys.some((key) => key.startsWith(prefix));

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
+import { pausesAmong } from '../../offline/queue/schedule';
 import { navigationRef } from '../../stores/navigation/navigationRef';
-import { choose } from '../../stores/messages/dialog';
+import { choose, confirm } from '../../stores/messages/dialog';
 import { engine, writes } from '../../stores/engine';
 import { showError, showToast } from '../../stores/messages/toast';
 import { i18n } from '../../utils/wording/i18n';
+import { describeEndOfWait } from '../../utils/wording/opWords';
 
 const openWaiting = () => navigationRef.navigate('Waiting');
 const isOpen = (name) => navigationRef.getCurrentRoute()?.name === name;
@@ -11,7 +13,9 @@ const isOpen = (name) => navigationRef.getCurrentRoute()?.name === name;
 async function askSamePlace(op) {
   const answer = await choose({
     title: i18n.t('adding.samePlace.title'),
-    message: i18n.t('sync.duplicate.question', { address: op.duplicates[0].address }),
+    message: i18n.t(`sync.duplicate.${op.kind === 'editSpot' ? 'moveQuestion' : 'question'}`, {
+      address: op.duplicates[0].address,
+    }),
     options: [
       { value: 'compare', title: i18n.t('sync.duplicate.compare') },
       { value: 'continue', title: i18n.t('sync.duplicate.continue') },
@@ -22,6 +26,22 @@ async function askSamePlace(op) {
   if (answer === 'continue') await writes.confirmDuplicate(op.id).catch(showError);
 }
 
+async function offerStrandedWork(count) {
+  const agreed = await confirm({
+    title: i18n.t('sync.stranded.title'),
+    message: i18n.t('sync.stranded.message', { count }),
+    confirmTitle: i18n.t('sync.stranded.send'),
+    cancelTitle: i18n.t('sync.duplicate.later'),
+  });
+  if (agreed) await engine.adoptStrandedWork().catch(showError);
+}
+
+/** A pause that goes on, as while the server's disk is full, is told once. */
+function findNewPause(ops, before) {
+  const isKnown = ({ lastError }) => before.some((op) => op.lastError === lastError);
+  return [...pausesAmong(ops, Date.now()).values()].find((op) => !isKnown(op));
+}
+
 function announce(state, before) {
   if (state.session.expired && !before.session.expired && !isOpen('SignIn')) {
     navigationRef.navigate('SignIn');
@@ -29,13 +49,17 @@ function announce(state, before) {
   if (state.error?.code === 'storage_full' && before.error?.code !== 'storage_full') {
     showToast(i18n.t('sync.storageFull'), { isError: true });
   }
+  if (state.strandedCount > 0 && before.strandedCount === 0) offerStrandedWork(state.strandedCount);
   if (state.pendingOps === before.pendingOps || isOpen('Waiting')) return;
   const wasPending = ({ id }) => before.pendingOps.find((op) => op.id === id)?.state === 'pending';
   const stopped = state.pendingOps.filter((op) => op.state !== 'pending' && wasPending(op));
   stopped.filter((op) => op.state === 'duplicate').forEach(askSamePlace);
+  const action = { title: i18n.t('sync.show'), onPress: openWaiting };
+  const pause = findNewPause(state.pendingOps, before.pendingOps);
   if (stopped.some((op) => op.state === 'failed')) {
-    const action = { title: i18n.t('sync.show'), onPress: openWaiting };
     showToast(i18n.t('sync.failed'), { isError: true, action });
+  } else if (pause) {
+    showToast(i18n.t('sync.paused', { time: describeEndOfWait(pause) }), { action });
   }
 }
 

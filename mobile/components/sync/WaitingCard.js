@@ -1,38 +1,46 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSpot } from '../../hooks/useSpot';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useTheme } from '../../hooks/useTheme';
-import { openSpot } from '../../stores/navigation/openSpot';
-import { confirm } from '../../stores/messages/dialog';
+import { isStopped } from '../../offline/queue/kinds';
+import { canRetry } from '../../offline/queue/outcomes';
 import { writes } from '../../stores/engine';
-import { showError, showToast } from '../../stores/messages/toast';
-import { space } from '../../theme';
+import { showError } from '../../stores/messages/toast';
+import { navigationRef } from '../../stores/navigation/navigationRef';
+import { openSpot } from '../../stores/navigation/openSpot';
+import { sizes, space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
-import { typedTextOf, describeWhyUnsent, describeOp } from '../../utils/wording/opWords';
+import { describeOp, describeWhyUnsent } from '../../utils/wording/opWords';
 import { SamePlaceCard } from '../spotForm/SamePlaceCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { askToDiscard, discardTitleOf } from './askToDiscard';
+import { OpChange } from './OpChange';
 import { OpStateTag } from './OpStateTag';
 
+function SpotOfOp({ op, spot }) {
+  const { t } = useTranslation();
+  const address = spot?.address ?? op.about?.address ?? op.payload.address;
+  if (!spot) return Boolean(address) && <Text selectable>{address}</Text>;
+  return (
+    <Row
+      title={address}
+      titleLines={2}
+      accessibilityHint={t('sync.waiting.open')}
+      onPress={() => openSpot(spot.id)}
+      style={styles.spot}
+    />
+  );
+}
+
 /** One unsent op: what it is, why it waits, and what the driver can do about it. */
-export function WaitingCard({ op, situation }) {
+export function WaitingCard({ op, spot, situation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { spot } = useSpot(op.spotId);
-  const content = typedTextOf(op);
-  const canRetry = op.state !== 'duplicate' && op.attempts > 0;
-
-  async function discard() {
-    const count = writes.dependantsOf(op.id).length;
-    const agreed = await confirm({
-      title: t('sync.discard.title'),
-      message: count > 0 ? t('sync.discard.withDependants', { count }) : t('sync.discard.alone'),
-      confirmTitle: t('sync.discard.action'),
-      destructive: true,
-    });
-    if (agreed && !(await writes.discard(op.id))) showToast(t('sync.discard.tooLate'));
-  }
+  const discard = useOneAtATime(() => askToDiscard(op).catch(showError));
+  const canEdit = spot && isStopped(op) && ['createSpot', 'editSpot'].includes(op.kind);
 
   return (
     <Card testID="waiting-op" style={styles.card}>
@@ -42,12 +50,8 @@ export function WaitingCard({ op, situation }) {
         </Text>
         <OpStateTag state={op.state} />
       </View>
-      {spot && (
-        <Text variant="muted" color={colors.text} numberOfLines={2}>
-          {spot.address}
-        </Text>
-      )}
-      {Boolean(content) && <Text selectable>{content}</Text>}
+      <SpotOfOp op={op} spot={spot} />
+      <OpChange op={op} />
       <Text variant="muted" color={op.state === 'failed' ? colors.destructive : undefined}>
         {describeWhyUnsent(op, situation)}
       </Text>
@@ -66,20 +70,27 @@ export function WaitingCard({ op, situation }) {
           </Text>
         )}
         <View style={styles.row}>
-          {canRetry && (
+          {canRetry(op, spot) && !situation.pause && (
             <Button
               compact
               title={t('sync.waiting.retry')}
-              style={styles.retry}
               onPress={() => writes.retry(op.id).catch(showError)}
+            />
+          )}
+          {canEdit && (
+            <Button
+              compact
+              variant="outline"
+              title={t('sync.waiting.edit')}
+              onPress={() => navigationRef.navigate('SpotForm', { spotId: spot.id })}
             />
           )}
           <Button
             compact
             variant="plain"
             color={colors.destructive}
-            title={t('sync.discard.action')}
-            onPress={() => discard().catch(showError)}
+            title={discardTitleOf(op)}
+            onPress={discard}
           />
         </View>
       </View>
@@ -89,8 +100,14 @@ export function WaitingCard({ op, situation }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.sm,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
-  retry: { paddingHorizontal: space.gutter },
+  spot: { minHeight: sizes.touch, paddingVertical: 0 },
   foot: { justifyContent: 'flex-end' },
 });

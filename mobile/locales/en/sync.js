@@ -5,6 +5,9 @@ export default {
     empty: 'Everything is sent',
     emptyHint: 'What you add without a signal waits here, and goes by itself once you are online.',
     retry: 'Retry',
+    retryAll: 'Retry all',
+    edit: 'Edit',
+    open: 'Open the spot',
     signIn: 'Sign in to send',
   },
   kinds: {
@@ -25,15 +28,33 @@ export default {
     unreadable: 'Unknown change',
   },
   verdicts: { free: 'Check: still free', paid_or_forbidden: 'Check: now paid or forbidden' },
+  changes: {
+    moved: 'Moved {{distance}}',
+    position: 'New position: {{position}}',
+    field: '{{name}}: {{value}}',
+    replaced: '{{before}} → {{value}}',
+    none: 'none',
+    names: {
+      address: 'Address',
+      kind: 'Kind',
+      description: 'Description',
+      conditions: 'Conditions',
+    },
+  },
   reasons: {
     offline: 'No connection. It will go by itself once you are online.',
     expired: 'It will go once you sign in again.',
-    held: 'Waiting for an earlier change to this spot.',
+    held: 'Waiting for an earlier change to this spot or the one next to it.',
     sending: 'Sending…',
     uploading: 'Uploading: {{percent}}%',
+    rate_limited: 'You have reached the limit for these. It will go by itself after {{time}}.',
+    server_full: 'The server is out of space. It will try again by itself after {{time}}.',
+    check_too_soon: 'A spot takes one check from you a day. This one will go after {{time}}.',
+    blocked: 'This network does not let it through. It will keep trying by itself.',
     retrying: '{{error}} Tried {{tried}} of 5 times; it will try again by itself.',
   },
   errors: {
+    invalid: 'The server could not accept it: {{message}}',
     network: 'It did not get through.',
     internal: 'The server failed.',
     unavailable: 'The server is busy.',
@@ -41,9 +62,20 @@ export default {
     file_missing: 'The photo is no longer on this phone. Discard this and add it again.',
     unreadable: 'It is damaged, or was saved by a newer version of the app.',
   },
+  problems: {
+    tooManyPhotos: 'This spot already has {{limit}} photos, which is all that it can hold.',
+    banned: 'A moderator has barred this account from posting.',
+  },
   discard: {
     action: 'Discard',
     title: 'Discard this?',
+    cancel: 'Cancel',
+    deletionAction: 'Discard',
+    deletionTitle: 'Discard the deletion?',
+    deletion: 'Nothing will be deleted, and your unsent changes to it will come back.',
+    mayHaveArrived:
+      'It may already have reached the server. If it has, discarding will not undo it.',
+    takenBack: 'It may already have reached the server. If it has, it will be deleted there too.',
     alone: 'It will not be sent, and will be removed from this phone.',
     withDependants_one: '{{count}} more unsent change depends on it and will be discarded too.',
     withDependants_other: '{{count}} more unsent changes depend on it and will be discarded too.',
@@ -52,10 +84,22 @@ export default {
   duplicate: {
     question:
       'Your spot has not been sent yet: there is already one within 30\u00a0m, at {{address}}.',
+    moveQuestion:
+      'Your spot has not been moved yet: there is another within 30\u00a0m, at {{address}}.',
     compare: 'Compare them',
     continue: 'It is a different place',
     later: 'Later',
   },
+  stranded: {
+    title: 'Send your earlier work?',
+    message_one:
+      'The server no longer has your earlier account. {{count}} change made with it is still on this phone, and can be sent from this one.',
+    message_other:
+      'The server no longer has your earlier account. {{count}} changes made with it are still on this phone, and can be sent from this one.',
+    send: 'Send',
+    discardTitle: 'Discard your earlier work?',
+  },
+  paused: 'Some changes have to wait. They will go by themselves after {{time}}.',
   failed: 'A change was not sent. It is still on this phone.',
   notLoaded: 'The spots are not on this phone yet',
   load: 'Load the spots',

@@ -1,3 +1,5 @@
+import { isConfirmation } from '@free-parking-map/rules';
+
 const spotPath = ({ spotId }, rest = '') => `/spots/${spotId}${rest}`;
 const commentPath = ({ payload }) => `/comments/${payload.id}`;
 
@@ -12,7 +14,9 @@ export const OP_KINDS = {
   editSpot: { call: (op) => ['PATCH', spotPath(op), op.payload] },
   deleteSpot: { removes: true, call: (op) => ['DELETE', spotPath(op)] },
   check: { call: (op) => ['POST', spotPath(op, '/checks'), op.payload] },
-  rating: { call: (op) => ['PUT', spotPath(op, '/rating'), op.payload] },
+  rating: {
+    call: (op) => ['PUT', spotPath(op, '/rating'), { ...op.payload, createdAt: op.createdAt }],
+  },
   favorite: { call: (op) => [op.payload.isFavorite ? 'PUT' : 'DELETE', `/favorites/${op.spotId}`] },
   comment: {
     undoneBy: 'deleteComment',
@@ -23,7 +27,11 @@ export const OP_KINDS = {
   photo: {
     undoneBy: 'deletePhoto',
     isMedia: true,
-    call: (op) => ['POST', '/photos', { id: op.payload.id, spotId: op.spotId }],
+    call: (op) => [
+      'POST',
+      '/photos',
+      { id: op.payload.id, spotId: op.spotId, createdAt: op.createdAt },
+    ],
   },
   deletePhoto: {
     removes: true,
@@ -36,6 +44,10 @@ export const OP_KINDS = {
 };
 
 export const isUnsent = (op) => op.state !== 'sent';
+/** It goes no further without the driver. */
+export const isStopped = ({ state }) => state === 'failed' || state === 'duplicate';
+export const isDispute = ({ kind, payload }) => kind === 'check' && !isConfirmation(payload);
+export const byOrder = (one, other) => one.order - other.order;
 export const isMedia = (op) => Boolean(OP_KINDS[op.kind]?.isMedia);
 
 /** The id of the spot, comment or photo that `op` brings into being, if any. */
@@ -52,3 +64,19 @@ export function dependantsAmong(ops, op) {
 
 /** One op of a lane is on its way at a time. */
 export const laneOf = (op) => `${op.spotId ?? op.accountId}${isMedia(op) ? '/media' : ''}`;
+
+/** The server limits each kind of write by itself, and disputes apart from other checks. */
+export const limitOf = (op) => (isDispute(op) ? 'dispute' : op.kind);
+
+/** The places where `op` makes its spot appear or vanish. */
+export function placesOf({ kind, spotId, payload, about, displaced = [] }) {
+  const isMove = kind === 'editSpot' && 'lat' in payload;
+  if (!isMove && kind !== 'createSpot' && kind !== 'deleteSpot') return [];
+  return [payload, about, ...displaced.flatMap(placesOf)]
+    .filter((place) => place?.lat !== undefined)
+    .map(({ lat, lon }) => ({ id: spotId, lat, lon }));
+}
+
+/** The files that `op` holds, with those of the ops that discarding it would bring back. */
+export const pathsOf = ({ payload, displaced = [] }) =>
+  [payload.path, ...displaced.flatMap(pathsOf)].filter(Boolean);

@@ -4,8 +4,8 @@ import { readEach } from '../records';
 const MARK_KEY = 'queue/lull';
 
 /**
- * New ops carry the device's present mark, which is dropped before anything is sent. So an op whose
- * mark is still the present one cannot have reached the server. Dropping needs no room on the disk.
+ * A new op carries the device's present mark until it is first sent, so an op that has it cannot
+ * have reached the server. With no room on the disk to take it off one op, it is dropped for all.
  */
 export function createNeverSentMark({ storage, newId }) {
   let stored = null;

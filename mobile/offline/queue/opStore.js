@@ -1,6 +1,6 @@
 import { fromRecord, toRecord } from '../formats';
 import { decodeRecord, encodeRecord, keysUnder, readEach } from '../records';
-import { OP_KINDS } from './kinds';
+import { byOrder, OP_KINDS, pathsOf } from './kinds';
 import { createNeverSentMark } from './neverSentMark';
 
 export const QUEUE_PREFIX = 'queue/';
@@ -81,21 +81,23 @@ export function createOpStore({ storage, files, newId, onChange }) {
       await finishJournal().catch(() => {});
     }
     applyInMemory(entry);
-    const paths = remove.map(({ payload }) => payload.path).filter(Boolean);
+    const kept = new Set(put.flatMap(pathsOf));
+    const paths = remove.flatMap(pathsOf).filter((path) => !kept.has(path));
     await Promise.allSettled(paths.map((path) => files.remove(path)));
   }
 
   async function inTurn(task) {
-    await storage.lock(QUEUE_PREFIX, () => catchUp().then(task));
+    const result = await storage.lock(QUEUE_PREFIX, () => catchUp().then(task));
     await onChange();
+    return result;
   }
 
   return {
     /** Oldest first. */
     opsOf: (accountId) =>
-      [...ops.values()]
-        .filter((op) => op.accountId === accountId)
-        .sort((one, other) => one.order - other.order),
+      [...ops.values()].filter((op) => op.accountId === accountId).sort(byOrder),
+
+    accountIds: () => [...new Set([...ops.values()].map(({ accountId }) => accountId))],
 
     latest: (op) => ops.get(keyOf(op)),
 
@@ -103,10 +105,18 @@ export function createOpStore({ storage, files, newId, onChange }) {
     change: (plan = () => ({})) =>
       inTurn(async () => {
         await mark.load();
-        await write(plan(mark.current()) || {});
+        await write((await plan(mark.current())) || {});
       }),
 
-    /** Takes up the freshest ops, any of which may reach the server from now on. */
-    beforeSending: () => inTurn(mark.drop),
+    /** Notes that `op` may reach the server from now on. Gives it as it was, if it is still here. */
+    beforeSending: (op) =>
+      inTurn(async () => {
+        await mark.load();
+        const latest = ops.get(keyOf(op));
+        if (latest?.neverSentMark === mark.current()) {
+          await write({ put: [{ ...latest, neverSentMark: undefined }] }).catch(mark.drop);
+        }
+        return latest;
+      }),
   };
 }

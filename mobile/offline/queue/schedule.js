@@ -1,7 +1,6 @@
-import { MINUTE_MS } from '@free-parking-map/rules';
-import { createdId, isMedia, isUnsent, laneOf, neededIds } from './kinds';
-
-const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
+// When an op may go: what it waits for, and what waits for it.
+import { findDuplicates } from '@free-parking-map/rules';
+import { createdId, isMedia, isUnsent, laneOf, limitOf, neededIds, placesOf } from './kinds';
 
 /** How long `op` must still wait. A device clock that was set back ends the wait. */
 export function remainingWait({ wait }, deviceNow) {
@@ -9,45 +8,36 @@ export function remainingWait({ wait }, deviceNow) {
 }
 
 /** A check is held back for a moment, in case the tap was a slip. */
-export const isUndoable = (op, deviceNow) => op.attempts === 0 && remainingWait(op, deviceNow) > 0;
+export const isUndoable = (op, deviceNow) => !op.lastError && remainingWait(op, deviceNow) > 0;
 
-/** The pending ops that no earlier op holds back. */
-export function nextInLine(ops, deviceNow) {
+/** By `limitOf`, the ops for which the server has said that it takes none of their kind for now. */
+export function pausesAmong(ops, deviceNow) {
+  const isPause = (op) =>
+    ['rate_limited', 'server_full'].includes(op.lastError) && remainingWait(op, deviceNow) > 0;
+  return new Map(ops.filter(isPause).map((op) => [limitOf(op), op]));
+}
+
+/** The ops that may go now. */
+export function dueAmong(ops, deviceNow) {
   const missing = new Set(ops.filter(isUnsent).map(createdId));
+  const pauses = pausesAmong(ops, deviceNow);
   const takenLanes = new Set();
+  const takenKinds = new Set();
+  const takenPlaces = [];
+
   return ops.filter((op) => {
     if (op.state !== 'pending' || neededIds(op).some((id) => missing.has(id))) return false;
-    if (takenLanes.has(laneOf(op))) return false;
-    // A photo retries alone, and a check that can still be undone has not joined the line.
-    const standsAside = isMedia(op) ? remainingWait(op, deviceNow) > 0 : isUndoable(op, deviceNow);
-    if (!standsAside) takenLanes.add(laneOf(op));
-    return true;
+    const [lane, kind, places] = [laneOf(op), `${laneOf(op)}/${op.kind}`, placesOf(op)];
+    // "Same place?" was answered for the neighbours as the driver saw them.
+    const followsNeighbour = places.some((place) => findDuplicates(place, takenPlaces).length > 0);
+    const isWaiting = remainingWait(op, deviceNow) > 0;
+    const isFree = !isWaiting && !followsNeighbour && !pauses.has(limitOf(op));
+    const isDue = isFree && !takenLanes.has(lane) && !takenKinds.has(kind);
+    takenPlaces.push(...places);
+    // A photo retries alone. Another op keeps its place between attempts, but in a longer wait it
+    // holds back only its own kind.
+    if (!isMedia(op)) takenKinds.add(kind);
+    if (isDue || (isWaiting && op.wait.isRetry && !isMedia(op))) takenLanes.add(lane);
+    return isDue;
   });
-}
-
-/** The op after a failure that may pass, such as a timeout or a 500. */
-export function afterSetback(op, error, deviceNow) {
-  const ms = RETRY_DELAYS_MS[op.attempts];
-  const tried = { ...op, attempts: op.attempts + 1, lastError: error.code };
-  return ms ? { ...tried, wait: { from: deviceNow, ms } } : { ...tried, state: 'failed' };
-}
-
-/** The op after an answer that trying again would not change. */
-export function afterRefusal(op, error) {
-  const tried = { ...op, attempts: op.attempts + 1, lastError: error.code };
-  if (error.code !== 'duplicate_nearby') return { ...tried, state: 'failed' };
-  // Comments and photos could make the record too large, and the question needs neither.
-  const duplicates = error.details.spots.map((spot) => ({ ...spot, comments: [], photos: [] }));
-  return { ...tried, state: 'duplicate', duplicates };
-}
-
-/** The op at the start of a new round of attempts. */
-export function asUntried({ wait, duplicates, ...op }) {
-  return { ...op, state: 'pending', attempts: 0, lastError: null };
-}
-
-/** The ids of the ops that wait for another. */
-export function heldIdsAmong(ops) {
-  const free = new Set(nextInLine(ops, Date.now()));
-  return new Set(ops.filter((op) => !free.has(op)).map(({ id }) => id));
 }

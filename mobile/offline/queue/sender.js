@@ -1,73 +1,83 @@
 import { isSameJson } from '../records';
+import { keepEditsInOrder } from './edits';
 import { isMedia, laneOf } from './kinds';
-import { afterRefusal, afterSetback, isUndoable, nextInLine, remainingWait } from './schedule';
+import { afterRefusal, afterSetback, isTurnedDown } from './outcomes';
+import { dueAmong, isUndoable, remainingWait } from './schedule';
 
 // A browser has six connections to a host. Uploads never take them all, and one is left for reads.
 const SLOTS = { media: 2, other: 3 };
 const STORAGE_TROUBLE_PAUSE_MS = 30_000;
 
-const isRefusal = ({ status }) => status >= 400 && status < 500;
+const withoutHold = ({ wait, ...op }) => op;
 
 /**
  * Sends the signed-in account's ops whenever `wake` finds some that are due. It keeps `progress`
  * and `undoableOpIds` in `store`.
  */
 export function createSender(parts) {
-  const { storage, timers, queue, session, reachability, signal, store, deliver, onDrained } =
-    parts;
+  const { storage, timers, clock, queue, session, reachability, signal, store } = parts;
+  const { deliver, readEpoch, onDrained } = parts;
   const flights = new Map();
   let timer;
   let pause = {};
   let hasNews = false;
 
-  function mayBeSent(now) {
-    const { accountId, expired } = session.current();
+  const ownOps = () => queue.opsOf(session.current().accountId);
+
+  function dueNow(ops = ownOps(), now = timers.now()) {
     const isPaused = remainingWait(pause, now) > 0;
-    if (!accountId || expired || isPaused || !reachability.isOnline() || signal.aborted) return [];
-    return nextInLine(queue.opsOf(accountId), now);
+    const canSend = session.liveToken() && reachability.isOnline() && !isPaused && !signal.aborted;
+    return canSend ? dueAmong(ops, now) : [];
   }
 
   /** The driver may have replaced or discarded the op while it was on its way. */
   function record(op, update) {
     return queue.change(() => {
       const latest = queue.latest(op);
-      return latest && { put: [update(latest)] };
+      return latest && keepEditsInOrder(queue.opsOf(op.accountId), { put: [update(latest)] });
     });
   }
 
-  async function recordFailure(op, error) {
+  async function recordFailure(op, error, neverSentMark) {
     if (error.status === 401) return;
-    if (isRefusal(error)) {
-      hasNews = true;
-      const isUnchanged = (latest) => isSameJson(latest.payload, op.payload);
-      await record(op, (latest) => (isUnchanged(latest) ? afterRefusal(latest, error) : latest));
+    if (isTurnedDown(error)) {
+      hasNews ||= error.code !== 'rate_limited' && error.status !== 507;
+      await record(op, (latest) => {
+        const isUnchanged = isSameJson(latest.payload, op.payload);
+        const next = isUnchanged ? afterRefusal(latest, error, timers.now(), clock.now()) : latest;
+        // A call that was turned down has published nothing.
+        return { ...next, neverSentMark };
+      });
     } else if (await reachability.probe()) {
       await record(op, (latest) => afterSetback(latest, error, timers.now()));
     }
   }
 
-  async function attempt(opId, flightSignal) {
+  async function attempt(launched, flightSignal) {
+    const epoch = await readEpoch();
     // Another tab may have sent it while this one waited for the lane.
-    await queue.beforeSending();
-    const op = mayBeSent(timers.now()).find(({ id }) => id === opId);
-    if (!op || remainingWait(op, timers.now()) > 0) return;
-    let result;
+    const untouched = await queue.beforeSending(launched);
+    const op = untouched && dueNow().find(({ id }) => id === launched.id);
+    if (!op) return;
+    let answer;
     try {
-      result = await deliver(op, {
+      answer = await deliver(op, {
         // Taken in the same tick as the op, so the two are always of one account.
-        token: session.current().token,
+        token: session.liveToken(),
         signal: flightSignal,
         onProgress: (fraction) => showProgress(op.id, fraction),
       });
     } catch (error) {
-      if (!flightSignal.aborted && !signal.aborted) await recordFailure(op, error);
+      const isWanted = !flightSignal.aborted && !signal.aborted;
+      if (isWanted) await recordFailure(op, error, untouched.neverSentMark);
       return;
     }
     hasNews = true;
     // It stays in the overlay until a sync brings the server's version. With no room to note
     // that, it is dropped: left pending, it would hold back its spot.
-    await record(op, (latest) => ({ ...latest, state: 'sent', lastError: null, result })).catch(
-      () => queue.change(() => ({ remove: [op] })),
+    const sent = { state: 'sent', lastError: null, wait: undefined, result: { ...answer, epoch } };
+    await record(op, (latest) => ({ ...latest, ...sent })).catch(() =>
+      queue.change(() => ({ remove: [op] })),
     );
   }
 
@@ -80,7 +90,7 @@ export function createSender(parts) {
   function launch(op) {
     const controller = new AbortController();
     const done = storage
-      .lock(`send/${laneOf(op)}`, () => attempt(op.id, controller.signal))
+      .lock(`send/${laneOf(op)}`, () => attempt(op, controller.signal))
       .catch(() => {
         // An outcome that cannot be stored would otherwise be sought again without a pause.
         pause = { wait: { from: timers.now(), ms: STORAGE_TROUBLE_PAUSE_MS } };
@@ -101,19 +111,16 @@ export function createSender(parts) {
   function wake() {
     timers.clearTimeout(timer);
     if (signal.aborted) return;
-    const now = timers.now();
-    const inLine = mayBeSent(now);
-    for (const op of inLine) if (remainingWait(op, now) === 0 && hasSlotFor(op)) launch(op);
+    const [ops, now] = [ownOps(), timers.now()];
+    for (const op of dueNow(ops, now)) if (hasSlotFor(op)) launch(op);
 
     // The offer to undo ends with the hold, with or without a connection.
-    const undoable = queue.opsOf(session.current().accountId).filter((op) => isUndoable(op, now));
-    const undoableOpIds = undoable.map(({ id }) => id);
-    if (!isSameJson(undoableOpIds, store.getState().undoableOpIds))
+    const undoableOpIds = ops.filter((op) => isUndoable(op, now)).map(({ id }) => id);
+    if (!isSameJson(undoableOpIds, store.getState().undoableOpIds)) {
       store.setState({ undoableOpIds });
+    }
 
-    const waits = [...inLine, ...undoable, pause]
-      .map((item) => remainingWait(item, now))
-      .filter(Boolean);
+    const waits = [...ops, pause].map((item) => remainingWait(item, now)).filter(Boolean);
     if (waits.length > 0) timer = timers.setTimeout(wake, Math.min(...waits));
     if (hasNews && [...flights.values()].every((flight) => isMedia(flight.op))) {
       hasNews = false;
@@ -123,8 +130,22 @@ export function createSender(parts) {
 
   signal.addEventListener('abort', () => timers.clearTimeout(timer));
 
+  const heldOps = () => ownOps().filter((op) => isUndoable(op, timers.now()));
+
   return {
     wake,
+
+    /** Timers stop in the background, so a check does not wait out the time for Undo. */
+    endHolds: () => queue.change(() => ({ put: heldOps().map(withoutHold) })).catch(() => {}),
+
+    /** A closing page has no time for the disk. The next launch replays these, to no effect. */
+    sendChecksAtOnce() {
+      const held = heldOps();
+      const ops = ownOps().map((op) => (held.includes(op) ? withoutHold(op) : op));
+      for (const op of dueNow(ops).filter(({ kind }) => kind === 'check')) {
+        deliver(op, { token: session.liveToken(), keepalive: true }).catch(() => {});
+      }
+    },
 
     /** Gives false if it is too late. An upload can be broken off; a small call is gone at once. */
     recall(op) {

@@ -103,7 +103,14 @@ export function createDevice(backend, { platform = 'ios', link = LINKS.working }
           }),
           watch: () => () => {},
         },
-        network: { watch: () => () => {}, watchForeground: () => () => {} },
+        network: {
+          watch: () => () => {},
+          watchForeground: () => () => {},
+          watchLeaving(listener) {
+            device.leave = listener;
+            return () => {};
+          },
+        },
         http: axios.create({
           ...backend.settings,
           ...mortal({ adapter: (config) => device.link(config, forward) }),

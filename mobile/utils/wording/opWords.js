@@ -1,3 +1,5 @@
+import { distanceMetres, formatCoordinates, WRITABLE_SPOT_FIELDS } from '@free-parking-map/rules';
+import { formatDateTime, formatDistance } from './format';
 import { i18n } from './i18n';
 
 export function describeOp({ kind, payload }) {
@@ -6,27 +8,70 @@ export function describeOp({ kind, payload }) {
   return i18n.t(`sync.kinds.${kind}`, { stars: payload.stars });
 }
 
-/** What the driver typed, so that it can be read and copied even if its spot is gone. */
-export function typedTextOf({ kind, payload }) {
-  const { address, description, text, displayName } = payload;
-  const typed = [kind === 'editSpot' && address, description, text, displayName];
-  return typed.filter(Boolean).join('\n');
+const describeKind = (kind) => i18n.t(`common.kinds.${kind}`);
+
+function describeValue(name, value) {
+  if (name === 'kind') return describeKind(value);
+  return typeof value === 'object' ? '' : String(value);
 }
 
-function errorWords(code) {
-  return i18n.t([`sync.errors.${code}`, `common.errors.${code}`, 'common.errors.unknown']);
+function describeEdit({ payload, before = {} }) {
+  const say = (key, values) => i18n.t(`sync.changes.${key}`, values);
+  function describeField(name) {
+    if (name === 'lon') return null;
+    if (name === 'lat') {
+      return 'lat' in before
+        ? say('moved', { distance: formatDistance(distanceMetres(before, payload)) })
+        : say('position', { position: formatCoordinates(payload) });
+    }
+    const now = describeValue(name, payload[name]) || say('none');
+    const showsBefore = name === 'kind' && before.kind;
+    const value = showsBefore
+      ? say('replaced', { before: describeKind(before.kind), value: now })
+      : now;
+    return say('field', { name: say(`names.${name}`), value });
+  }
+  return WRITABLE_SPOT_FIELDS.filter((name) => name in payload).map(describeField);
 }
 
-/** Why `op` has not gone. `heldIds` are the ops that wait for another. */
-export function describeWhyUnsent(op, { online, expired, heldIds }) {
-  if (op.state !== 'pending') return errorWords(op.lastError);
-  if (expired) return i18n.t('sync.reasons.expired');
-  if (online === false) return i18n.t('sync.reasons.offline');
-  if (op.progress !== undefined) {
-    return i18n.t('sync.reasons.uploading', { percent: Math.round(op.progress * 100) });
-  }
-  if (op.attempts > 0) {
-    return i18n.t('sync.reasons.retrying', { error: errorWords(op.lastError), tried: op.attempts });
-  }
-  return i18n.t(heldIds.has(op.id) ? 'sync.reasons.held' : 'sync.reasons.sending');
+/** What `op` says or changes, as lines that can be read and copied even if its spot is gone. */
+export function describeChange(op) {
+  const { kind, payload, before } = op;
+  const lines = {
+    createSpot: () => [describeKind(payload.kind), payload.description],
+    editSpot: () => describeEdit(op),
+    deleteComment: () => [before?.text],
+    report: () => [i18n.t(`moderation.reasons.${payload.reason}`), payload.text],
+  }[kind]?.() ?? [payload.text, payload.displayName];
+  return lines.filter(Boolean);
+}
+
+/** The server's own reason, in the driver's language where the app knows it. */
+function describeLastError({ lastError, refusal }) {
+  const isExplained = lastError !== 'invalid' || refusal;
+  const keys = [
+    `sync.problems.${refusal?.problem}`,
+    ...(isExplained ? [`sync.errors.${lastError}`] : []),
+    `common.errors.${lastError}`,
+    'common.errors.unknown',
+  ];
+  return i18n.t(keys, { ...refusal });
+}
+
+export const describeEndOfWait = ({ wait }) => formatDateTime(wait.from + wait.ms);
+
+/** Why `op` has not gone. `pause` is the op that the server has told to wait, for its whole kind. */
+export function describeWhyUnsent(op, { online, expired, isDue, pause }) {
+  const say = (key, values) => i18n.t(`sync.reasons.${key}`, values);
+  if (op.state !== 'pending') return describeLastError(op);
+  if (expired) return say('expired');
+  if (pause) return say(pause.lastError, { time: describeEndOfWait(pause) });
+  if (online === false) return say('offline');
+  if (op.progress !== undefined)
+    return say('uploading', { percent: Math.round(op.progress * 100) });
+  if (isDue) return say('sending');
+  if (op.lastError === 'blocked') return say('blocked');
+  if (op.lastError === 'check_too_soon') return say(op.lastError, { time: describeEndOfWait(op) });
+  if (op.attempts > 0) return say('retrying', { error: describeLastError(op), tried: op.attempts });
+  return say(op.wait ? 'sending' : 'held');
 }

@@ -1,0 +1,41 @@
+import { checkSchema, isConfirmation, parseInput, Refusal } from '@free-parking-map/rules';
+import { myRatingAndCheck } from '../overlay/account';
+import { isDispute } from './kinds';
+
+const UNDO_HOLD_MS = 5_000;
+
+export function checkWrites({ change, session, clock, timers, newId }) {
+  return {
+    /** Gives the op. `createdAt` is when the driver saw the spot, if that was not just now. */
+    async check({ id: spotId, lat, lon }, verdict, { canUndo = true, createdAt } = {}) {
+      const payload = parseInput(checkSchema, {
+        id: newId(),
+        verdict,
+        createdAt: createdAt ?? new Date(clock.now()).toISOString(),
+        lat,
+        lon,
+      });
+      let op;
+      await change(spotId, ({ ops, unsent, make }) => {
+        const mine = myRatingAndCheck(session.current().snapshot, ops, spotId);
+        const nextCheckAt = isConfirmation(payload) ? mine.nextCheckAt : mine.nextDisputeAt;
+        if (nextCheckAt > clock.now()) {
+          throw new Refusal('check_too_soon', 'You can check again tomorrow', {
+            nextCheckAt: new Date(nextCheckAt).toISOString(),
+          });
+        }
+        // An unsent confirmation gives way to a newer check. A dispute never does.
+        const older = unsent.filter((other) => other.kind === 'check' && other.spotId === spotId);
+        const outdone = older.filter((other) => !isDispute(other));
+        op = make('check', payload, {
+          wait: canUndo ? { from: timers.now(), ms: UNDO_HOLD_MS } : undefined,
+          // The server takes one check a day, however far apart they were made.
+          waitsItsTurn: older.some((other) => isDispute(other) || other.waitsItsTurn),
+          displaced: outdone.map(({ displaced, ...other }) => other),
+        });
+        return { put: [op], remove: outdone };
+      });
+      return op;
+    },
+  };
+}
