@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStay } from '../../hooks/useStay';
 import { useTileSources } from '../../hooks/useTileSources';
 import { themedStyles } from '../../hooks/useTheme';
+import { guardTap } from '../../stores/tapGuard';
 import { sizes } from '../../theme';
 import { createClusters } from '../../utils/pins/clusters';
 import {
@@ -139,8 +140,8 @@ export function MapCanvas({
   });
 
   const pressMarker = useCallback((marker) => {
-    if (marker.count) latest.current.openCluster(marker);
-    else latest.current.onSelect?.(marker.id);
+    const { openCluster: open, onSelect } = latest.current;
+    guardTap(() => (marker.count ? open(marker) : onSelect?.(marker.id)));
   }, []);
 
   function settle({ byGesture, ...next }) {

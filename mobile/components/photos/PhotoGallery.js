@@ -8,6 +8,7 @@ import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useSession } from '../../stores/account/session';
 import { radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
+import { TapGuard } from '../ui/TapGuard';
 import { Text } from '../ui/Text';
 import { PhotoImage } from './PhotoImage';
 
@@ -61,56 +62,60 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
       aria-label={t('adding.photos.title')}
       onRequestClose={onClose}
     >
-      <StatusBar style="light" />
-      <Gallery
-        ref={gallery}
-        data={photos}
-        renderItem={renderPhoto}
-        initialIndex={initialIndex}
-        numToRender={3}
-        onIndexChange={setReached}
-        onSwipeToClose={onClose}
-        style={styles.gallery}
-      />
-      <View style={[styles.bar, { top: insets.top + space.sm }]}>
-        <Control icon="close" label={t('common.close')} onPress={onClose} />
-        {photo.authorId === accountId ? (
-          <Control
-            icon="trash-outline"
-            label={t('adding.photos.delete')}
-            onPress={() => onDelete(photo)}
-          />
-        ) : (
-          <Control
-            icon="flag-outline"
-            label={t('adding.photos.report')}
-            onPress={() => onReport(photo)}
-          />
-        )}
-      </View>
-      {photos.length > 1 && (
-        <View style={[styles.bar, { bottom: insets.bottom + space.lg }]}>
-          <Control
-            icon="chevron-back"
-            label={t('adding.photos.previous')}
-            disabled={index === 0}
-            onPress={() => turnTo(index - 1)}
-          />
-          <Text
-            color={colors.onGallery}
-            aria-live="polite"
-            style={[styles.control, styles.counter]}
-          >
-            {t('adding.photos.position', { number: index + 1, total: photos.length })}
-          </Text>
-          <Control
-            icon="chevron-forward"
-            label={t('adding.photos.next')}
-            disabled={index === photos.length - 1}
-            onPress={() => turnTo(index + 1)}
-          />
+      <TapGuard>
+        <StatusBar style="light" />
+        <Gallery
+          ref={gallery}
+          data={photos}
+          renderItem={renderPhoto}
+          initialIndex={initialIndex}
+          numToRender={3}
+          onIndexChange={setReached}
+          onSwipeToClose={onClose}
+          style={styles.gallery}
+        />
+        <View style={[styles.bar, { top: insets.top + space.sm }]}>
+          <Control icon="close" label={t('common.close')} onPress={onClose} />
+          {photo.authorId === accountId ? (
+            <Control
+              icon="trash-outline"
+              label={t('adding.photos.delete')}
+              onPress={() => onDelete(photo)}
+            />
+          ) : (
+            <Control
+              icon="flag-outline"
+              label={t('adding.photos.report')}
+              onPress={() => onReport(photo)}
+            />
+          )}
         </View>
-      )}
+        {photos.length > 1 && (
+          <View style={[styles.bar, { bottom: insets.bottom + space.lg }]}>
+            <Control
+              repeatable
+              icon="chevron-back"
+              label={t('adding.photos.previous')}
+              disabled={index === 0}
+              onPress={() => turnTo(index - 1)}
+            />
+            <Text
+              color={colors.onGallery}
+              aria-live="polite"
+              style={[styles.control, styles.counter]}
+            >
+              {t('adding.photos.position', { number: index + 1, total: photos.length })}
+            </Text>
+            <Control
+              repeatable
+              icon="chevron-forward"
+              label={t('adding.photos.next')}
+              disabled={index === photos.length - 1}
+              onPress={() => turnTo(index + 1)}
+            />
+          </View>
+        )}
+      </TapGuard>
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { answerDialog, useDialogs } from '../../stores/messages/dialog';
+import { guardTap } from '../../stores/tapGuard';
 import { radius, shadows, sizes, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -35,7 +36,7 @@ function Dialog({ dialog }) {
   return (
     <View style={styles.scrim}>
       <Pressable
-        onPress={cancel}
+        onPress={() => guardTap(cancel)}
         accessible={false}
         tabIndex={-1}
         style={StyleSheet.absoluteFill}
