@@ -18,6 +18,7 @@ import { ToastHost } from './components/ui/ToastHost';
 import { UnfinishedWork } from './components/UnfinishedWork';
 import { AppNavigator } from './navigation/AppNavigator';
 import { DisclaimerScreen } from './screens/DisclaimerScreen';
+import { openAccountStores } from './stores/account/session';
 import { forgetQueuedDrafts } from './stores/drafts/commentDrafts';
 import { startPack } from './stores/map/pack';
 import { loadPersistedStores } from './stores/persistedStore';
@@ -37,6 +38,7 @@ async function loadApp() {
     loadPersistedStores(),
   ]);
   await startEngine();
+  await openAccountStores();
   forgetQueuedDrafts();
   await startPack();
 }

@@ -2,15 +2,15 @@ import { useEffect } from 'react';
 import { navigationRef } from '../stores/navigation/navigationRef';
 import { resumeInterruptedPick } from '../stores/drafts/photoPick';
 import { engine } from '../stores/engine';
-import { draftsOf } from '../stores/drafts/spotDrafts';
+import { listDrafts } from '../stores/drafts/spotDrafts';
 import { showToast } from '../stores/messages/toast';
 import { i18n } from '../utils/wording/i18n';
 
 const REMINDER_MS = 8000;
 
 function offerDraft() {
-  const { session, mySpotIds } = engine.store.getState();
-  const draft = draftsOf(session.accountId)
+  const { mySpotIds } = engine.store.getState();
+  const draft = listDrafts()
     .map(([, stored]) => stored)
     // An edit needs its spot, and a new spot that exists was saved after all.
     .find(({ id, original }) => mySpotIds.includes(id) === Boolean(original));

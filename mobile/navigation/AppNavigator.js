@@ -26,6 +26,7 @@ import { WaitingScreen } from '../screens/WaitingScreen';
 import { useTheme } from '../hooks/useTheme';
 import { links } from './links';
 import { navigationRef, openTab } from '../stores/navigation/navigationRef';
+import { useDriversLeft } from '../stores/persistedStore';
 import { TabBar } from './TabBar';
 import { closeSignInOnSuccess } from '../stores/account/withAccount';
 
@@ -36,8 +37,18 @@ const TAB_OPTIONS = { headerShown: false };
 // Since iOS 26 a swipe anywhere goes back, so dragging a map or the photos would close the screen.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const withWayBack = ({ children }) => (
-  <ErrorBoundary onLeave={() => openTab('Map')}>{children}</ErrorBoundary>
+/** A screen starts anew when its driver leaves, so the next one finds nothing that they typed. */
+function ScreenFrame({ holdsTabs, children }) {
+  const driversLeft = useDriversLeft(({ count }) => (holdsTabs ? 0 : count));
+  return (
+    <ErrorBoundary key={driversLeft} onLeave={() => openTab('Map')}>
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+const inFrame = ({ route, children }) => (
+  <ScreenFrame holdsTabs={route.name === 'Tabs'}>{children}</ScreenFrame>
 );
 
 function useNavigationTheme() {
@@ -50,7 +61,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={TAB_OPTIONS}
-      screenLayout={withWayBack}
+      screenLayout={inFrame}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Map" component={MapScreen} />
@@ -72,7 +83,7 @@ export function AppNavigator({ children }) {
       linking={links}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withWayBack}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={inFrame}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
         <Stack.Screen name="SpotForm" component={SpotFormScreen} />

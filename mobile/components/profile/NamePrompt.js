@@ -31,14 +31,12 @@ export function NamePrompt() {
   const profile = useProfile();
   const tab = useSyncExternalStore(watchNavigation, openTabName);
   const toast = useToast((state) => state.toast);
-  const isDue = useNamePrompt(
-    ({ askedIds }) => Boolean(profile?.hasDefaultName) && !askedIds.includes(profile.id),
-  );
+  const isDue = useNamePrompt(({ wasAsked }) => Boolean(profile?.hasDefaultName) && !wasAsked);
 
   useEffect(() => {
     // A resumed action may have opened its screen since this render.
     if (!isDue || !TABS_TO_ASK_ON.includes(tab) || toast || openTabName() !== tab) return;
-    markAsked(profile.id);
+    markAsked();
     if (tab === 'Profile') setEditingName(true);
     else {
       showToast(t('profile.name.offer', { name: profile.displayName }), {
@@ -55,9 +53,6 @@ export function NamePrompt() {
     },
     [tab],
   );
-
-  const accountId = profile?.id;
-  useEffect(() => () => accountId && setEditingName(false), [accountId]);
 
   return null;
 }

@@ -1,13 +1,17 @@
 import { persistedStore } from '../persistedStore';
 
-/** Which accounts this phone has asked for a name, and whether Profile's name is being edited. */
+/** Whether this phone has asked the driver for a name, and whether Profile's name is being edited. */
 export const useNamePrompt = persistedStore(
   'namePrompt',
-  { askedIds: [], isEditing: false },
-  { partialize: ({ askedIds }) => ({ askedIds }) },
+  { wasAsked: false, isEditing: false },
+  {
+    keep: 'account',
+    partialize: ({ wasAsked }) => ({ wasAsked }),
+    splitShared: ({ askedIds }) =>
+      Object.fromEntries(askedIds.map((id) => [id, { wasAsked: true }])),
+  },
 );
 
 export const setEditingName = (isEditing) => useNamePrompt.setState({ isEditing });
 
-export const markAsked = (accountId) =>
-  useNamePrompt.setState(({ askedIds }) => ({ askedIds: [...askedIds, accountId] }));
+export const markAsked = () => useNamePrompt.setState({ wasAsked: true });

@@ -1,3 +1,4 @@
+import { eraseStoresOf, openStoresOf, switchStoresTo } from '../persistedStore';
 import { queryClient } from '../queryClient';
 import { engine, useEngineState } from '../engine';
 
@@ -14,13 +15,22 @@ export function onSessionChange(listener) {
   });
 }
 
-onSessionChange(({ accountId }, before) => accountId !== before.accountId && queryClient.clear());
-
 export const { signIn, savePassword, signOut, forgetAccount } = engine;
 
-/** Calls `listener(accountId)` once an account is deleted, from this device or from another. */
-export function onAccountForgotten(listener) {
-  engine.store.subscribe(({ forgottenAccountId: id }, before) => {
-    if (id && id !== before.forgottenAccountId) listener(id);
-  });
+engine.store.subscribe(({ session: { accountId }, forgottenAccountId }, before) => {
+  if (accountId !== before.session.accountId) {
+    queryClient.clear();
+    switchStoresTo(accountId);
+  }
+  if (forgottenAccountId && forgottenAccountId !== before.forgottenAccountId) {
+    eraseStoresOf(forgottenAccountId);
+  }
+});
+
+/** Call once the engine has started. */
+export async function openAccountStores() {
+  await openStoresOf(currentSession().accountId);
+  // The launch sync may have learnt of a deletion already.
+  const { forgottenAccountId } = engine.store.getState();
+  if (forgottenAccountId) eraseStoresOf(forgottenAccountId);
 }

@@ -5,15 +5,19 @@ import { persistedStore } from '../persistedStore';
 import { api } from '../engine';
 import { signIn } from './session';
 
-/**
- * `deviceId` ties codes to this phone and gives it a limit of its own, out of a stranger's reach.
- * `sentCode` is kept because a phone may close the app while the driver reads their mail.
- */
-export const useSignInState = persistedStore('signIn', { deviceId: null, sentCode: null });
+/** `deviceId` ties codes to this phone and gives it a limit of its own, out of a stranger's reach. */
+const useDevice = persistedStore(
+  'signIn',
+  { deviceId: null },
+  { keep: 'device', migrations: [({ deviceId }) => ({ deviceId })] },
+);
+
+/** Kept because a phone may close the app while the driver reads their mail. */
+export const useSignInState = persistedStore('sentCode', { sentCode: null });
 
 function callerFor(email) {
-  if (!useSignInState.getState().deviceId) useSignInState.setState({ deviceId: newId() });
-  return { email, deviceId: useSignInState.getState().deviceId };
+  if (!useDevice.getState().deviceId) useDevice.setState({ deviceId: newId() });
+  return { email, deviceId: useDevice.getState().deviceId };
 }
 
 /** The address that a code which still works was sent to, or null. */

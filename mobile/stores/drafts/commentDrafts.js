@@ -1,11 +1,16 @@
 import { commentEditSchema } from '@free-parking-map/rules';
-import { create } from 'zustand';
-import { persistedStore } from '../persistedStore';
+import { persistedStore, signInStore } from '../persistedStore';
 import { engine } from '../engine';
-import { onSessionChange } from '../account/session';
 
 /** Unsent text: under the spot's id for a new comment, and under the comment's for an edit. */
-export const useCommentDrafts = persistedStore('commentDrafts', { drafts: {} });
+export const useCommentDrafts = persistedStore(
+  'commentDrafts',
+  { drafts: {} },
+  {
+    keep: 'account',
+    fromGuest: (mine, guest) => ({ drafts: { ...mine.drafts, ...guest.drafts } }),
+  },
+);
 
 /** An undefined `text` forgets the draft. */
 export function setDraft(id, text) {
@@ -25,7 +30,7 @@ export function forgetQueuedDrafts() {
 }
 
 /** The open comment field: `{ spotId, comment? }`, with the comment when one is being edited. */
-export const useComposer = create(() => ({ target: null }));
+export const useComposer = signInStore({ target: null });
 
 export const openComposer = (spotId, comment) =>
   useComposer.setState({ target: { spotId, comment } });
@@ -36,10 +41,3 @@ export function forgetComment(id) {
   setDraft(id, undefined);
   if (useComposer.getState().target?.comment?.id === id) closeComposer();
 }
-
-// A guest's draft follows them through Sign-in, but a driver's is not left for the next one.
-onSessionChange(({ accountId }, before) => {
-  if (!before.accountId || accountId === before.accountId) return;
-  useCommentDrafts.setState({ drafts: {} });
-  closeComposer();
-});

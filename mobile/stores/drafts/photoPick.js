@@ -1,11 +1,10 @@
 import { takeInterruptedPick } from '../../device/imagePicker';
 import { navigationRef } from '../navigation/navigationRef';
 import { persistedStore } from '../persistedStore';
-import { currentSession } from '../account/session';
 
 /**
  * Android may close the app behind the camera, and then keeps the picture but not its purpose. So
- * `open` notes who is picking and for which screen, and `recovered` waits for that screen.
+ * `open` notes which screen it is for, and `recovered` waits for that screen.
  */
 const usePhotoPick = persistedStore(
   'photoPick',
@@ -17,7 +16,7 @@ const isSameHome = (one, other) => JSON.stringify(one) === JSON.stringify(other)
 
 /** Runs `pick` with a note of its `home`: the arguments that navigate to the screen it is for. */
 export async function whilePicking(home, pick) {
-  usePhotoPick.setState({ open: { home, accountId: currentSession().accountId } });
+  usePhotoPick.setState({ open: { home } });
   try {
     return await pick();
   } finally {
@@ -30,7 +29,7 @@ export async function resumeInterruptedPick() {
   const { open } = usePhotoPick.getState();
   if (!open) return false;
   const assets = await takeInterruptedPick();
-  const isResumed = assets.length > 0 && open.accountId === currentSession().accountId;
+  const isResumed = assets.length > 0;
   usePhotoPick.setState({ open: null, recovered: isResumed ? { home: open.home, assets } : null });
   if (isResumed) navigationRef.navigate(...open.home);
   return isResumed;

@@ -1,10 +1,31 @@
 import { files } from '../../device/files';
 import { withDraftDefaults } from '../../utils/spotForm/spotDraft';
 import { persistedStore } from '../persistedStore';
-import { onAccountForgotten } from '../account/session';
+import { currentSession } from '../account/session';
 
-/** Unsaved Add / Edit forms, by `draftKey`. Each belongs to one account, as queued writes do. */
-const useSpotDrafts = persistedStore('spotDrafts', { drafts: {} });
+const removePhotos = (draft) =>
+  Promise.allSettled((draft?.photos ?? []).map(({ path }) => files.remove(path)));
+
+const accountOf = (key) => key.split('/')[0];
+
+function byAccount({ drafts }) {
+  const states = {};
+  for (const [key, draft] of Object.entries(drafts)) {
+    (states[accountOf(key)] ??= { drafts: {} }).drafts[key] = draft;
+  }
+  return states;
+}
+
+/** Unsaved Add / Edit forms, by `draftKey`. */
+const useSpotDrafts = persistedStore(
+  'spotDrafts',
+  { drafts: {} },
+  {
+    keep: 'account',
+    onErase: ({ drafts }) => Object.values(drafts).forEach(removePhotos),
+    splitShared: byAccount,
+  },
+);
 
 export const draftKey = (accountId, spotId) => `${accountId}/${spotId ?? 'new'}`;
 
@@ -13,13 +34,11 @@ export function readDraft(key) {
   return draft && withDraftDefaults(draft);
 }
 
-export function draftsOf(accountId) {
-  return Object.entries(useSpotDrafts.getState().drafts).filter(([key]) =>
-    key.startsWith(`${accountId}/`),
-  );
-}
+export const listDrafts = () => Object.entries(useSpotDrafts.getState().drafts);
 
 export function keepDraft(key, draft) {
+  // A photo or an address may arrive after the form's driver has left.
+  if (accountOf(key) !== currentSession().accountId) return;
   useSpotDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
 }
 
@@ -30,9 +49,7 @@ export function forgetDraft(key) {
 }
 
 export function discardDraft(key) {
-  const photos = readDraft(key)?.photos ?? [];
+  const draft = readDraft(key);
   forgetDraft(key);
-  return Promise.allSettled(photos.map(({ path }) => files.remove(path)));
+  return removePhotos(draft);
 }
-
-onAccountForgotten((accountId) => draftsOf(accountId).forEach(([key]) => discardDraft(key)));

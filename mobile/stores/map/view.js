@@ -21,7 +21,10 @@ export const useMapStore = persistedStore(
     place: null,
     movedAt: null,
   },
-  { partialize: ({ view, filters, packOffered }) => ({ view, filters, packOffered }) },
+  {
+    keep: 'device',
+    partialize: ({ view, filters, packOffered }) => ({ view, filters, packOffered }),
+  },
 );
 
 export function changeFilters(changes) {
