@@ -35,6 +35,15 @@ export function recordedTime(claimedIso, now) {
 }
 
 /**
+ * The time (ms) that places a photo among a spot's. A driver's own keep the order they chose,
+ * whichever arrives first, but none is dated back past `othersLatest` to become the cover.
+ */
+export function photoTime(claimedIso, othersLatest, now) {
+  const time = recordedTime(claimedIso, now);
+  return time > othersLatest ? time : now;
+}
+
+/**
  * Whether a check speaks for a spot. A dispute always does. A confirmation belongs to the place
  * where it was made (right here, if it has no position), and to conditions no looser than then.
  */

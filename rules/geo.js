@@ -39,3 +39,9 @@ export function findDuplicates(place, spots) {
     .filter((spot) => isInBox(spot, box) && spot.id !== place.id && isSamePlace(place, spot))
     .sort((one, other) => distanceMetres(place, one) - distanceMetres(place, other));
 }
+
+/** Those of the duplicates that the driver's answer to "Same place?" does not cover. */
+export function findUnansweredDuplicates(place, spots, { allowDuplicate, distinctFrom }) {
+  const isCovered = ({ id }) => allowDuplicate && (distinctFrom?.includes(id) ?? true);
+  return findDuplicates(place, spots).filter((spot) => !isCovered(spot));
+}

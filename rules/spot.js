@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { isSameValue, mapValues, pick } from './collections.js';
 import { conditionsSchema } from './conditions.js';
-import { SPOT_KINDS, TEXT_LIMITS } from './limits.js';
+import { DISTINCT_SPOTS_LIMIT, SPOT_KINDS, TEXT_LIMITS } from './limits.js';
 import { idSchema, positionSchema, textSchema, timeSchema } from './schemas.js';
 import { commentSchema, listedCheckSchema, photoSchema, shapes } from './spotItems.js';
 
@@ -63,6 +63,11 @@ export const spotFieldsSchema = z.object({
     hasDefault(field) ? field.schema.optional() : field.schema,
   ),
   allowDuplicate: z.boolean().optional(),
+  distinctFrom: z
+    .array(idSchema)
+    .max(DISTINCT_SPOTS_LIMIT)
+    .optional()
+    .describe('Narrows `allowDuplicate` to these spots'),
 });
 export const newSpotSchema = spotFieldsSchema.extend({
   id: idSchema,

@@ -11,8 +11,14 @@ function markUnlistedDisputes(spot) {
   return spot.confirmPaid > listed ? { ...spot, hasUnlistedDisputes: true } : spot;
 }
 
+// The server shows photos by their dates, and those of one form used to share one.
+function datePhotosApart(op) {
+  if (op.kind !== 'photo') return op;
+  return { ...op, createdAt: new Date(Date.parse(op.createdAt) + op.order).toISOString() };
+}
+
 export const MIGRATIONS = {
-  op: [renameLull],
+  op: [renameLull, datePhotosApart],
   // Its ops are records with a version of their own.
   journal: [(entry) => ({ ...entry, put: entry.put.map((value) => ({ format: 1, value })) })],
   manifest: [],

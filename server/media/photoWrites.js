@@ -1,10 +1,10 @@
-import { PHOTO_LIMITS, Refusal } from '../../rules/index.js';
+import { PHOTO_LIMITS, photoTime, Refusal } from '../../rules/index.js';
 import { lockSpot, lockVisibleSpot } from '../spots/access.js';
 import { publishSpots } from '../spots/publish.js';
 import { findReplay } from '../spots/replay.js';
 import { writeAs } from '../spots/write.js';
 import { renderPhoto } from './images.js';
-import { countShownPhotos, erasePhotos, insertPhoto } from './photos.js';
+import { countShownPhotos, erasePhotos, insertPhoto, readOthersLatestTime } from './photos.js';
 
 async function requireRoom(tx, spotId) {
   const limit = PHOTO_LIMITS.perSpot;
@@ -27,7 +27,9 @@ async function admit({ tx, account }, { id, spotId }) {
 async function record(write, photo) {
   const earlier = await admit(write, photo);
   if (earlier) return { created: false, row: earlier };
-  const row = await insertPhoto(write.tx, { ...photo, authorId: write.account.id }, write.now);
+  const own = { ...photo, authorId: write.account.id };
+  const time = photoTime(photo.createdAt, await readOthersLatestTime(write.tx, own), write.now);
+  const row = await insertPhoto(write.tx, own, time);
   await publishSpots(write.tx, [photo.spotId], write.now);
   return { created: true, row };
 }

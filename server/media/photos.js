@@ -15,11 +15,20 @@ export async function countShownPhotos(db, spotId) {
   return count;
 }
 
-export async function insertPhoto(tx, { id, spotId, authorId, storageKey, width, height }, now) {
+/** The date (ms) of the newest photo that another driver has on the spot, or 0. */
+export async function readOthersLatestTime(db, { spotId, authorId }) {
+  const [{ latest }] = await db.query(
+    'SELECT max(created_at) AS latest FROM photos WHERE spot_id = $1 AND author_id <> $2',
+    [spotId, authorId],
+  );
+  return latest?.getTime() ?? 0;
+}
+
+export async function insertPhoto(tx, { id, spotId, authorId, storageKey, width, height }, time) {
   const [row] = await tx.query(
     `INSERT INTO photos (id, spot_id, author_id, storage_key, width, height, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING *`,
-    [id, spotId, authorId, storageKey, width, height, new Date(now)],
+    [id, spotId, authorId, storageKey, width, height, new Date(time)],
   );
   return row;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, PHOTO_LIMITS, Refusal } from '../../rules/index.js';
+import { idSchema, PHOTO_LIMITS, Refusal, timeSchema } from '../../rules/index.js';
 import { canSee, requireAuthor, requireVisible, wasDeletedBy } from '../spots/access.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from '../spots/routeParts.js';
 import { MAX_MEGAPIXELS } from './images.js';
@@ -39,7 +39,7 @@ export function mediaRoutes(services) {
       access: 'driver',
       summary: 'Add a photo to a spot',
       upload: media.upload,
-      body: z.object({ id: idSchema, spotId: idSchema }),
+      body: z.object({ id: idSchema, spotId: idSchema, createdAt: timeSchema.optional() }),
       answers: {
         ...createAnswers('photo'),
         ...NO_SUCH_SPOT,

@@ -1,6 +1,6 @@
 import {
   boxAround,
-  findDuplicates,
+  findUnansweredDuplicates,
   isInMoscow,
   Refusal,
   SAME_PLACE_METRES,
@@ -16,14 +16,15 @@ export function lockPlacement(tx) {
   return tx.query("SELECT pg_advisory_xact_lock(hashtextextended('spot placement', 0))");
 }
 
-async function refuseDuplicates(tx, place, now) {
+async function refuseDuplicates(tx, place, answer, now) {
   const { south, west, north, east } = boxAround(place, SAME_PLACE_METRES);
   const nearby = await tx.query(
     `SELECT id, lat, lon FROM spots
      WHERE status = 'active' AND point(lon, lat) <@ box(point($1, $2), point($3, $4))`,
     [west, south, east, north],
   );
-  const ids = findDuplicates(place, nearby).map(({ id }) => id);
+  const ids = findUnansweredDuplicates(place, nearby, answer).map(({ id }) => id);
+  if (ids.length === 0) return;
   const spots = (await loadSpots(tx, ids.slice(0, DUPLICATES_SHOWN), now)).filter(
     ({ status }) => status === 'active',
   );
@@ -32,10 +33,13 @@ async function refuseDuplicates(tx, place, now) {
   throw new Refusal('duplicate_nearby', message, { spots });
 }
 
-/** Applies the box and duplicate rules to a new or moved spot, and gives its district's id. */
-export async function approvePlace({ tx, geo, now }, { id, lat, lon, allowDuplicate }) {
+/**
+ * Applies the box and duplicate rules to a new or moved spot, and gives its district's id.
+ * `answer` has the request's `allowDuplicate` and `distinctFrom`.
+ */
+export async function approvePlace({ tx, geo, now }, { id, lat, lon }, answer) {
   const place = { id, lat, lon };
   if (!isInMoscow(place)) throw new Refusal('outside_moscow', 'Spots can only be added in Moscow');
-  if (!allowDuplicate) await refuseDuplicates(tx, place, now);
+  await refuseDuplicates(tx, place, answer, now);
   return geo.districtIdAt(place, tx);
 }

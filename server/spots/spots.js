@@ -26,7 +26,7 @@ export async function createSpot(write, fields) {
     return { created: false, item: await loadSpotForReplay(write, id) };
   }
   await lockPlacement(tx);
-  const districtId = await approvePlace(write, fields);
+  const districtId = await approvePlace(write, fields, fields);
   const createdAt = new Date(recordedTime(fields.createdAt, now));
   await insertSpot(tx, {
     ...writtenFields(fields),
@@ -48,7 +48,7 @@ export async function editSpot(write, spotId, changes) {
   if (after === before) return before;
   const districtId = isSamePoint(before, after)
     ? before.districtId
-    : await approvePlace(write, { ...after, allowDuplicate: changes.allowDuplicate });
+    : await approvePlace(write, after, changes);
   await updateSpot(tx, spotId, { ...after, districtId });
   return publishLockedSpot(tx, spotId, now);
 }

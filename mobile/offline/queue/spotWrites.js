@@ -1,4 +1,5 @@
 import {
+  DISTINCT_SPOTS_LIMIT,
   isInMoscow,
   newSpotSchema,
   parseInput,
@@ -12,8 +13,6 @@ import { withEditedCreate } from './edits';
 import { createdId, dependantsAmong, isDispute } from './kinds';
 import { asUntried } from './outcomes';
 import { planDeletion, planPhotos } from './planner';
-
-const DISTINCT_SPOTS_LIMIT = 500;
 
 function requireMoscow(position) {
   if (!isInMoscow(position)) {
