@@ -2,6 +2,7 @@
 export const TILE_POINTS = 256;
 export const TILE_SIZE_PX = 2 * TILE_POINTS;
 export const TILE_ZOOMS = { min: 8, max: 18 };
+export const TILES_PER_FINGERPRINT_PAGE = 50;
 
 const RADIANS = Math.PI / 180;
 
@@ -25,6 +26,17 @@ export function tilesInBox(box, z) {
   const tiles = [];
   for (let y = first.y; y <= last.y; y++) {
     for (let x = first.x; x <= last.x; x++) tiles.push({ z, x, y });
+  }
+  return tiles;
+}
+
+/** The tiles of a pack's `zooms`, which lists `[y, firstX, lastX]` by zoom. Far zooms come first. */
+export function tilesOfRuns(zooms) {
+  const tiles = [];
+  for (const [z, runs] of Object.entries(zooms)) {
+    for (const [y, firstX, lastX] of runs) {
+      for (let x = firstX; x <= lastX; x++) tiles.push({ z: Number(z), x, y });
+    }
   }
   return tiles;
 }

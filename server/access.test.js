@@ -54,6 +54,9 @@ const ACCESS = {
   'GET /reverse': anyone(200),
   'GET /geocode': anyone(200),
   'GET /tiles/:z/:x/:y.png': anyone(200),
+  'GET /tiles/files/:name': anyone(404),
+  'GET /tiles/detail/:x/:y': anyone(200),
+  'GET /tiles/fingerprints/:page': anyone(200),
   'GET /tiles/pack.json': anyone(200),
   'GET /tiles/names.json': anyone(200),
 };

@@ -20,6 +20,17 @@ async function moveInto(source, path) {
   }
 }
 
+async function withScratchFile(task) {
+  const name = `${newId()}.part`;
+  try {
+    return await task(new File(Paths.cache, name));
+  } finally {
+    // A moved File points at its new place.
+    const leftover = new File(Paths.cache, name);
+    if (leftover.exists) leftover.delete();
+  }
+}
+
 function rejectDownload(cause) {
   if (cause.name === 'AbortError') throw cause;
   const status = Number(/response has status:? (\d+)/.exec(cause.message)?.[1]) || undefined;
@@ -45,21 +56,26 @@ export const files = {
   /** Moves a file out of the cache, which the system may purge. */
   keep: (sourceUri, path) => moveInto(new File(sourceUri), path),
 
-  /** Gives the size. The file appears whole and valid, or not at all. */
-  async download(url, path, { headers, signal, isValid } = {}) {
-    const partName = `${newId()}.part`;
-    const part = new File(Paths.cache, partName);
-    try {
-      await File.downloadFileAsync(url, part, { headers, signal }).catch(rejectDownload);
-      if (isValid && !isValid(await part.bytes())) throw downloadError();
-      const { size } = part;
+  /** The bytes at `url`. `onProgress` is called while they arrive. */
+  fetch: (url, { headers, signal, onProgress }) =>
+    withScratchFile(async (part) => {
+      await File.downloadFileAsync(url, part, { headers, signal, onProgress }).catch(
+        rejectDownload,
+      );
+      return part.bytes();
+    }),
+
+  /** The file appears whole, or not at all. */
+  write: (path, bytes) =>
+    withScratchFile(async (part) => {
+      await part.write(bytes);
       await moveInto(part, path);
-      return size;
-    } finally {
-      // A moved File points at its new place.
-      const leftover = new File(Paths.cache, partName);
-      if (leftover.exists) leftover.delete();
-    }
+    }).catch(rejectAsFull),
+
+  /** Its bytes, or null. */
+  async read(path) {
+    const file = fileAt(path);
+    return file.exists ? file.bytes() : null;
   },
 
   exists: async (path) => fileAt(path).exists,

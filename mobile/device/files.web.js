@@ -26,13 +26,25 @@ function rejectDownload(cause) {
 export const files = {
   keep: async (sourceUri, path) => save(path, await (await fetch(sourceUri)).blob()),
 
-  async download(url, path, { headers, signal, isValid } = {}) {
-    const response = await fetch(url, { headers, signal }).catch(rejectDownload);
+  async fetch(url, { headers, signal, onProgress }) {
+    // What is fetched is stored by the caller, and the browser's cache would rewrite a range.
+    const response = await fetch(url, { headers, signal, cache: 'no-store' }).catch(rejectDownload);
     if (!response.ok) throw downloadError(response.status);
-    const blob = await response.blob().catch(rejectDownload);
-    if (isValid && !isValid(new Uint8Array(await blob.arrayBuffer()))) throw downloadError();
-    await save(path, blob);
-    return blob.size;
+    const watch = new TransformStream({
+      transform(chunk, onward) {
+        onProgress();
+        onward.enqueue(chunk);
+      },
+    });
+    const body = new Response(response.body?.pipeThrough(watch));
+    return new Uint8Array(await body.arrayBuffer().catch(rejectDownload));
+  },
+
+  write: (path, bytes) => save(path, new Blob([bytes])),
+
+  async read(path) {
+    const blob = await get(path, blobs);
+    return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
   },
 
   exists: async (path) =>

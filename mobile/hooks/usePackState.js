@@ -14,7 +14,7 @@ export function usePackState() {
   return {
     ...state,
     tilesState: tilesStateOf(state),
-    percent: progress?.total ? Math.floor((100 * progress.done) / progress.total) : 0,
+    percent: progress?.percent ?? 0,
     hasUpdate: Boolean(installed && offer) && offer.version !== installed.version,
   };
 }

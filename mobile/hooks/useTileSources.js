@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { mapboxTileUrl, PROBE_AGAIN_MS, probeMapbox } from '../api/mapbox';
-import { packDir } from '../offline/pack/tileFiles';
+import { packDir } from '../offline/pack/folders';
 import { pack } from '../stores/map/pack';
 import { api } from '../stores/engine';
 import { useConnection } from './useConnection';

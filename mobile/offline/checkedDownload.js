@@ -1,40 +1,53 @@
 import { codedError } from '../device/errors';
 
-const TIMEOUT_MS = 60 * 1000;
-// A server that is busy or restarting is waited for, like one that is out of reach.
-const PASSING_STATUSES = [429, 502, 503, 504];
+/** With no new byte for this long, a download has stalled. One that moves is never cut. */
+export const STALL_MS = 12_000;
+const BUSY_STATUSES = [429, 502, 503, 504];
+// Our files need no sign-in, so these come from something on the way.
+const GATEKEEPER_STATUSES = [401, 403, 407, 511];
 
 export const hasBytesAt = (bytes, offset, expected) =>
   expected.every((byte, at) => bytes[offset + at] === byte);
 
-function failureCode(error, wasInvalid) {
-  if (error.code === 'storage_full') return error.code;
-  if (PASSING_STATUSES.includes(error.status)) return 'network';
-  return wasInvalid || error.status ? 'bad_answer' : 'network';
+export const badAnswer = () => codedError('bad_answer', 'What arrived is not what was asked for.');
+
+/** The cause of a failed call, as far as a driver can act on it. */
+export function causeOf({ code, status }) {
+  if (!status) return code ?? 'unknown';
+  if (BUSY_STATUSES.includes(status)) return 'server_busy';
+  return GATEKEEPER_STATUSES.includes(status) ? 'bad_answer' : 'server_failed';
 }
 
 /**
- * `files.download` with a time limit. Its error has the `code` 'storage_full', 'network', or
- * 'bad_answer' for a lasting error status or a body that `isValid` refuses.
+ * The bytes at `url`. Its error has the `code` 'storage_full', 'network', 'stalled', 'server_busy',
+ * 'server_failed' or 'bad_answer'.
  */
-export async function downloadChecked(files, url, path, { signal, isValid, headers }) {
+export async function fetchWhileMoving(files, url, { signal, headers }) {
   const attempt = new AbortController();
   const abort = () => attempt.abort();
-  const timer = setTimeout(abort, TIMEOUT_MS);
+  let timer = setTimeout(abort, STALL_MS);
+  function onProgress() {
+    clearTimeout(timer);
+    timer = setTimeout(abort, STALL_MS);
+  }
   signal.addEventListener('abort', abort);
-  let wasInvalid = false;
   try {
-    if (signal.aborted) throw new Error('Stopped');
-    return await files.download(url, path, {
-      headers,
-      signal: attempt.signal,
-      isValid: (bytes) => !(wasInvalid = !isValid(bytes)),
-    });
+    if (signal.aborted) throw codedError('network', 'Stopped');
+    return await files.fetch(url, { headers, signal: attempt.signal, onProgress });
   } catch (cause) {
-    const code = failureCode(cause, wasInvalid);
+    const stop = signal.aborted ? 'network' : 'stalled';
+    const code = attempt.signal.aborted ? stop : causeOf(cause);
     throw codedError(code, `Download failed: ${code}`, { cause });
   } finally {
     clearTimeout(timer);
     signal.removeEventListener('abort', abort);
   }
+}
+
+/** Saves what is at `url` if `isValid` takes it, and gives its size. */
+export async function downloadChecked(files, url, path, { isValid, ...options }) {
+  const bytes = await fetchWhileMoving(files, url, options);
+  if (!isValid(bytes)) throw badAnswer();
+  await files.write(path, bytes);
+  return bytes.length;
 }

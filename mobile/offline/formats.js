@@ -17,6 +17,14 @@ function datePhotosApart(op) {
   return { ...op, createdAt: new Date(Date.parse(op.createdAt) + op.order).toISOString() };
 }
 
+function addPackFiles({ installed, unfinished }) {
+  const { places, firstTile, ...pack } = installed ?? {};
+  return {
+    installed: installed && { ...pack, files: {} },
+    unfinished: unfinished && { ...unfinished, files: {} },
+  };
+}
+
 export const MIGRATIONS = {
   op: [renameLull, datePhotosApart],
   // Its ops are records with a version of their own.
@@ -29,7 +37,7 @@ export const MIGRATIONS = {
   districts: [],
   clock: [],
   // Also covers the street names and the layout of the tiles, which only this record points to.
-  pack: [],
+  pack: [addPackFiles],
 };
 
 export const versionAfter = (migrations) => migrations.length + 1;

@@ -121,7 +121,7 @@ export function createPhotoCache({ api, files, limits = LIMITS }) {
           const held = [...entries.values()].filter(({ name }) => wantedNames.has(name));
           if (signal.aborted || !fits(held, AHEAD_SHARE)) return;
           await fetchPhoto(url, spotId).catch((error) => {
-            if (error.code !== 'bad_answer') throw error;
+            if (!['bad_answer', 'server_failed'].includes(error.code)) throw error;
           });
         }
       }

@@ -121,7 +121,7 @@ test('offline with no pack, the badge says so and leads to Offline data', async 
 test('the download offer neither comes nor goes beneath a toast, which it would move', async () => {
   const offer = () => screen.queryByRole('button', { name: 'Download' });
   const showReminder = () => act(() => showToast('A reminder', { durationMs: 60_000 }));
-  fakeServer.routes['GET /tiles/pack.json'] = () => createTileServer().get('/tiles/pack.json');
+  fakeServer.routes['GET /tiles/pack.json'] = () => createTileServer().manifest();
   await renderApp({ online: false });
   showReminder();
   await setOnline(true);

@@ -64,6 +64,15 @@ export function polygonOfRegion(region) {
     : { type: 'MultiPolygon', coordinates: parts };
 }
 
+/** Sorts rings of whole numbers into lists of an outline and its holes, which wind the other way. */
+export function outlinesWithHoles(rings) {
+  const paths = rings.map((ring) => ring.map(([X, Y]) => ({ X, Y })));
+  const options = { fill: PolyFillType.pftEvenOdd, result: new ClipperLib.PolyTree() };
+  return JS.PolyTreeToExPolygons(clip(ClipType.ctUnion, paths, [], options)).map(
+    ({ outer, holes }) => [outer, ...holes].map((path) => path.map(({ X, Y }) => [X, Y])),
+  );
+}
+
 /** A point well inside the first ring and outside the others, in the rings' own coordinates. */
 export function innerPosition(rings) {
   const { south, west, north, east } = boxOfPositions(rings[0]);

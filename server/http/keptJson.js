@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { keptByVersion } from '../geo/keptByVersion.js';
 
 async function encode(body) {
   const plain = Buffer.from(JSON.stringify(body));
@@ -8,14 +9,9 @@ async function encode(body) {
 
 /** A handler for a large answer, which is read and compressed once for each `readVersion()`. */
 export function answerKeptJson(readVersion, readBody) {
-  let kept;
+  const readEncoded = keptByVersion(readVersion, () => readBody().then(encode));
   return async (req, res) => {
-    const version = await readVersion();
-    if (kept?.version !== version) {
-      kept = { version, encoded: readBody().then(encode) };
-      kept.encoded.catch(() => (kept = undefined));
-    }
-    const { plain, gzipped } = await kept.encoded;
+    const { plain, gzipped } = await readEncoded();
     const takesGzip = req.acceptsEncodings('gzip');
     if (takesGzip) res.set('Content-Encoding', 'gzip');
     res.vary('Accept-Encoding').type('json');

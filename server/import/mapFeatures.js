@@ -3,6 +3,7 @@ import {
   areaKindOf,
   cleanText,
   directionOf,
+  isMetroEntrance,
   isStreet,
   landmarkKindOf,
   lineKindOf,
@@ -10,8 +11,8 @@ import {
 } from './tags.js';
 
 const NAMED_AREAS = { park: 'parkName', wood: 'parkName', water: 'waterName' };
-const WAYS_WITH_GATES = ['driveway', 'street'];
-const WAYS_WITH_ARROWS = ['primary', 'secondary', 'tertiary', 'street'];
+const WAYS_WITH_GATES = ['driveway', 'street', 'tertiary'];
+const WAYS_WITH_ARROWS = [...WAYS_WITH_GATES, 'secondary', 'primary', 'link', 'motorway'];
 
 function addLine(map, kind, { tags, lines, gates }) {
   const name = (isStreet(tags) || kind === 'river') && nameOf(tags);
@@ -35,6 +36,9 @@ export function addMapFeatures(map, element) {
   const landmarkKind = name && landmarkKindOf(tags);
   const position = landmarkKind && positionOf(element);
   if (position) map.addPointName(landmarkKind, name, position);
+  if (element.position && isMetroEntrance(tags)) {
+    map.addMark('entrance', element.position, /^\d{1,2}$/.test(tags.ref) ? tags.ref : '');
+  }
   const house = areaKind === 'building' && cleanText(tags['addr:housenumber']);
   if (house) map.addMark('house', positionOf(element), house);
 }

@@ -1,4 +1,4 @@
-// What OpenStreetMap's tags mean to this map. The kinds are those of tiles/style.js.
+// What OpenStreetMap's tags mean to this map. The kinds are those of rules/mapStyle.js.
 
 const invert = (valuesByKind) =>
   new Map(
@@ -56,6 +56,8 @@ export const nameOf = (tags) => cleanText(tags['name:ru'] ?? tags.name);
 
 export const isGate = (tags) => GATES.includes(tags.barrier);
 
+export const isMetroEntrance = (tags) => tags.railway === 'subway_entrance';
+
 export function areaKindOf(tags) {
   if (isOutOfSight(tags)) return undefined;
   if (isSet(tags.building)) return tags.layer?.startsWith('-') ? undefined : 'building';
@@ -91,4 +93,7 @@ export function landmarkKindOf(tags) {
 export const isStreet = (tags) => ROADS.has(tags.highway) && ROADS.get(tags.highway) !== 'path';
 
 /** 1 along the way, -1 against it, 0 for two-way traffic. */
-export const directionOf = (tags) => (tags.oneway === '-1' ? -1 : Number(tags.oneway === 'yes'));
+export function directionOf({ oneway, junction }) {
+  if (oneway === '-1') return -1;
+  return Number(oneway ? oneway === 'yes' : junction === 'roundabout');
+}

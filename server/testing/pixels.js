@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { TILE_SIZE_PX, xOfLon, yOfLat } from '../../rules/index.js';
-import { COLOURS } from '../tiles/style.js';
+import { COLOURS } from '../../rules/mapStyle.js';
 
 // The PNG encoder drops the lowest bit of each channel.
 const TOLERANCE = 1;

@@ -68,6 +68,9 @@ export const SAMPLE_INPUTS = {
   'POST /moderation/reports/:id/restore': on('report'),
   'GET /reverse': () => ({ query: MOSCOW_CENTRE }),
   'GET /geocode': () => ({ query: { q: 'Тверская 7' } }),
+  'GET /tiles/files/:name': () => ({ params: { name: 'houses' } }),
+  'GET /tiles/detail/:x/:y': () => ({ params: tileAt(MOSCOW_CENTRE, 14) }),
+  'GET /tiles/fingerprints/:page': () => ({ params: { page: 9 } }),
   'GET /tiles/:z/:x/:y.png': () => ({ params: tileAt(MOSCOW_CENTRE, 12) }),
 };
 

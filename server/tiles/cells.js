@@ -2,10 +2,13 @@
 // Its records are `{ kind, parts, text, zoom }`, where only a placed label has a zoom.
 import { clipPolygon, clipPolyline } from 'lineclip';
 import Pbf from 'pbf';
+import { CELL_ZOOM } from '../../rules/detail.js';
 import { cornerTiles, MOSCOW_BOX } from '../../rules/index.js';
 import { boundsOf, overlap, pad, tileBounds, unitsPerTile } from './plane.js';
 
-export const DETAIL_ZOOM = 14;
+export const DETAIL_ZOOM = CELL_ZOOM;
+/** How many points past its cell a shape is kept, which covers the widest stroke. */
+export const SHAPE_MARGIN = 6;
 
 export function cellOf({ z, x, y }) {
   const steps = Math.max(0, z - DETAIL_ZOOM);

@@ -1,6 +1,6 @@
 import { boxesOf, createRoom, firstRowOffset, iconRadius, ROW_HEIGHT } from './labelRoom.js';
 import { measureLine, unitsPerPoint } from './plane.js';
-import { COLOURS, LABELS, labelSize } from './style.js';
+import { COLOURS, LABELS, labelSize } from '../../rules/mapStyle.js';
 import { fontOf, textWidth } from './text.js';
 
 // In points.

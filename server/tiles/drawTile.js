@@ -13,7 +13,7 @@ import {
   isShapeShown,
   labelSize,
   LINES,
-} from './style.js';
+} from '../../rules/mapStyle.js';
 
 // How far outside a tile, in points, a shape or a label can still matter to it.
 const SHAPE_REACH = 20;

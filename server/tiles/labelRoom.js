@@ -1,6 +1,6 @@
 // The room that labels take. A label is `{ kind, text, zoom, parts: [its point or its line] }`.
 import { measureLine, pad, unitsPerPoint } from './plane.js';
-import { LABELS, labelSize } from './style.js';
+import { LABELS, labelSize } from '../../rules/mapStyle.js';
 import { textWidth } from './text.js';
 
 export const ROW_HEIGHT = 1.15;

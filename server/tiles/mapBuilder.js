@@ -1,15 +1,13 @@
 import { TILE_ZOOMS } from '../../rules/index.js';
 import { joinLines, measureRing } from '../geo/lines.js';
 import { innerPosition } from '../geo/polygons.js';
-import { createCellWriter, cutLines, cutRings, DETAIL_ZOOM } from './cells.js';
+import { createCellWriter, cutLines, cutRings, DETAIL_ZOOM, SHAPE_MARGIN } from './cells.js';
 import { placeLabels } from './placeLabels.js';
 import { boundsOf, measureLine, project, simplifyLine, unitsPerPoint } from './plane.js';
-import { AREAS, isShapeShown, LABELS } from './style.js';
+import { AREAS, isShapeShown, LABELS } from '../../rules/mapStyle.js';
 import { abbreviate, wrap } from './text.js';
 
-// In points. A shape's margin covers the widest stroke. The others cover every house number that
-// could show on a tile, and whatever could crowd it out.
-const SHAPE_MARGIN = 6;
+// In points. They cover every house number that could show on a tile, and whatever could crowd it out.
 const MARK_MARGIN = 26;
 const LABEL_MARGIN = 72;
 const TOLERANCE = 0.3;
@@ -25,7 +23,7 @@ const projectAll = (parts) => parts.map((part) => part.map(project));
 const lineWish = (text, line) => ({ text, line, fullLength: measureLine(line).length });
 const rankOf = ({ fullLength, span }) => fullLength ?? span ?? 0;
 
-/** Takes features in `[lon, lat]`, by the kinds of style.js, and gives the cells to draw from. */
+/** Takes features in `[lon, lat]`, by the kinds of rules/mapStyle.js, and gives the cells to draw from. */
 export function createMapBuilder() {
   const writer = createCellWriter();
   const wishes = Object.fromEntries(Object.keys(LABELS).map((kind) => [kind, []]));
@@ -73,7 +71,7 @@ export function createMapBuilder() {
       }
     },
 
-    /** A gate or a house number: too many to place ahead, so each tile sorts out its own. */
+    /** A gate, a metro entrance or a house number: too many to place ahead, so each tile sorts out its own. */
     addMark(kind, position, text) {
       const margin = MARK_MARGIN * unitsPerPoint(DETAIL_ZOOM);
       writer.add({ kind, text, parts: [[project(position)]] }, DETAIL_ZOOM, margin);

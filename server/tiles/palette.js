@@ -2,7 +2,7 @@
 // flat colours and show the seams, and its finer shades of each edge would double the pack.
 import sharp from 'sharp';
 import { TILE_SIZE_PX } from '../../rules/index.js';
-import { COLOURS } from './style.js';
+import { COLOURS } from '../../rules/mapStyle.js';
 
 // Pairs that meet at an edge worth smoothing, and the number of shades between them.
 const BLENDS = [

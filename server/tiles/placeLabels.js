@@ -1,7 +1,7 @@
 // Labels are placed once for the whole map, so that neighbouring tiles draw the same ones.
 import { boxesOf, createRoom } from './labelRoom.js';
 import { distance, measureLine, simplifyLine, unitsPerPoint } from './plane.js';
-import { LABELS, labelSize } from './style.js';
+import { LABELS, labelSize } from '../../rules/mapStyle.js';
 import { textWidth } from './text.js';
 
 // In points.

@@ -1,7 +1,9 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { cornerTiles, MOSCOW_BOX, tileAt, tilesInBox } from '../../rules/index.js';
+import { blockNameOf, cellInBlock, decodeCell } from '../../rules/detail.js';
+import { fingerprintOf } from '../../rules/fingerprint.js';
+import { cornerTiles, MOSCOW_BOX, tileAt, tilesInBox, tilesOfRuns } from '../../rules/index.js';
 import { importInto, NEIGHBOURHOOD } from '../testing/neighbourhood.js';
 import { readTile } from '../testing/pixels.js';
 import { startTestServer } from '../testing/testServer.js';
@@ -16,16 +18,8 @@ const getTile = (tile) =>
   server.guest.get(urlOf(tile)).expect(200).expect('Content-Type', 'image/png');
 const getJson = async (name) => (await server.guest.get(`/tiles/${name}.json`).expect(200)).body;
 const cacheDir = () => path.join(server.services.config.dataDir, 'tiles');
-const tilesOf = ({ zooms }) =>
-  Object.entries(zooms).flatMap(([z, runs]) =>
-    runs.flatMap(([y, first, last]) =>
-      Array.from({ length: last - first + 1 }, (_, index) => ({
-        z: Number(z),
-        x: first + index,
-        y,
-      })),
-    ),
-  );
+const tilesOf = ({ zooms }) => tilesOfRuns(zooms);
+const getBytes = (url) => server.guest.get(url).responseType('blob');
 
 const CENTRE = tileAt(NEIGHBOURHOOD.centre, 15);
 let versionBeforeImport;
@@ -120,6 +114,44 @@ describe('after an import', () => {
     const drawn = await Promise.all(tiles.map(server.services.tiles.tile));
     const bytes = drawn.reduce((sum, { png }) => sum + png.length, 0);
     expect(Math.abs(pack.bytes / bytes - 1)).toBeLessThan(0.25);
+  });
+
+  test('each file of the pack is as listed, and a cell is the same online as in its block', async () => {
+    const { files } = await getJson('pack');
+    for (const [name, { hash, bytes }] of Object.entries(files)) {
+      const { body } = await getBytes(`/tiles/files/${name}?v=${hash}`).expect(
+        'Cache-Control',
+        /immutable/,
+      );
+      expect([body.length, fingerprintOf(body)]).toEqual([bytes, hash]);
+      await getBytes(`/tiles/files/${name}?v=older`).expect(404);
+    }
+    const cell = tileAt(NEIGHBOURHOOD.houses[1], 14);
+    const { body: block } = await getBytes(`/tiles/files/${blockNameOf(cell)}`).expect(200);
+    const { body } = await getBytes(`/tiles/detail/${cell.x}/${cell.y}`).expect(200);
+    expect(body.equals(cellInBlock(block, cell))).toBe(true);
+    expect(decodeCell(body, cell).labels).toContainEqual(
+      expect.objectContaining({ kind: 'house', text: '3' }),
+    );
+    await getBytes('/tiles/detail/1/1').expect(404);
+  });
+
+  test('files and tiles come by range', async () => {
+    const name = blockNameOf(tileAt(NEIGHBOURHOOD.centre, 14));
+    for (const url of [`/tiles/files/${name}`, urlOf(CENTRE)]) {
+      const { body: whole } = await getBytes(url);
+      const get = (range) => getBytes(url).set('Range', `bytes=${range}`);
+      expect((await get('20-49').expect(206)).body).toEqual(whole.subarray(20, 50));
+      expect((await get('20-999999').expect(206)).body).toEqual(whole.subarray(20));
+      expect((await get('999999-').expect(200)).body).toEqual(whole);
+    }
+  });
+
+  test('fingerprints follow the order of the pack', async () => {
+    const tiles = tilesOf(await getJson('pack'));
+    const { body } = await getBytes('/tiles/fingerprints/2').expect(200);
+    expect(body).toHaveLength(4 * (tiles.length - 100));
+    expect(body.readUInt32BE(4).toString(16)).toBe(fingerprintOf((await getTile(tiles[101])).body));
   });
 
   test('the names list streets and metro stations with a point each', async () => {

@@ -1,5 +1,6 @@
 // Runs in a worker thread, so that drawing never holds up other requests.
 import { readBundledDistricts } from '../geo/bundledDistricts.js';
+import { makeDetailCell } from './detailCell.js';
 import { addDistricts } from './districtLayer.js';
 import { drawTile } from './drawTile.js';
 import { createMapBuilder } from './mapBuilder.js';
@@ -22,3 +23,9 @@ export const drawImportedTile = ({ tile, cell }) =>
 export const drawBundledTile = async ({ tile }) =>
   drawTile(tile, (await getBundledMap()).cellFor(tile));
 export const planBundledPack = async () => planPack([], (await getBundledMap()).cellFor);
+export const makeDetailCells = (cells) =>
+  cells.map(({ x, y, data }) => ({
+    x,
+    y,
+    bytes: makeDetailCell({ x, y }, Buffer.from(data, 'base64')),
+  }));

@@ -3,7 +3,7 @@ import { GridLayer } from 'leaflet';
 import { useEffect } from 'react';
 import { useMap } from 'react-leaflet';
 import { files } from '../../device/files';
-import { tilePath } from '../../offline/pack/tileFiles';
+import { tilePath } from '../../offline/pack/folders';
 
 /** Draws the tile, or its part of the closest lower zoom that the pack holds. */
 async function drawTile(canvas, dir, { z, x, y }) {

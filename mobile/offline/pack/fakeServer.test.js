@@ -17,6 +17,6 @@ test("the fake server's pack downloads, and its tile is one that a map accepts",
     url: (url) => http.getUri({ url }),
   };
   const pack = createPack({ api, files, storage, now: () => 1000 });
-  await pack.download({ places: [], onMobileData: false });
+  await pack.download({ onMobileData: false });
   expect(pack.store.getState()).toMatchObject({ error: null, installed: { tileCount: 43 } });
 });

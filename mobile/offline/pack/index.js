@@ -1,32 +1,53 @@
-// The offline map. Each version has a folder of its own, and the stored record moves to it only
-// once every file is there, so the pack in use survives whatever happens to an update.
+// The offline map. An update is written beside the pack in use, and the stored record moves to it
+// only once every file is there, so the pack in use survives whatever happens to an update.
+import { isSameValue } from '@free-parking-map/rules/collections';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { fetchManifest, MAX_PLACES, tilesAroundPlaces, tilesOfManifest } from './manifest';
-import { downloadNames, keepOnlyNames, readNames } from './names';
-import { NO_RECORD, readRecord, removeRecord, writeRecord } from './record';
-import { downloadTiles, keepOnlyPacks, packDir, PACKS_DIR, tilePath } from './tileFiles';
+import { causeOf } from '../checkedDownload';
+import { fetchVersion } from './fetchVersion';
+import {
+  filePath,
+  foldersOf,
+  isWhole,
+  keepOnly,
+  listStored,
+  packDir,
+  PACKS_DIR,
+  totalsByFolder,
+} from './folders';
+import { fetchManifest, isSameMap } from './manifest';
+import { readNames, removeNames } from './names';
+import { createRangeSize } from './rangeSize';
+import { NO_RECORD, readOffer, readRecord, removeRecord, writeOffer, writeRecord } from './record';
+import { createTransfer } from './transfer';
 
-const TILES_PER_REPORT = 10;
+// Format 1 kept these around favourites.
+const DEEP_ZOOMS = [16, 17];
 
-const placeName = ({ lat, lon }) => `${lat},${lon}`;
+/** The named files that can be read. Those of an unfinished download serve where the pack has none. */
+export const storedFiles = ({ installed, unfinished }) => ({
+  ...unfinished?.files,
+  ...installed?.files,
+});
 
 /** `device` is `{ api, files, storage, now }`. */
 export function createPack(device) {
   const { api, files, storage, now } = device;
   /**
-   * `installed` is the whole pack in use and `unfinished` a download that has yet to end; both are
-   * stored. `offer` is what the server has. `revision` rises when the files in use change.
+   * `installed` is the pack in use and `unfinished` a download that has yet to end; both are stored.
+   * `offer` is what the server has, and `folders` the totals of what the last look found on the disk.
+   * `error` is why the download stopped, until bytes arrive again. `revision` rises when tiles change.
    */
   const store = createStore(() => ({
     ...NO_RECORD,
     offer: null,
+    folders: null,
     progress: null,
     error: null,
     revision: 0,
   }));
   const { getState, setState } = store;
-  const filesChanged = () => setState(({ revision }) => ({ revision: revision + 1 }));
+  const rangeSize = createRangeSize();
   const oneAtATime = pLimit(1);
   let stopper = new AbortController();
 
@@ -48,91 +69,106 @@ export function createPack(device) {
   async function refreshOffer(signal) {
     const manifest = await fetchManifest(api, signal);
     const { version, hasStreets, bytes, tileCount } = manifest;
-    setState({ offer: { version, hasStreets, bytes, tileCount } });
+    const offer = { version, hasStreets, bytes, tileCount, files: manifest.files };
+    if (!isSameValue(offer, getState().offer)) {
+      setState({ offer });
+      await writeOffer(storage, offer);
+    }
     return manifest;
   }
 
-  async function fetchVersion(manifest, { places, onMobileData }, signal) {
-    const { version, hasStreets } = manifest;
-    const sizes = await keepOnlyPacks(files, [version, getState().installed?.version]);
-    await saveRecord({ unfinished: { version, onMobileData } });
-    const tiles = [...tilesOfManifest(manifest), ...tilesAroundPlaces(hasStreets ? places : [])];
-    const missing = tiles.filter((tile) => !sizes.has(tilePath(packDir(version), tile)));
-    const held = [...sizes].filter(([path]) => path.startsWith(`${packDir(version)}/`));
-    let done = tiles.length - missing.length;
-    let bytes = held.reduce((sum, [, size]) => sum + size, 0);
-    const report = () =>
-      signal.aborted || setState({ progress: { done, total: tiles.length, bytes } });
-    function onTile(size) {
-      bytes += size;
-      if (++done % TILES_PER_REPORT === 0) report();
-    }
-    report();
-    await downloadTiles(device, { version, tiles: missing, signal, onTile });
-    bytes += await downloadNames(device, version, signal);
-    const tileCount = held.length + missing.length;
-    return {
-      version,
-      hasStreets,
-      tileCount,
-      bytes,
-      firstTile: tiles[0],
-      places: hasStreets ? places.slice(0, MAX_PLACES).map(placeName) : [],
-      downloadedAt: now(),
-    };
+  /** A pack that has lost files is marked, and mended like an unfinished download. */
+  async function inspect() {
+    const stored = await listStored(files);
+    const folders = totalsByFolder(stored);
+    const { installed, unfinished } = getState();
+    setState({ folders });
+    if (!installed || installed.isDamaged || isWhole(installed, stored)) return;
+    // A restored backup may bring the record without the files.
+    const isGone = !foldersOf(installed).some((folder) => folders[folder]);
+    const mending = unfinished ?? { version: installed.version, files: {}, onMobileData: false };
+    setState(
+      isGone
+        ? { installed: null }
+        : { installed: { ...installed, isDamaged: true }, unfinished: mending },
+    );
+    await saveRecord({});
   }
 
-  async function install(options, signal) {
+  async function install(onMobileData, signal) {
+    const whileWanted = (changes) => signal.aborted || setState(changes);
+    const onStall = () => whileWanted({ error: 'stalled' });
+    const saveUnfinished = (version, storedSoFar = {}) =>
+      saveRecord({ unfinished: { version, files: storedSoFar, onMobileData } });
+    const job = {
+      files,
+      signal,
+      fetchRange: createTransfer(device, { rangeSize, signal, onStall }),
+      onArrival: () => getState().error && whileWanted({ error: null }),
+      onProgress: (progress) => whileWanted({ progress }),
+    };
+
+    // Before the first call, so that a download which fails at once is resumed too.
+    const { unfinished, offer } = getState();
+    await saveUnfinished((unfinished ?? offer)?.version, unfinished?.files);
     let manifest = await refreshOffer(signal);
-    let installed;
+    let fetched;
     // An import during the download leaves a mix of two maps, which is not called ready.
-    while (installed?.version !== manifest.version) {
-      installed = await fetchVersion(manifest, options, signal);
+    while (!isSameMap(fetched, manifest)) {
+      const { version, hasStreets, tileCount, files: named } = manifest;
+      if (version !== getState().unfinished.version) await saveUnfinished(version);
+      const bytes = await fetchVersion(manifest, {
+        ...job,
+        installed: getState().installed,
+        onFiles: () => saveUnfinished(version, named),
+      });
+      fetched = { version, hasStreets, tileCount, bytes, files: named, downloadedAt: now() };
       manifest = await refreshOffer(signal);
     }
-    await saveRecord({ installed, unfinished: null });
-    await removeUnused();
+    await saveRecord({ installed: fetched, unfinished: null });
+    await removeNames(storage);
+    for (const zoom of DEEP_ZOOMS) await files.remove(`${packDir(fetched.version)}/${zoom}`);
+    await keepOnly(files, [fetched]);
   }
 
-  async function removeUnused() {
-    const version = getState().installed?.version;
-    await keepOnlyPacks(files, [version]);
-    await keepOnlyNames(storage, version);
+  /** Never rejects: a failure's cause is kept as `error`. */
+  function start(onMobileData) {
+    stopJobs();
+    setState({ progress: { done: 0, total: 0, bytes: 0, percent: 0 } });
+    return enqueue(async (signal) => {
+      const error = await install(onMobileData, signal).then(() => null, causeOf);
+      await inspect().catch(() => {});
+      if (!signal.aborted) setState({ progress: null, error });
+      setState(({ revision }) => ({ revision: revision + 1 }));
+    });
   }
+
+  /** Looks at what is on the disk. A download under way does so when it ends. */
+  const checkFiles = async () => (getState().progress ? undefined : enqueue(inspect));
 
   return {
     store,
+    checkFiles,
+    checkServer: () => refreshOffer(),
 
     async open() {
       stopJobs();
       await jobsEnded();
-      const record = await readRecord(storage);
-      const { version, firstTile } = record.installed ?? {};
-      // A restored backup may bring the record without the files.
-      const isThere = firstTile && (await files.exists(tilePath(packDir(version), firstTile)));
-      setState({
-        ...record,
-        installed: isThere ? record.installed : null,
-        offer: null,
-        error: null,
-      });
+      const [record, offer] = await Promise.all([readRecord(storage), readOffer(storage)]);
+      setState({ ...record, offer, folders: null, error: null });
     },
 
-    checkServer: () => refreshOffer(),
-
-    /** Downloads, resumes or updates. Never rejects: a failure's code is kept as `error`. */
-    download(options) {
+    /** Downloads, resumes, mends or updates, at the driver's word. */
+    download({ onMobileData }) {
       if (getState().progress) return jobsEnded();
-      stopJobs();
-      setState({ error: null, progress: { done: 0, total: 0, bytes: 0 } });
-      return enqueue(async (signal) => {
-        const error = await install(options, signal).then(
-          () => null,
-          ({ code }) => code ?? 'unknown',
-        );
-        if (!signal.aborted) setState({ progress: null, error });
-        filesChanged();
-      });
+      setState({ error: null });
+      return start(onMobileData);
+    },
+
+    /** Takes up an unfinished download. Its `error` stands until bytes arrive. */
+    resume() {
+      const { progress, unfinished } = getState();
+      return progress || !unfinished ? jobsEnded() : start(unfinished.onMobileData);
     },
 
     /** Stops, and keeps what has come for the next download. */
@@ -142,38 +178,9 @@ export function createPack(device) {
       stopJobs();
       return enqueue(async () => {
         // Files go first: on a full disk the record could not be written before.
-        await removeUnused();
+        await keepOnly(files, [getState().installed]);
         await saveRecord({ unfinished: null, error: null });
-      });
-    },
-
-    /** Adds the closer zooms around `allPlaces` to the pack in use, and forgets any other place. */
-    keepCloseTilesAround(allPlaces) {
-      return enqueue(async (signal) => {
-        const { installed } = getState();
-        if (!installed?.hasStreets) return;
-        // Looking for a file blocks a phone's thread, so the record names the places that are done.
-        const places = allPlaces.slice(0, MAX_PLACES);
-        const done = new Set(installed.places);
-        const fresh = places.filter((place) => !done.has(placeName(place)));
-        if (fresh.length === 0 && done.size <= places.length) return;
-        const { version } = installed;
-        const tiles = [];
-        for (const tile of tilesAroundPlaces(fresh)) {
-          if (!(await files.exists(tilePath(packDir(version), tile)))) tiles.push(tile);
-        }
-        const next = { ...installed };
-        function onTile(size) {
-          next.bytes += size;
-          next.tileCount++;
-        }
-        try {
-          await downloadTiles(device, { version, tiles, signal, onTile });
-          next.places = places.map(placeName);
-        } finally {
-          await saveRecord({ installed: next });
-          if (next.tileCount > installed.tileCount) filesChanged();
-        }
+        await inspect();
       });
     },
 
@@ -181,10 +188,20 @@ export function createPack(device) {
       stopJobs();
       return enqueue(async () => {
         await removeRecord(storage);
-        setState({ ...NO_RECORD, error: null });
+        setState({ ...NO_RECORD, folders: {}, error: null });
         await files.remove(PACKS_DIR);
-        await keepOnlyNames(storage);
+        await removeNames(storage);
       });
+    },
+
+    /** The bytes of one of `storedFiles`, or null. */
+    async readFile(name) {
+      const file = storedFiles(getState())[name];
+      if (!file) return null;
+      const bytes = await files.read(filePath(name, file));
+      if (bytes?.length === file.bytes) return bytes;
+      checkFiles().catch(() => {});
+      return null;
     },
 
     readNames: (version) => readNames(storage, version),

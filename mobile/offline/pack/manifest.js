@@ -1,60 +1,29 @@
-import { boxAround, MOSCOW_BOX, tilesInBox } from '@free-parking-map/rules';
-import { codedError } from '../../device/errors';
+import { badAnswer } from '../checkedDownload';
 
-// The whole city is about 5,000 tiles.
+// The whole city is about 3,000 tiles, and its largest file about 3 MB.
 const MAX_TILES = 100_000;
-export const MAX_PLACES = 300;
-// House numbers start at zoom 16.
-const METRES_AROUND_PLACE = { 16: 300, 17: 120 };
+const MAX_FILE_BYTES = 50e6;
 
-export const badAnswer = () => codedError('bad_answer', 'What arrived is not the map.');
-
+const isName = (text) => /^\w[\w.-]{0,63}$/.test(text ?? '');
 const isRow = (row) => Array.isArray(row) && row.length === 3 && row.every(Number.isInteger);
 const rowLength = ([, firstX, lastX]) => Math.max(0, lastX - firstX + 1);
+const isFile = ([name, file]) =>
+  isName(name) && isName(file?.hash) && file.bytes > 0 && file.bytes <= MAX_FILE_BYTES;
 
-/** The server's description of its pack. The version names a folder, so it is checked strictly. */
+/** The server's description of its pack. Its names become folders, so they are checked strictly. */
 export async function fetchManifest(api, signal) {
-  const manifest = await api.get('/tiles/pack.json', { signal });
-  const rows = Object.values(manifest?.zooms ?? {}).flat();
+  const manifest = { files: {}, ...(await api.get('/tiles/pack.json', { signal })) };
+  const rows = Object.values(manifest.zooms ?? {}).flat();
   const count = rows.every(isRow) ? rows.reduce((sum, row) => sum + rowLength(row), 0) : 0;
-  const isSound = /^\w[\w.-]{0,63}$/.test(manifest?.version ?? '') && count === manifest.tileCount;
+  const isSound =
+    isName(manifest.version) &&
+    count === manifest.tileCount &&
+    Object.entries(manifest.files ?? { none: null }).every(isFile);
   if (!isSound || count === 0 || count > MAX_TILES) throw badAnswer();
   return manifest;
 }
 
-/** Overview zooms come first, so that a pack cut short already shows the whole city. */
-export function tilesOfManifest({ zooms }) {
-  return Object.entries(zooms).flatMap(([z, rows]) =>
-    rows.flatMap((row) =>
-      Array.from({ length: rowLength(row) }, (_, step) => ({
-        z: Number(z),
-        x: row[1] + step,
-        y: row[0],
-      })),
-    ),
-  );
-}
-
-export const tileName = ({ z, x, y }) => `${z}/${x}/${y}`;
-
-function boxInMoscow(place, metres) {
-  const { south, west, north, east } = boxAround(place, metres);
-  return {
-    south: Math.max(south, MOSCOW_BOX.south),
-    west: Math.max(west, MOSCOW_BOX.west),
-    north: Math.min(north, MOSCOW_BOX.north),
-    east: Math.min(east, MOSCOW_BOX.east),
-  };
-}
-
-/** The closer zooms around a driver's favourites and own spots, each tile once. */
-export function tilesAroundPlaces(places) {
-  const tiles = places
-    .slice(0, MAX_PLACES)
-    .flatMap((place) =>
-      Object.entries(METRES_AROUND_PLACE).flatMap(([z, metres]) =>
-        tilesInBox(boxInMoscow(place, metres), Number(z)),
-      ),
-    );
-  return [...new Map(tiles.map((tile) => [tileName(tile), tile])).values()];
-}
+/** Whether `pack` holds all that the server offers. */
+export const isSameMap = (pack, offer) =>
+  pack?.version === offer.version &&
+  Object.entries(offer.files).every(([name, { hash }]) => pack.files[name]?.hash === hash);

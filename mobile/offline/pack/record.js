@@ -2,6 +2,7 @@ import { fromRecord, versionOf } from '../formats';
 import { parseOrNull } from '../records';
 
 const KEY = 'pack:record';
+const OFFER_KEY = 'pack:offer';
 
 export const NO_RECORD = { installed: null, unfinished: null };
 
@@ -14,4 +15,14 @@ export async function readRecord(storage) {
 export const writeRecord = (storage, { installed, unfinished }) =>
   storage.set(KEY, JSON.stringify({ format: versionOf('pack'), installed, unfinished }));
 
-export const removeRecord = (storage) => storage.remove([KEY]);
+export const removeRecord = (storage) => storage.remove([KEY, OFFER_KEY]);
+
+/** What the server last offered, so that the online map asks for the right version from the start. */
+export async function readOffer(storage) {
+  const { format, offer } = parseOrNull(await storage.get(OFFER_KEY)) ?? {};
+  return format === versionOf('pack') ? offer : null;
+}
+
+/** Never rejects: the server can be asked again. */
+export const writeOffer = (storage, offer) =>
+  storage.set(OFFER_KEY, JSON.stringify({ format: versionOf('pack'), offer })).catch(() => {});

@@ -1,8 +1,13 @@
 // What the pack and the photo cache do by themselves as the connection and the spots change.
 import pLimit from 'p-limit';
 
-/** The spots that get closer zooms and their photos ahead: favourites and the driver's own. */
-export function readKeptSpots(engine) {
+// After each failure in a row; the last repeats.
+const RETRY_DELAYS_MS = [3000, 5000, 10_000, 30_000, 60_000];
+// Thousands of files are looked at, which can wait until the map is on the screen.
+const CHECK_FILES_AFTER_MS = 3000;
+
+/** The spots that get their photos ahead: favourites and the driver's own. */
+function readKeptSpots(engine) {
   const { favoriteIds, mySpotIds } = engine.store.getState();
   return engine.readPhotoLists([...new Set([...favoriteIds, ...mySpotIds])]);
 }
@@ -19,17 +24,31 @@ function coalesced(task) {
 export function keepUpToDate({ engine, pack, photoCache }) {
   const device = engine.store.getState;
 
+  let retryTimer;
+  let failures = 0;
+
   const followConnection = coalesced(async () => {
-    const places = await readKeptSpots(engine);
     const { online, onWifi } = device();
     const { unfinished, progress, error } = pack.store.getState();
     const mayDownload = onWifi || unfinished?.onMobileData;
-    if (!online) return;
     if (unfinished && progress && !mayDownload) pack.pause();
-    if (unfinished && mayDownload && error !== 'storage_full') {
-      pack.download({ places, onMobileData: unfinished.onMobileData });
-    } else await pack.checkServer();
+    if (!online) return;
+    if (unfinished && mayDownload && error !== 'storage_full') pack.resume();
+    else await pack.checkServer();
   });
+
+  // A sign-in page or a failing server can stop a download with the app never counting as offline.
+  function followPack({ progress, error, installed }, before) {
+    if (!error) failures = 0;
+    if (installed?.isDamaged && !before.installed?.isDamaged) followConnection();
+    if (progress || !before.progress) return;
+    if (!error) return fetchAhead();
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(
+      followConnection,
+      RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1),
+    );
+  }
 
   const dropWithdrawn = coalesced(async () => {
     // Before a whole sync, a spot that is missing may only be yet to come.
@@ -43,36 +62,27 @@ export function keepUpToDate({ engine, pack, photoCache }) {
     const { online, onWifi } = device();
     const { installed } = pack.store.getState();
     // On mobile data, only for a driver who has asked for offline data.
-    if (!online || !(onWifi || installed)) return;
-    await Promise.all([
-      photoCache.fetchAhead(),
-      pack.keepCloseTilesAround(await readKeptSpots(engine)),
-    ]);
+    if (online && (onWifi || installed)) await photoCache.fetchAhead();
   });
 
   // Each of these would tell the next user of the phone what the last one kept.
   const forgetAccount = coalesced(() =>
-    Promise.all([
-      photoCache.dropUnattached(),
-      engine.forgetPhotoLists(),
-      pack.keepCloseTilesAround([]),
-    ]),
+    Promise.all([photoCache.dropUnattached(), engine.forgetPhotoLists()]),
   );
+  const checkTimer = setTimeout(() => pack.checkFiles().catch(() => {}), CHECK_FILES_AFTER_MS);
   const stops = [
     engine.store.subscribe((state, before) => {
       const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
       const { accountId } = before.session;
       if (accountId && accountId !== state.session.accountId) forgetAccount();
-      // A short outage can stop a download without the app ever counting as offline.
-      const isRetryDue = changed('now') && pack.store.getState().error === 'network';
-      if (changed('online', 'onWifi') || isRetryDue) followConnection();
+      // New districts are the sign of a new import.
+      if (changed('online', 'onWifi', 'districts')) followConnection();
       if (changed('online', 'onWifi', 'syncing', 'spotsVersion', 'favoriteIds', 'mySpotIds')) {
         dropWithdrawn();
       }
     }),
-    pack.store.subscribe(({ progress, error }, before) => {
-      if (before.progress && !progress && !error) fetchAhead();
-    }),
+    pack.store.subscribe(followPack),
+    () => [retryTimer, checkTimer].forEach((timer) => clearTimeout(timer)),
   ];
   followConnection();
   dropWithdrawn();

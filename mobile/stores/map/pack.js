@@ -2,7 +2,8 @@ import { keepAppShell } from '../../device/appShell';
 import { files } from '../../device/files';
 import { storage } from '../../device/storage';
 import { createPack } from '../../offline/pack';
-import { keepUpToDate, readKeptSpots } from '../../offline/pack/upkeep';
+import { bytesLeft } from '../../offline/pack/folders';
+import { keepUpToDate } from '../../offline/pack/upkeep';
 import { createPhotoCache } from '../../offline/photoCache';
 import { formatBytes } from '../../utils/wording/format';
 import { i18n } from '../../utils/wording/i18n';
@@ -24,7 +25,7 @@ export async function startPack() {
   stopUpkeep = keepUpToDate({ engine, pack, photoCache });
 }
 
-function agreeToMobileData({ bytes }) {
+function agreeToMobileData(bytes) {
   return confirm({
     title: i18n.t('map.data.notWifiTitle'),
     message: i18n.t('map.data.notWifiMessage', { size: formatBytes(bytes) }),
@@ -35,14 +36,16 @@ function agreeToMobileData({ bytes }) {
 /** "Download / Update": the spots, the map, and the photos of favourites and own spots. */
 export async function downloadOfflineData() {
   syncNow();
-  const offer = await pack.checkServer();
-  const isCurrent = pack.store.getState().installed?.version === offer.version;
+  const [offer] = await Promise.all([pack.checkServer(), pack.checkFiles()]);
+  const bytes = bytesLeft(offer, pack.store.getState().folders ?? {});
   const onMobileData = !engine.store.getState().onWifi;
-  if (onMobileData && !isCurrent && !(await agreeToMobileData(offer))) return;
+  if (onMobileData && bytes > 0 && !(await agreeToMobileData(bytes))) return;
   useMapStore.setState({ packOffered: true });
-  pack.download({ places: await readKeptSpots(engine), onMobileData });
+  pack.download({ onMobileData });
 }
 
 export async function clearOfflineData() {
   await Promise.all([pack.clear(), photoCache.clear(), clearSpotCopy()]);
+  // A map with no pins is of no use to a driver who has a signal.
+  if (engine.store.getState().online) syncNow();
 }

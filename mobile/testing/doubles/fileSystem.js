@@ -93,8 +93,8 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
-  static async downloadFileAsync(url, target, { headers, signal } = {}) {
-    const { status, bytes, cutOff } = await fileSystem.serve(url, { headers, signal });
+  static async downloadFileAsync(url, target, { headers, signal, onProgress } = {}) {
+    const { status, bytes, cutOff } = await fileSystem.serve(url, { headers, signal, onProgress });
     if (signal?.aborted) throw Object.assign(new Error('Aborted'), { name: 'AbortError' });
     if (status >= 300) {
       throw new Error(`response has status${Platform.OS === 'android' ? ':' : ''} ${status}`);
@@ -119,6 +119,11 @@ export class File extends Entry {
   async bytes() {
     if (!this.exists) throw new Error('No such file');
     return fileSystem.files.get(this.uri);
+  }
+  write(bytes) {
+    if (!this.parentDirectory.exists) throw new Error('No such directory');
+    if (fileSystem.isFull) throw new Error('No space left on device');
+    fileSystem.files.set(this.uri, Uint8Array.from(bytes));
   }
   async move(target, { overwrite } = {}) {
     if (!this.exists || !target.parentDirectory.exists) throw new Error('No such file');

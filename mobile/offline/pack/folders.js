@@ -1,0 +1,63 @@
+// Where the pack lies. Tiles are kept by version, and other files by their contents, so an update
+// writes beside the pack in use and shares with it the files that have not changed.
+export const PACKS_DIR = 'tiles';
+
+export const packDir = (version) => `${PACKS_DIR}/${version}`;
+export const tileName = ({ z, x, y }) => `${z}/${x}/${y}`;
+
+/** The layout that react-native-maps reads: no extension and no index. */
+export const tilePath = (dir, tile) => `${dir}/${tileName(tile)}`;
+
+/** A file is in its folder as `whole`, or while it arrives as pieces named by their offsets. */
+export const fileDir = (name, { hash }) => `${PACKS_DIR}/${name}.${hash}`;
+export const filePath = (name, file) => `${fileDir(name, file)}/whole`;
+
+/** The size of each stored file, by its path. An empty one, as a power cut leaves, counts as none. */
+export async function listStored(files) {
+  const stored = await files.list(PACKS_DIR);
+  return new Map(stored.filter(({ bytes }) => bytes > 0).map(({ path, bytes }) => [path, bytes]));
+}
+
+/** `{ count, bytes }` for each folder. */
+export function totalsByFolder(stored) {
+  const totals = {};
+  for (const [path, bytes] of stored) {
+    const total = (totals[path.split('/', 2).join('/')] ??= { count: 0, bytes: 0 });
+    total.count++;
+    total.bytes += bytes;
+  }
+  return totals;
+}
+
+export const foldersOf = ({ version, files }) => [
+  packDir(version),
+  ...Object.entries(files).map(([name, file]) => fileDir(name, file)),
+];
+
+/** Removes every folder but those of `packs`. Gives what `listStored` found before. */
+export async function keepOnly(files, packs) {
+  const kept = packs.filter(Boolean).flatMap(foldersOf);
+  const stored = await listStored(files);
+  for (const folder of Object.keys(totalsByFolder(stored))) {
+    if (!kept.includes(folder)) await files.remove(folder);
+  }
+  return stored;
+}
+
+/** Whether everything that the record of a pack names is there. */
+export function isWhole({ version, tileCount, files }, stored) {
+  return (
+    totalsByFolder(stored)[packDir(version)]?.count >= tileCount &&
+    Object.entries(files).every(([name, file]) => stored.get(filePath(name, file)) === file.bytes)
+  );
+}
+
+/** About how much of `offer` has yet to come, given the totals of the folders. */
+export function bytesLeft({ version, tileCount, bytes, files }, totals) {
+  const tileShare = Math.max(0, 1 - (totals[packDir(version)]?.count ?? 0) / tileCount);
+  return Object.entries(files).reduce(
+    (sum, [name, file]) =>
+      sum + Math.max(0, file.bytes - (totals[fileDir(name, file)]?.bytes ?? 0)),
+    Math.round(bytes * tileShare),
+  );
+}
