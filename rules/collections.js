@@ -19,3 +19,10 @@ export function isSameValue(one, other) {
   if (!one || !other || typeof one !== 'object' || typeof other !== 'object') return one === other;
   return Object.keys({ ...one, ...other }).every((key) => isSameValue(one[key], other[key]));
 }
+
+/** The first item with each key, in their order. */
+export function firstOfEach(items, keyOf) {
+  const firsts = new Map();
+  for (const item of items) remember(firsts, keyOf(item), () => item);
+  return [...firsts.values()];
+}

@@ -1,4 +1,8 @@
-import { isInBox } from './geo.js';
+import { distanceMetres, isInBox } from './geo.js';
+import { MOSCOW_CENTRE } from './limits.js';
+
+// A part that is this much smaller than the largest is an outlying plot.
+const LEAST_SHARE = 0.2;
 
 /** A GeoJSON Polygon or MultiPolygon as a list of parts, each an outer ring and its holes. */
 export function polygonParts({ type, coordinates }) {
@@ -17,8 +21,19 @@ export function boxOfPositions(positions) {
   return box;
 }
 
+/**
+ * The box around the part that people mean by a district's name: of its larger parts, the nearest
+ * to the centre. Kuntsevo's largest is a stud farm 30 km out.
+ */
 export function districtBox(district) {
-  return boxOfPositions(polygonParts(district.polygon).flatMap(([outer]) => outer));
+  const boxes = polygonParts(district.polygon).map(([outer]) => boxOfPositions(outer));
+  const sizeOf = ({ south, west, north, east }) => (north - south) * (east - west);
+  const metresOut = ({ south, west, north, east }) =>
+    distanceMetres({ lat: (south + north) / 2, lon: (west + east) / 2 }, MOSCOW_CENTRE);
+  const least = Math.max(...boxes.map(sizeOf)) * LEAST_SHARE;
+  return boxes
+    .filter((box) => sizeOf(box) >= least)
+    .sort((one, other) => metresOut(one) - metresOut(other))[0];
 }
 
 /** By the even-odd rule, under which a point on a shared border belongs to one side only. */

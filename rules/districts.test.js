@@ -29,8 +29,14 @@ test.each([
   expect(createDistrictLocator([withExclave, enclave])({ lat, lon })).toBe(id);
 });
 
-test("a district's box holds all its parts", () => {
-  expect(districtBox(withExclave)).toEqual({ south: 0, west: 0, north: 9, east: 22 });
+test("a district's box is that of its main part, which need not be the largest", () => {
+  const [farm, town, plot] = [
+    square(37, 55.7, 0.1),
+    square(37.4, 55.7, 0.07),
+    square(37.55, 55.7, 0.01),
+  ];
+  const polygon = { type: 'MultiPolygon', coordinates: [[farm], [town], [plot]] };
+  expect(districtBox({ polygon })).toMatchObject({ south: 55.7, west: 37.4 });
 });
 
 test('a point on a shared border is on exactly one side', () => {

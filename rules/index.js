@@ -1,7 +1,10 @@
-export * from './addressAreas.js';
-export * from './addressIndex.js';
-export * from './addressSpots.js';
-export { foldText } from './addressText.js';
+export * from './address/areas.js';
+export * from './address/file.js';
+export * from './address/kinds.js';
+export * from './address/reverse.js';
+export * from './address/search.js';
+export * from './address/spots.js';
+export { foldText } from './address/text.js';
 export * from './accounts.js';
 export * from './calendar.js';
 export * from './checks.js';

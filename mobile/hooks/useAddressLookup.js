@@ -1,36 +1,44 @@
-import { isInMoscow, isSamePoint } from '@free-parking-map/rules';
+import { findAddressAt, isInMoscow, isSamePoint } from '@free-parking-map/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 import { api } from '../stores/engine';
 import { hasNewPosition } from '../utils/spotForm/spotDraft';
 import { useConnection } from './useConnection';
+import { readSavedHouses, useHousesHash } from './useSavedHouses';
 
 const PAUSE_MS = 250;
 
+/** The pack comes first, since it gives the server's answer with no wait for a weak signal. */
+async function lookUp(position, hash, signal) {
+  const file = hash && (await readSavedHouses(hash).catch(() => null));
+  if (file) return findAddressAt(file, position);
+  return (await api.get('/reverse', { params: position, signal })).address;
+}
+
 // An answer carries its own position, so a slow one can never pass for a newer pin's.
-const lookupQuery = (position) => ({
-  queryKey: ['reverse', position.lat, position.lon],
+const lookupQuery = (position, hash) => ({
+  queryKey: ['reverse', position.lat, position.lon, hash],
   staleTime: 60 * 1000,
-  async queryFn({ signal }) {
-    const { address } = await api.get('/reverse', { params: position, signal });
-    return { ...position, address };
-  },
+  queryFn: async ({ signal }) => ({ ...position, address: await lookUp(position, hash, signal) }),
 });
 
 /**
  * Keeps `draft.lookup` in step with the pin. `status` is 'idle', 'looking', 'answered' or
- * 'offline'; `finish()` resolves once the pin's lookup has ended, one way or another.
+ * 'offline', when there is neither a server nor a pack with houses; `finish()` resolves once the
+ * pin's lookup has ended, one way or another.
  */
 export function useAddressLookup(draft, editor, { enabled }) {
   const queryClient = useQueryClient();
   const { online } = useConnection();
+  const hash = useHousesHash();
+  const canAsk = Boolean(hash) || online !== false;
   const [paused] = useDebounce(draft.position, PAUSE_MS);
   const isWanted = (current) => enabled && hasNewPosition(current) && isInMoscow(current.position);
   const isAtRest = isSamePoint(paused, draft.position);
   const { data, isError } = useQuery({
-    ...lookupQuery(draft.position),
-    enabled: isWanted(draft) && isAtRest && online !== false,
+    ...lookupQuery(draft.position, hash),
+    enabled: isWanted(draft) && isAtRest && canAsk,
   });
 
   useEffect(() => {
@@ -39,15 +47,17 @@ export function useAddressLookup(draft, editor, { enabled }) {
 
   async function finish() {
     const current = editor.read();
-    if (!isWanted(current) || online === false || current.typedAddress !== null) return;
-    const lookup = await queryClient.fetchQuery(lookupQuery(current.position)).catch(() => null);
+    if (!isWanted(current) || !canAsk || current.typedAddress !== null) return;
+    const lookup = await queryClient
+      .fetchQuery(lookupQuery(current.position, hash))
+      .catch(() => null);
     if (lookup && isSamePoint(lookup, editor.read().position)) editor.adjust({ lookup });
   }
 
   function findStatus() {
     if (!isWanted(draft)) return 'idle';
     if (data) return 'answered';
-    return isError || online === false ? 'offline' : 'looking';
+    return isError || !canAsk ? 'offline' : 'looking';
   }
   return { status: findStatus(), finish };
 }

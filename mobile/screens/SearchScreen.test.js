@@ -5,7 +5,13 @@ import { openTab, press } from '../testing/forms';
 import { addSpot, fakeServer, navigate, renderApp, setOnline, sync } from '../testing/renderApp';
 import { MAP_ZOOMS } from '../utils/map/mapView';
 
-const HOUSE = { address: 'улица Усачёва, 9', lat: 55.7283, lon: 37.5724, match: 'nearest' };
+const HOUSE = {
+  address: 'улица Усачёва, 9',
+  lat: 55.7283,
+  lon: 37.5724,
+  match: 'nearest',
+  missingHouse: '11',
+};
 const MARKUP = `<b>Лесная</b> &amp; '); DROP TABLE spots; -- {{count}} $t(common.back)`;
 
 const type = (text) => fireEvent.changeText(screen.getByPlaceholderText(/Street|District/), text);
@@ -49,7 +55,7 @@ test('only the finished text is sent, and its result says what it is and opens t
   await openSearch();
   for (const text of ['ус', 'усач', 'усачева 11 ']) type(text);
 
-  await press(/Nearest number/);
+  await press(/Nearest number: No. 11 not found/);
 
   expect(asked).toEqual(['усачева 11']);
   await waitFor(() => expect(mapView().zoom).toBeCloseTo(MAP_ZOOMS.street, 0));

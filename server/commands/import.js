@@ -18,6 +18,7 @@ function describe(summary) {
     `Addresses:        ${count(summary.addresses)}`,
     `Streets:          ${count(summary.streets)}`,
     `Metro stations:   ${count(summary.metroStations)}`,
+    `Named places:     ${count(summary.namedPlaces)}`,
     `Map features:     ${count(summary.features)}`,
     `Districts:        ${districts}`,
     `Spots reassigned: ${count(summary.reassignedSpots)}`,

@@ -54,11 +54,18 @@ describe('GET /reverse', () => {
     expect((await reverse({ lat: 55.9, lon: 37.3 })).address).toBe('Восточная улица, 7');
   });
 
-  test('reaches 150 m and no further, naming a town outside Moscow', async () => {
+  test('reaches a house at 150 m and its street at 500 m, naming a town outside Moscow', async () => {
     const at = async (metres) =>
       (await reverse({ ...lone, lat: lone.lat + metres * METRE })).address;
     expect(await at(149)).toBe('Видное, Лесная улица, 7');
-    expect(await at(151)).toBeNull();
+    expect(await at(151)).toBe('Видное, Лесная улица');
+    expect(await at(502)).toBeNull();
+  });
+
+  test('away from houses, gives the street that the point is on, or the park that it is in', async () => {
+    expect((await reverse({ lat: 55.7521, lon: 37.6275 })).address).toBe('Кленовая улица');
+    expect((await reverse({ lat: 55.7578, lon: 37.6201 })).address).toBe('Берёзовый переулок');
+    expect((await reverse({ lat: 55.7484, lon: 37.6165 })).address).toBe('Кленовый сад');
   });
 
   test('takes decimal commas, and knows nothing far away', async () => {

@@ -1,20 +1,8 @@
-import { createDistrictLocator, distanceMetres } from '../../rules/index.js';
+import { createDistrictLocator } from '../../rules/index.js';
 import { readBundledDistricts, sortByName } from './bundledDistricts.js';
-import {
-  findNearestAddresses,
-  holdDistricts,
-  readImportedDistricts,
-  readImportVersion,
-} from './queries.js';
+import { holdDistricts, readImportedDistricts, readImportVersion } from './queries.js';
 
 export { geoRoutes } from './routes.js';
-
-const REVERSE_METRES = 150;
-
-function writeAddress({ street, house, town, districtId }) {
-  const isTownNeeded = town && !districtId && town !== street && town !== 'Москва';
-  return `${isTownNeeded ? `${town}, ` : ''}${street}, ${house}`;
-}
 
 export async function createGeo({ db }) {
   const bundled = await readBundledDistricts();
@@ -48,15 +36,6 @@ export async function createGeo({ db }) {
     async districtIdAt(point, tx) {
       await holdDistricts(tx);
       return (await currentDistricts(tx)).locate(point);
-    },
-
-    async reverse(point) {
-      const [nearest] = (await findNearestAddresses(db, point))
-        .map((address) => ({ ...address, metres: distanceMetres(point, address) }))
-        .filter(({ metres }) => metres <= REVERSE_METRES)
-        .sort((one, other) => one.metres - other.metres || one.id - other.id);
-      const { locate } = await currentDistricts();
-      return { address: nearest ? writeAddress(nearest) : null, districtId: locate(point) };
     },
   };
 }

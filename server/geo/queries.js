@@ -17,12 +17,3 @@ export async function readImportedDistricts(db) {
 export async function holdDistricts(tx) {
   await tx.query('SELECT FROM spots WHERE false FOR SHARE');
 }
-
-/** The index only nearly measures metres, so the caller picks among a few. */
-export function findNearestAddresses(db, { lat, lon }) {
-  return db.query(
-    `SELECT id, street, house, lat, lon, town, district_id AS "districtId" FROM addresses
-     ORDER BY point(lon * 0.565, lat) <-> point($2::float8 * 0.565, $1::float8) LIMIT 6`,
-    [lat, lon],
-  );
-}

@@ -1,12 +1,21 @@
-import { distanceMetres, isInMoscow, isInRings } from '../../rules/index.js';
+import {
+  distanceMetres,
+  isInBox,
+  isInMoscow,
+  isInRings,
+  NUMBERED_THROUGH,
+} from '../../rules/index.js';
 import { measureRing, pointOf } from '../geo/lines.js';
 import { innerPosition } from '../geo/polygons.js';
 import { cleanText } from './tags.js';
 
 // Shops and entrances repeat their building's address. Further apart, it is another house.
 const SAME_HOUSE_METRES = 100;
-// Its houses are numbered across the whole town, without streets.
-const NUMBERED_THROUGH = 'Зеленоград';
+const ZELENOGRAD_BOX = { south: 55.94, west: 37.12, north: 56.03, east: 37.28 };
+
+/** In Zelenograd "к1144" is a whole address, and is often mapped with nothing beside it. */
+const isNumberedThrough = (house, town, point) =>
+  town === NUMBERED_THROUGH || (/^к\D*\d{3}/i.test(house) && isInBox(point, ZELENOGRAD_BOX));
 
 /** Where a node or an area is. The centre of a bent building lies in its yard, so is not used. */
 export function positionOf({ position, rings }) {
@@ -51,7 +60,7 @@ export function createAddressBook() {
         const house = cleanText(tags[`${prefix}:housenumber`]);
         const street =
           cleanText(tags[`${prefix}:street`] ?? tags[`${prefix}:place`]) ??
-          (town === NUMBERED_THROUGH ? town : undefined);
+          (isNumberedThrough(house, town, { lat, lon }) ? NUMBERED_THROUGH : undefined);
         if (house && street) add({ street, house, lat, lon, town, isBuilding, districtId: null });
       }
     },

@@ -9,6 +9,7 @@ const FULL_BLOCK = 8000;
 export function createCutCheck(pbf) {
   const counts = { node: 0, way: 0, relation: 0 };
   const looseWays = new Set();
+  let placedWays = 0;
   let hasBareNodes = false;
   let endsInFullRelations = false;
 
@@ -24,13 +25,23 @@ export function createCutCheck(pbf) {
       endsInFullRelations = counts.relation - relationsBefore === FULL_BLOCK;
     },
 
+    /** `positions` has a gap for each node that the file lacks, or that lies far from Moscow. */
+    noteWay(way, positions) {
+      if (way.positions || positions.every(Boolean)) placedWays++;
+    },
+
     /**
-     * Refuses a file that ends before its ways. Gives any other sign of a cut, in words.
+     * Refuses a file that lacks its ways or their nodes. Gives any other sign of a cut, in words.
      * `looseNodes` counts the nodes with no tags that no way uses.
      */
     finish(looseNodes) {
       if (hasBareNodes && counts.way === 0) {
         throw pbf.refuse('is cut off: it has nodes but no ways. Download it again');
+      }
+      if (!hasBareNodes && placedWays < counts.way / 2) {
+        throw pbf.refuse(
+          'has ways without their nodes, as `osmium tags-filter -R` leaves them. Filter it without -R',
+        );
       }
       const loose = looseNodes + looseWays.size;
       if (counts.relation === 0 && loose > 0) {

@@ -56,6 +56,59 @@ test('a repeated import changes nothing, whatever the order and compression of t
   expect(await everything()).toEqual(first);
 });
 
+/** The neighbourhood without its untagged nodes, whose positions may be put on the ways. */
+function withoutBareNodes({ isLocated }) {
+  const [nodes, ways, relations] = createNeighbourhood().blocks();
+  const located = (way) => ({
+    ...way,
+    nodes: way.refs.map((ref) => nodes.find(({ id }) => id === ref)),
+  });
+  const blocks = [
+    nodes.filter(({ tags }) => tags),
+    isLocated ? ways.map(located) : ways,
+    relations,
+  ];
+  const header = headerBlock(undefined, isLocated ? ['LocationsOnWays'] : []);
+  return Buffer.concat([header, ...blocks.map((block) => dataBlock(block))]);
+}
+
+test('a file with locations on its ways gives the same as a plain one', async () => {
+  await load();
+  const plain = await everything();
+  await importInto(server.services, withoutBareNodes({ isLocated: true }), {});
+  expect(await everything()).toEqual(plain);
+});
+
+test('named places are found by each of their names, and houses with no street by their town', async () => {
+  const extract = createNeighbourhood();
+  const places = [
+    ['mall', 'Ивушка', { shop: 'mall' }],
+    ['mall', 'ТЦ Осина', { building: 'retail' }],
+    ['station', 'Липовый вокзал', { railway: 'station' }],
+    ['hospital', 'Вязовская больница', { amenity: 'hospital' }],
+    ['theatre', 'Театр теней', { amenity: 'theatre', short_name: 'Тенёк' }],
+    ['stadium', 'Ясень', { leisure: 'stadium' }],
+  ];
+  places.forEach(([, name, tags], at) =>
+    extract.way(outline(55.758, 37.602 + at / 1000), { name, ...tags }),
+  );
+  extract.node([37.2, 55.98], { 'addr:housenumber': 'к1144' });
+  const inEstate = {
+    'addr:city': 'Троицк',
+    'addr:place': 'микрорайон В',
+    'addr:housenumber': '50',
+  };
+  extract.node([37.3, 55.49], inEstate);
+  await load(extract.toBuffer());
+
+  const first = async (q) => (await get(`/geocode?q=${encodeURIComponent(q)}`)).results[0];
+  for (const [match, address] of [...places, ['theatre', 'Тенёк'], ['park', 'Кленовый сад']]) {
+    expect(await first(address)).toMatchObject({ address, match });
+  }
+  expect(await first('корпус 1144')).toMatchObject({ match: 'house', lat: 55.98 });
+  expect(await first('г. Троицк, мкр. В, д. 50')).toMatchObject({ match: 'house', lat: 55.49 });
+});
+
 test('addresses are read in each way that they are mapped, once for each house', async () => {
   const extract = createExtract();
   extract.node([37.5001, 55.7001], { shop: 'bakery', ...address('Главная улица', '1') });
@@ -142,7 +195,7 @@ test.each([
   [{ relationCount: 0, looseCount: 60 }, 18],
 ])('a whole file is not taken for a cut one: %j', async (contents, addresses) => {
   const bytes = Buffer.concat(sortedBlocks(contents));
-  await server.db.query('TRUNCATE addresses, places');
+  await server.db.query('TRUNCATE addresses, places, geo_import');
   expect(await loadGuarded(bytes)).toMatchObject({ addresses });
   expect(await loadGuarded(bytes)).toMatchObject({ addresses });
 });
@@ -165,6 +218,14 @@ test('a whole file that would lose most of what is stored needs the flag', async
   const smaller = createNeighbourhood().toBuffer();
   await expect(loadGuarded(smaller)).rejects.toThrow(/only 5 addresses where 20 .*--allow-loss/);
   expect(await load(smaller)).toMatchObject({ addresses: 5 });
+});
+
+test('a file with the houses but none of the map needs the flag too', async () => {
+  await load();
+  const extract = createExtract();
+  for (const { street, house, lat, lon } of NEIGHBOURHOOD.houses)
+    extract.node([lon, lat], address(street, house));
+  await expect(loadGuarded(extract.toBuffer())).rejects.toThrow(/only 0 map features where \d+/);
 });
 
 describe('a failed import changes nothing', () => {
@@ -193,6 +254,10 @@ describe('a failed import changes nothing', () => {
     ['is cut off', whole.subarray(0, -1)],
     ['is cut off', whole.subarray(0, headerBlock().length + 2)],
     ['nodes but no ways', withHeader(dataBlock(nodes))],
+    [
+      'ways without their nodes, as `osmium tags-filter -R`',
+      withoutBareNodes({ isLocated: false }),
+    ],
     ['is damaged', Buffer.from(whole).fill(7, whole.length - 40, whole.length - 20)],
     ['is damaged', Buffer.concat([whole, Buffer.from('trailing text')])],
     ['zstd compression', withHeader(dataBlock(nodes, 'zstd_data'))],

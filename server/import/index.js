@@ -30,7 +30,11 @@ async function prepare(pbf, { currentDistricts, stored }, progress) {
 
   const places = placeList.rowsWith(addresses);
   const countPlaces = (kind) => places.filter((place) => place.kind === kind).length;
-  const found = { addresses: addresses.length, streets: countPlaces('street') };
+  const found = {
+    addresses: addresses.length,
+    streets: countPlaces('street'),
+    features: featureCount,
+  };
   if (stored) refuseLosses(pbf, { stored, found, cutSign });
 
   const locate = createDistrictLocator(districts);
@@ -50,6 +54,7 @@ async function prepare(pbf, { currentDistricts, stored }, progress) {
       addresses,
       places,
       cells,
+      featureCount,
       pack,
       districts: importedCount > 0 ? districts : undefined,
     },
@@ -57,7 +62,7 @@ async function prepare(pbf, { currentDistricts, stored }, progress) {
       ...found,
       cutSign,
       metroStations: countPlaces('metro'),
-      features: featureCount,
+      namedPlaces: places.length - found.streets - countPlaces('metro'),
       importedDistricts: importedCount,
       keptDistricts: districts.length - importedCount,
       packTiles: pack.tileCount,

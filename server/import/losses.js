@@ -1,7 +1,7 @@
 const MOST = 0.5;
 // The city does not shrink this much between two extracts.
 const TOO_MUCH_FOR_A_DAY = 0.01;
-const NAMES = { addresses: 'addresses', streets: 'streets' };
+const NAMES = { addresses: 'addresses', streets: 'streets', features: 'map features' };
 
 const count = (number) => number.toLocaleString('en');
 

@@ -2,14 +2,15 @@ import { open } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
 import { parse } from 'osm-pbf-parser-node';
 import { Blob, BlobHeader } from 'osm-pbf-parser-node/proto/fileformat.js';
-import { HeaderBlock } from 'osm-pbf-parser-node/proto/osmformat.js';
+import { HeaderBlock, PrimitiveBlock } from 'osm-pbf-parser-node/proto/osmformat.js';
 import Pbf from 'pbf';
 import { SetupError } from '../config.js';
 
 // The format's own limits.
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
-const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
+const WAY_POSITIONS = 'LocationsOnWays';
+const KNOWN_FEATURES = ['OsmSchema-V0.6', 'DenseNodes', WAY_POSITIONS];
 
 const OPEN_PROBLEMS = { ENOENT: 'does not exist', EACCES: 'may not be read by this user' };
 const OTHER_FORMATS = [
@@ -27,6 +28,25 @@ function unpack(bytes) {
     `uses ${blob.data.replace('_data', '')} compression. ` +
       'Convert it with `osmium cat FILE -o moscow.osm.pbf`',
   );
+}
+
+/** The library passes over the positions that `osmium add-locations-to-ways` puts on ways. */
+function addWayPositions(elements, data) {
+  const ways = elements.filter(({ type }) => type === 'way');
+  if (ways.length === 0) return elements;
+  const block = PrimitiveBlock.read(new Pbf(data));
+  const degrees = (offset, units) => (offset + units * (block.granularity || 100)) / 1e9;
+  block.primitivegroup
+    .flatMap((group) => group.ways)
+    .forEach((way, at) => {
+      if (way.lat.length !== way.refs.length) return;
+      let [lon, lat] = [0, 0];
+      ways[at].positions = way.lat.map((step, index) => [
+        degrees(block.lon_offset, (lon += way.lon[index])),
+        degrees(block.lat_offset, (lat += step)),
+      ]);
+    });
+  return elements;
 }
 
 /** The library's own stream throws outside any caller's reach, so the blocks are found here. */
@@ -71,14 +91,19 @@ export async function openPbfFile(file) {
   try {
     if (!stats.isFile()) throw new SetupError('is not a file');
     const [header, ...blocks] = await listBlocks(read, stats.size);
-    const features = HeaderBlock.read(new Pbf(await readBlock(header))).required_features;
-    const unknown = features.find((feature) => !KNOWN_FEATURES.includes(feature));
+    const head = HeaderBlock.read(new Pbf(await readBlock(header)));
+    const hasWayPositions = [...head.required_features, ...head.optional_features].includes(
+      WAY_POSITIONS,
+    );
+    const unknown = head.required_features.find((feature) => !KNOWN_FEATURES.includes(feature));
     if (unknown) throw new SetupError(`is not a plain extract: it needs "${unknown}"`);
     return {
       blocks: blocks.filter(({ type }) => type === 'OSMData'),
       readElements: (block) =>
         readBlock(block)
-          .then((data) => parse(data, {}))
+          .then((data) =>
+            hasWayPositions ? addWayPositions(parse(data, {}), data) : parse(data, {}),
+          )
           .catch(explain),
       refuse,
       close: () => handle.close(),

@@ -1,10 +1,14 @@
-import { distanceMetres, isInMoscow } from '../../rules/index.js';
-import { pointOf } from '../geo/lines.js';
+import simplify from 'simplify-js';
+import { distanceMetres, isInMoscow, NAME_KINDS } from '../../rules/index.js';
+import { joinLines, pointOf } from '../geo/lines.js';
 import { positionOf } from './addresses.js';
-import { isStreet, landmarkKindOf, nameOf } from './tags.js';
+import { otherNamesOf, placeKindOf } from './placeTags.js';
+import { isStreet, nameOf } from './tags.js';
 
 // Points of one name in neighbouring squares of about a kilometre are one place.
 const SQUARES_PER_DEGREE = { lat: 111, lon: 63 };
+// About ten metres.
+const ROUGHNESS_DEGREES = 1e-4;
 const ROW = 1 << 16;
 const NEIGHBOURS = [-ROW - 1, -ROW, -ROW + 1, -1, 1, ROW - 1, ROW, ROW + 1];
 
@@ -48,9 +52,29 @@ function middleOf(points) {
   );
 }
 
-/** Collects streets and metro stations, one row for each locality that has the name. */
+function roughly(line) {
+  const points = simplify(
+    line.map(([x, y]) => ({ x, y })),
+    ROUGHNESS_DEGREES,
+    true,
+  );
+  return points.map(({ x, y }) => [x, y].map((degrees) => Number(degrees.toFixed(5))));
+}
+
+/** One point of each line carries it, so that the line goes to that point's locality. */
+function rowOf(kind, name, points) {
+  const { lat, lon } = middleOf(points);
+  const lines = joinLines(points.map(({ line }) => line).filter(Boolean)).map(roughly);
+  // Only its houses say which town a street is in.
+  const inTown = points.filter(({ town }) => town);
+  const town =
+    inTown.length * 2 > points.filter(({ house }) => house).length ? middleOf(inTown).town : null;
+  return { kind, name, lat, lon, lines, town };
+}
+
+/** Collects streets and named places, one row for each locality that has the name. */
 export function createPlaceList() {
-  const squaresByName = { street: new Map(), metro: new Map() };
+  const squaresByName = Object.fromEntries(NAME_KINDS.map((kind) => [kind, new Map()]));
 
   function add(kind, name, point) {
     if (!isInMoscow(point)) return;
@@ -66,10 +90,18 @@ export function createPlaceList() {
       const name = nameOf(element.tags);
       if (!name) return;
       if (element.lines && isStreet(element.tags)) {
-        for (const point of element.lines.flatMap(pointsAlong)) add('street', name, point);
-      } else if (landmarkKindOf(element.tags) === 'metro' && positionOf(element)) {
-        add('metro', name, pointOf(positionOf(element)));
+        for (const line of element.lines) {
+          const points = pointsAlong(line).filter(isInMoscow);
+          points.forEach((point, at) => add('street', name, at === 0 ? { ...point, line } : point));
+        }
+        return;
       }
+      const kind = placeKindOf(element.tags);
+      const position = kind && positionOf(element);
+      if (!position) return;
+      const point = pointOf(position);
+      add(kind, name, { ...point, line: element.rings?.[0] });
+      if (kind !== 'metro') for (const other of otherNamesOf(element.tags)) add(kind, other, point);
     },
 
     /** Some streets are known only from the addresses on them. */
@@ -77,9 +109,7 @@ export function createPlaceList() {
       for (const address of addresses) add('street', address.street, address);
       return Object.entries(squaresByName).flatMap(([kind, names]) =>
         [...names].flatMap(([name, squares]) =>
-          localitiesOf(squares)
-            .map(middleOf)
-            .map(({ lat, lon }) => ({ kind, name, lat, lon })),
+          localitiesOf(squares).map((points) => rowOf(kind, name, points)),
         ),
       );
     },

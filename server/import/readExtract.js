@@ -24,6 +24,10 @@ const outlineOf = ({ members }) =>
   );
 const meetsMoscow = (parts) => boxesMeet(boxOfPositions(parts.flat()), MOSCOW_BOX);
 
+// osmium gives a node that it lacks a position far off the globe.
+const keptOf = (position) =>
+  position && isInBox(pointOf(position), NODE_BOX) ? position : undefined;
+
 /** A clipped way falls into the stretches whose nodes are there. */
 function stretchesOf(positions) {
   const stretches = [[]];
@@ -99,7 +103,10 @@ export async function readExtract(pbf, onElement, progress) {
   }
 
   function readWay(way) {
-    const positions = way.refs.map(nodes.positionOf);
+    const positions = way.refs.map(
+      (ref, at) => nodes.positionOf(ref) ?? keptOf(way.positions?.[at]),
+    );
+    cutCheck.noteWay(way, positions);
     if (memberLines.has(way.id) && positions.length > 1 && positions.every(Boolean)) {
       memberLines.set(way.id, [positions]);
     }

@@ -69,21 +69,23 @@ export async function takeImportTurn(tx) {
 export async function countStored(tx) {
   const [counts] = await tx.query(
     `SELECT (SELECT count(*)::int FROM addresses) AS addresses,
-            (SELECT count(*)::int FROM places WHERE kind = 'street') AS streets`,
+            (SELECT count(*)::int FROM places WHERE kind = 'street') AS streets,
+            (SELECT feature_count FROM geo_import) AS features`,
   );
   return counts;
 }
 
 /** Gives the number of spots whose district changed. `districts` is left out to keep them. */
 export async function storeImport(tx, contents, { now, progress }) {
-  const { version, pack, districts, addresses, places, cells } = contents;
+  const { version, pack, districts, addresses, places, cells, featureCount } = contents;
   await replaceRows(tx, 'addresses', addresses, progress);
   await replaceRows(tx, 'places', places, progress);
   await replaceCells(tx, cells, progress);
   await tx.query('DELETE FROM geo_import');
   await tx.query(
-    'INSERT INTO geo_import (version, imported_at, pack) VALUES ($1, $2, $3::text::json)',
-    [version, new Date(now()), JSON.stringify(pack)],
+    `INSERT INTO geo_import (version, imported_at, pack, feature_count)
+     VALUES ($1, $2, $3::text::json, $4)`,
+    [version, new Date(now()), JSON.stringify(pack), featureCount],
   );
   if (!districts) return 0;
   await replaceRows(tx, 'districts', districts, progress);

@@ -19,4 +19,4 @@ async function* readPages(db, table, columns) {
 }
 
 export const readAddressPages = (db) => readPages(db, 'addresses', 'street, house, town');
-export const readPlacePages = (db) => readPages(db, 'places', 'kind, name');
+export const readPlacePages = (db) => readPages(db, 'places', 'kind, name, lines, town');

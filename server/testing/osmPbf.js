@@ -22,10 +22,17 @@ function frame(type, bytes, compression) {
 
 const deltas = (numbers) => numbers.map((number, index) => number - (numbers[index - 1] ?? 0));
 
-export const headerBlock = (features = ['OsmSchema-V0.6', 'DenseNodes']) =>
-  frame('OSMHeader', encode(HeaderBlock, { required_features: features }), 'zlib_data');
+const stepsOf = (nodes) => ({
+  lat: deltas(nodes.map(({ lat }) => Math.round(lat * 1e7))),
+  lon: deltas(nodes.map(({ lon }) => Math.round(lon * 1e7))),
+});
 
-/** A block of elements in the shape that the parser gives them. */
+export const headerBlock = (
+  required_features = ['OsmSchema-V0.6', 'DenseNodes'],
+  optional_features = [],
+) => frame('OSMHeader', encode(HeaderBlock, { required_features, optional_features }), 'zlib_data');
+
+/** A block of elements in the shape that the parser gives them. A way may carry its `nodes`. */
 export function dataBlock(elements, compression = 'zlib_data') {
   const strings = new Map([['', 0]]);
   const idOf = (text) => strings.get(text) ?? strings.set(text, strings.size).get(text);
@@ -39,13 +46,18 @@ export function dataBlock(elements, compression = 'zlib_data') {
   );
   const dense = {
     id: deltas(nodes.map(({ id }) => id)),
-    lat: deltas(nodes.map(({ lat }) => Math.round(lat * 1e7))),
-    lon: deltas(nodes.map(({ lon }) => Math.round(lon * 1e7))),
+    ...stepsOf(nodes),
     keys_vals: nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(idOf), 0]),
   };
   const primitivegroup = [
     { dense },
-    { ways: ways.map((way) => ({ ...withTags(way), refs: deltas(way.refs) })) },
+    {
+      ways: ways.map((way) => ({
+        ...withTags(way),
+        refs: deltas(way.refs),
+        ...stepsOf(way.nodes ?? []),
+      })),
+    },
     {
       relations: relations.map(({ members, ...relation }) => ({
         ...withTags(relation),

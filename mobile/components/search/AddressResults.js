@@ -10,27 +10,15 @@ import { MAP_ZOOMS } from '../../utils/map/mapView';
 import { Note } from '../spot/Note';
 import { SpotRow } from '../spot/SpotRow';
 import { EmptyState, Loading } from '../ui/EmptyState';
-import { Row } from '../ui/Row';
+import { keyOfPlace, PlaceRow } from './PlaceRow';
 import { ResultList } from './ResultList';
 
 const DEBOUNCE_MS = 250;
 const SHORTEST_QUERY = 2;
-const ICONS = { street: 'trail-sign-outline', metro: 'subway-outline' };
 
-function PlaceRow({ place: { address, lat, lon, match } }) {
-  const { t } = useTranslation();
-  function open() {
-    Keyboard.dismiss();
-    showOnMap({ lat, lon, zoom: MAP_ZOOMS.street, label: address });
-  }
-  return (
-    <Row
-      icon={ICONS[match] ?? 'location-outline'}
-      title={address}
-      detail={t(`search.matches.${match}`, '')}
-      onPress={open}
-    />
-  );
+function showPlace({ address, lat, lon }) {
+  Keyboard.dismiss();
+  showOnMap({ lat, lon, zoom: MAP_ZOOMS.street, label: address });
 }
 
 function FoundSpot({ spotId }) {
@@ -47,15 +35,18 @@ export function AddressResults({ text }) {
   const typed = text.length >= SHORTEST_QUERY ? text : '';
   const [settled] = useDebounce(typed, DEBOUNCE_MS);
   const query = typed && settled;
-  const { places, spots, isLoading, isSavedOnly } = useAddressSearch(query, useIsFocused());
+  const { places, spots, isLoading, isSavedOnly, hasSavedHouses } = useAddressSearch(
+    query,
+    useIsFocused(),
+  );
 
   const sections = [
     {
       key: 'places',
       title: t('search.places'),
       data: places,
-      keyExtractor: ({ match, address }) => `${match} ${address}`,
-      renderItem: ({ item }) => <PlaceRow place={item} />,
+      keyExtractor: keyOfPlace,
+      renderItem: ({ item }) => <PlaceRow place={item} onPress={() => showPlace(item)} />,
     },
     {
       key: 'spots',
@@ -79,7 +70,8 @@ export function AddressResults({ text }) {
   }
 
   let header = null;
-  if (isSavedOnly) header = <Note icon="cloud-offline-outline">{t('search.savedOnly')}</Note>;
+  const savedOnly = `${t('search.savedOnly')}${hasSavedHouses ? '' : ` ${t('search.noHouses')}`}`;
+  if (isSavedOnly) header = <Note icon="cloud-offline-outline">{savedOnly}</Note>;
   // Saved spots show at once, and the server's addresses come in above them.
   else if (isLoading && spots.length > 0) header = <Loading />;
 

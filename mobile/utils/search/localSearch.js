@@ -1,19 +1,27 @@
 import {
   createAddressIndex,
   createDistrictLocator,
+  createHousesWriter,
   createSpotAddressIndex,
   createWhereabouts,
 } from '@free-parking-map/rules';
 import { visitInSlices } from '../slices.js';
 
-/** An index of the offline pack's street and metro names. */
-export async function indexPackNames(names, districts) {
-  const index = createAddressIndex();
+/** A pack from release 1.0.0 has no houses file, so one is made of its street and metro names. */
+export async function writeNamesFile(names, districts) {
+  const writer = createHousesWriter(districts.map(({ name }) => name));
   const locate = createDistrictLocator(districts);
   const whereabouts = createWhereabouts(districts);
   await visitInSlices(names, (place) =>
-    index.addPlace(place, whereabouts({ districtId: locate(place) })),
+    writer.addPlace(place, whereabouts({ districtId: locate(place) })),
   );
+  return writer.finish(visitInSlices);
+}
+
+/** Indexes the names of an open houses file. Its houses stay as bytes until they are asked for. */
+export async function indexHousesFile(file) {
+  const index = createAddressIndex(file);
+  await visitInSlices(file.records, index.add);
   return index;
 }
 

@@ -1,4 +1,5 @@
-import { createSpotIndexer, indexPackNames } from './localSearch';
+import { openHousesFile } from '@free-parking-map/rules';
+import { createSpotIndexer, indexHousesFile, writeNamesFile } from './localSearch';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -33,7 +34,7 @@ test('indexing gives way to other work once a slice of time is spent', async () 
   expect(order).toEqual(['keystroke', 'indexed']);
 });
 
-test('pack names say which of several like-named streets is which', async () => {
+test('the names of a 1.0.0 pack say which of several like-named streets is which', async () => {
   const district = (id, okrug, south) => {
     const ring = [
       [37, south],
@@ -45,10 +46,11 @@ test('pack names say which of several like-named streets is which', async () => 
     return { id, name: id, okrug, polygon: { type: 'Polygon', coordinates: [ring] } };
   };
   const street = (lat) => ({ kind: 'street', name: 'Лесная улица', lat, lon: 37.5 });
-  const index = await indexPackNames(
+  const bytes = await writeNamesFile(
     [street(55.95), street(55.75)],
     [district('Крюково', 'Зеленоградский', 55.9), district('Тверской', 'Центральный', 55.7)],
   );
+  const index = await indexHousesFile(openHousesFile(bytes));
   expect(index.search('лесная 3')).toMatchObject([
     { address: 'Лесная улица', lat: 55.75, match: 'street' },
     { address: 'Зеленоград, Лесная улица', lat: 55.95, match: 'street' },

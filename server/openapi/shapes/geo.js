@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ADDRESS_MATCHES } from '../../../rules/index.js';
 import { position, shape, text } from './parts.js';
 
 export const ANSWERS = {
@@ -19,5 +20,16 @@ export const ANSWERS = {
     version: text,
   }),
   'GET /reverse': shape({ address: text.nullable(), districtId: text.nullable() }),
-  'GET /geocode': shape({ results: z.array(shape({ address: text, ...position, match: text })) }),
+  'GET /geocode': shape({
+    results: z.array(
+      shape({
+        address: text,
+        ...position,
+        match: z.enum(ADDRESS_MATCHES),
+        missingHouse: text.optional(),
+        isSimilar: z.boolean().optional(),
+        near: text.optional(),
+      }),
+    ),
+  }),
 };

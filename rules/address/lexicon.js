@@ -1,5 +1,7 @@
-import { isOneSlipApart, isSignForm, stemOf } from './addressText.js';
-import { remember } from './collections.js';
+import { soundOf } from './latin.js';
+import { COMMON_WORDS } from './words.js';
+import { isAdjective, isOneSlipApart, isSignForm, stemOf } from './text.js';
+import { remember } from '../collections.js';
 
 /** How well a typed word stands for a known one. */
 export const LIKENESS = { same: 1, inflected: 0.8, unfinished: 0.7, misspelt: 0.6, initial: 0.5 };
@@ -19,14 +21,17 @@ export function createLexicon() {
   const byStem = new Map();
   const byStart = new Map();
   const byShape = new Map();
+  const sounds = new Map();
 
+  /** Without a `name` the word is understood, but leads nowhere. */
   function add(word, name) {
     if (!namesByWord.has(word)) {
       fileUnder(byStem, stemOf(word), word);
       fileUnder(byStart, startKey(word), word);
       fileUnder(byShape, shapeKey(word, word.length), word);
     }
-    fileUnder(namesByWord, word, name);
+    const names = remember(namesByWord, word, () => []);
+    if (name) names.push(name);
   }
 
   function misspellingsOf(typed) {
@@ -36,7 +41,7 @@ export function createLexicon() {
   }
 
   /** A Map from each known word that `typed` may stand for to its likeness. */
-  function readingsOf(typed, { isUnfinished, mayBeCut }) {
+  function readingsOf(typed, { isUnfinished, mayBeCut, isFirstHalf }) {
     const readings = new Map();
     const note = (words, likeness) => words?.forEach((word) => readings.set(word, likeness));
     // A word that names something as it stands is not taken for a slip or a short form.
@@ -53,9 +58,30 @@ export function createLexicon() {
         isSignForm(typed) && isSignForm(word) && !(isUnfinished && word.startsWith(typed));
       readings.set(word, isSlip ? LIKENESS.misspelt : LIKENESS.inflected);
     }
+    // "Садово-Кудринская" and "Садовая-Кудринская" are one street.
+    if (isFirstHalf && typed.endsWith('о'))
+      note(byStem.get(typed.slice(0, -1))?.filter(isAdjective), LIKENESS.inflected);
+    else if (isFirstHalf && namesByWord.has(`${stemOf(typed)}о`) && isAdjective(typed))
+      note([`${stemOf(typed)}о`], LIKENESS.inflected);
     if (isKnown) readings.set(typed, LIKENESS.same);
     return readings;
   }
 
-  return { add, readingsOf, namesWith: (word) => namesByWord.get(word) ?? [] };
+  /** The known word that sounds like `spelt`, or else `spelt` itself. */
+  function respell(spelt) {
+    if (namesByWord.has(spelt)) return spelt;
+    const sound = soundOf(spelt);
+    const soundFor = (word) => remember(sounds, word, () => soundOf(word));
+    const starts = [...byStart.keys()].filter((start) => soundFor(start)[0] === sound[0]);
+    const words = [...COMMON_WORDS, ...starts.flatMap((start) => byStart.get(start))];
+    return words.find((word) => soundFor(word) === sound) ?? spelt;
+  }
+
+  return {
+    add,
+    readingsOf,
+    respell,
+    isKnown: (word) => namesByWord.has(word),
+    namesWith: (word) => namesByWord.get(word) ?? [],
+  };
 }

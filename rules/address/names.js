@@ -1,11 +1,15 @@
-import { fitName } from './addressFit.js';
-import { createLexicon, LIKENESS } from './addressLexicon.js';
-import { foldText } from './addressText.js';
-import { readWords, typesStartingWith } from './addressWords.js';
-import { remember } from './collections.js';
+import { fitName } from './fit.js';
+import { PLACE_WORDS } from './kinds.js';
+import { createLexicon, LIKENESS } from './lexicon.js';
+import { localitySpellings } from './locality.js';
+import { foldText } from './text.js';
+import { readWords, typesStartingWith } from './words.js';
+import { remember } from '../collections.js';
 
 // Enough that "Королёва" means Moscow's "Сергея Королёва" before a town's "улица Королёва".
 const OUTSIDE_PENALTY = 0.45;
+// A street or a station comes before a mall or a park of the same name.
+const PLACE_PENALTY = 0.05;
 const SAME_SCORE = 0.01;
 const SHORTEST_CUT = 4;
 const TOWN_MARKERS = ['г', 'город'];
@@ -19,6 +23,19 @@ function isCalledTown(typed, at) {
   const [before, marker, word] = [typed[at - 2], typed[at - 1], typed[at]];
   const startsPhrase = before?.phrase !== word.phrase && marker?.phrase === word.phrase;
   return isKey(word) && startsPhrase && TOWN_MARKERS.includes(marker.text);
+}
+
+/** A query may have or lack the words for a place's kind: "Европейский" is "ТЦ Европейский". */
+function withPlaceWords(own, placeWords) {
+  const isTelling = (word) => isKey(word) && !placeWords.includes(word.text);
+  const hasName = own.some(isTelling);
+  const absent = placeWords.filter((text) => !own.some((word) => word.text === text));
+  return [
+    ...own.map((word) =>
+      hasName && isKey(word) && !isTelling(word) ? { ...word, role: 'note' } : word,
+    ),
+    ...absent.map((text) => ({ text, role: 'note' })),
+  ];
 }
 
 /** The words that a query is compared with, and the name's types apart from them. */
@@ -37,15 +54,22 @@ function describeName(words, kind) {
       role: 'key',
     }));
   }
-  return { words: own, types: kind === 'metro' ? [...types, 'метро'] : types };
+  if (kind in PLACE_WORDS) own = withPlaceWords(own, PLACE_WORDS[kind].split(' '));
+  // "Станция" is read as a word for the metro.
+  return {
+    words: own,
+    types: kind === 'metro' || kind === 'station' ? [...types, 'метро'] : types,
+  };
 }
 
-/** Streets and stations, found by their names as people type them. Each holds its `entries`. */
+/** Streets and places, found by their names as people type them. Each holds its `entries`. */
 export function createNameIndex() {
   const lexicon = createLexicon();
   const namesByKey = new Map();
   const wordsByArea = new Map();
   const areaWords = new Set();
+  const localities = new Set();
+  for (const word of Object.values(PLACE_WORDS).join(' ').split(' ')) lexicon.add(word);
 
   function wordsOfArea(area) {
     return remember(wordsByArea, area, () => {
@@ -66,7 +90,10 @@ export function createNameIndex() {
     const spellings = name.words.map(({ text }) => text);
     const key = [kind, area, isOutside, ...spellings.concat(name.types).sort()].join('|');
     return remember(namesByKey, key, () => {
-      for (const spelling of new Set(spellings)) lexicon.add(spelling, name);
+      // "Парк" alone would lead to every park.
+      const leading =
+        kind in PLACE_WORDS ? name.words.filter(({ role }) => role !== 'note') : name.words;
+      for (const spelling of new Set(leading.map(({ text }) => text))) lexicon.add(spelling, name);
       return Object.assign(name, {
         kind,
         area,
@@ -75,6 +102,7 @@ export function createNameIndex() {
         lastKey: name.words.findLast(isKey),
         areaWords: wordsOfArea(area),
         entries: [],
+        size: 0,
       });
     });
   }
@@ -86,9 +114,10 @@ export function createNameIndex() {
     const isLastOfName = next?.phrase === word.phrase && (next.house || next.role === 'type');
     const mayBeCut =
       word.text.length >= SHORTEST_CUT && !word.isArea && (word.isCut || isLastOfName);
+    const isFirstHalf = next?.phrase === word.phrase && isKey(next);
     const readings = /^\d/.test(word.text)
       ? new Map()
-      : lexicon.readingsOf(word.text, { isUnfinished, mayBeCut });
+      : lexicon.readingsOf(word.text, { isUnfinished, mayBeCut, isFirstHalf });
     return word.role === 'ordinal' ? readings.set(spellingOf(word), LIKENESS.same) : readings;
   }
 
@@ -117,7 +146,9 @@ export function createNameIndex() {
     for (const name of names) {
       const fit = fitName(name, typed);
       if (!fit) continue;
-      fits.push({ name, ...fit, rank: fit.score - (name.isOutside ? OUTSIDE_PENALTY : 0) });
+      const penalty =
+        (name.isOutside ? OUTSIDE_PENALTY : 0) + (name.kind in PLACE_WORDS ? PLACE_PENALTY : 0);
+      fits.push({ name, ...fit, rank: fit.score - penalty });
     }
     return fits;
   }
@@ -128,7 +159,8 @@ export function createNameIndex() {
     // Common words lead to hundreds of names, so they are followed only when the others fail.
     const telling = typed.filter((word) => isKey(word) && word.types.length === 0);
     let fits = fitsThrough(telling, typed);
-    if (!fits.some(({ isSure }) => isSure)) fits = fitsThrough(typed, typed);
+    const isAnswer = ({ isSure, house, spareHouse }) => isSure && (house || !spareHouse);
+    if (!fits.some(isAnswer)) fits = fitsThrough(typed, typed);
     return fits.sort(
       (one, other) =>
         other.isSure - one.isSure ||
@@ -136,11 +168,15 @@ export function createNameIndex() {
         one.start - other.start ||
         isStationFirst(other, typed) - isStationFirst(one, typed) ||
         Boolean(one.name.area) - Boolean(other.name.area) ||
-        other.name.entries.length - one.name.entries.length,
+        other.name.size - one.name.size,
     );
   }
 
-  return { nameFor, find };
+  /** Notes a district or a station, which people name before a street. */
+  const addLocality = (label) => localitySpellings(label).forEach((name) => localities.add(name));
+
+  const { isKnown, respell } = lexicon;
+  return { nameFor, find, addLocality, localities, isKnown, respell };
 }
 
 /** A bare "Тверская" is the station, and "Ленинский проспект" the street. */

@@ -1,6 +1,11 @@
+/** Its houses are numbered across the whole town, without streets. */
+export const NUMBERED_THROUGH = 'Зеленоград';
+
 const MOSCOW = /^(?:г\.? ?)?(?:москва|moscow)$/i;
 const ZELENOGRAD = /^зеленоград/i;
 const NEW_MOSCOW = /^(?:новомосковск|троицк)/i;
+// Every town has its "1-й микрорайон".
+const ESTATE = /микрорайон|квартал/i;
 
 /**
  * Gives the `{ area, isOutside }` of a row. Street names are unique in old Moscow only:
@@ -8,13 +13,13 @@ const NEW_MOSCOW = /^(?:новомосковск|троицк)/i;
  */
 export function createWhereabouts(districts) {
   const districtsById = new Map(districts.map((district) => [district.id, district]));
-  return ({ districtId, town }) => {
+  return ({ districtId, town, name = '', street = name }) => {
     const district = districtsById.get(districtId);
     const isMoscow = MOSCOW.test(town ?? '');
     const ownTown = town && !isMoscow ? town : '';
     if (!district) return { area: ownTown, isOutside: !isMoscow };
-    if (ZELENOGRAD.test(district.okrug)) return { area: 'Зеленоград' };
-    if (!NEW_MOSCOW.test(district.okrug)) return {};
+    if (ZELENOGRAD.test(district.okrug)) return { area: NUMBERED_THROUGH };
+    if (!NEW_MOSCOW.test(district.okrug)) return ESTATE.test(street) ? { area: ownTown } : {};
     const isWithin = ownTown && !ownTown.includes(district.name);
     return { area: isWithin ? `${district.name}, ${ownTown}` : district.name };
   };

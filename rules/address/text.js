@@ -27,6 +27,8 @@ export function stemOf(word) {
 /** Whether a word ends as it would on a street sign, and so is not a declined form of another. */
 export const isSignForm = (word) => /(?:[ая]я|[ыи]й|[ое]е|а)$/.test(word);
 
+export const isAdjective = (word) => /(?:[ая]я|[ыио]й|[ое]е)$/.test(word);
+
 /** Whether one letter added, dropped or changed, or two swapped, turns `one` into `other`. */
 export function isOneSlipApart(one, other) {
   if (Math.abs(one.length - other.length) > 1) return false;

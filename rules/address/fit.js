@@ -1,5 +1,5 @@
-// How well one name (a street or a station) explains the words of a query.
-import { LIKENESS } from './addressLexicon.js';
+// How well one name (a street or a place) explains the words of a query.
+import { LIKENESS } from './lexicon.js';
 
 const FOUND = { key: 1, qualifier: 0.5, ordinal: 0.5, title: 0.3, note: 0.5 };
 const MISSING = { key: 0.4, qualifier: 0.3, ordinal: 0.3, title: 0, note: 0 };
@@ -146,14 +146,15 @@ function compareTypes(name, typeWords) {
 }
 
 /**
- * `{ score, house, isSure, isWhole, start }`, or null if the query names something else. A name that is
- * not sure may be another street than the one meant, so it is offered without a house.
+ * `{ score, house, spareHouse, isSure, isWhole, start }`, or null if the query names something
+ * else. A name that is not sure may be another street than the one meant, so it is offered without
+ * a house. `spareHouse` is a typed number that is no part of the name, on this street or not.
  */
 export function fitName(name, typed) {
   const fit = pairWords(name, typed);
   if (fit.last < 0) return null;
   const near = readNeighbours(typed, fit);
-  const found = name.kind === 'metro' ? null : findTypedHouse(typed, fit, near);
+  const found = name.kind === 'street' ? findTypedHouse(typed, fit, near) : null;
   const lacksKey = fit.missing.some(({ role }) => role === 'key');
   const lacksLastKey = fit.missing.includes(name.lastKey);
   const spareWords = typed.filter((word, at) => !fit.paired[at] && isStranger(word));
@@ -193,5 +194,14 @@ export function fitName(name, typed) {
     (found ? HOUSE_SCORE[found.isAdjacent ? 'adjacent' : 'apart'] : 0) +
     (isInArea ? AREA_SCORE : 0);
   const isWhole = fit.missing.every(({ role }) => MISSING[role] === 0);
-  return { score, house: found?.house ?? null, isSure: doubts === 0, isWhole, start: fit.first };
+  const spareHouse =
+    found?.house ?? typed.findLast(({ house }, at) => house && !fit.paired[at])?.house;
+  return {
+    score,
+    house: found?.house ?? null,
+    spareHouse,
+    isSure: doubts === 0,
+    isWhole,
+    start: fit.first,
+  };
 }

@@ -13,6 +13,7 @@ const LETTER = new RegExp(
   `-?([а-я])(?:${WORD_END}|(?=${PART}))| ([а-я])(?= ?(?:$|[,;()/])|\\.$|${PART})`,
   'y',
 );
+const SPELT_LETTER = new RegExp(`[ ,.]{0,3}(?:литера?|лит|буква)[ .]{0,2}([а-я])${WORD_END}`, 'y');
 const SECOND_NUMBER = / ?(?:(-)|[/\\_]|дробь) ?(\d{1,4})(?:[а-я](?![а-я\d]))?/y;
 const NEXT_PART = new RegExp(PART, 'y');
 
@@ -46,7 +47,9 @@ export function readHouse(text, start) {
     return found;
   };
 
-  if (!matchAt(NEXT_PART, text, house.end))
+  const spelt = take(SPELT_LETTER);
+  if (spelt) house.letter = spelt[1];
+  else if (!matchAt(NEXT_PART, text, house.end))
     house.letter = take(LETTER)?.[0].match(/[а-я]/)[0] ?? '';
   for (let found = take(SECOND_NUMBER); found; found = take(SECOND_NUMBER)) {
     const span = found[2] - number;
@@ -71,6 +74,13 @@ export function findHouse(text) {
 /** The same for every spelling of one house: "6к1", "6 к1" and "6, корпус 1". */
 export const houseKey = ({ number, lastNumber, letter, second, block, building, isPlot }) =>
   [number, lastNumber, letter, second, block, building, isPlot].join();
+
+/** A house as a sign would have it: "29А/2 к1". */
+export function writeHouse({ number, lastNumber, letter, second, block, building }) {
+  const range = lastNumber === number ? '' : `-${lastNumber}`;
+  const head = `${number}${letter.toUpperCase()}${range}${second && `/${second}`}`;
+  return `${head}${block && ` к${block}`}${building && ` с${building}`}`;
+}
 
 // A house with no block or building stands nearest to the first one.
 function partGap(one, other) {

@@ -1,5 +1,6 @@
-import { readHouse } from './addressHouse.js';
-import { stemOf } from './addressText.js';
+import { readHouse } from './house.js';
+import { numeralsAsDigits } from './numerals.js';
+import { stemOf } from './text.js';
 
 const list = (words) => words.trim().split(/\s+/);
 
@@ -30,10 +31,10 @@ const TITLES = list(`
   академик маршал генерал адмирал летчик авиаконструктор конструктор архитектор скульптор
   космонавт геро профессор писател поэт композитор художник доктор капитан братьев имен год`);
 const FILLERS = list(`
-  москва подмосковье россия рф г город обл область район р-н округ поселение поселок пос п деревня дер село
+  москва мск подмосковье россия рф г город обл область район р-н округ поселение поселок пос п деревня дер село
   д дом дома вл владение к корп корпус с стр строение у на в во по за от до со и им около возле
-  вблизи напротив рядом между перед угол двор дворе парковка стоянка кв подъезд`);
-const ORDINALS = list('перв втор трет четверт пят шест седьм восьм девят десят');
+  вблизи напротив рядом между перед угол двор дворе парковка стоянка кв подъезд
+  цао сао свао вао ювао юао юзао зао сзао зелао тинао`);
 
 const QUALIFIER = { role: 'qualifier', types: [] };
 const TITLE = { role: 'title', types: [] };
@@ -55,7 +56,6 @@ const BY_STEM = new Map([
   ...QUALIFIERS.map((stem) => [stem, QUALIFIER]),
   ...TITLES.map((stem) => [stem, TITLE]),
   ...TYPE_NAMES.map((type) => [stemOf(type), { role: 'type', types: [type] }]),
-  ...ORDINALS.map((stem, index) => [stem, { role: 'ordinal', types: [], number: index + 1 }]),
 ]);
 
 // Initials tell streets apart no better than titles do.
@@ -65,8 +65,12 @@ const describe = (word) =>
 const LETTERS = 'a-zа-я\\u00df-\\u024f\\u0450-\\u04ff';
 const HYPHENATED = [...BY_WORD.keys()].filter((word) => word.includes('-')).join('|');
 const ORDINAL_ENDING = '(?:(?: ?- ?| )?(?:[аь]?я|[оыи]?й|[оь]е|о?го)|-(?:е|[тм]?и))';
-// "МКАД, 41 км" is the 41st kilometre, and no house.
-const ORDINAL = `(\\d+)(?:${ORDINAL_ENDING}(?![${LETTERS}])|(?= ?(?:км|километр)))`;
+const ESTATE = '(?:мкрн?|мкр-н|м-н|микрорайон|квартал|кв-л)';
+// "МКАД, 41 км" is the 41st kilometre and "1 мкр 23" in the first microdistrict: neither is a house.
+const COUNTED = ` ?(?:км|километр|${ESTATE}\\.?(?: ?$|,| ?\\d| д(?:ом)?[ .\\d]))`;
+const ORDINAL = `(\\d+)(?:${ORDINAL_ENDING}(?![${LETTERS}])|(?=${COUNTED}))`;
+// "мкр. В, 50" is named by a letter, but in "мкр. д. 5" the letter belongs to the house.
+const LETTERED = new RegExp(`${ESTATE}[. "«]+(?![дк][ .]*\\d)[а-я](?![а-я])`, 'g');
 const PIECE = new RegExp(
   `([,;()]| - )|${ORDINAL}|(?:${HYPHENATED})(?![${LETTERS}])|[${LETTERS}]+|\\d+`,
   'g',
@@ -79,7 +83,9 @@ const POSTCODE = /^\d{6}$/;
  * 'type', 'filler', and 'number', which is a `house` unless a name claims it ("8 марта").
  * Commas and brackets start a new `phrase`. A word `isCut` if a full stop follows it.
  */
-export function readWords(text) {
+export function readWords(folded) {
+  const text = numeralsAsDigits(folded);
+  const letterEnds = [...text.matchAll(LETTERED)].map((name) => name.index + name[0].length);
   const words = [];
   let phrase = 0;
   PIECE.lastIndex = 0;
@@ -89,9 +95,9 @@ export function readWords(text) {
     if (punctuation || POSTCODE.test(spelling)) continue;
 
     const house = ordinal ? null : readHouse(text, piece.index);
-    const { role, types, number } = describe(spelling);
+    const { role, types } = letterEnds.includes(PIECE.lastIndex) ? KEY_WORD : describe(spelling);
     const isCut = text[PIECE.lastIndex] === '.';
-    const word = { text: spelling, role, types, number, house, phrase, isCut };
+    const word = { text: spelling, role, types, number: undefined, house, phrase, isCut };
     if (ordinal) Object.assign(word, { text: ordinal, role: 'ordinal', number: Number(ordinal) });
     if (house) {
       Object.assign(word, { text: String(house.number), role: 'number', number: house.number });
@@ -101,10 +107,14 @@ export function readWords(text) {
   }
   // "м. Сокол" is a station, but a station has no houses: "М. Бронная, 5" is "Малая".
   if (words.at(-1)?.house) {
-    for (const word of words) if (word.text === 'м') Object.assign(word, QUALIFIER);
+    for (const word of words)
+      if (word.text === 'м' && word.role === 'type') Object.assign(word, QUALIFIER);
   }
   return words;
 }
 
 /** The types that an unfinished word may turn out to be. */
 export const typesStartingWith = (text) => TYPE_NAMES.filter((type) => type.startsWith(text));
+
+/** The words that are known whatever the data holds. */
+export const COMMON_WORDS = [...BY_WORD.keys()];

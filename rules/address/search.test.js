@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createAddressIndex } from './addressIndex.js';
+import { searchOver } from './testing.js';
 
 const HOUSES = {
   'улица Усачёва': [
@@ -47,8 +47,7 @@ const HOUSES = {
 
 const latOf = (street) => 55.6 + Object.keys(HOUSES).indexOf(street) / 100;
 
-function buildIndex() {
-  const index = createAddressIndex();
+function addRows(index) {
   Object.entries(HOUSES).forEach(([street, houses]) =>
     houses.forEach((house, column) =>
       index.addHouse({ street, house, lat: latOf(street), lon: 37.5 + column / 1000 }),
@@ -72,10 +71,9 @@ function buildIndex() {
   for (const name of ['Лесной тупик', 'МКАД, 41-й километр']) {
     index.addPlace({ kind: 'street', name, lat: 55.7, lon: 37.7 });
   }
-  return index;
 }
 
-const index = buildIndex();
+const index = await searchOver(addRows);
 const found = (query) => index.search(query).map(({ address, match }) => `${match}: ${address}`);
 const housesFound = (query) => found(query).filter((line) => !/^(street|metro)/.test(line));
 

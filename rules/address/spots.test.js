@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createSpotAddressIndex } from './addressSpots.js';
+import { createSpotAddressIndex } from './spots.js';
 
 function indexOf(addresses) {
   const index = createSpotAddressIndex();
@@ -39,9 +39,22 @@ test.each([
   ['метро Сокол', ['м. Сокол, ул. Алабяна, 5']],
   ['аптека', ['Усачёва 9, двор за аптекой']],
   ['RIVIERA', ['Behind the Riviera mall']],
+  ['Usacheva 9', ['Усачёва 9, двор за аптекой', 'улица Усачёва, 29 к2', 'ул. Усачева д.29 стр.2']],
+  ['восьмого марта 2', ['улица 8 Марта, 2']],
   ['Профсоюзная 8', []],
 ])('"%s" finds %j', (query, ids) => {
   expect(idsFor(query)).toEqual(ids);
+});
+
+test('addresses that begin alike keep their own houses', () => {
+  const alike = indexOf(['Арбат, 1', 'Арбат, 2', 'Арбат 7, 1', 'Арбат 7, 2', 'Арбат, 3, у театра']);
+  const houses = (query) =>
+    alike.search(query).flatMap(({ id, match }) => (match === 'house' ? id : []));
+  expect(['Арбат 2', 'Арбат 7', 'Арбат 3'].map(houses)).toEqual([
+    ['Арбат, 2'],
+    ['Арбат 7, 1', 'Арбат 7, 2'],
+    ['Арбат, 3, у театра'],
+  ]);
 });
 
 test('an edited or removed spot is no longer found by its old address', () => {

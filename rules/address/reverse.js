@@ -1,0 +1,74 @@
+import { isInRings } from '../districts.js';
+import { boxAround, distanceMetres } from '../geo.js';
+import { writeAddress } from './file.js';
+
+const HOUSE_METRES = 150;
+const NAME_METRES = 500;
+// A car at the kerb is on the street, even where the street runs through a park.
+const KERB_METRES = 30;
+
+const meets = (one, other) =>
+  one.south <= other.north &&
+  one.north >= other.south &&
+  one.west <= other.east &&
+  one.east >= other.west;
+
+function metresToLine(point, line) {
+  const squeeze = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  let least = Infinity;
+  for (let at = 1; at < line.length; at++) {
+    const from = line[at - 1];
+    const north = line[at].lat - from.lat;
+    const east = line[at].lon - from.lon;
+    const along =
+      ((point.lat - from.lat) * north + (point.lon - from.lon) * east * squeeze) /
+      (north * north + east * east * squeeze || 1);
+    const share = Math.max(0, Math.min(1, along));
+    const foot = { lat: from.lat + north * share, lon: from.lon + east * share };
+    least = Math.min(least, distanceMetres(point, foot));
+  }
+  return least;
+}
+
+/** A street is also where its houses are, and a place is all the ground in its outline. */
+function metresToName(point, { kind }, { points, lines, houses }) {
+  const isInside = (line) => isInRings(point, [line.map(({ lon, lat }) => [lon, lat])]);
+  if (kind !== 'street' && lines.some(isInside)) return KERB_METRES;
+  const distances = [
+    ...[...points, ...houses].map((other) => distanceMetres(point, other)),
+    ...lines.map((line) => metresToLine(point, line)),
+  ];
+  const least = distances.reduce((one, other) => Math.min(one, other), Infinity);
+  return kind === 'street' ? least : least + KERB_METRES;
+}
+
+function nearestHouse(file, point) {
+  const box = boxAround(point, HOUSE_METRES);
+  let nearest = { metres: HOUSE_METRES, address: null };
+  for (const record of file.records) {
+    if (!meets(record, box)) continue;
+    for (const { house, lat, lon } of file.read(record).houses) {
+      if (lat < box.south || lat > box.north || lon < box.west || lon > box.east) continue;
+      const metres = distanceMetres(point, { lat, lon });
+      if (metres >= nearest.metres) continue;
+      nearest = { metres, address: writeAddress(record.area, record.label, house) };
+    }
+  }
+  return nearest.address;
+}
+
+function nearestName(file, point) {
+  const box = boxAround(point, NAME_METRES);
+  let nearest = { metres: NAME_METRES, address: null };
+  for (const record of file.records) {
+    if (!meets(record, box)) continue;
+    const metres = metresToName(point, record, file.read(record));
+    if (metres >= nearest.metres) continue;
+    const label = record.kind === 'metro' ? `метро ${record.label}` : record.label;
+    nearest = { metres, address: writeAddress(record.area, label) };
+  }
+  return nearest.address;
+}
+
+/** The nearest house within 150 m, or else street or place within 500 m, or null. */
+export const findAddressAt = (file, point) => nearestHouse(file, point) ?? nearestName(file, point);

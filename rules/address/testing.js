@@ -1,0 +1,16 @@
+import { createHousesWriter, openHousesFile } from './file.js';
+import { createAddressIndex } from './search.js';
+
+/** The bytes of a houses file with what `addRows(writer)` puts in it. */
+export function writeHouses(addRows, districtNames) {
+  const writer = createHousesWriter(districtNames);
+  addRows(writer);
+  return writer.finish((items, visit) => [...items].forEach(visit));
+}
+
+export async function searchOver(addRows, districtNames) {
+  const file = openHousesFile(await writeHouses(addRows, districtNames));
+  const index = createAddressIndex(file);
+  file.records.forEach(index.add);
+  return index;
+}
