@@ -83,6 +83,44 @@ describe.each([
     expect(late.data.spot).toMatchObject({ confirmFree: 0, confirmPaid: 1, lastConfirmedAt: null });
   });
 
+  test('conditions come back as sent, are replaced whole, and drop confirmations when loosened', async () => {
+    const conditions = { freeTimes: [{ days: [7, 1], from: '20:00', to: '08:00' }], barrier: true };
+    await check(other, 'free', { createdAt: LONG_AGO });
+    await check(await backend.signIn(), 'paid_or_forbidden');
+    expect(await edit({ conditions })).toMatchObject({ conditions, confirmFree: 1 });
+    const loosened = await edit({ conditions: { size: '20+' } });
+    expect(loosened.conditions).toEqual({ size: '20+' });
+    expect(loosened).toMatchObject({ confirmFree: 0, confirmPaid: 1, lastConfirmedAt: null });
+    const queued = await check(await backend.signIn(), 'free', { createdAt: LONG_AGO });
+    expect(queued.data.spot.confirmFree).toBe(0);
+    expect((await check(await backend.signIn(), 'free')).data.spot.confirmFree).toBe(1);
+  });
+
+  test('a dispute takes a reason, at once or later, and only from its driver', async () => {
+    const id = randomUUID();
+    const explain = (driver) => driver.call('PUT', `/checks/${id}/reason`, { reason: 'barrier' });
+    expect((await check(other, 'free', { reason: 'paid' })).status).toBe(400);
+    const { data } = await check(other, 'paid_or_forbidden', { id, reason: 'paid' });
+    expect(data.spot.checks).toMatchObject([{ reason: 'paid' }]);
+    expect([(await explain(author)).status, (await explain(other)).status]).toEqual([404, 204]);
+    expect((await backend.readFeed()).get(spot.id).checks).toMatchObject([{ reason: 'barrier' }]);
+  });
+
+  test('a confirmation sent late blocks no dispute', async () => {
+    await check(other, 'free', { createdAt: LONG_AGO });
+    expect((await check(other, 'paid_or_forbidden')).status).toBe(201);
+    expect((await check(other, 'paid_or_forbidden')).status).toBe(429);
+  });
+
+  test('the rating made last wins, whichever arrives last', async () => {
+    const rateOn = async (day, stars) =>
+      (await other.call('PUT', `${path}/rating`, { stars, createdAt: `2020-01-0${day}T00:00:00Z` }))
+        .data;
+    await rateOn(1, 4);
+    await rateOn(3, 4);
+    expect(await rateOn(2, 1)).toMatchObject({ ratingSum: 4, ratingCount: 1 });
+  });
+
   test('a move reruns the box, duplicate and district rules', async () => {
     const neighbour = pick(await other.addSpot(), ['lat', 'lon']);
     expect((await edit({ lat: 59.9 })).error.code).toBe('outside_moscow');

@@ -17,6 +17,8 @@ let server, author, drivers, driver, spot;
 beforeAll(async () => {
   server = await startTestServer();
   server.clock.freeze();
+  // A Wednesday, at noon in Moscow, far from any holiday.
+  server.clock.advance(Date.parse('2025-09-17T09:00:00Z') - server.clock.now());
   [author, ...drivers] = await signInMany(server, 7);
   [driver] = drivers;
 });
@@ -53,6 +55,16 @@ describe('the daily limit', () => {
     expect(body.error).toMatchObject({ code: 'check_too_soon', nextCheckAt });
     server.clock.advance(1);
     expect((await check(driver)).confirmFree).toBe(2);
+  });
+
+  test('lets a dispute follow a confirmation that was sent late, and nothing more', async () => {
+    await check(driver, { createdAt: inDays(-0.75) });
+    const { body } = await postCheck(driver, spot, DISPUTE).expect(429);
+    expect(body.error.nextCheckAt).toBe(inDays(0.25));
+    await check(drivers[1], { createdAt: inDays(-1) });
+    await check(drivers[1], { createdAt: inDays(-5), ...DISPUTE });
+    await postCheck(drivers[1], spot, DISPUTE).expect(429);
+    await postCheck(drivers[1], spot).expect(429);
   });
 
   test('is per driver and per spot, and shows on a second device', async () => {

@@ -18,7 +18,10 @@ beforeEach(() => {
     </TapGuard>,
   );
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+});
 
 function tap(name, pageX = 100) {
   fireEvent(screen.getByTestId('tap-guard'), 'touchStart', { nativeEvent: { pageX, pageY: 300 } });

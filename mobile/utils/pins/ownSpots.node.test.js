@@ -10,7 +10,7 @@ function pin(id, { added = 400, confirmed, disputes = 0, delivery }) {
     createdAt: daysAgo(1),
   }));
   const spot = {
-    checks,
+    checks: confirmed ? [...checks, { verdict: 'free', createdAt: daysAgo(confirmed) }] : checks,
     createdAt: daysAgo(added),
     lastConfirmedAt: confirmed && daysAgo(confirmed),
   };

@@ -1,4 +1,5 @@
-import { DAY_MS } from '@free-parking-map/rules';
+import { DAY_MS, stayAt, trustFacts } from '@free-parking-map/rules';
+import { free, moscow, paid, spotWith } from '@free-parking-map/rules/testing/checks';
 import { listDistricts, mostTrustedFirst } from './districtList';
 
 const DISTRICTS = [
@@ -34,13 +35,13 @@ test.each([
 });
 
 test('a disputed spot is listed last, however recent', () => {
-  const now = 400 * DAY_MS;
+  const now = moscow('2025-07-16 12:00');
   const pin = (id, days, disputed) => ({
     id,
-    facts: { since: now - days * DAY_MS, confirmed: true, disputed },
+    facts: trustFacts(spotWith([(disputed ? paid : free)(now - days * DAY_MS)])),
   });
   const pins = [pin('disputed', 0, true), pin('stale', 300), pin('week', 7), pin('day', 1)];
-  expect(mostTrustedFirst(pins, now).map(({ id }) => id)).toEqual([
+  expect(mostTrustedFirst(pins, stayAt(now)).map(({ id }) => id)).toEqual([
     'day',
     'week',
     'stale',

@@ -3,7 +3,7 @@ import { applyLanguage, i18n } from './i18n';
 import { describeSpot, trustTags } from './spotWords';
 
 // A Wednesday.
-const NOW = Date.parse('2027-01-06T09:00:00Z');
+const NOW = Date.parse('2025-09-17T09:00:00Z');
 const daysAgo = (days) => new Date(NOW - days * DAY_MS).toISOString();
 const free = (days, byAuthor = false) => ({ verdict: 'free', createdAt: daysAgo(days), byAuthor });
 const paid = (days) => ({ ...free(days), verdict: 'paid_or_forbidden' });
@@ -22,11 +22,15 @@ test.each([
   [[free(30)], ['good: Confirmed free 30 days ago']],
   [[free(32)], ['caution: Needs a check: confirmed 32 days ago']],
   [[free(181)], ['neutral: Out of date: confirmed 6 months ago']],
-  [[free(1, true)], ['good: Confirmed free 1 day ago', "neutral: The author's word"]],
+  [[free(1, true)], ["good: Only the author's word, 1 day ago"]],
   [
-    [free(3), free(10)],
-    ['good: Confirmed free 3 days ago', 'caution: Confirmed on Sundays only'],
+    [free(40, true)],
+    ['caution: Needs a check: confirmed 40 days ago', "neutral: The author's word"],
   ],
+  [[free(1.5)], ['good: Confirmed only at night']],
+  [[free(1.5), free(3)], ['good: Confirmed only on days off and at night']],
+  [[{ ...paid(5), reason: 'no_parking' }], ['danger: Found forbidden 5 days ago']],
+  [[free(3), free(10)], ['good: Confirmed only on days off']],
   [[free(3, true), paid(5)], ['danger: Found paid or forbidden 5 days ago']],
   [[free(1), paid(2), paid(4), paid(5), paid(6)], ['danger: Reported paid']],
 ])('checks %j read as %j', (checks, tags) => {
@@ -55,7 +59,7 @@ test.each([
 });
 
 test.each(['en', 'ru'])('every state has words of its own for a pin in %s', (language) => {
-  const words = i18n.getResource(language, 'translation', 'map.states');
+  const words = i18n.getResource(language, 'translation', 'trust.states');
   expect(Object.keys(words)).toEqual(TRUST_STATES);
   expect(new Set(Object.values(words)).size).toBe(TRUST_STATES.length);
 });
