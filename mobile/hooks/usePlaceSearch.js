@@ -13,7 +13,7 @@ const RETRY_MS = 5000;
 
 function useSavedPlaces(query, hash, isActive) {
   const { districts, version: districtsVersion } = useDistricts();
-  const version = useStore(pack.store, ({ installed }) => installed?.version);
+  const { version, isDamaged } = useStore(pack.store, ({ installed }) => installed) ?? {};
 
   async function build() {
     const file = hash && (await readSavedHouses(hash));
@@ -21,7 +21,8 @@ function useSavedPlaces(query, hash, isActive) {
     const names = version ? await pack.readNames(version) : [];
     return indexHousesFile(openHousesFile(await writeNamesFile(names, districts)));
   }
-  const key = ['placeIndex', hash ?? [version, districtsVersion]];
+  // A file that was lost comes back under the same hash.
+  const key = ['placeIndex', hash ?? [version, districtsVersion], Boolean(isDamaged)];
   // Kept for a while, so that a second spot's form does not index the names again.
   return useSearchIndex(query, { key, build, isActive, gcTime: 5 * MINUTE_MS });
 }

@@ -75,7 +75,7 @@ export function createSearch({ db, geo, log }) {
 
     /** For the offline pack: always of the current import, however long that takes. */
     async housesFile() {
-      await build();
+      while (!isClosed && (await geo.version()) !== ready?.version) await build();
       return ready.bytes;
     },
 

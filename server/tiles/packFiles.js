@@ -6,7 +6,7 @@ import { fingerprintOf } from '../../rules/fingerprint.js';
 import { listDetailCells, readDetailCells } from './queries.js';
 
 /** By name, what gives each file's bytes from the services. The blocks of detail come on top. */
-const PACK_FILES = {};
+const PACK_FILES = { houses: ({ search }) => search.housesFile() };
 
 const CELLS_PER_QUERY = 16;
 

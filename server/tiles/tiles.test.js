@@ -118,6 +118,7 @@ describe('after an import', () => {
 
   test('each file of the pack is as listed, and a cell is the same online as in its block', async () => {
     const { files } = await getJson('pack');
+    expect(files).toHaveProperty('houses');
     for (const [name, { hash, bytes }] of Object.entries(files)) {
       const { body } = await getBytes(`/tiles/files/${name}?v=${hash}`).expect(
         'Cache-Control',
