@@ -91,3 +91,4 @@ export const reportSchema = z.object({
   reason: z.enum(REPORT_REASONS),
   text: textSchema(TEXT_LIMITS.report).optional(),
 });
+export const reportTargetSchema = reportSchema.pick({ targetType: true, targetId: true });

@@ -50,6 +50,12 @@ const ACCESS = {
   'POST /moderation/reports/:id/hide': moderator(204),
   'POST /moderation/reports/:id/dismiss': moderator(204),
   'POST /moderation/reports/:id/restore': moderator(204),
+  'POST /moderation/hide': moderator(204),
+  'POST /moderation/undo': moderator(204),
+  'GET /moderation/drivers': moderator(200),
+  'GET /moderation/drivers/:id': moderator(200),
+  'POST /moderation/drivers/:id/ban': moderator(204),
+  'POST /moderation/drivers/:id/unban': moderator(204),
   'GET /districts': anyone(200),
   'GET /reverse': anyone(200),
   'GET /geocode': anyone(200),
@@ -101,9 +107,10 @@ function expectDocumentedAnswer(route, { status, type, body }) {
   else expect(answer.safeParse(body).error).toBeUndefined();
 }
 
-function expectNoLeak({ text = '', headers }, caller) {
+/** Moderators alone see who checked, and only among the drivers. */
+function expectNoLeak({ text = '', headers }, caller, showsDrivers) {
   const seen = (text + JSON.stringify(headers)).replaceAll(caller.email, '');
-  for (const secret of ['@example.org', checker.id, 'Проверяющий']) {
+  for (const secret of ['@example.org', ...(showsDrivers ? [] : [checker.id, 'Проверяющий'])]) {
     expect(seen.includes(secret) && secret).toBe(false);
   }
 }
@@ -132,7 +139,7 @@ async function statusesFor(name, { hidden }) {
     const input = await SAMPLE_INPUTS[name]?.({ ...scene, server, author: owner });
     const answer = await sendCall(callers[role].api, route, input);
     expectDocumentedAnswer(route, answer);
-    expectNoLeak(answer, callers[role]);
+    expectNoLeak(answer, callers[role], role === 'moderator' && name === 'GET /moderation/drivers');
     statuses[CALLERS.indexOf(role)] = answer.status;
   }
   return statuses;

@@ -10,6 +10,8 @@ const commaList = (item) =>
     .pipe(z.array(item))
     .default([]);
 
+const dailyLimit = (usual) => z.coerce.number().int().min(1).default(usual);
+
 const settingsSchema = z
   .object({
     NODE_ENV: z.string().default('development'),
@@ -25,6 +27,12 @@ const settingsSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
     MAIL_FROM: z.string().optional(),
     MODERATOR_EMAILS: commaList(emailSchema),
+    DAILY_SPOTS: dailyLimit(300),
+    DAILY_CHECKS: dailyLimit(100),
+    DAILY_DISPUTES: dailyLimit(20),
+    DAILY_REPORTS: dailyLimit(20),
+    DAILY_PHOTOS: dailyLimit(200),
+    DAILY_RENAMES: dailyLimit(5),
     CORS_ORIGINS: commaList(z.url().transform((url) => new URL(url).origin)),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -59,6 +67,14 @@ export function readConfig(env) {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     moderatorEmails: settings.MODERATOR_EMAILS,
+    dailyLimits: {
+      spots: settings.DAILY_SPOTS,
+      checks: settings.DAILY_CHECKS,
+      disputes: settings.DAILY_DISPUTES,
+      reports: settings.DAILY_REPORTS,
+      photos: settings.DAILY_PHOTOS,
+      renames: settings.DAILY_RENAMES,
+    },
     corsOrigins: settings.CORS_ORIGINS,
     trustedProxies: settings.TRUSTED_PROXIES,
     logLevel: settings.LOG_LEVEL,

@@ -1,5 +1,5 @@
 import { Refusal } from '../../rules/index.js';
-import { accountDeleted, findProfile, roleOf } from './profiles.js';
+import { accountDeleted, findProfile, refuseIfBanned, roleOf } from './profiles.js';
 
 export const signInRequired = () => new Refusal('unauthorized', 'Sign in to do this.');
 
@@ -15,7 +15,7 @@ export function createGuard({ config, db }, { tokens, limits }) {
     return { account: { ...profile, role: roleOf(profile, config), codeAt: claims.codeAt } };
   }
 
-  return ({ access, method }) => {
+  return ({ access, method, evenIfBanned }) => {
     if (access === 'public') return [];
     return async (req, res, next) => {
       const { account, refuse } = await identify(req);
@@ -24,7 +24,10 @@ export function createGuard({ config, db }, { tokens, limits }) {
       if (access === 'moderator' && account.role !== 'moderator') {
         throw new Refusal('forbidden', 'Only a moderator can do this.');
       }
-      if (method !== 'get') await limits.spend([['writes', account.id]]);
+      if (method !== 'get') {
+        if (!evenIfBanned) refuseIfBanned(account);
+        await limits.spend([['writes', account.id]]);
+      }
       next();
     };
   };

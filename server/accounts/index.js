@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '../../rules/index.js';
 import { createCodes } from './codes.js';
+import { createDailyLimits } from './dailyLimits.js';
 import { createDevices } from './devices.js';
 import { createGuard } from './guard.js';
 import { createLimits } from './limits.js';
+import { createMailboxes } from './mailboxes.js';
 import { createPasswords } from './passwords.js';
 import { profileRoutes } from './profileRoutes.js';
 import { createDigest, loadSecret } from './secret.js';
@@ -18,15 +20,19 @@ export async function createAccounts(services) {
   const digest = createDigest(secret);
   const parts = {
     codes: createCodes(services, digest),
+    daily: createDailyLimits(services),
     devices: createDevices(db, digest),
     limits: createLimits(db, digest),
+    mailboxes: createMailboxes(services, digest),
     passwords: createPasswords(services),
     tokens: createTokens(secret, now),
   };
+  await parts.mailboxes.sweep();
 
+  const { codes, daily, limits, mailboxes } = parts;
   const sweep = () =>
-    Promise.all([parts.codes.sweep(), parts.limits.sweep()]).catch((error) =>
-      log.warn({ err: error }, 'expired codes not swept'),
+    Promise.all([codes, daily, limits, mailboxes].map((part) => part.sweep())).catch((error) =>
+      log.warn({ err: error }, 'expired records not swept'),
     );
   const sweeping = setInterval(sweep, SWEEP_EVERY_MS).unref();
 

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { HOUR_MS, Refusal } from '../../rules/index.js';
+import { HOUR_MS, MINUTE_MS, Refusal } from '../../rules/index.js';
 
 export const HOURLY_LIMITS = {
   writes: 3000,
@@ -43,10 +43,18 @@ export function createLimits(db, digest) {
     ]),
   );
 
+  /** A window that ends more than a window ahead began under a wrong clock, and is over. */
+  const consume = (limiter, key) =>
+    limiter.consume(key).catch(async (error) => {
+      if (!(error.msBeforeNext > HOUR_MS + MINUTE_MS)) throw error;
+      await limiter.delete(key);
+      await limiter.consume(key);
+    });
+
   /** Stops at the first budget that has run out, so that a refused call drains no later one. */
   async function spend(budgets) {
     try {
-      for (const [name, ...owner] of budgets) await limiters[name].consume(digest(...owner));
+      for (const [name, ...owner] of budgets) await consume(limiters[name], digest(...owner));
     } catch (error) {
       if (!(error instanceof RateLimiterRes)) throw error;
       throw new Refusal('rate_limited', 'Too many attempts. Try again later.', {

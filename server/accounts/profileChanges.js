@@ -3,13 +3,15 @@ import { isRepeatedEdit } from '../spots/replay.js';
 import { markSpotsNaming } from '../spots/republish.js';
 import { lockAccount, saveAvatarKey, saveDisplayName } from './profiles.js';
 
-export async function renameDriver({ db, now, republisher }, req) {
+export async function renameDriver({ accounts, db, now, republisher }, req) {
   const { displayName } = req.input.body;
   await db.transaction(async (tx) => {
     const before = await lockAccount(tx, req.account.id);
     if (await isRepeatedEdit(tx, req, now())) return;
     await saveDisplayName(tx, before.id, displayName);
-    if (displayName !== before.displayName) await markSpotsNaming(tx, before.id);
+    if (displayName === before.displayName) return;
+    await accounts.daily.spend({ tx, account: before, now: now() }, 'renames');
+    await markSpotsNaming(tx, before.id);
   });
   await republisher.catchUp();
 }

@@ -52,6 +52,7 @@ export function profileRoutes(services) {
       path: '/me/password',
       summary: 'Set or change your password',
       access: 'driver',
+      evenIfBanned: true,
       body: passwordChangeSchema,
       answers: {
         200: '`{ token }`; older tokens stop working',
@@ -89,6 +90,7 @@ export function profileRoutes(services) {
       path: '/me',
       summary: 'Delete your account',
       access: 'driver',
+      evenIfBanned: true,
       answers: { 204: 'Deleted; its tokens now get 401 with `accountDeleted`' },
       async handle(req, res) {
         await deleteAccount(services, req.account);

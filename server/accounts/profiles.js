@@ -3,11 +3,18 @@ import { Refusal } from '../../rules/index.js';
 
 const COLUMNS = `id, email, display_name AS "displayName", has_default_name AS "hasDefaultName",
   avatar_key AS "avatarKey", password_hash AS "passwordHash", token_version AS "tokenVersion",
-  created_at AS "createdAt", deleted_at AS "deletedAt"`;
+  created_at AS "createdAt", deleted_at AS "deletedAt", is_banned AS "isBanned"`;
 
 /** `accountDeleted` tells the driver's other phones to erase what they keep of the account. */
 export const accountDeleted = () =>
   new Refusal('unauthorized', 'This account has been deleted.', { accountDeleted: true });
+
+export function refuseIfBanned({ isBanned }) {
+  if (!isBanned) return;
+  throw new Refusal('forbidden', 'A moderator has blocked this account from making changes.', {
+    problem: 'banned',
+  });
+}
 
 export const roleOf = ({ email }, config) =>
   config.moderatorEmails.includes(email) ? 'moderator' : 'driver';
@@ -20,13 +27,13 @@ export async function findProfileByEmail(db, email) {
   return (await db.query(`SELECT ${COLUMNS} FROM profiles WHERE email = $1`, [email]))[0];
 }
 
-export async function findOrCreateProfile(tx, { email, defaultName, now }) {
+export async function findOrCreateProfile(tx, { email, mailbox, defaultName, now }) {
   const [profile] = await tx.query(
-    `INSERT INTO profiles (id, email, display_name, has_default_name, created_at)
-     VALUES ($1, $2, $3, true, $4)
+    `INSERT INTO profiles (id, email, display_name, has_default_name, created_at, mailbox_id, is_banned)
+     VALUES ($1, $2, $3, true, $4, $5, $6)
      ON CONFLICT (email) DO UPDATE SET email = excluded.email
      RETURNING ${COLUMNS}`,
-    [randomUUID(), email, defaultName, new Date(now)],
+    [randomUUID(), email, defaultName, new Date(now), mailbox.id, mailbox.isBanned],
   );
   return profile;
 }

@@ -6,7 +6,7 @@ import { findOrCreateProfile, findProfileByEmail, lockAccount, roleOf } from './
 import { WORDING } from './wording.js';
 
 /** The two ways in. A caller is `{ email, deviceId?, network }`. */
-export function createSignIn(services, { codes, devices, limits, passwords, tokens }) {
+export function createSignIn(services, { codes, devices, limits, mailboxes, passwords, tokens }) {
   const { config, db, now } = services;
   const sendCode = createCodeSender(services);
   const tokenFor = (profile, codeAt) =>
@@ -48,6 +48,7 @@ export function createSignIn(services, { codes, devices, limits, passwords, toke
         if (!redeemed) return null;
         const found = await findOrCreateProfile(tx, {
           email: caller.email,
+          mailbox: await mailboxes.open(tx, caller.email),
           defaultName: WORDING[redeemed.language].defaultName(randomInt(1000, 10_000)),
           now: now(),
         });

@@ -55,6 +55,7 @@ export function signInRoutes({ accounts: { signIn, tokens } }) {
       path: '/auth/refresh',
       summary: 'Exchange a working token for a new one',
       access: 'driver',
+      evenIfBanned: true,
       answers: { 200: '`{ token }`' },
       handle({ account }, res) {
         res.json({ token: tokens.issue(account, account.codeAt) });

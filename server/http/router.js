@@ -18,6 +18,7 @@ function parseInputs(route) {
  *
  *   method, path, summary
  *   access               'public' (ignores the token), 'optional', 'driver' or 'moderator'
+ *   evenIfBanned         a write that a banned driver may still make
  *   params, query, body  zod schemas; the clean values are in `req.input`
  *   upload               middleware that reads a multipart body with a `file`, in place of JSON
  *   answers              { [status]: what it means }

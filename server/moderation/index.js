@@ -1,10 +1,24 @@
 import { z } from 'zod';
-import { idSchema, reportSchema } from '../../rules/index.js';
+import { idSchema, reportSchema, reportTargetSchema } from '../../rules/index.js';
 import { answerCreate, createAnswers, idParams } from '../spots/routeParts.js';
 import { writeAs } from '../spots/write.js';
-import { decide, DECISIONS } from './decisions.js';
+import { decide, DECISIONS, hideTarget, undoDecision } from './decisions.js';
+import { driverRoutes } from './driverRoutes.js';
 import { QUEUE_FILTERS, readQueue } from './queue.js';
 import { fileReport } from './reports.js';
+
+const targetRoute = (services, name, act, summary) => ({
+  method: 'post',
+  path: `/moderation/${name}`,
+  access: 'moderator',
+  summary,
+  body: reportTargetSchema,
+  answers: { 204: 'Done, now or by an earlier call', 404: 'There is no such item' },
+  async handle({ account, input }, res) {
+    await writeAs(services, account, (write) => act(write, input.body));
+    res.status(204).end();
+  },
+});
 
 export const moderationRoutes = (services) => [
   {
@@ -51,4 +65,7 @@ export const moderationRoutes = (services) => [
       res.status(204).end();
     },
   })),
+  targetRoute(services, 'hide', hideTarget, 'Hide a spot, a comment or a photo, reported or not'),
+  targetRoute(services, 'undo', undoDecision, 'Undo your decision on an item, if it is the latest'),
+  ...driverRoutes(services),
 ];

@@ -1,4 +1,5 @@
 import { Refusal } from '../../rules/index.js';
+import { isBanned } from '../accounts/accountSql.js';
 import { photoView } from '../media/photoView.js';
 import { commentView, SELECT_COMMENTS } from '../spots/commentView.js';
 import { loadSpots } from '../spots/spotView.js';
@@ -7,20 +8,26 @@ import { TARGETS } from './targets.js';
 
 const REPORTS_PER_PAGE = 200;
 
-const TARGET_STATUS = `CASE target_type ${Object.entries(TARGETS)
-  .map(
-    ([type, { table }]) => `WHEN '${type}' THEN (SELECT status FROM ${table} WHERE id = target_id)`,
-  )
-  .join(' ')} END`;
+const ofTarget = (column) =>
+  `CASE target_type ${Object.entries(TARGETS)
+    .map(
+      ([type, { table }]) =>
+        `WHEN '${type}' THEN (SELECT ${column} FROM ${table} WHERE id = target_id)`,
+    )
+    .join(' ')} END`;
 
 /** Deleted targets leave nothing to decide. */
-const inState = (state) => `state = '${state}' AND ${TARGET_STATUS} <> 'deleted'`;
+const inState = (state) => `state = '${state}' AND ${ofTarget('status')} <> 'deleted'`;
+
+// A ban withdraws a driver's open reports, and no decision could show their items.
+const NOT_WITHDRAWN = `NOT ${isBanned(ofTarget('author_id'))}
+  AND NOT (state = 'open' AND ${isBanned('reporter_id')})`;
 
 export const QUEUE_FILTERS = {
-  open: inState('open'),
+  open: `${inState('open')} AND ${NOT_WITHDRAWN}`,
   actioned: inState('actioned'),
   dismissed: inState('dismissed'),
-  hidden: `${TARGET_STATUS} = 'hidden'`,
+  hidden: `${ofTarget('status')} = 'hidden' AND ${NOT_WITHDRAWN}`,
 };
 
 async function loadTargets(db, reports, now) {
@@ -31,12 +38,16 @@ async function loadTargets(db, reports, now) {
   const [spots, comments, photos] = await Promise.all([
     loadSpots(db, idsOf('spot'), now),
     db.query(`${SELECT_COMMENTS} WHERE id = ANY($1::uuid[])`, [idsOf('comment')]),
-    db.query('SELECT * FROM photos WHERE id = ANY($1::uuid[])', [idsOf('photo')]),
+    db.query(
+      `SELECT photos.*, display_name FROM photos JOIN profiles ON profiles.id = author_id
+       WHERE photos.id = ANY($1::uuid[])`,
+      [idsOf('photo')],
+    ),
   ]);
   return {
     spot: byId(spots),
     comment: byId(comments.map(commentView)),
-    photo: byId(photos.map(photoView)),
+    photo: byId(photos.map((row) => ({ ...photoView(row), authorName: row.display_name }))),
   };
 }
 
@@ -58,6 +69,7 @@ export async function readQueue(db, { state, before = null }, now) {
     reports: page.map((row) => ({
       ...reportView(row),
       handledBy: row.handled_by,
+      reported: row.reported,
       target: targets[row.target_type].get(row.target_id),
     })),
     hasMore: rows.length > REPORTS_PER_PAGE,

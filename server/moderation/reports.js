@@ -2,7 +2,10 @@ import { Refusal } from '../../rules/index.js';
 import { lockSpot } from '../spots/access.js';
 import { publishLockedSpot } from '../spots/publish.js';
 import { findReplay } from '../spots/replay.js';
+import { readContent } from './reportedContent.js';
 import { findTarget, reviewVisibility } from './targets.js';
+
+export const noSuch = (noun) => new Refusal('not_found', `There is no such ${noun}.`);
 
 /** A report as its reporter sees it, who is not told which moderator decided. */
 export function reportView(row) {
@@ -24,29 +27,52 @@ export async function findReport(db, id) {
   return (await db.query('SELECT * FROM reports WHERE id = $1', [id]))[0];
 }
 
-/** A hidden target still takes reports: the driver saw it before it left their phone. */
-export async function fileReport({ tx, account, now }, report) {
-  const { id, targetType, targetId, reason, text = '' } = report;
-  const replayed = await findReplay(tx, 'reports', id, account);
-  if (replayed) return { created: false, item: reportView(replayed) };
-
-  const missing = new Refusal('not_found', `There is no such ${targetType}.`);
+/** Locks the target's spot. Gives the target, and the caller's report on it if there is one. */
+export async function lockTarget({ tx, account }, { targetType, targetId }) {
   const spotId = (await findTarget(tx, targetType, targetId))?.spot_id;
-  if (!spotId) throw missing;
+  if (!spotId) throw noSuch(targetType);
   await lockSpot(tx, spotId);
-  const [first] = await tx.query(
+  const [ownReport] = await tx.query(
     'SELECT * FROM reports WHERE target_type = $1 AND target_id = $2 AND reporter_id = $3',
     [targetType, targetId, account.id],
   );
-  if (first) return { created: false, item: reportView(first) };
-  if ((await findTarget(tx, targetType, targetId)).status === 'deleted') throw missing;
+  return { target: await findTarget(tx, targetType, targetId), ownReport };
+}
 
+/** Stores an open report on a `target` from `lockTarget`. */
+export async function insertReport(write, target, { id, targetType, targetId, reason, text = '' }) {
+  const { tx, account, now } = write;
+  if (target.status === 'deleted') throw noSuch(targetType);
+  const content = await readContent(write, targetType, targetId);
   const [row] = await tx.query(
-    `INSERT INTO reports (id, reporter_id, target_type, target_id, spot_id, reason, text, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING *`,
-    [id, account.id, targetType, targetId, spotId, reason, text, new Date(now)],
+    `INSERT INTO reports
+       (id, reporter_id, target_type, target_id, spot_id, reason, text, created_at, reported)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9::text::json) RETURNING *`,
+    [
+      id,
+      account.id,
+      targetType,
+      targetId,
+      target.spot_id,
+      reason,
+      text,
+      new Date(now),
+      content && JSON.stringify(content),
+    ],
   );
-  if (await reviewVisibility(tx, row)) await publishLockedSpot(tx, spotId, now);
+  return row;
+}
+
+/** A hidden target still takes reports: the driver saw it before it left their phone. */
+export async function fileReport(write, report) {
+  const { tx, account, now } = write;
+  const replayed = await findReplay(tx, 'reports', report.id, account);
+  if (replayed) return { created: false, item: reportView(replayed) };
+  const { target, ownReport } = await lockTarget(write, report);
+  if (ownReport) return { created: false, item: reportView(ownReport) };
+  const row = await insertReport(write, target, report);
+  await write.daily.spend(write, 'reports');
+  if (await reviewVisibility(tx, row)) await publishLockedSpot(tx, row.spot_id, now);
   return { created: true, item: reportView(row) };
 }
 

@@ -1,4 +1,5 @@
 import { REPORTS_TO_HIDE } from '../../rules/index.js';
+import { isBanned } from '../accounts/accountSql.js';
 
 /** Where each type of target lives, and its status while everyone may see it. */
 export const TARGETS = {
@@ -14,22 +15,32 @@ export async function findTarget(tx, type, id) {
 }
 
 /**
- * A target is hidden while a moderator's decision or enough open reports stand against it.
- * Brings its status in line with that, under its spot's lock, and tells whether it changed.
+ * An item is hidden while its author is banned, or while a moderator's decision or enough open
+ * reports stand against it. Brings in line the items whose `column` is one of `ids`.
  */
-export async function reviewVisibility(tx, { target_type: type, target_id: id }) {
+function review(tx, type, column, ids) {
   const { table, shown } = TARGETS[type];
-  const [{ is_hidden: isHidden }] = await tx.query(
-    `SELECT EXISTS (SELECT FROM moderator_hides WHERE target_type = $1 AND target_id = $2)
-       OR (SELECT count(*) FROM reports
-           WHERE target_type = $1 AND target_id = $2 AND state = 'open') >= ${REPORTS_TO_HIDE}
-       AS is_hidden`,
-    [type, id],
+  const onItem = `WHERE target_type = '${type}' AND target_id = item.id`;
+  return tx.query(
+    `UPDATE ${table} item SET status = CASE status WHEN 'hidden' THEN '${shown}' ELSE 'hidden' END
+     WHERE ${column} = ANY($1::uuid[]) AND status <> 'deleted' AND (status = 'hidden') <> (
+       ${isBanned('item.author_id')}
+       OR EXISTS (SELECT FROM moderator_hides ${onItem})
+       OR (SELECT count(*) FROM reports ${onItem}
+           AND state = 'open' AND NOT ${isBanned('reporter_id')}) >= ${REPORTS_TO_HIDE})
+     RETURNING id`,
+    [ids],
   );
-  const [from, to] = isHidden ? [shown, 'hidden'] : ['hidden', shown];
-  const changed = await tx.query(
-    `UPDATE ${table} SET status = $3 WHERE id = $1 AND status = $2 RETURNING id`,
-    [id, from, to],
-  );
-  return changed.length > 0;
+}
+
+/** Reviews a report's target under its spot's lock, and tells whether its status changed. */
+export async function reviewVisibility(tx, { target_type: type, target_id: id }) {
+  return (await review(tx, type, 'id', [id])).length > 0;
+}
+
+/** Reviews these locked spots, and all that is on them. */
+export async function reviewSpots(tx, spotIds) {
+  for (const [type, { spotColumn }] of Object.entries(TARGETS)) {
+    await review(tx, type, spotColumn, spotIds);
+  }
 }

@@ -1,22 +1,37 @@
 import { applyChecks, checksForTrust, RECENT_CHECKS_MS } from '../../rules/index.js';
+import { isBanned, mailboxIdOf } from '../accounts/accountSql.js';
 import { RECENT_CHECKS_SHOWN } from './limits.js';
 
 // In the order of arrival, so that a backdated dispute never makes a repeat of one that stands.
 const IS_REPEAT = `verdict <> 'free' AND abs(extract(epoch FROM created_at - lag(created_at)
-  OVER (PARTITION BY user_id, verdict ORDER BY accepted_at, id))) <= ${RECENT_CHECKS_MS / 1000}`;
+  OVER (PARTITION BY mailbox_id, verdict ORDER BY accepted_at, id))) <= ${RECENT_CHECKS_MS / 1000}`;
 
 /**
- * The checks of `spots.id`, without a history of any length: the newest one by one, and the rest
- * counted by kind, each kind with its latest time.
+ * Every check of `spots.id`, with the disputes that it took on with its place. One that
+ * `is_withdrawn` counts for nothing until a ban is lifted.
+ */
+export const CHECKS_OF_SPOT = `
+  SELECT held.*, is_banned OR ${isBanned('carrier_id')} AS is_withdrawn,
+    coalesce(mailbox_id = ${mailboxIdOf('spots.author_id')}, false) AS "byAuthor",
+    coalesce(${IS_REPEAT}, false) AS repeat
+  FROM (
+    SELECT *, NULL::uuid AS carrier_id, accepted_at AS held_since FROM checks
+    WHERE spot_id = spots.id
+    UNION ALL
+    SELECT checks.*, carrier_id, inherited_at FROM inherited_disputes JOIN checks ON id = check_id
+    WHERE inherited_disputes.spot_id = spots.id
+  ) held, LATERAL (SELECT mailbox_id, is_banned FROM profiles WHERE id = user_id) maker`;
+
+/**
+ * The checks that count for `spots.id`, without a history of any length: the newest one by one,
+ * and the rest counted by kind, each kind with its latest time.
  */
 export const SELECT_CHECKS = `
   SELECT verdict, lat, lon, reason, repeat, "byAuthor",
     (extract(epoch FROM max(created_at)) * 1000)::bigint AS time, count(*)
   FROM (
-    SELECT *, coalesce(user_id = spots.author_id, false) AS "byAuthor",
-      coalesce(${IS_REPEAT}, false) AS repeat,
-      row_number() OVER (ORDER BY created_at DESC, id) AS place
-    FROM checks WHERE spot_id = spots.id
+    SELECT *, row_number() OVER (ORDER BY created_at DESC, id) AS place
+    FROM (${CHECKS_OF_SPOT}) every_check WHERE NOT is_withdrawn
   ) checks
   GROUP BY 1, 2, 3, 4, 5, 6, created_at > spots.loosened_at,
     CASE WHEN place <= ${RECENT_CHECKS_SHOWN} THEN place END

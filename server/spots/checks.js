@@ -6,6 +6,7 @@ import {
   Refusal,
 } from '../../rules/index.js';
 import { lockSpot, lockVisibleSpot } from './access.js';
+import { markHeirs } from './placeDisputes.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
 import { loadSpotForReplay } from './spotView.js';
@@ -39,6 +40,7 @@ export async function recordCheck(write, spotId, check) {
   if (now < nextCheckAt.getTime()) {
     throw new Refusal('check_too_soon', 'You can check again tomorrow', { nextCheckAt });
   }
+  await write.daily.spend(write, isConfirmation(check) ? 'confirmations' : 'disputes');
   const createdAt = new Date(recordedTime(check.createdAt, now));
   await tx.query(
     `INSERT INTO checks (id, spot_id, user_id, verdict, reason, lat, lon, created_at, accepted_at)
@@ -61,5 +63,7 @@ export async function explainDispute({ tx, account, now }, checkId, reason) {
     'UPDATE checks SET reason = $2 WHERE id = $1 AND reason IS DISTINCT FROM $2 RETURNING id',
     [checkId, reason],
   );
-  if (changed.length > 0) await publishLockedSpot(tx, check.spot_id, now);
+  if (changed.length === 0) return;
+  await markHeirs(tx, checkId);
+  await publishLockedSpot(tx, check.spot_id, now);
 }

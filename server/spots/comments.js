@@ -1,4 +1,5 @@
 import { COMMENTS_PER_PAGE, recordedTime, Refusal } from '../../rules/index.js';
+import { eraseReportedContent } from '../moderation/reportedContent.js';
 import {
   findSpot,
   lockSpot,
@@ -45,11 +46,13 @@ export async function listComments(db, spotId, account, beforeId) {
   };
 }
 
-export async function addComment({ tx, account, now }, spotId, { id, text, createdAt }) {
+export async function addComment(write, spotId, { id, text, createdAt }) {
+  const { tx, account, now } = write;
   if (await findReplay(tx, 'comments', id, account)) {
     return { created: false, item: await loadComment(tx, id) };
   }
   await lockVisibleSpot(tx, spotId, account);
+  await write.daily.spend(write, 'comments');
   await tx.query(
     'INSERT INTO comments (id, spot_id, author_id, text, created_at) VALUES ($1, $2, $3, $4, $5)',
     [id, spotId, account.id, text, new Date(recordedTime(createdAt, now))],
@@ -79,8 +82,9 @@ export async function editComment({ tx, account, now }, commentId, text) {
 }
 
 /** Empties the comments whose `column` (id, spot_id or author_id) has this value. */
-export function eraseComments(tx, column, value) {
-  return tx.query(
+export async function eraseComments(tx, column, value) {
+  await eraseReportedContent(tx, 'comment', column, value);
+  await tx.query(
     `UPDATE comments SET status = 'deleted', text = '', edited_at = NULL
      WHERE ${column} = $1 AND status <> 'deleted'`,
     [value],

@@ -1,3 +1,4 @@
+import { eraseReportedContent } from '../moderation/reportedContent.js';
 import { withdrawReports } from '../moderation/reports.js';
 import { lockSpots } from './access.js';
 import { eraseComments } from './comments.js';
@@ -23,6 +24,7 @@ export async function lockDriverSpots(tx, accountId) {
 /** The last step of deleting an account, once its profile is empty and its spots are locked. */
 export async function forgetDriver(tx, accountId, alsoStaleSpotIds) {
   await markSpotsNaming(tx, accountId);
+  await eraseReportedContent(tx, 'spot', 'author_id', accountId);
   await eraseComments(tx, 'author_id', accountId);
   await tx.query('DELETE FROM favorites WHERE user_id = $1', [accountId]);
   await tx.query('DELETE FROM applied_edits WHERE account_id = $1', [accountId]);

@@ -3,7 +3,8 @@ import { lockVisibleSpot } from './access.js';
 import { publishLockedSpot } from './publish.js';
 import { loadSpot } from './spotView.js';
 
-export async function rateSpot({ tx, account, now }, spotId, { stars, createdAt }) {
+export async function rateSpot(write, spotId, { stars, createdAt }) {
+  const { tx, account, now } = write;
   await lockVisibleSpot(tx, spotId, account);
   const key = [spotId, account.id];
   const [previous] = await tx.query(
@@ -13,6 +14,7 @@ export async function rateSpot({ tx, account, now }, spotId, { stars, createdAt 
   const rating = { stars, updatedAt: new Date(recordedTime(createdAt, now)) };
   const spot = await loadSpot(tx, spotId, now);
   if (isOutdatedRating(rating, previous)) return spot;
+  if (!previous) await write.daily.spend(write, 'ratings');
   // The same stars again change no total, but their time still outdates a rating on its way.
   await tx.query(
     `INSERT INTO ratings (spot_id, user_id, stars, updated_at) VALUES ($1, $2, $3, $4)

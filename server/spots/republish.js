@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { MINUTE_MS } from '../../rules/index.js';
+import { reviewSpots } from '../moderation/targets.js';
 import { lockSpots } from './access.js';
 import { claimFeedShape, hasOurShape, markOtherShapes } from './feedShape.js';
 import { publishChangedSpots, publishSpots } from './publish.js';
@@ -12,10 +13,14 @@ const STARTING_BATCH_SPOTS = 250;
 
 /**
  * For a change to many spots, in place of `publishSpots`: call this in the change's transaction,
- * and `republisher.catchUp()` once it has committed. The spots need not be locked.
+ * and `republisher.catchUp()` once it has committed. The spots need not be locked. With
+ * `needsReview`, what is hidden on them is worked out again first.
  */
-export function markStale(tx, spotIds) {
-  return tx.query('INSERT INTO stale_spots (spot_id) SELECT unnest($1::uuid[])', [spotIds]);
+export function markStale(tx, spotIds, { needsReview = false } = {}) {
+  return tx.query(
+    'INSERT INTO stale_spots (spot_id, needs_review) SELECT unnest($1::uuid[]), $2::boolean',
+    [spotIds, needsReview],
+  );
 }
 
 /** Marks the spots that show this driver's name. */
@@ -39,9 +44,11 @@ async function republishBatch(tx, { after, upTo, size }, now) {
   await lockSpots(tx, spotIds);
   // The marks go before the spots are read, so no mark goes whose change was not seen.
   const taken = await tx.query(
-    'DELETE FROM stale_spots WHERE spot_id = ANY($1::uuid[]) RETURNING spot_id',
+    'DELETE FROM stale_spots WHERE spot_id = ANY($1::uuid[]) RETURNING spot_id, needs_review',
     [spotIds],
   );
+  const toReview = taken.filter((mark) => mark.needs_review).map((mark) => mark.spot_id);
+  if (toReview.length > 0) await reviewSpots(tx, toReview);
   // Another process may have done some meanwhile.
   const due = spotIds.filter((id) => taken.some((mark) => mark.spot_id === id));
   // An older release must not pass an entry as good. What it publishes gets marked again.

@@ -1,4 +1,5 @@
 import { COMMENTS_PER_PAGE, withSpotDefaults } from '../../rules/index.js';
+import { isBanned } from '../accounts/accountSql.js';
 import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
 import { seenByViewer, spotAsSeenBy, viewerValues } from './access.js';
@@ -22,7 +23,7 @@ const SELECT_SPOTS = `
       ORDER BY created_at, id`)} AS photos
   FROM spots, LATERAL (
     SELECT coalesce(sum(stars), 0) AS rating_sum, count(*) AS rating_count
-    FROM ratings WHERE spot_id = spots.id
+    FROM ratings WHERE spot_id = spots.id AND NOT ${isBanned('user_id')}
   ) rated`;
 // PostgreSQL keeps the plan for one id, and makes a new one for each list.
 const SELECT_ONE = `${SELECT_SPOTS} WHERE id = $3`;

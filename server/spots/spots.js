@@ -5,8 +5,10 @@ import {
   recordedTime,
   writtenFields,
 } from '../../rules/index.js';
+import { eraseReportedContent } from '../moderation/reportedContent.js';
 import { lockSpot, requireAuthor, requireVisible, wasDeletedBy } from './access.js';
 import { eraseComments } from './comments.js';
+import { changePlace, inheritDisputes } from './placeDisputes.js';
 import { approvePlace, lockPlacement } from './placement.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
@@ -28,6 +30,7 @@ export async function createSpot(write, fields) {
   await lockPlacement(tx);
   const districtId = await approvePlace(write, fields, fields);
   const createdAt = new Date(recordedTime(fields.createdAt, now));
+  await write.daily.spend(write, 'spots');
   await insertSpot(tx, {
     ...writtenFields(fields),
     id,
@@ -36,6 +39,7 @@ export async function createSpot(write, fields) {
     createdAt,
     updatedAt: createdAt,
   });
+  await inheritDisputes(tx, [{ ...fields, authorId: account.id }], now);
   return { created: true, item: await publishLockedSpot(tx, id, now) };
 }
 
@@ -46,10 +50,10 @@ export async function editSpot(write, spotId, changes) {
   const before = await loadSpot(tx, spotId, now);
   const after = applyEdit(before, changes, now);
   if (after === before) return before;
-  const districtId = isSamePoint(before, after)
-    ? before.districtId
-    : await approvePlace(write, after, changes);
+  const isMoved = !isSamePoint(before, after);
+  const districtId = isMoved ? await approvePlace(write, after, changes) : before.districtId;
   await updateSpot(tx, spotId, { ...after, districtId });
+  if (isMoved) await changePlace(tx, before, after, now);
   return publishLockedSpot(tx, spotId, now);
 }
 
@@ -60,6 +64,7 @@ export async function deleteSpot({ tx, account, now, media }, spotId) {
   requireAuthor(spot, account, 'spot');
   await updateSpot(tx, spotId, { ...OPTIONAL_SPOT_FIELDS, address: '', status: 'deleted' });
   await tx.query('DELETE FROM favorites WHERE spot_id = $1', [spotId]);
+  await eraseReportedContent(tx, 'spot', 'id', spotId);
   await eraseComments(tx, 'spot_id', spotId);
   const { storageKeys } = await media.eraseBySpot(tx, spotId);
   await publishLockedSpot(tx, spotId, now);

@@ -1,12 +1,15 @@
-import { holdAccount } from '../accounts/profiles.js';
+import { holdAccount, refuseIfBanned } from '../accounts/profiles.js';
 import { isRepeatedEdit } from './replay.js';
 
-/** Runs `work({ tx, account, now, geo, media })` as one transaction of a driver who still exists. */
+/**
+ * Runs `work({ tx, account, now, daily, geo, media })` as one transaction of a driver who still
+ * exists and is not banned.
+ */
 export function writeAs(services, account, work) {
-  const { db, geo, media } = services;
+  const { accounts, db, geo, media } = services;
   return db.transaction(async (tx) => {
-    await holdAccount(tx, account.id);
-    return work({ tx, account, now: services.now(), geo, media });
+    refuseIfBanned(await holdAccount(tx, account.id));
+    return work({ tx, account, now: services.now(), daily: accounts.daily, geo, media });
   });
 }
 

@@ -2,6 +2,16 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 
 export const MODERATOR_EMAIL = 'moderator@example.org';
+
+/** Every daily limit's setting at one value. Tests lift them all, and '' gives the defaults. */
+export const dailyLimitsAt = (value) =>
+  Object.fromEntries(
+    ['SPOTS', 'CHECKS', 'DISPUTES', 'REPORTS', 'PHOTOS', 'RENAMES'].map((name) => [
+      `DAILY_${name}`,
+      value,
+    ]),
+  );
+
 export const newEmail = () => `driver-${randomUUID()}@example.org`;
 
 /** The newest sign-in code for `email` among a server's lines of output. */

@@ -17,6 +17,9 @@ export async function makeScene(author, reporter) {
 }
 
 const on = (item, makeBody) => (scene) => ({ params: { id: scene[item].id }, body: makeBody?.() });
+const onTarget = ({ comment }) => ({ body: { targetType: 'comment', targetId: comment.id } });
+// A driver of its own, since a ban would stop the author's other calls.
+const onNewDriver = async ({ server }) => ({ params: { id: (await server.signIn()).id } });
 const onFavorite = ({ spot }) => ({ params: { spotId: spot.id } });
 
 /** Valid input for each call that takes any, given a scene and `{ server, author }`. */
@@ -66,6 +69,12 @@ export const SAMPLE_INPUTS = {
   'POST /moderation/reports/:id/hide': on('report'),
   'POST /moderation/reports/:id/dismiss': on('report'),
   'POST /moderation/reports/:id/restore': on('report'),
+  'POST /moderation/hide': onTarget,
+  'POST /moderation/undo': onTarget,
+  'GET /moderation/drivers': () => ({ query: { state: 'active' } }),
+  'GET /moderation/drivers/:id': ({ spot }) => ({ params: { id: spot.authorId } }),
+  'POST /moderation/drivers/:id/ban': onNewDriver,
+  'POST /moderation/drivers/:id/unban': onNewDriver,
   'GET /reverse': () => ({ query: MOSCOW_CENTRE }),
   'GET /geocode': () => ({ query: { q: 'Тверская 7' } }),
   'GET /tiles/files/:name': () => ({ params: { name: 'houses' } }),

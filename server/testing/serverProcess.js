@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { clientFor, findCode, MODERATOR_EMAIL, signInByCode } from './client.js';
+import { clientFor, dailyLimitsAt, findCode, MODERATOR_EMAIL, signInByCode } from './client.js';
 
 /**
  * The real server as a process of its own, which a test may kill. `env` names its storage.
@@ -14,6 +14,7 @@ export async function startServerProcess(env) {
       PORT: '0',
       LOG_LEVEL: 'warn',
       MODERATOR_EMAILS: MODERATOR_EMAIL,
+      ...dailyLimitsAt('1000000'),
       // Empty rather than absent, so that a developer's .env cannot fill them in.
       ...{ NODE_ENV: '', HOST: '', DATABASE_URL: '', SMTP_URL: '', JWT_SECRET: '' },
       ...env,

@@ -1,7 +1,7 @@
 import { readConfig } from '../config.js';
 import { createLog } from '../log.js';
 import { serve } from '../serve.js';
-import { clientFor, findCode, MODERATOR_EMAIL, signInByCode } from './client.js';
+import { clientFor, dailyLimitsAt, findCode, MODERATOR_EMAIL, signInByCode } from './client.js';
 import { createTestStorage } from './storage.js';
 
 /** The real server in this process, on empty storage, with a clock that tests can move. */
@@ -10,6 +10,7 @@ export async function startTestServer(env = {}) {
   const config = readConfig({
     PORT: '0',
     MODERATOR_EMAILS: MODERATOR_EMAIL,
+    ...dailyLimitsAt('1000000'),
     ...storage.env,
     ...env,
   });

@@ -1,0 +1,137 @@
+// A dispute belongs to the place: a spot that comes to a place takes on its unanswered disputes.
+import {
+  boxAround,
+  checkApplies,
+  distanceMetres,
+  isConfirmation,
+  isSamePlace,
+  SAME_PLACE_METRES,
+  unansweredDisputes,
+} from '../../rules/index.js';
+import { remember } from '../../rules/collections.js';
+import { mailboxIdOf } from '../accounts/accountSql.js';
+import { CHECKS_OF_SPOT } from './checkSummary.js';
+import { markStale } from './republish.js';
+
+// The spots that stand or stood near each arrival, and have a dispute to pass on.
+const SELECT_SOURCES = `
+  SELECT arrival.id AS arrival_id, stood.*, spots.author_id, spots.loosened_at,
+    spots.lat AS lat_now, spots.lon AS lon_now
+  FROM json_to_recordset($1::text::json) AS arrival (
+      id uuid, "authorId" uuid, south float8, west float8, north float8, east float8),
+    LATERAL (SELECT box(point(west, south), point(east, north)) AS area) near,
+    LATERAL (
+      SELECT id, lat, lon, NULL::timestamptz AS left_at FROM spots
+      WHERE status <> 'active' AND point(lon, lat) <@ area
+      UNION ALL SELECT id, lat, lon, NULL FROM spots
+      WHERE status = 'active' AND point(lon, lat) <@ area
+        AND ${mailboxIdOf('author_id')} = ${mailboxIdOf('"authorId"')}
+      UNION ALL SELECT spot_id, lat, lon, left_at FROM former_places WHERE point(lon, lat) <@ area
+    ) stood JOIN spots ON spots.id = stood.id
+  WHERE spots.id <> arrival.id AND (
+    EXISTS (SELECT FROM checks WHERE spot_id = spots.id AND verdict <> 'free')
+    OR EXISTS (SELECT FROM inherited_disputes WHERE spot_id = spots.id))`;
+
+async function loadChecks(tx, spotIds) {
+  const rows = await tx.query(
+    `SELECT spots.id AS holder_id, checks.* FROM spots, LATERAL (${CHECKS_OF_SPOT}) checks
+     WHERE spots.id = ANY($1::uuid[])`,
+    [spotIds],
+  );
+  const checks = new Map();
+  for (const row of rows) {
+    remember(checks, row.holder_id, () => []).push({
+      ...row,
+      createdAt: row.created_at.toISOString(),
+    });
+  }
+  return checks;
+}
+
+function passesOnTo(arrival, source) {
+  const isStillHere = isSamePlace(arrival, { lat: source.lat_now, lon: source.lon_now });
+  return isSamePlace(arrival, source) && !(source.left_at && isStillHere);
+}
+
+/** Withdrawn disputes pass on too, so that lifting a ban puts everything back. */
+function disputesLeftAt(source, checks, now) {
+  const place = { lat: source.lat, lon: source.lon, loosenedAt: source.loosened_at?.toISOString() };
+  const answers = checks.filter(
+    (check) => isConfirmation(check) && !check.is_withdrawn && checkApplies(check, place),
+  );
+  // What a spot got after it had left belongs to its later place, unless it was only sent late.
+  const wasHere = (check) =>
+    !source.left_at || check.held_since <= source.left_at || isSamePlace(check, place);
+  const disputes = checks.filter((check) => !isConfirmation(check) && wasHere(check));
+  return [false, true].flatMap((isWithdrawn) =>
+    unansweredDisputes(
+      [...answers, ...disputes.filter((check) => check.is_withdrawn === isWithdrawn)],
+      now,
+    ),
+  );
+}
+
+/** The driver whose spot brought a dispute from elsewhere, if it was not made here. */
+function carrierOf(dispute, source, arrival) {
+  if (distanceMetres(dispute, arrival) <= 2 * SAME_PLACE_METRES) return null;
+  return dispute.carrier_id ?? source.author_id;
+}
+
+/**
+ * For spots, as `{ id, authorId, lat, lon }`, that have just been added or moved. Call it under
+ * the placement lock, before they are published.
+ */
+export async function inheritDisputes(tx, spots, now) {
+  const areas = spots.map(({ id, authorId, lat, lon }) => ({
+    id,
+    authorId,
+    ...boxAround({ lat, lon }, SAME_PLACE_METRES),
+  }));
+  const sources = await tx.query(SELECT_SOURCES, [JSON.stringify(areas)]);
+  if (sources.length === 0) return;
+  const arrivals = new Map(spots.map((spot) => [spot.id, spot]));
+  const checks = await loadChecks(
+    tx,
+    sources.map(({ id }) => id),
+  );
+  const links = sources.flatMap((source) => {
+    const arrival = arrivals.get(source.arrival_id);
+    if (!passesOnTo(arrival, source)) return [];
+    return disputesLeftAt(source, checks.get(source.id), now)
+      .filter((dispute) => dispute.spot_id !== arrival.id)
+      .map((dispute) => ({
+        spot_id: arrival.id,
+        check_id: dispute.id,
+        carrier_id: carrierOf(dispute, source, arrival),
+      }));
+  });
+  await tx.query(
+    `INSERT INTO inherited_disputes
+     SELECT DISTINCT ON (spot_id, check_id) spot_id, check_id, carrier_id, $2::timestamptz
+     FROM json_populate_recordset(NULL::inherited_disputes, $1::text::json)
+     ORDER BY spot_id, check_id, carrier_id NULLS FIRST
+     ON CONFLICT DO NOTHING`,
+    [JSON.stringify(links), new Date(now)],
+  );
+}
+
+/** Remembers where a moved spot stood, and gives it the disputes of its new place. */
+export async function changePlace(tx, before, after, now) {
+  await tx.query(
+    `INSERT INTO former_places VALUES ($1, $2, $3, $4)
+     ON CONFLICT (spot_id, lat, lon) DO UPDATE SET left_at = $4`,
+    [before.id, before.lat, before.lon, new Date(now)],
+  );
+  await inheritDisputes(tx, [after], now);
+}
+
+/** Marks as stale the spots that took on this dispute. */
+export async function markHeirs(tx, checkId) {
+  const heirs = await tx.query('SELECT spot_id FROM inherited_disputes WHERE check_id = $1', [
+    checkId,
+  ]);
+  await markStale(
+    tx,
+    heirs.map((row) => row.spot_id),
+  );
+}
