@@ -1,11 +1,16 @@
-import { isInMoscow } from '@free-parking-map/rules';
+import { distanceMetres, isInMoscow } from '@free-parking-map/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { locate, NOTICE_MS } from '../stores/map/location';
 import { useMapStore } from '../stores/map/view';
 import { showToast } from '../stores/messages/toast';
-import { MAP_ZOOMS } from '../utils/map/mapView';
+import { boxToShow, MAP_ZOOMS } from '../utils/map/mapView';
+import { WALK_METRES } from '../utils/pins/bestPins';
+import { describeFixTrouble } from '../utils/wording/tripWords';
+
+// Further out, a destination's own street cannot be made out.
+const WIDEST_DESTINATION_ZOOM = MAP_ZOOMS.street - 2;
 
 const closeUp = ({ lat, lon }) => ({
   lat,
@@ -13,18 +18,26 @@ const closeUp = ({ lat, lon }) => ({
   zoom: Math.max(useMapStore.getState().view.zoom, MAP_ZOOMS.street),
 });
 
-/** Ties the Map screen's canvas to the stored view, to other screens' requests and to GPS. */
-export function useMapCamera() {
+/**
+ * Ties the Map screen's canvas to the stored view, to other screens' requests and to GPS. A new
+ * destination is shown together with its `best` pins.
+ */
+export function useMapCamera(best) {
   const { t } = useTranslation();
   const canvas = useRef(null);
   const request = useMapStore((state) => state.request);
   const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (!request || !isFocused) return;
+  const carryOut = useEffectEvent(() => {
     useMapStore.setState({ request: null });
-    if (request.box) canvas.current.fitBox(request.box);
-    else canvas.current.moveTo({ ...closeUp(request), ...request });
+    if (request.box) return canvas.current.fitBox(request.box);
+    if (!request.label) return canvas.current.moveTo({ ...closeUp(request), ...request });
+    const near = best.filter((pin) => distanceMetres(request, pin) <= WALK_METRES);
+    const widest = { lat: request.lat, lon: request.lon, zoom: WIDEST_DESTINATION_ZOOM };
+    canvas.current.fitBox(boxToShow([request, ...near]), widest);
+  });
+  useEffect(() => {
+    if (request && isFocused) carryOut();
   }, [request, isFocused]);
 
   function rememberView({ lat, lon, zoom, byGesture }) {
@@ -32,19 +45,21 @@ export function useMapCamera() {
   }
 
   function goToFix(fix) {
-    useMapStore.setState({ movedAt: null, place: null, selectedId: null });
+    useMapStore.setState({ movedAt: null, selectedId: null, pressedPoint: null });
     canvas.current?.moveTo(closeUp(fix));
   }
 
   async function goToMyLocation() {
-    const { movedAt } = useMapStore.getState();
-    const fix = await locate();
-    // A driver who moved the map while the fix was coming keeps their view.
-    if (!fix || useMapStore.getState().movedAt !== movedAt) return;
-    const objection = isInMoscow(fix) ? fix.doubt : 'outside';
-    if (!objection || objection === 'poor') return goToFix(fix);
-    const action = { title: t('map.location.showAnyway'), onPress: () => goToFix(fix) };
-    showToast(t(`map.location.${objection}`), { action, durationMs: NOTICE_MS });
+    const before = useMapStore.getState().movedAt;
+    function goOrOffer(fix) {
+      const { movedAt } = useMapStore.getState();
+      // A driver who moved the map while the fix was coming keeps their view.
+      if (!fix || (movedAt && movedAt !== before)) return;
+      if (isInMoscow(fix) && [null, 'poor'].includes(fix.doubt)) return goToFix(fix);
+      const action = { title: t('map.location.showAnyway'), onPress: () => goToFix(fix) };
+      showToast(describeFixTrouble(fix), { action, durationMs: NOTICE_MS });
+    }
+    goOrOffer(await locate(goOrOffer));
   }
 
   return { canvas, rememberView, goToMyLocation };

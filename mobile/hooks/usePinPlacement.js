@@ -30,7 +30,7 @@ function hasChosenStreet() {
  * `hasNoMap`, a drag can adjust a placed pin but cannot place one.
  */
 export function usePinPlacement(editor, { hasNoMap }) {
-  const { fix, status, locate, locateQuietly } = useMyLocation();
+  const { fix, isLocating, locate, locateQuietly } = useMyLocation();
   const map = useRef(null);
   const touchCount = useRef(0);
   const flyingUntil = useRef(0);
@@ -91,7 +91,7 @@ export function usePinPlacement(editor, { hasNoMap }) {
   return {
     mapProps: { ref: map, initialView, fix, onViewChange: followView },
     isCoarse,
-    isLocating: status === 'locating',
+    isLocating,
     noteTouch: () => touchCount.current++,
     showPin,
     placeAt,

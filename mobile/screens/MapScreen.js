@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataBadge } from '../components/map/DataBadge';
@@ -8,67 +8,102 @@ import { MapControls } from '../components/map/MapControls';
 import { NearestSpots } from '../components/map/NearestSpots';
 import { PreviewSheet } from '../components/map/PreviewSheet';
 import { ReturnCard } from '../components/spot/ReturnCard';
+import { DestinationCard, useDestinationCardHeight } from '../components/trip/DestinationCard';
 import { Header } from '../components/ui/Header';
 import { IconButton } from '../components/ui/IconButton';
 import { Text } from '../components/ui/Text';
+import { useBestSpots } from '../hooks/useBestSpots';
+import { useDestination } from '../hooks/useDestination';
 import { useMapCamera } from '../hooks/useMapCamera';
-import { useMyLocation } from '../hooks/useMyLocation';
-import { usePins } from '../hooks/usePins';
+import { useFollowDriver, useMyLocation } from '../hooks/useMyLocation';
 import { useScreenInsets } from '../hooks/useScreenInsets';
+import { useShownPins } from '../hooks/useShownPins';
 import { themedStyles } from '../hooks/useTheme';
 import { withAccount } from '../stores/account/withAccount';
-import { selectSpot, useMapStore } from '../stores/map/view';
+import { markPoint, selectSpot, useMapStore } from '../stores/map/view';
+import { useDestinations } from '../stores/trip/destination';
 import { sizes, space } from '../theme';
 
-// The chips, the round buttons and a selected pin beneath them.
+// The chips, the badge, the round buttons and a selected pin between them.
 const ROOM_FOR_CONTROLS = 5 * sizes.touch;
 
 const closePreview = () => selectSpot(null);
 
-function ListInPlaceOfMap({ place }) {
+function ListInPlaceOfMap() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const destination = useDestination();
   const header = (
-    <View>
+    <View style={styles.listHeader}>
       <Text variant="muted">{t('map.unavailable')}</Text>
       <DataBadge />
+      {destination && <DestinationCard destination={destination} />}
       <ReturnCard />
     </View>
   );
   return (
     <View style={[StyleSheet.absoluteFill, styles.list]}>
-      <NearestSpots key={place?.label} place={place ?? undefined} header={header} />
+      <NearestSpots key={destination?.label} header={header} />
     </View>
   );
+}
+
+/** How much of the map's head and foot is covered. `sheetHeight` is null with no preview open. */
+function useCoveredParts(controlsHeight, sheetHeight) {
+  const { top, bottom } = useScreenInsets();
+  const { height } = useWindowDimensions();
+  const cardHeight = useDestinationCardHeight();
+  const hasCard = useDestinations(({ destination, isFolded }) => Boolean(destination) && !isFolded);
+  const hasPreview = sheetHeight !== null;
+  const foot = Math.max(bottom, sheetHeight);
+  const room = height - top - foot;
+  // On a small phone the preview leaves a strip of map, which goes to the pin.
+  const isCramped = hasPreview && room < ROOM_FOR_CONTROLS;
+  // Above the map's credit line.
+  const cardsBottom = foot + space.xl;
+  let [head, covered] = [sizes.touch, foot];
+  if (isCramped) head = Math.min(sizes.touch, room - sizes.touch);
+  else if (hasPreview) [head, covered] = [controlsHeight + sizes.touch, cardsBottom + sizes.touch];
+  else if (hasCard) [head, covered] = [controlsHeight, cardsBottom + cardHeight + sizes.touch];
+  return {
+    isCramped,
+    insets: { top: top + head, bottom: covered, credit: foot },
+    lane: { top: top + sizes.touch, bottom: cardsBottom },
+  };
 }
 
 export function MapScreen({ navigation }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useScreenInsets();
-  const { height } = useWindowDimensions();
-  const pins = usePins();
+  const pins = useShownPins();
   const { fix } = useMyLocation();
+  const destination = useDestination();
   const filters = useMapStore((state) => state.filters);
-  const place = useMapStore((state) => state.place);
+  const pressedPoint = useMapStore((state) => state.pressedPoint);
   const selectedId = useMapStore((state) => state.selectedId);
   const [initialView] = useState(() => useMapStore.getState().view);
   const [isUnavailable, setUnavailable] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { canvas, rememberView, goToMyLocation } = useMapCamera();
-  const selected =
-    selectedId && !isUnavailable ? pins.find(({ id }) => id === selectedId) : undefined;
-  const covered = selected ? Math.max(bottom, sheetHeight) : bottom;
-  const room = height - top - covered;
-  // On a small phone the preview leaves a strip of map, which goes to the pin.
-  const isCramped = Boolean(selected) && room < ROOM_FOR_CONTROLS;
-  // As far as there is room, a selected pin stays clear of where the chips and the badge stand.
-  const clearance = selected ? Math.min(3 * sizes.touch, room - sizes.touch) : sizes.touch;
-  const { lat, lon } = selected ?? {};
+  const [controlsHeight, setControlsHeight] = useState(2 * sizes.touch);
+  const { canvas, rememberView, goToMyLocation } = useMapCamera(useBestSpots(destination));
+  const selected = useMemo(
+    () => selectedId && pins.find(({ id }) => id === selectedId),
+    [pins, selectedId],
+  );
+  const { isCramped, insets, lane } = useCoveredParts(
+    controlsHeight,
+    selected ? sheetHeight : null,
+  );
+  const flag = useMemo(
+    () => (pressedPoint ? { ...pressedPoint, label: t('map.nearby.thisPoint') } : destination),
+    [pressedPoint, destination, t],
+  );
+  const { lat, lon } = selected || {};
 
+  useFollowDriver();
   useEffect(() => {
     if (lat !== undefined) canvas.current.keepInView({ lat, lon });
-  }, [canvas, lat, lon, covered]);
+  }, [canvas, lat, lon, insets.bottom]);
 
   const addSpot = () => withAccount(() => navigation.navigate('SpotForm'));
   return (
@@ -90,24 +125,29 @@ export function MapScreen({ navigation }) {
         filters={filters}
         selectedId={selectedId}
         fix={fix}
-        place={place}
-        insets={{ top: top + clearance, bottom: covered }}
+        place={flag}
+        insets={insets}
         onViewChange={rememberView}
         onSelect={selectSpot}
+        onLongPress={markPoint}
         onOpenStack={(point) => navigation.navigate('Nearby', point)}
         onUnavailable={() => setUnavailable(true)}
         onReady={() => setUnavailable(false)}
       />
-      {isUnavailable && <ListInPlaceOfMap place={place} />}
-      {!isUnavailable && !isCramped && <MapControls onLocate={goToMyLocation} />}
-      {!isUnavailable && !selected && <MapCards />}
-      {selected && (
-        <PreviewSheet
-          spotId={selected.id}
-          from={fix?.doubtful ? undefined : (fix ?? undefined)}
-          onClose={closePreview}
-          onHeight={setSheetHeight}
-        />
+      {isUnavailable && <ListInPlaceOfMap />}
+      {!isUnavailable && !isCramped && (
+        <>
+          <MapControls onHeight={(height) => height > 0 && setControlsHeight(height)} />
+          <MapCards
+            {...lane}
+            isOverPreview={Boolean(selected)}
+            onZoom={(steps) => canvas.current.zoomBy(steps)}
+            onLocate={goToMyLocation}
+          />
+        </>
+      )}
+      {Boolean(selected) && (
+        <PreviewSheet spotId={selected.id} onClose={closePreview} onHeight={setSheetHeight} />
       )}
     </View>
   );
@@ -115,5 +155,6 @@ export function MapScreen({ navigation }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden' },
+  listHeader: { gap: space.sm },
   list: { backgroundColor: colors.surface },
 }));

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { NearestSpots } from '../components/map/NearestSpots';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
+import { useFollowDriver } from '../hooks/useMyLocation';
 
 export function NearbyScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
+  useFollowDriver();
   // The parameters may come from a link.
   const hasPlace = Math.abs(params?.lat) <= 90 && Math.abs(params?.lon) <= 180;
   const legendButton = (
@@ -16,7 +18,7 @@ export function NearbyScreen({ route: { params }, navigation }) {
   );
   return (
     <Screen title={t('map.nearby.title')} actions={legendButton} scroll={false}>
-      <NearestSpots place={hasPlace ? params : undefined} />
+      <NearestSpots point={hasPlace ? params : undefined} />
     </Screen>
   );
 }

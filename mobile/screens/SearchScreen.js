@@ -1,26 +1,68 @@
 import { TEXT_LIMITS, textSchema } from '@free-parking-map/rules';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AddressResults } from '../components/search/AddressResults';
 import { DistrictResults } from '../components/search/DistrictResults';
+import { PastedPosition, readPastedPosition } from '../components/search/PastedPosition';
+import { RecentDestinations } from '../components/search/RecentDestinations';
 import { Field } from '../components/ui/Field';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen, useContentStyle } from '../components/ui/Screen';
 import { Tabs } from '../components/ui/Tabs';
 import { useTheme } from '../hooks/useTheme';
+import { useDestinations } from '../stores/trip/destination';
 import { space } from '../theme';
 import { describeProblem } from '../utils/wording/problems';
 
 const querySchema = textSchema(TEXT_LIMITS.search);
 
-export function SearchScreen() {
+export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState('');
   const [tab, setTab] = useState('address');
-  const problem = describeProblem(querySchema, text);
+  const field = useRef(null);
+  const isBackFromResult = useRef(false);
+  const { destination, recent } = useDestinations();
+  const pasted = readPastedPosition(text);
+  const problem = pasted ? null : describeProblem(querySchema, text);
   const query = problem ? '' : text.trim();
+
+  useFocusEffect(
+    useCallback(() => {
+      // A driver who comes back from a spot or a district wants the results, not the keyboard.
+      if (!isBackFromResult.current) field.current.focus();
+      return () => {
+        Keyboard.dismiss();
+        isBackFromResult.current = navigation.getParent().getState().routes.length > 1;
+      };
+    }, [navigation]),
+  );
+
+  // What was typed has done its job once it gives a destination, which then heads the recent ones.
+  const [lastDestination, setLastDestination] = useState(destination);
+  if (destination !== lastDestination) {
+    setLastDestination(destination);
+    if (destination) setText('');
+  }
+
+  function renderResults() {
+    if (pasted) return <PastedPosition {...pasted} />;
+    if (tab === 'district')
+      return <DistrictResults text={query} onTryAddress={() => setTab('address')} />;
+    const showsRecent = !text.trim() && recent.length > 0;
+    return (
+      <>
+        {showsRecent && <RecentDestinations places={recent} />}
+        {/* Mounted all along, so that its index is ready by the first letter. */}
+        <View style={showsRecent ? styles.hidden : styles.results}>
+          <AddressResults text={query} />
+        </View>
+      </>
+    );
+  }
 
   const clearButton = (
     <IconButton
@@ -35,6 +77,7 @@ export function SearchScreen() {
     <Screen scroll={false}>
       <View style={[useContentStyle(), styles.controls]}>
         <Field
+          ref={field}
           label={t('search.field')}
           hideLabel
           icon="search"
@@ -52,16 +95,14 @@ export function SearchScreen() {
           onSelect={setTab}
         />
       </View>
-      {tab === 'address' ? (
-        <AddressResults text={query} />
-      ) : (
-        <DistrictResults text={query} onTryAddress={() => setTab('address')} />
-      )}
+      {renderResults()}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flexGrow: 0, gap: space.xs, paddingBottom: space.xs },
+  results: { flex: 1 },
+  hidden: { display: 'none' },
   clear: { marginRight: -space.md },
 });

@@ -3,7 +3,7 @@ import { markerColors, radius } from '../../theme';
 import { Text } from '../ui/Text';
 import { PIN } from './pinLooks';
 
-const shortCount = (count) => (count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`);
+const shortCount = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);
 
 /** Never takes a trust colour, and is marked "!" when any spot in it is disputed. */
 export function ClusterBubble({ count, disputed }) {

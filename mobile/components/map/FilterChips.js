@@ -1,10 +1,26 @@
 import { SPOT_KINDS } from '@free-parking-map/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { changeFilters, useMapStore } from '../../stores/map/view';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { changeFilters, showAllSpots, useMapStore, useSpotSet } from '../../stores/map/view';
 import { space } from '../../theme';
-import { hasFilters, NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Chip } from '../ui/Chip';
+import { ActiveFilters } from './ActiveFilters';
+
+/** Those that were on when the screen came into view go first. A tap moves none. */
+function useChosenFirst(chips) {
+  const isFocused = useIsFocused();
+  const [shown, setShown] = useState({ titles: [] });
+  if (shown.isFocused !== isFocused) {
+    setShown({
+      isFocused,
+      titles: chips.filter((chip) => chip.selected).map((chip) => chip.title),
+    });
+  }
+  const isFirst = ({ title }) => shown.titles.includes(title);
+  return [...chips.filter(isFirst), ...chips.filter((chip) => !isFirst(chip))];
+}
 
 /**
  * `needsCheck` and `onNeedsCheck` add that filter, which is the caller's own. No spot is both
@@ -12,8 +28,8 @@ import { Chip } from '../ui/Chip';
  */
 export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck }) {
   const { t } = useTranslation();
-  const filters = useMapStore((state) => state.filters);
-  const { kinds, confirmedOnly, noBarrier } = filters;
+  const { kinds, confirmedOnly, noBarrier } = useMapStore((state) => state.filters);
+  const setTitle = useSpotSet((state) => state.title);
   const toggled = (kind) =>
     kinds.includes(kind) ? kinds.filter((other) => other !== kind) : [...kinds, kind];
 
@@ -22,52 +38,59 @@ export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck
     onNeedsCheck?.(nextNeedsCheck);
   }
 
+  function showAll() {
+    showAllSpots();
+    onNeedsCheck?.(false);
+  }
+
+  const chips = [
+    onNeedsCheck && {
+      title: t('map.nearby.needsCheck'),
+      icon: 'help-circle-outline',
+      selected: needsCheck,
+      onPress: () => change({ confirmedOnly: false }, !needsCheck),
+    },
+    {
+      title: t('map.filters.confirmedOnly'),
+      icon: 'checkmark-circle-outline',
+      selected: confirmedOnly,
+      onPress: () => change({ confirmedOnly: !confirmedOnly }, false),
+    },
+    {
+      title: t('map.filters.noBarrier'),
+      selected: noBarrier,
+      onPress: () => change({ noBarrier: !noBarrier }),
+    },
+    ...SPOT_KINDS.map((kind) => ({
+      title: t(`common.kinds.${kind}`),
+      selected: kinds.includes(kind),
+      onPress: () => change({ kinds: toggled(kind) }),
+    })),
+  ].filter(Boolean);
+  const active = [setTitle, ...chips.map((chip) => chip.selected && chip.title)].filter(Boolean);
+
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('map.filters.label')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
-    >
-      <Chip
-        title={t('map.filters.all')}
-        selected={!hasFilters(filters) && !needsCheck}
-        onPress={() => change(NO_FILTERS, false)}
-      />
-      {onNeedsCheck && (
-        <Chip
-          title={t('map.nearby.needsCheck')}
-          icon="help-circle-outline"
-          selected={needsCheck}
-          onPress={() => change({ confirmedOnly: false }, !needsCheck)}
-        />
-      )}
-      <Chip
-        title={t('map.filters.confirmedOnly')}
-        icon="checkmark-circle-outline"
-        selected={confirmedOnly}
-        onPress={() => change({ confirmedOnly: !confirmedOnly }, false)}
-      />
-      <Chip
-        title={t('map.filters.noBarrier')}
-        selected={noBarrier}
-        onPress={() => change({ noBarrier: !noBarrier })}
-      />
-      {SPOT_KINDS.map((kind) => (
-        <Chip
-          key={kind}
-          title={t(`common.kinds.${kind}`)}
-          selected={kinds.includes(kind)}
-          onPress={() => change({ kinds: toggled(kind) })}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.filters}>
+      <ScrollView
+        horizontal
+        role="group"
+        aria-label={t('map.filters.label')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
+      >
+        <Chip title={t('map.filters.all')} selected={active.length === 0} onPress={showAll} />
+        {useChosenFirst(chips).map((chip) => (
+          <Chip key={chip.title} {...chip} />
+        ))}
+      </ScrollView>
+      {active.length > 0 && <ActiveFilters titles={active} inset={inset} onShowAll={showAll} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  filters: { pointerEvents: 'box-none' },
   strip: { flexGrow: 0 },
   chips: { gap: space.sm },
 });

@@ -31,8 +31,8 @@ function isSameView(one, other) {
 }
 
 /**
- * The street map with clustered pins. `insets` are the heights that a header and a card cover.
- * `fix` marks the driver, and `place` an address that was searched for.
+ * The street map with clustered pins. `insets` are the heights that a header and a card cover,
+ * and `insets.credit` puts the credit line lower than that. `fix` marks the driver, and `place` a flag.
  * `onSelect` gets a spot's id, or null for a tap beside the pins. `onOpenStack` gets the place of
  * spots that no zoom would part. `onUnavailable` says that this phone cannot draw the map, and
  * `onReady` that it does after all.
@@ -111,9 +111,16 @@ export function MapCanvas({
 
   useImperativeHandle(ref, () => ({
     moveTo,
-    fitBox(box) {
-      const target = viewToFit(box);
+    /** Shows the view `widest` instead, if `box` would take the map further out than that. */
+    fitBox(box, widest) {
+      const fitted = viewToFit(box);
+      const target = fitted.zoom < widest?.zoom ? widest : fitted;
       moveClearOfInsets(target, target.zoom);
+    },
+    /** About the middle of what is not covered. */
+    zoomBy(steps) {
+      const from = heading.current ?? view;
+      moveClearOfInsets(shiftViewUp(from, -rise), Math.round(from.zoom) + steps);
     },
     /** Moves the map only if `point` is at its edge, or a header or a card covers it. */
     keepInView(point) {
@@ -128,8 +135,10 @@ export function MapCanvas({
   }));
 
   function openCluster(cluster) {
-    const target = viewToFit(boxOfPoints(clusters.pinsIn(cluster)));
-    const isStack = target.zoom > MAP_ZOOMS.max + 2 || view.zoom > MAP_ZOOMS.max - 0.5;
+    const box = boxOfPoints(clusters.pinsIn(cluster));
+    const target = viewToFit(box);
+    const partingZoom = viewOfBox(box, { width: sizes.touch, height: sizes.touch }).zoom;
+    const isStack = partingZoom > MAP_ZOOMS.max + 0.5 || view.zoom > MAP_ZOOMS.max - 0.5;
     if (isStack && handlers.onOpenStack)
       handlers.onOpenStack({ lat: cluster.lat, lon: cluster.lon });
     else moveClearOfInsets(target, Math.max(target.zoom, Math.round(view.zoom) + 1));
@@ -172,7 +181,7 @@ export function MapCanvas({
         onPress={() => handlers.onSelect?.(null)}
         onMarkerPress={pressMarker}
       />
-      <Attribution showsMapbox={sources.isMapbox} bottom={bottom} />
+      <Attribution showsMapbox={sources.isMapbox} bottom={insets.credit ?? bottom} />
     </View>
   );
 }

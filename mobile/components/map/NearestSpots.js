@@ -1,13 +1,17 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDestination } from '../../hooks/useDestination';
+import { useHeldWhileTouched } from '../../hooks/useHeldWhileTouched';
 import { useMyLocation } from '../../hooks/useMyLocation';
+import { useShownPins } from '../../hooks/useShownPins';
 import { useStay } from '../../hooks/useStay';
-import { usePins } from '../../hooks/usePins';
-import { changeFilters, useMapStore } from '../../stores/map/view';
+import { useMapStore } from '../../stores/map/view';
 import { space } from '../../theme';
 import { nearestPinIds } from '../../utils/pins/nearestPins';
-import { hasFilters, NO_FILTERS } from '../../utils/pins/pinFilters';
+import { hasFilters } from '../../utils/pins/pinFilters';
+import { describeAge, describeFixTrouble } from '../../utils/wording/tripWords';
+import { Note } from '../spot/Note';
 import { SpotList } from '../spot/SpotList';
 import { OnceSynced } from '../sync/OnceSynced';
 import { Chip } from '../ui/Chip';
@@ -25,30 +29,55 @@ function NothingListed({ hasPins, filters }) {
       />
     );
   }
-  if (!hasFilters(filters))
-    return <EmptyState icon="checkmark-circle-outline" title={t('map.nearby.allChecked')} />;
-  const action = { title: t('map.filters.reset'), onPress: () => changeFilters(NO_FILTERS) };
-  return <EmptyState icon="funnel-outline" title={t('map.filters.noMatch')} action={action} />;
+  if (hasFilters(filters))
+    return <EmptyState icon="funnel-outline" title={t('map.filters.noMatch')} />;
+  return <EmptyState icon="checkmark-circle-outline" title={t('map.nearby.allChecked')} />;
 }
 
-/** The spots nearest to the driver, or to `place` (the map's centre by default), under the map's filters. */
-export function NearestSpots({ place, header }) {
+function LocationWarning({ fix, driver }) {
   const { t } = useTranslation();
-  const pins = usePins();
-  const stay = useStay();
-  const { fix, status, locate } = useMyLocation();
-  const filters = useMapStore((state) => state.filters);
+  const warnings = [
+    fix && describeFixTrouble(fix),
+    driver?.ageMs && t('trip.oldPosition', { ago: describeAge(driver.ageMs) }),
+  ].filter(Boolean);
+  return warnings.length > 0 && <Note icon="warning-outline">{warnings.join(' ')}</Note>;
+}
+
+/** What the list is measured from when it is not the driver. */
+function usePlace(point) {
+  const { t } = useTranslation();
+  const destination = useDestination();
   const centre = useMapStore((state) => state.view);
-  const [wantsFix, setWantsFix] = useState(
-    () => !place && fix?.doubtful === false && !useMapStore.getState().movedAt,
+  return useMemo(() => {
+    if (point) return { ...point, kind: 'point', label: t('map.nearby.thisPoint') };
+    return destination ?? { ...centre, kind: 'centre', label: t('map.nearby.fromCentre') };
+  }, [point, destination, centre, t]);
+}
+
+/** The spots nearest to the driver, `point`, the destination or the map's centre, under the map's filters. */
+export function NearestSpots({ point, header }) {
+  const { t } = useTranslation();
+  const pins = useShownPins();
+  const stay = useStay();
+  const place = usePlace(point);
+  const location = useMyLocation();
+  const { held, touchProps, letGo } = useHeldWhileTouched(location);
+  const filters = useMapStore((state) => state.filters);
+  const [wantsDriver, setWantsDriver] = useState(
+    () => place.kind === 'centre' && Boolean(location.fix) && !useMapStore.getState().movedAt,
   );
   const [needsCheck, setNeedsCheck] = useState(false);
-  const isFromFix = wantsFix && Boolean(fix);
-  const origin = isFromFix ? fix : (place ?? centre);
+  const origin = (wantsDriver && held.driver) || place;
   const ids = useMemo(
     () => nearestPinIds(pins, origin, { filters, needsCheck, stay }),
     [pins, origin, filters, needsCheck, stay],
   );
+
+  async function measureFromDriver() {
+    setWantsDriver(true);
+    letGo();
+    await location.locate();
+  }
 
   const choices = (
     <View>
@@ -56,23 +85,24 @@ export function NearestSpots({ place, header }) {
       <View role="radiogroup" aria-label={t('map.nearby.origin')} style={styles.row}>
         <Chip
           role="radio"
-          title={t(status === 'locating' ? 'map.nearby.locating' : 'map.nearby.fromMe')}
-          selected={isFromFix}
+          title={t(location.isLocating ? 'map.nearby.locating' : 'map.nearby.fromMe')}
+          selected={origin !== place}
           style={styles.fromMe}
-          onPress={async () => setWantsFix(Boolean(await locate()))}
+          onPress={measureFromDriver}
         />
         <Chip
           role="radio"
           titleLines={1}
-          title={place ? (place.label ?? t('map.nearby.thisPoint')) : t('map.nearby.fromCentre')}
-          selected={!isFromFix}
+          title={place.label}
+          selected={origin === place}
           style={styles.origin}
-          onPress={() => setWantsFix(false)}
+          onPress={() => setWantsDriver(false)}
         />
       </View>
       <View style={styles.edgeToEdge}>
         <FilterChips inset={space.gutter} needsCheck={needsCheck} onNeedsCheck={setNeedsCheck} />
       </View>
+      {wantsDriver && <LocationWarning {...held} />}
     </View>
   );
   const empty = (
@@ -80,7 +110,7 @@ export function NearestSpots({ place, header }) {
       <NothingListed hasPins={pins.length > 0} filters={filters} />
     </OnceSynced>
   );
-  return <SpotList ids={ids} from={origin} header={choices} empty={empty} />;
+  return <SpotList ids={ids} from={origin} header={choices} empty={empty} {...touchProps} />;
 }
 
 const styles = StyleSheet.create({

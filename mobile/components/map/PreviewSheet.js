@@ -20,7 +20,7 @@ const Handle = () => {
 };
 
 /** `onHeight` gets how much of the screen the sheet covers. */
-export function PreviewSheet({ spotId, from, onClose, onHeight }) {
+export function PreviewSheet({ spotId, onClose, onHeight }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -59,7 +59,7 @@ export function PreviewSheet({ spotId, from, onClose, onHeight }) {
             onHeight(Math.min(maxHeight, nativeEvent.layout.height + space.lg))
           }
         >
-          <SpotPreview key={spotId} spotId={spotId} from={from} />
+          <SpotPreview key={spotId} spotId={spotId} />
           <IconButton
             icon="close"
             label={t('common.close')}

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFavoriteIds } from '../../hooks/useFavoriteIds';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { useTheme } from '../../hooks/useTheme';
 import { goBack } from '../../stores/navigation/navigationRef';
 import { withAccount } from '../../stores/account/withAccount';
 import { choose, confirm } from '../../stores/messages/dialog';
@@ -12,20 +10,7 @@ import { useSession } from '../../stores/account/session';
 import { showToast } from '../../stores/messages/toast';
 import { chooseNavigator } from '../../stores/trip/trip';
 import { IconButton } from '../ui/IconButton';
-
-function FavouriteButton({ spotId }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isFavorite = useFavoriteIds().includes(spotId);
-  return (
-    <IconButton
-      icon={isFavorite ? 'heart' : 'heart-outline'}
-      color={isFavorite ? colors.primary : colors.title}
-      label={t(isFavorite ? 'spot.favourite.remove' : 'spot.favourite.add')}
-      onPress={() => withAccount(() => writes.setFavorite(spotId, !isFavorite))}
-    />
-  );
-}
+import { FavouriteButton } from './FavouriteButton';
 
 function MenuButton({ spot }) {
   const { t } = useTranslation();

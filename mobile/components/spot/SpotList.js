@@ -14,7 +14,7 @@ const ListedSpot = memo(function ListedSpot({ spotId, from }) {
 });
 
 /** Fills a `<Screen scroll={false}>`. `header` and `empty` are elements. */
-export function SpotList({ ids, from, header, empty }) {
+export function SpotList({ ids, from, header, empty, ...listProps }) {
   return (
     <FlatList
       data={ids}
@@ -26,6 +26,7 @@ export function SpotList({ ids, from, header, empty }) {
       keyboardShouldPersistTaps="handled"
       windowSize={7}
       {...usePullToSync()}
+      {...listProps}
     />
   );
 }

@@ -1,33 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useDestination } from '../../hooks/useDestination';
+import { useMyLocation } from '../../hooks/useMyLocation';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
-import { useTheme } from '../../hooks/useTheme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { useLastCheck } from '../../stores/trip/lastCheck';
-import { space } from '../../theme';
+import { sizes, space } from '../../theme';
 import { describeSpot } from '../../utils/wording/spotWords';
+import { describeDistance } from '../../utils/wording/tripWords';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { EmptyState, Loading } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CheckButtons } from './CheckButtons';
+import { FavouriteButton } from './FavouriteButton';
 import { LastConfirmed } from './LastConfirmed';
 import { NavigateButton } from './NavigateButton';
 import { StatusTags } from './StatusTags';
 import { TrustBadge } from './TrustBadge';
 
+const DESCRIPTION_LINES = 3;
+
 /** What the map's sheet holds. The sheet gives it its padding. */
-export function SpotPreview({ spotId, from }) {
+export function SpotPreview({ spotId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   const { spot, loading } = useSpot(spotId);
+  const destination = useDestination();
+  const { driver } = useMyLocation();
   const isAsking = useReturnQuestion(spotId);
   // What follows a check needs room on a small phone, so the small print makes way for it.
   const lastCheck = useLastCheck(spotId);
   if (!spot) return loading ? <Loading /> : <EmptyState title={t('spot.gone')} />;
-  const [firstLine] = (spot.description ?? '').split('\n');
+  const description = (spot.description ?? '').replace(/\s+/g, ' ');
   const open = () => openSpot(spotId);
   return (
     <View testID="spot-preview" style={styles.preview}>
@@ -35,29 +44,43 @@ export function SpotPreview({ spotId, from }) {
         <Text variant="heading" numberOfLines={2} style={styles.address}>
           {spot.address}
         </Text>
-        <Text variant="muted">{describeSpot(spot, from)}</Text>
+        <Text variant="muted">{describeSpot(spot, driver)}</Text>
+        {destination && <Text variant="muted">{describeDistance(destination, spot)}</Text>}
         <TrustBadge spot={spot} />
         {!lastCheck && <LastConfirmed spot={spot} />}
-        {!lastCheck && Boolean(firstLine) && (
-          <Text variant="muted" color={colors.text} numberOfLines={1}>
-            {firstLine}
+        {!lastCheck && Boolean(description) && (
+          <Text variant="muted" color={colors.text} numberOfLines={DESCRIPTION_LINES}>
+            {description}
           </Text>
         )}
       </Touchable>
+      <View style={styles.heart}>
+        <FavouriteButton spotId={spotId} />
+      </View>
       <StatusTags item={spot} />
-      <ButtonRow>
-        <NavigateButton spot={spot} />
-        <Button variant="outline" title={t('spot.details')} onPress={open} />
-      </ButtonRow>
+      <View style={styles.actions}>
+        <ButtonRow>
+          <NavigateButton spot={spot} />
+          <Button variant="outline" title={t('spot.details')} onPress={open} />
+        </ButtonRow>
+      </View>
       {isAsking && !lastCheck && <Text variant="strong">{t('spot.returned.question')}</Text>}
       <CheckButtons spot={spot} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   preview: { gap: space.sm },
   summary: { gap: space.xs, marginBottom: space.xs },
-  // Clear of the sheet's close button.
-  address: { marginRight: space.xl },
-});
+  // Beside the sheet's close button.
+  heart: { position: 'absolute', top: -space.sm, right: sizes.touch - space.lg },
+  address: { minHeight: sizes.touch - space.md, marginRight: 2 * sizes.touch - space.lg },
+  // A thumb that aims for Navigate must not file a check.
+  actions: {
+    paddingBottom: space.md,
+    marginBottom: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+}));

@@ -6,6 +6,7 @@ import profile from './profile';
 import search from './search';
 import spot from './spot';
 import sync from './sync';
+import trip from './trip';
 import trust from './trust';
 
-export default { adding, common, map, moderation, profile, search, spot, sync, trust };
+export default { adding, common, map, moderation, profile, search, spot, sync, trip, trust };

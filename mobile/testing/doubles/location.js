@@ -1,5 +1,7 @@
-// expo-location. `gps.answer` is what the driver says when asked, and a null `gps.position` makes
-// the request hang, as the real one can.
+// expo-location, as its Android and iOS sources behave. `gps.answer` is what the driver says when
+// asked. While `gps.position` is null a request waits, as a cold one does, until `driveTo`.
+import { Platform } from 'react-native';
+
 export const gps = {};
 
 export function resetGps() {
@@ -9,11 +11,18 @@ export function resetGps() {
     asked: 0,
     position: null,
     lastKnown: null,
+    // Android only. A promise here is the "turn on location" question, open until it settles.
+    turnOnQuestion: null,
+    hasGoogleServices: true,
+    requests: [],
+    watchers: new Set(),
   });
 }
 resetGps();
 
 export const Accuracy = { High: 4 };
+
+const hasNoProvider = () => Platform.OS === 'android' && !gps.hasGoogleServices;
 
 const permission = () => ({
   status: gps.status,
@@ -21,9 +30,19 @@ const permission = () => ({
   canAskAgain: gps.status !== 'denied',
 });
 
-function located({ lat, lon, accuracy = 10, time = Date.now() }) {
+function requirePermission() {
   if (gps.status !== 'granted') throw new Error('Location permission is required');
-  return { coords: { latitude: lat, longitude: lon, accuracy }, timestamp: time };
+}
+
+const located = ({ lat, lon, accuracy = 10, time = Date.now() }) => ({
+  coords: { latitude: lat, longitude: lon, accuracy },
+  timestamp: time,
+});
+
+/** The phone finds itself at `position`, and tells whoever waits or watches. */
+export function driveTo(position) {
+  gps.position = position;
+  for (const tell of [...gps.requests.splice(0), ...gps.watchers]) tell(located(position));
 }
 
 export const getForegroundPermissionsAsync = async () => permission();
@@ -34,7 +53,27 @@ export async function requestForegroundPermissionsAsync() {
   return permission();
 }
 
-export const getCurrentPositionAsync = async () =>
-  gps.position ? located(gps.position) : new Promise(() => {});
+export async function enableNetworkProviderAsync() {
+  if (hasNoProvider()) throw new Error('Location settings are unsatisfied');
+  if (Platform.OS === 'android') await gps.turnOnQuestion;
+}
 
-export const getLastKnownPositionAsync = async () => gps.lastKnown && located(gps.lastKnown);
+export async function getCurrentPositionAsync({ mayShowUserSettingsDialog = true }) {
+  requirePermission();
+  if (mayShowUserSettingsDialog) await enableNetworkProviderAsync();
+  if (hasNoProvider()) throw new Error('The location request has been rejected');
+  return gps.position ? located(gps.position) : new Promise((tell) => gps.requests.push(tell));
+}
+
+export async function getLastKnownPositionAsync() {
+  requirePermission();
+  return hasNoProvider() ? null : gps.lastKnown && located(gps.lastKnown);
+}
+
+/** With no Google services it succeeds, and then reports nothing. */
+export async function watchPositionAsync({ mayShowUserSettingsDialog = true }, tell) {
+  requirePermission();
+  if (mayShowUserSettingsDialog) await enableNetworkProviderAsync();
+  if (!hasNoProvider()) gps.watchers.add(tell);
+  return { remove: () => gps.watchers.delete(tell) };
+}

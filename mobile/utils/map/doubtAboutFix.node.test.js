@@ -12,3 +12,16 @@ test.each([
 ])('%s', (_, changes, doubt) => {
   expect(doubtAboutFix({ ...before, ...changes }, before)).toBe(doubt);
 });
+
+test.each([
+  ["the west end of Sheremetyevo's old runways", 55.968, 37.392, 'airfield'],
+  ["Sheremetyevo's third runway", 55.9847, 37.3537, 'airfield'],
+  ["the east end of Sheremetyevo's runways", 55.978, 37.445, 'airfield'],
+  ["the west end of Vnukovo's long runway", 55.587, 37.236, 'airfield'],
+  ["between Domodedovo's runways", 55.4088, 37.9063, 'airfield'],
+  ['Ostafyevo', 55.5117, 37.5072, 'airfield'],
+  ['the middle of Lobnya', 56.012, 37.481, null],
+  ['South Butovo', 55.542, 37.531, null],
+])('a first fix at %s', (_, lat, lon, doubt) => {
+  expect(doubtAboutFix({ lat, lon, accuracy: 10, time: 0 }, null)).toBe(doubt);
+});

@@ -1,5 +1,6 @@
 // A view is { lat, lon, zoom }. At zoom z the world is 2^z tiles wide.
 import {
+  boxAround,
   boxOfPositions,
   latOfY,
   lonOfX,
@@ -43,3 +44,11 @@ export function shiftViewUp(view, points) {
 }
 
 export const boxOfPoints = (points) => boxOfPositions(points.map(({ lat, lon }) => [lon, lat]));
+
+const SURROUNDINGS_METRES = 100;
+
+/** The box of `points`, with enough round the first to tell where it is. */
+export function boxToShow(points) {
+  const { south, west, north, east } = boxAround(points[0], SURROUNDINGS_METRES);
+  return boxOfPoints([...points, { lat: south, lon: west }, { lat: north, lon: east }]);
+}

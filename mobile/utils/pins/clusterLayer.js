@@ -26,11 +26,13 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
   const columns = cellsOfBox(MOSCOW_BOX, cellBits).right + 1;
   const span = 4 ** cellBits;
   const [lonGap, latGap] = [gap / UNITS_PER_LON, gap / UNITS_PER_LAT];
+  // How many cells away a marker can still be closer than `gap`.
+  const reach = Math.ceil(gap / 2 ** cellBits);
 
   function findCovered(column, row, lat, lon) {
-    for (let near = row - 1; near <= row + 1; near++) {
+    for (let near = row - reach; near <= row + reach; near++) {
       const groups = rows[near];
-      for (let at = column - 1; groups && at <= column + 1; at++) {
+      for (let at = column - reach; groups && at <= column + reach; at++) {
         const other = groups[at];
         if (!other) continue;
         const across = (other.lon - lon) / lonGap;
@@ -63,8 +65,8 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
   }
 
   return function groupsIn(box) {
-    // One more cell on each side has the markers that reach over the edge.
-    const { left, right, top, bottom } = cellsOfBox(box, cellBits, 1);
+    // The cells just beyond each side have the markers that reach over the edge.
+    const { left, right, top, bottom } = cellsOfBox(box, cellBits, reach);
     const found = [];
     for (let row = top; row <= bottom; row++) {
       const groups = (rows[row] ??= new Array(columns));

@@ -1,11 +1,13 @@
 import { trustState } from '@free-parking-map/rules';
 import { mergeGroups, createLayer } from './clusterLayer.js';
-import { worldPoints } from '../map/mapView.js';
+import { MAP_ZOOMS, worldPoints } from '../map/mapView.js';
 import { GRID_BITS, gridOf, UNITS_PER_WORLD } from './pinGrid.js';
 import { isDisputed, totalPins } from './pinTotals.js';
 
 export const MAX_MARKERS = 150;
 const CELL_POINTS = 76;
+// From street zoom on, a cell is so small that any two pins in it would cover each other.
+const STREET_CELL_POINTS = 32;
 /** Markers whose centres are closer than this would cover each other. */
 const MARKER_GAP_POINTS = 44;
 // A phone reports a slightly different zoom after each pan, and those must share a layer.
@@ -35,7 +37,10 @@ export function createClusters(pins, filters) {
   function groupsIn(box, zoom, limit) {
     const step = Math.round(zoom * LAYERS_PER_ZOOM) / LAYERS_PER_ZOOM;
     const unitsPerPoint = UNITS_PER_WORLD / worldPoints(step);
-    const idealBits = Math.round(Math.log2(CELL_POINTS * unitsPerPoint));
+    const idealBits =
+      step >= MAP_ZOOMS.street - 0.5
+        ? Math.floor(Math.log2(STREET_CELL_POINTS * unitsPerPoint))
+        : Math.round(Math.log2(CELL_POINTS * unitsPerPoint));
     // A large screen has room for more cells than the map can draw, so its cells grow.
     for (let cellBits = Math.min(GRID_BITS, Math.max(0, idealBits)); ; cellBits++) {
       const groups = layerAt(step, cellBits, unitsPerPoint)(box);

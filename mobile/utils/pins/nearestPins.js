@@ -1,7 +1,7 @@
 import {
   boxAround,
+  distanceMetres,
   findDuplicates,
-  isSamePlace,
   isSolidGreen,
   SAME_PLACE_METRES,
 } from '@free-parking-map/rules';
@@ -11,27 +11,47 @@ import { pinsAround } from './pinGrid.js';
 const LISTED = 50;
 // A sort key holds the pin's position in the input below its distance, within a double's 53 bits.
 const POSITIONS = 2 ** 22;
-const DECIMETRES_PER_DEGREE = 1111950;
+const STEPS_PER_METRE = 100;
+// Most searches end in the first rings, and so never measure the whole city.
+const RINGS_METRES = [500, 2000, Infinity];
 
 /** The pins close enough to `place` to ask "Same place?", nearest first. */
 export const duplicatePins = (place, pins) =>
   findDuplicates(place, pinsAround(pins, boxAround(place, SAME_PLACE_METRES)));
+
+export function pinsWithIds(pins, ids) {
+  const wanted = new Set(ids);
+  return pins.filter(({ id }) => wanted.has(id));
+}
+
+/** Yields `{ pin, metres }`, nearest first, by the same measure that the screens print. */
+export function* pinsByDistance(pins, origin) {
+  let inner = -1;
+  for (const outer of RINGS_METRES) {
+    const near = outer < Infinity ? pinsAround(pins, boxAround(origin, outer)) : pins;
+    const distances = new Float64Array(near.length);
+    const keys = new Float64Array(near.length);
+    let count = 0;
+    for (let at = 0; at < near.length; at++) {
+      const metres = (distances[at] = distanceMetres(origin, near[at]));
+      if (metres <= inner || metres > outer) continue;
+      keys[count++] = Math.round(metres * STEPS_PER_METRE) * POSITIONS + at;
+    }
+    for (const key of keys.subarray(0, count).sort()) {
+      yield { pin: near[key % POSITIONS], metres: distances[key % POSITIONS] };
+    }
+    inner = outer;
+  }
+}
 
 /**
  * The ids of the pins nearest to `origin`, nearest first: fifty, and beyond that all those at
  * the origin itself. `needsCheck` keeps the ones that are not solid green for `stay`.
  */
 export function nearestPinIds(pins, origin, { filters, needsCheck, stay }) {
-  const lonScale = Math.cos((origin.lat * Math.PI) / 180);
-  const keys = new Float64Array(pins.length);
-  for (let at = 0; at < pins.length; at++) {
-    const degrees = Math.hypot(pins[at].lat - origin.lat, (pins[at].lon - origin.lon) * lonScale);
-    keys[at] = Math.round(degrees * DECIMETRES_PER_DEGREE) * POSITIONS + at;
-  }
   const ids = [];
-  for (const key of keys.sort()) {
-    const pin = pins[key % POSITIONS];
-    if (ids.length >= LISTED && !isSamePlace(origin, pin)) break;
+  for (const { pin, metres } of pinsByDistance(pins, origin)) {
+    if (ids.length >= LISTED && metres > SAME_PLACE_METRES) break;
     if (passesFilters(filters, pin, stay) && !(needsCheck && isSolidGreen(pin.facts, stay))) {
       ids.push(pin.id);
     }

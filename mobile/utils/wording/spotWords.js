@@ -1,6 +1,7 @@
-import { averageRating, distanceMetres } from '@free-parking-map/rules';
-import { formatAgo, formatDistance, formatOneDecimal } from './format';
+import { averageRating } from '@free-parking-map/rules';
+import { formatAgo, formatOneDecimal } from './format';
 import { i18n } from './i18n';
+import { describeDistance } from './tripWords';
 
 // For each state: its icon, and the tone where that is not the one of its freshness.
 const BADGES = {
@@ -46,12 +47,12 @@ export function trustTags(trust, now) {
   return tags;
 }
 
-/** "Courtyard · 350 m · ★ 4.5 (12)". The distance is from `from`, if that is known. */
+/** "Courtyard · 350 m from you · ★ 4.5 (12)". `from` is an origin, if there is one. */
 export function describeSpot(spot, from) {
   const average = averageRating(spot);
   return [
     i18n.t(`common.kinds.${spot.kind}`),
-    from && formatDistance(distanceMetres(from, spot)),
+    from && describeDistance(from, spot),
     average === null
       ? i18n.t('spot.rating.none')
       : `★ ${formatOneDecimal(average)} (${spot.ratingCount})`,

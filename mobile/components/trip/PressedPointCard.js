@@ -1,0 +1,59 @@
+import { formatCoordinates, isInMoscow } from '@free-parking-map/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { withAccount } from '../../stores/account/withAccount';
+import { markPoint, showOnMap } from '../../stores/map/view';
+import { space } from '../../theme';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+/** What a long press on the map offers. */
+export function PressedPointCard({ point }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const label = formatCoordinates(point);
+
+  const addSpot = () =>
+    withAccount(() => {
+      markPoint(null);
+      navigation.navigate('SpotForm', point);
+    });
+
+  return (
+    <Card floating testID="pressed-point">
+      <View style={styles.top}>
+        <Text variant="strong" numberOfLines={2} aria-live="polite" style={styles.label}>
+          {label}
+        </Text>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          style={styles.close}
+          onPress={() => markPoint(null)}
+        />
+      </View>
+      {isInMoscow(point) ? (
+        <ButtonRow>
+          <Button
+            compact
+            title={t('trip.parkHere')}
+            onPress={() => showOnMap({ ...point, label })}
+          />
+          <Button compact variant="outline" title={t('trip.addHere')} onPress={addSpot} />
+        </ButtonRow>
+      ) : (
+        <Text variant="muted">{t('trip.outsideMoscow')}</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { flex: 1, paddingLeft: space.xs },
+  close: { margin: -space.sm },
+});
