@@ -7,8 +7,8 @@ import { clientFor, dailyLimitsAt, findCode, MODERATOR_EMAIL, signInByCode } fro
  * The real server as a process of its own, which a test may kill. `env` names its storage.
  * The entry is found from the repository root, where every test command runs.
  */
-export async function startServerProcess(env) {
-  const child = spawn(process.execPath, ['server/index.js'], {
+export async function startServerProcess(env, entry = 'server/index.js') {
+  const child = spawn(process.execPath, [entry], {
     env: {
       PATH: process.env.PATH,
       PORT: '0',
@@ -51,6 +51,11 @@ export async function startServerProcess(env) {
     readCode,
     guest: clientFor(url),
     signIn: (email) => signInByCode(url, readCode, email),
+    /** For an entry that takes orders, as restorableServer.js does. */
+    async order(line) {
+      child.stdin.write(`${line}\n`);
+      output.splice((await waitFor(() => output.indexOf(`Done: ${line}`) + 1)) - 1, 1);
+    },
     /** Gives the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

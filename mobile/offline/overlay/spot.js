@@ -56,7 +56,13 @@ function withPhoto(spot, op, { author: { authorId } }) {
   if (hasId(spot.photos, fields.id)) return spot;
   const status = op.state === 'sent' ? 'ready' : 'uploading';
   const photo = { ...fields, spotId: spot.id, authorId, status, createdAt: op.createdAt };
-  return { ...spot, photos: [...spot.photos, tagged({ ...photo, localPath: path }, op)] };
+  // A later one of the driver's may have arrived first.
+  const next = spot.photos.findIndex(
+    (one) => one.authorId === authorId && one.createdAt > op.createdAt,
+  );
+  const photos = [...spot.photos];
+  photos.splice(next < 0 ? photos.length : next, 0, tagged({ ...photo, localPath: path }, op));
+  return { ...spot, photos };
 }
 
 const EFFECTS = {

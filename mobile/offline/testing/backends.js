@@ -53,13 +53,17 @@ export function startFakeBackend() {
   return asBackend({ adapter, db, readCode: () => FAKE_CODE, stop() {} });
 }
 
-export async function startRealBackend() {
+/** One that `isRestorable` has `backUp()` and `restore()`. */
+export async function startRealBackend({ isRestorable } = {}) {
   const storage = await createTestStorage();
-  const server = await startServerProcess(storage.env);
+  const entry = isRestorable ? 'server/testing/restorableServer.js' : undefined;
+  const server = await startServerProcess(storage.env, entry);
   return asBackend({
     adapter: axios.getAdapter('http'),
     settings: { baseURL: server.url, proxy: false },
     readCode: server.readCode,
+    backUp: () => server.order('backUp'),
+    restore: () => server.order('restore'),
     stop: () => server.stop().then(storage.remove),
   });
 }
