@@ -39,6 +39,7 @@ export function listScreens({ role, language, isOnline, spot, own, comment }) {
     edit: [`/spot-form?spotId=${own.id}`, ...form('adding.editTitle')],
     spot: [`/spot/${spot.id}`, t('spot.title'), spot.description],
     nearby: ['/nearby', t('map.nearby.title'), spot.address],
+    parkingTime: ['/parking-time', t('trust.when.title'), t('trust.when.hint')],
     legend: ['/legend', t('map.legend.title'), t('map.legend.cluster')],
     district: ['/district/hamovniki', 'Хамовники', own.address],
     signIn: ['/sign-in', t('profile.signIn.title'), t('profile.signIn.sendCode')],

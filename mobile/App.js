@@ -14,6 +14,7 @@ import { DialogHost } from './components/ui/DialogHost';
 import { EmptyState } from './components/ui/EmptyState';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ThemeProvider } from './components/ui/ThemeProvider';
+import { TapGuard } from './components/ui/TapGuard';
 import { ToastHost } from './components/ui/ToastHost';
 import { UnfinishedWork } from './components/UnfinishedWork';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -81,12 +82,14 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
-            <DialogHost>
-              <ErrorBoundary>
-                <LoadedApp />
-              </ErrorBoundary>
-            </DialogHost>
-            <ToastHost />
+            <TapGuard>
+              <DialogHost>
+                <ErrorBoundary>
+                  <LoadedApp />
+                </ErrorBoundary>
+              </DialogHost>
+              <ToastHost />
+            </TapGuard>
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -8,6 +8,7 @@ const MORNING_MS = 8 * HOUR_MS;
 const EVENING_MS = 20 * HOUR_MS;
 export const DAY_MINUTES = 24 * 60;
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 // As month * 100 + day.
 const HOLIDAYS = [101, 102, 103, 104, 105, 106, 107, 108, 223, 308, 501, 509, 612, 1104];

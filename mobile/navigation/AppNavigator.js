@@ -15,6 +15,7 @@ import { MyCommentsScreen } from '../screens/MyCommentsScreen';
 import { MySpotsScreen } from '../screens/MySpotsScreen';
 import { NearbyScreen } from '../screens/NearbyScreen';
 import { OfflineDataScreen } from '../screens/OfflineDataScreen';
+import { ParkingTimeScreen } from '../screens/ParkingTimeScreen';
 import { PasswordScreen } from '../screens/PasswordScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ReportScreen } from '../screens/ReportScreen';
@@ -88,6 +89,7 @@ export function AppNavigator({ children }) {
         <Stack.Screen name="SpotDetail" component={SpotDetailScreen} />
         <Stack.Screen name="SpotForm" component={SpotFormScreen} />
         <Stack.Screen name="Nearby" component={NearbyScreen} />
+        <Stack.Screen name="ParkingTime" component={ParkingTimeScreen} />
         <Stack.Screen name="Legend" component={LegendScreen} />
         <Stack.Screen name="District" component={DistrictScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -12,6 +12,7 @@ export const links = {
       SpotDetail: 'spot/:spotId',
       SpotForm: 'spot-form',
       Nearby: { path: 'nearby', parse: { lat: Number, lon: Number } },
+      ParkingTime: 'parking-time',
       Legend: 'legend',
       District: 'district/:districtId',
       SignIn: 'sign-in',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MOSCOW_CENTRE, tileAt } from '../../rules/index.js';
-import { addComment, addPhoto, addSpot, makeJpeg, postReport } from './actions.js';
+import { addComment, addPhoto, addSpot, makeJpeg, postCheck, postReport } from './actions.js';
 import { findCode, newEmail, newSpot } from './client.js';
 
 export const PASSWORD = 'длинный пароль';
@@ -30,6 +30,11 @@ export const SAMPLE_INPUTS = {
   'PATCH /spots/:id': on('spot', () => ({ kind: 'park' })),
   'DELETE /spots/:id': on('spot'),
   'POST /spots/:id/checks': on('spot', () => ({ id: randomUUID(), verdict: 'free' })),
+  async 'PUT /checks/:id/reason'({ author }) {
+    const dispute = { id: randomUUID(), verdict: 'paid_or_forbidden' };
+    await postCheck(author, await addSpot(author, { allowDuplicate: true }), dispute).expect(201);
+    return { params: { id: dispute.id }, body: { reason: 'paid' } };
+  },
   'PUT /spots/:id/rating': on('spot', () => ({ stars: 4 })),
   'PUT /favorites/:spotId': onFavorite,
   'DELETE /favorites/:spotId': onFavorite,

@@ -1,23 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
+import { useStay } from '../../hooks/useStay';
 import { useTrust } from '../../hooks/useTrust';
+import { isChosen } from '../../stores/map/parkingTime';
 import { space } from '../../theme';
+import { describeStay } from '../../utils/wording/conditionWords';
 import { trustTags } from '../../utils/wording/spotWords';
 import { Tag } from '../ui/Tag';
+import { ConditionsLine } from './SpotConditions';
 
-/** How far to trust a spot, in words and colour. It ages while it is on screen. */
-export function TrustBadge({ spot }) {
+/**
+ * How far to trust a spot, in words and colour, over its conditions unless it is `bare`. It ages
+ * while it is on screen, and names the time of parking whenever that is not simply now.
+ */
+export function TrustBadge({ spot, bare }) {
   // The words are made outside React, so this redraws them when the language changes.
   useTranslation();
-  const now = useNow();
+  const stay = useStay();
   const trust = useTrust(spot);
   return (
-    <View style={styles.tags}>
-      {trustTags(trust, now).map((tag) => (
-        <Tag key={tag.icon} {...tag} />
-      ))}
-    </View>
+    <>
+      <View style={styles.tags}>
+        {trustTags(trust, stay.now).map((tag) => (
+          <Tag key={tag.icon} {...tag} />
+        ))}
+        {isChosen(stay) && <Tag tone="info" icon="alarm-outline" title={describeStay(stay)} />}
+      </View>
+      {!bare && <ConditionsLine spot={spot} trust={trust} />}
+    </>
   );
 }
 

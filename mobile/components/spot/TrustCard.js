@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { Banner } from './Banner';
 import { CheckButtons } from './CheckButtons';
 import { LastConfirmed } from './LastConfirmed';
+import { ConditionRows } from './SpotConditions';
 import { TrustBadge } from './TrustBadge';
 
 /** How far to trust the spot and why, with the buttons that change it. */
@@ -52,7 +53,7 @@ export function TrustCard({ spot }) {
             message={explanation}
           />
         ) : (
-          <TrustBadge spot={spot} />
+          <TrustBadge bare spot={spot} />
         )}
         {Boolean(explanation) && trust.state !== 'reportedPaid' && (
           <Text variant="muted" color={colors.text}>
@@ -60,6 +61,7 @@ export function TrustCard({ spot }) {
           </Text>
         )}
         <LastConfirmed spot={spot} />
+        <ConditionRows spot={spot} trust={trust} />
       </View>
       <CountStrip counts={counts} />
       {!isAskedBelow && <CheckButtons spot={spot} />}

@@ -1,4 +1,5 @@
 import { formatCoordinates, spotFieldsSchema, TEXT_LIMITS } from '@free-parking-map/rules';
+import { useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -9,18 +10,25 @@ import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
+import { ConditionsPicker } from './ConditionsPicker';
 import { DraftPhotos } from './DraftPhotos';
 import { KindPicker } from './KindPicker';
 
-/** Step 2: kind, description and photos. `spot` is the one being edited. */
+/** Step 2: kind, conditions, description and photos. `spot` is the one being edited. */
 export function DetailsStep({ draft, editor, spot, picker, banner, header, isSaving, onSave }) {
   const { t } = useTranslation();
   const { top } = useScreenInsets();
   const page = useRef(null);
   const descriptionTop = useRef(0);
+  const mustShowHours = useRef(useRoute().params?.field === 'hours');
   const [isChecked, setChecked] = useState(false);
   const descriptionError = describeProblem(spotFieldsSchema.shape.description, draft.description);
   const backToPlace = () => editor.adjust({ step: 1 });
+
+  function showHoursIfAsked({ nativeEvent }) {
+    if (mustShowHours.current) page.current?.scrollTo({ y: nativeEvent.layout.y - top });
+    mustShowHours.current = false;
+  }
 
   function save() {
     Keyboard.dismiss();
@@ -47,6 +55,11 @@ export function DetailsStep({ draft, editor, spot, picker, banner, header, isSav
         value={draft.kind}
         isChecked={isChecked}
         onChange={(kind) => editor.change({ kind })}
+      />
+      <ConditionsPicker
+        value={draft.conditions}
+        onChange={(conditions) => editor.change({ conditions })}
+        onLayout={showHoursIfAsked}
       />
       <View onLayout={({ nativeEvent }) => (descriptionTop.current = nativeEvent.layout.y)}>
         <Field

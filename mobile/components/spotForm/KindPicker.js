@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
 import { kindIcon } from '../spot/kindIcon';
-import { Chip } from '../ui/Chip';
-import { SectionTitle } from '../ui/SectionTitle';
+import { ChipGroup } from '../ui/ChipGroup';
 import { Text } from '../ui/Text';
 
 export function KindPicker({ value, onChange, isChecked }) {
@@ -13,19 +12,16 @@ export function KindPicker({ value, onChange, isChecked }) {
   const { colors } = useTheme();
   return (
     <View style={styles.picker}>
-      <SectionTitle>{t('adding.kind.label')}</SectionTitle>
-      <View role="radiogroup" aria-label={t('adding.kind.label')} style={styles.kinds}>
-        {SPOT_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            icon={kindIcon(kind)}
-            title={t(`common.kinds.${kind}`)}
-            selected={kind === value}
-            onPress={() => onChange(kind)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={t('adding.kind.label')}
+        options={SPOT_KINDS.map((kind) => ({
+          value: kind,
+          icon: kindIcon(kind),
+          title: t(`common.kinds.${kind}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
       {isChecked && !value && (
         <Text role="alert" variant="muted" color={colors.destructive}>
           {t('adding.kind.required')}
@@ -37,5 +33,4 @@ export function KindPicker({ value, onChange, isChecked }) {
 
 const styles = StyleSheet.create({
   picker: { gap: space.xs },
-  kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

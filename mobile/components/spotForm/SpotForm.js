@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDuplicates } from '../../hooks/useDuplicates';
 import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
@@ -42,6 +43,11 @@ export function SpotForm({ draftKey, spot, onRestart }) {
     // An edit that had changed nothing left no draft, and so reopens at step 1.
     onResume: () => spot && editor.adjust({ step: 2 }),
   });
+
+  const isForHours = useRoute().params?.field === 'hours';
+  useEffect(() => {
+    if (isForHours) editor.adjust({ step: 2 });
+  }, [isForHours, editor]);
 
   const save = useOneAtATime(async () => {
     // A sync has brought another spot here since step 1.

@@ -1,3 +1,4 @@
+import { isLoosened } from '@free-parking-map/rules';
 import { confirm } from '../../stores/messages/dialog';
 import { writes } from '../../stores/engine';
 import { i18n } from '../../utils/wording/i18n';
@@ -17,6 +18,15 @@ function confirmMove() {
   });
 }
 
+function confirmLoosening() {
+  return confirm({
+    title: i18n.t('trust.form.loosenQuestion'),
+    message: i18n.t('trust.form.loosenDetail'),
+    confirmTitle: i18n.t('trust.form.loosen'),
+    destructive: true,
+  });
+}
+
 /** Puts the draft in the queue; `spot` is the one being edited. Gives false if the driver backs out. */
 export async function saveDraft(editor, spot, { allowDuplicate }) {
   const draft = editor.read();
@@ -29,6 +39,8 @@ export async function saveDraft(editor, spot, { allowDuplicate }) {
   const isCostly = hasNewPosition(draft) && dropsConfirmations(spot, draft.position);
   if (isCostly && !(await confirmMove())) return false;
   const changes = changesOf(draft);
+  const loosens = changes.conditions && isLoosened(spot.conditions, changes.conditions);
+  if (loosens && spot.confirmFree > 0 && !(await confirmLoosening())) return false;
   if (Object.keys(changes).length > 0) await writes.editSpot(spot.id, { ...changes, ...leave });
   for (const photo of draft.photos) {
     await writes.addPhoto(spot.id, photo);

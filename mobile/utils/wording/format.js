@@ -22,6 +22,15 @@ const DATE = { day: 'numeric', month: 'short', year: 'numeric' };
 export const formatDate = moscowFormatter(DATE);
 export const formatDateWithWeekday = moscowFormatter({ ...DATE, weekday: 'long' });
 export const formatDateTime = moscowFormatter({ ...DATE, hour: '2-digit', minute: '2-digit' });
+export const formatTime = (time) =>
+  moscowClock(new Date(time).getTime()).toISOString().slice(11, 16);
+
+export function formatWeekday(time, { withDate = false } = {}) {
+  const clock = moscowClock(time);
+  const name = i18n.t(`trust.conditions.days.${clock.getUTCDay() || 7}`);
+  return withDate ? `${name}\u00a0${clock.getUTCDate()}` : name;
+}
+
 export const formatNumber = formatter(Intl.NumberFormat, { maximumFractionDigits: 1 });
 export const formatOneDecimal = formatter(Intl.NumberFormat, {
   minimumFractionDigits: 1,
