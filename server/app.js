@@ -2,6 +2,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
+import { guardEmbeddedDatabase } from './disk.js';
 import { answerErrors, answerNotFound } from './http/errors.js';
 import { serveFrozenLinks } from './http/frozenLinks.js';
 import { createRouter } from './http/router.js';
@@ -40,7 +41,7 @@ export function createApp(services) {
   app.set('etag', false);
   app.use(logRequests(log), securityHeaders(config));
   if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins }));
-  app.use(compression(), forbidCaching, serveFrozenLinks);
+  app.use(compression(), forbidCaching, serveFrozenLinks, guardEmbeddedDatabase(config));
   app.use(createRouter(listRoutes(services), services.accounts));
   app.use(serveWebBuild(config.webDir), answerNotFound, answerErrors(log));
   return app;

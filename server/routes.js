@@ -1,7 +1,9 @@
+import { accountChangesRoute } from './accounts/accountChanges.js';
 import { accountRoutes } from './accounts/index.js';
 import { geoRoutes } from './geo/index.js';
 import { healthRoutes } from './http/health.js';
 import { mediaRoutes } from './media/index.js';
+import { uploadRoutes } from './media/uploadRoutes.js';
 import { moderationRoutes } from './moderation/index.js';
 import { searchRoutes } from './search/index.js';
 import { spotRoutes } from './spots/index.js';
@@ -12,6 +14,7 @@ const AREAS = [
   healthRoutes,
   tileRoutes,
   mediaRoutes,
+  uploadRoutes,
   accountRoutes,
   moderationRoutes,
   geoRoutes,
@@ -19,5 +22,6 @@ const AREAS = [
 ];
 
 export function listRoutes(services) {
-  return AREAS.flatMap((routesOf) => routesOf(services));
+  const routes = AREAS.flatMap((routesOf) => routesOf(services));
+  return [...routes, accountChangesRoute(routes)];
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '../../rules/index.js';
+import { storageCause } from '../disk.js';
 
 export function answerNotFound() {
   throw new Refusal('not_found', 'There is no such call.');
@@ -14,12 +15,18 @@ function asRefusal(error) {
   return undefined;
 }
 
+const failure = (isOfStorage) =>
+  isOfStorage
+    ? new Refusal('storage_full', 'The server cannot store anything now. Try again later.')
+    : new Refusal('internal', 'The server failed. Try again later.');
+
 export function answerErrors(log) {
   return (error, req, res, next) => {
     const refusal = asRefusal(error);
-    if (!refusal) log.error({ err: error }, 'request failed');
+    const cause = storageCause(error);
+    if (!refusal) log.error({ err: error }, cause ? `cannot store: ${cause}` : 'request failed');
     if (res.headersSent) return next(error);
-    const answer = refusal ?? new Refusal('internal', 'The server failed. Try again later.');
+    const answer = refusal ?? failure(cause);
     res.status(answer.status).set('Cache-Control', 'no-store').type('json').json(answer.toBody());
   };
 }

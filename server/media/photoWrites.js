@@ -35,12 +35,12 @@ async function record(write, photo) {
 }
 
 /** Admits the photo before decoding it and again after, so that no lock waits on an image. */
-export async function addPhoto(services, account, { buffer, ...ids }) {
+export async function addPhoto(services, account, { file, ...ids }) {
   const { files } = services.media;
   const earlier = await writeAs(services, account, (write) => admit(write, ids));
   if (earlier) return { created: false, row: earlier };
 
-  const { variants, ...size } = await renderPhoto(buffer);
+  const { variants, ...size } = await renderPhoto(file);
   const storageKey = await files.save(variants);
   try {
     const photo = { ...ids, ...size, storageKey };

@@ -47,7 +47,7 @@ export function mediaRoutes(services) {
         413: `Over ${PHOTO_LIMITS.bytes / 2 ** 20} MB or ${MAX_MEGAPIXELS} megapixels`,
       },
       async handle(req, res) {
-        const sent = { ...req.input.body, buffer: req.file.buffer };
+        const sent = { ...req.input.body, file: req.file.path };
         const { created, row } = await addPhoto(services, req.account, sent);
         answerCreate(res, { created, item: photoView(row) });
       },

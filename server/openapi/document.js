@@ -33,6 +33,7 @@ export function answersOf({ method, access, params, query, body, upload, answers
     ...(access === 'moderator' && { 403: 'The caller is not a moderator' }),
     ...((body || upload) && { 413: 'The request is too large' }),
     ...(needsToken && method !== 'get' && { 429: 'The account has made too many writes' }),
+    ...(method !== 'get' && { 507: 'The server cannot store anything now' }),
     ...answers,
   };
 }
