@@ -89,7 +89,7 @@ withAddresses(
 );
 
 withAddresses(
-  'offline, search finds saved spots, streets and districts',
+  'offline, search finds saved spots, houses, places and districts',
   async ({ server, openPhone }) => {
     await addSpots(server, [FAR_AWAY]);
     const phone = await openPhone();
@@ -105,6 +105,10 @@ withAddresses(
     await expect(phone.text('Searching only what is saved')).toBeVisible();
     await search(phone, 'березов');
     await expect(phone.row(/Берёзовый переулок Street/)).toBeVisible();
+    await search(phone, 'Berezovyi 4a');
+    await expect(phone.row(/Берёзовый переулок, 4А House/)).toBeVisible();
+    await search(phone, 'кленовый сад');
+    await expect(phone.row(/Кленовый сад Park/)).toBeVisible();
     await search(phone, 'юзао коньк', 'District');
     await phone.button('Коньково').click();
     await expect(phone.text('District borders are approximate')).toBeVisible();

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { files } from './device/files';
 import { tokenStore } from './device/token';
 import { engine } from './stores/engine';
 import { useSettings } from './stores/settings';
 import { fileSystem } from './testing/doubles/fileSystem';
-import { fieldOf, press } from './testing/forms';
+import { fieldOf, openTab, press } from './testing/forms';
 import { navigate, restartApp, setOnline } from './testing/renderApp';
 import stored from './testing/storedAppFormat1.json';
 
@@ -23,6 +23,11 @@ test('the settings, the offline map and the drafts of format 1 open whole', asyn
   expect(screen.getByTestId('pack-layer').props.tileCachePath).toMatch(/tiles\/first$/);
   const { pins, districts } = engine.store.getState();
   expect(districts.districts).toMatchObject([{ id: 'arbat' }]);
+
+  openTab('Search');
+  fireEvent.changeText(await screen.findByPlaceholderText(/Street/), 'Кленовая 3');
+  expect(await screen.findByText('No. 3 not found: showing the street')).toBeOnTheScreen();
+  expect(screen.getByText(/To find houses offline/)).toBeOnTheScreen();
 
   await navigate('SpotDetail', { spotId: pins[0].id });
   await press('Continue your comment');

@@ -35,7 +35,7 @@ function DistrictSpots({ district }) {
   ];
   const header = (
     <View style={styles.header}>
-      <DistrictMap key={id} box={box} pins={pins} />
+      <DistrictMap key={id} box={box} outline={district.polygon} pins={pins} />
       {approximate && (
         <Note icon="information-circle-outline">{t('search.district.approximate')}</Note>
       )}

@@ -1,8 +1,21 @@
-import { districtBox, isInBox, Refusal } from '@free-parking-map/rules';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { districtBox, isInBox, MOSCOW_CENTRE, Refusal } from '@free-parking-map/rules';
+import { writeHouses } from '@free-parking-map/rules/testing/houses';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pack } from '../stores/map/pack';
+import { fileSystem } from '../testing/doubles/fileSystem';
 import { mapView } from '../testing/doubles/maps';
 import { openTab, press } from '../testing/forms';
-import { addSpot, fakeServer, navigate, renderApp, setOnline, sync } from '../testing/renderApp';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+  sync,
+} from '../testing/renderApp';
+import { createTileServer } from '../testing/tileServer';
 import { MAP_ZOOMS } from '../utils/map/mapView';
 
 const HOUSE = {
@@ -58,7 +71,8 @@ test('only the finished text is sent, and its result says what it is and opens t
   await press(/Nearest number: No. 11 not found/);
 
   expect(asked).toEqual(['усачева 11']);
-  await waitFor(() => expect(mapView().zoom).toBeCloseTo(MAP_ZOOMS.street, 0));
+  await waitFor(() => expect(mapView().zoom).toBeGreaterThanOrEqual(MAP_ZOOMS.street));
+  expect(screen.getByTestId('place-card')).toHaveTextContent(HOUSE.address, { exact: false });
   expect(mapView().lon).toBeCloseTo(HOUSE.lon, 3);
 });
 
@@ -85,6 +99,41 @@ test('a failing server is not passed off as an address that does not exist', asy
   type('Лесная');
   expect(await screen.findByText(/Searching only what is saved/)).toBeOnTheScreen();
   expect(await screen.findByText('Nothing found – try a street name')).toBeOnTheScreen();
+});
+
+test('a search that failed is asked again, and its warning goes', async () => {
+  fakeServer.routes['GET /geocode'] = () => {
+    fakeServer.routes['GET /geocode'] = () => ({ results: [HOUSE] });
+    throw new Refusal('internal', 'Failed');
+  };
+  await openSearch();
+  type('Усачёва 11');
+  await screen.findByText(/Searching only what is saved/);
+  expect(await screen.findByText(HOUSE.address, {}, { timeout: 20_000 })).toBeOnTheScreen();
+  expect(screen.queryByText(/Searching only what is saved/)).toBeNull();
+});
+
+test('with no signal, the pack gives a house to Search and its address to the form', async () => {
+  const tiles = createTileServer();
+  const house = { street: 'Плотников переулок', house: '10', ...MOSCOW_CENTRE };
+  tiles.files = { houses: Buffer.from(await writeHouses(({ addHouse }) => addHouse(house))) };
+  fileSystem.serve = tiles.serve;
+  fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
+  await renderApp({ driver: addDriver() });
+  await act(() => pack.download({ onMobileData: true }));
+  await setOnline(false);
+  await restartApp();
+
+  openTab('Search');
+  type('Плотников 900');
+  expect(await screen.findByText('No. 900 not found: showing the street')).toBeOnTheScreen();
+  type('Плотников 10');
+  expect(await screen.findByText('Плотников переулок, 10')).toBeOnTheScreen();
+  expect(screen.queryByText(/To find houses offline/)).toBeNull();
+
+  await navigate('SpotForm');
+  fireEvent.changeText(screen.getByLabelText('Coordinates'), '55.7525, 37.6156');
+  expect(await screen.findByDisplayValue('Плотников переулок, 10')).toBeOnTheScreen();
 });
 
 test('markup and SQL are searched for and shown as plain text', async () => {

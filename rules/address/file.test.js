@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { openHousesFile } from './file.js';
-import { writeHouses } from './testing.js';
+import { writeHouses } from '../testing/houses.js';
 
 const degrees = (min, max) => fc.integer({ min: min * 1e5, max: max * 1e5 }).map((n) => n / 1e5);
 const house = fc.record({

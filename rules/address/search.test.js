@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { searchOver } from './testing.js';
+import { searchOver } from '../testing/houses.js';
 
 const HOUSES = {
   'улица Усачёва': [

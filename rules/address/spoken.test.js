@@ -1,4 +1,4 @@
-import { searchOver } from './testing.js';
+import { searchOver } from '../testing/houses.js';
 
 const HOUSES = {
   'Садовая-Каретная улица': ['8'],

@@ -6,7 +6,7 @@ import { viewOfBox } from '../../utils/map/mapView';
 import { MapCanvas } from '../map/MapCanvas';
 
 /** A small map around `box`. It gives its room to the list on a phone that cannot draw it. */
-export function DistrictMap({ box, pins }) {
+export function DistrictMap({ box, outline, pins }) {
   const [size, setSize] = useState(null);
   const [isAvailable, setAvailable] = useState(true);
   if (!isAvailable) return null;
@@ -21,6 +21,7 @@ export function DistrictMap({ box, pins }) {
         <MapCanvas
           initialView={{ ...view, zoom: Math.floor(view.zoom) }}
           pins={pins}
+          outline={outline}
           onSelect={(spotId) => spotId && openSpot(spotId)}
           onUnavailable={() => setAvailable(false)}
         />

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDistricts } from '../../hooks/useDistricts';
-import { listDistricts } from '../../utils/search/districtList';
+import { listDistricts } from '../../utils/search/findDistricts';
 import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { ResultList } from './ResultList';

@@ -1,5 +1,5 @@
-import { createHousesWriter, openHousesFile } from './file.js';
-import { createAddressIndex } from './search.js';
+import { createHousesWriter, openHousesFile } from '../address/file.js';
+import { createAddressIndex } from '../address/search.js';
 
 /** The bytes of a houses file with what `addRows(writer)` puts in it. */
 export function writeHouses(addRows, districtNames) {
