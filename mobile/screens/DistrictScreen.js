@@ -22,12 +22,12 @@ function DistrictSpots({ district }) {
   const { t } = useTranslation();
   const stay = useStay();
   const allPins = usePins();
-  const { id, name, okrug, approximate } = district;
+  const { id, name, okrug, approximate, polygon } = district;
   const box = useMemo(() => districtBox(district), [district]);
   const pins = useMemo(() => allPins.filter((pin) => pin.districtId === id), [allPins, id]);
   const ids = useMemo(() => mostTrustedFirst(pins, stay).map((pin) => pin.id), [pins, stay]);
 
-  useEffect(() => moveMapWhenShown({ box }), [box]);
+  useEffect(() => moveMapWhenShown({ box, outline: polygon }), [box, polygon]);
 
   const summary = [
     okrug && t('search.okrug', { name: okrug }),
@@ -35,7 +35,7 @@ function DistrictSpots({ district }) {
   ];
   const header = (
     <View style={styles.header}>
-      <DistrictMap key={id} box={box} outline={district.polygon} pins={pins} />
+      <DistrictMap key={id} box={box} outline={polygon} pins={pins} />
       {approximate && (
         <Note icon="information-circle-outline">{t('search.district.approximate')}</Note>
       )}

@@ -81,6 +81,7 @@ export function MapScreen({ navigation }) {
   const filters = useMapStore((state) => state.filters);
   const pressedPoint = useMapStore((state) => state.pressedPoint);
   const selectedId = useMapStore((state) => state.selectedId);
+  const outline = useMapStore((state) => state.outline);
   const [initialView] = useState(() => useMapStore.getState().view);
   const [isUnavailable, setUnavailable] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -126,6 +127,7 @@ export function MapScreen({ navigation }) {
         selectedId={selectedId}
         fix={fix}
         place={flag}
+        outline={outline}
         insets={insets}
         onViewChange={rememberView}
         onSelect={selectSpot}

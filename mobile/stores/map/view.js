@@ -22,6 +22,7 @@ export const useMapStore = persistedStore(
     selectedId: null,
     request: null,
     pressedPoint: null,
+    outline: null,
     movedAt: null,
   },
   {
@@ -58,16 +59,22 @@ export function markPoint(point) {
 }
 
 /**
- * Sends the Map to `{ lat, lon, zoom?, spotId? }` or `{ box }` when it is next in view. A point
- * with a `label` becomes the destination.
+ * Sends the Map to `{ lat, lon, zoom?, spotId? }` or `{ box, outline? }` when it is next in view.
+ * A point with a `label` becomes the destination.
  */
 export function moveMapWhenShown(request) {
-  const { label, spotId = null } = request;
+  const { label, spotId = null, outline = null } = request;
   const { ids } = useSpotSet.getState();
   // A set of spots would hide the one asked for, or the best ones for a destination.
   if (label || (spotId && !ids?.includes(spotId))) dropSpotSet();
   if (label) keepDestination(request);
-  useMapStore.setState({ request, selectedId: spotId, pressedPoint: null, movedAt: Date.now() });
+  useMapStore.setState({
+    request,
+    selectedId: spotId,
+    pressedPoint: null,
+    outline,
+    movedAt: Date.now(),
+  });
 }
 
 export function showOnMap(request) {
