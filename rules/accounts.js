@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { emailSchema } from './email.js';
 import { MINUTE_MS, TEXT_LIMITS } from './limits.js';
-import { codeSchema, emailSchema, idSchema, passwordSchema, textSchema } from './schemas.js';
+import { isReservedName } from './reservedNames.js';
+import { codeSchema, idSchema, passwordSchema, textSchema } from './schemas.js';
 
 export const CODE_LIMITS = { digits: 6, lifetimeMs: 10 * MINUTE_MS, wrongTries: 5 };
 
@@ -28,8 +30,16 @@ const DISRUPTIVE = /[\p{Cc}\u2028-\u202E\u2066-\u2069]/u;
 const VISIBLE = /[^\p{Cf}\p{Z}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 
 export const profileEditSchema = z.object({
-  displayName: textSchema(TEXT_LIMITS.displayName).refine(
-    (name) => VISIBLE.test(name) && !DISRUPTIVE.test(name),
-    { message: 'must be one line of visible characters', params: { problem: 'badCharacter' } },
-  ),
+  displayName: textSchema(TEXT_LIMITS.displayName)
+    .refine((name) => VISIBLE.test(name) && !DISRUPTIVE.test(name), {
+      message: 'must be one line of visible characters',
+      params: { problem: 'badCharacter' },
+    })
+    .refine((name) => !isReservedName(name), {
+      message: 'is a word that the app shows in place of a name',
+      params: { problem: 'reservedName' },
+    }),
 });
+
+/** An empty `name` removes it, and without one the favourite keeps the name that it has. */
+export const favoriteSchema = z.object({ name: textSchema(TEXT_LIMITS.favoriteName).optional() });

@@ -25,6 +25,7 @@ export const TEXT_LIMITS = {
   comment: { min: 1, max: 1000 },
   report: { min: 0, max: 500 },
   displayName: { min: 2, max: 40 },
+  favoriteName: { min: 0, max: 40 },
   password: { min: 8, max: 200 },
   search: { min: 0, max: 500 },
 };

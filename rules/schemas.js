@@ -36,12 +36,6 @@ export const idSchema = z.guid().toLowerCase();
 export const timeSchema = z.iso
   .datetime({ offset: true })
   .refine((iso) => Date.parse(iso) >= 0, 'must not be before 1970');
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .pipe(z.email({ pattern: z.regexes.html5Email }));
 export const codeSchema = z
   .string()
   .trim()

@@ -21,6 +21,8 @@ const ACCESS = {
   'POST /auth/refresh': drivers(200),
   'GET /me': drivers(200),
   'GET /me/activity': drivers(200),
+  'GET /me/export': drivers(200),
+  'GET /operator': anyone(200),
   'PATCH /me': drivers(200),
   'PUT /me/password': drivers(200),
   'PUT /me/avatar': drivers(200),

@@ -27,6 +27,8 @@ const settingsSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
     MAIL_FROM: z.string().optional(),
     MODERATOR_EMAILS: commaList(emailSchema),
+    OPERATOR_CONTACT: z.string().trim().max(200).optional(),
+    PRIVACY_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s):// address' }).optional(),
     DAILY_SPOTS: dailyLimit(300),
     DAILY_CHECKS: dailyLimit(100),
     DAILY_DISPUTES: dailyLimit(20),
@@ -67,6 +69,8 @@ export function readConfig(env) {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     moderatorEmails: settings.MODERATOR_EMAILS,
+    operatorContact: settings.OPERATOR_CONTACT,
+    privacyUrl: settings.PRIVACY_URL,
     dailyLimits: {
       spots: settings.DAILY_SPOTS,
       checks: settings.DAILY_CHECKS,

@@ -2,9 +2,11 @@ import { MINUTE_MS } from '../../rules/index.js';
 import { createCodes } from './codes.js';
 import { createDailyLimits } from './dailyLimits.js';
 import { createDevices } from './devices.js';
+import { exportRoutes } from './export.js';
 import { createGuard } from './guard.js';
 import { createLimits } from './limits.js';
 import { createMailboxes } from './mailboxes.js';
+import { operatorRoutes } from './operator.js';
 import { createPasswords } from './passwords.js';
 import { profileRoutes } from './profileRoutes.js';
 import { createDigest, loadSecret } from './secret.js';
@@ -48,4 +50,9 @@ export async function createAccounts(services) {
   };
 }
 
-export const accountRoutes = (services) => [...signInRoutes(services), ...profileRoutes(services)];
+export const accountRoutes = (services) => [
+  ...signInRoutes(services),
+  ...profileRoutes(services),
+  ...exportRoutes(services),
+  ...operatorRoutes(services),
+];

@@ -108,3 +108,10 @@ test.each([
   failures.recipient = () => refusal(550, message);
   await askForCode(newEmail()).expect(status);
 });
+
+test('mail for a Cyrillic domain is delivered', async () => {
+  await askForCode('driver@почта.рф').expect(204);
+  // The test's mail server decodes the punycode that it receives.
+  expect(inbox[0].recipients).toEqual(['driver@почта.рф']);
+  await verify('driver@xn--80a1acny.xn--p1ai', inbox[0]).expect(200);
+});

@@ -53,9 +53,10 @@ export function profileRoutes(services) {
       summary: 'Set or change your password',
       access: 'driver',
       evenIfBanned: true,
+      takesLastToken: true,
       body: passwordChangeSchema,
       answers: {
-        200: '`{ token }`; older tokens stop working',
+        200: '`{ token }`; older tokens stop working, except to repeat this very change',
         403: '`currentPassword` is wrong, or is missing and no code was used in the last 15 minutes',
       },
       async handle(req, res) {

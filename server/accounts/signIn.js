@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { Refusal } from '../../rules/index.js';
+import { doubtAboutEmail, Refusal } from '../../rules/index.js';
 import { newCode } from './codes.js';
 import { createCodeSender } from './mail.js';
 import { findOrCreateProfile, findProfileByEmail, lockAccount, roleOf } from './profiles.js';
@@ -26,10 +26,21 @@ export function createSignIn(services, { codes, devices, limits, mailboxes, pass
     return [['network', way, caller.network], ...addressBudgets(way, caller)];
   }
 
+  /** Release 1.0.0 made accounts for such addresses, and those still get their code. */
+  async function refuseUnreachable(email) {
+    const doubt = doubtAboutEmail(email);
+    if (!doubt || (await findProfileByEmail(db, email))) return;
+    throw new Refusal('invalid', `email: ${doubt.message}`, {
+      field: 'email',
+      problem: doubt.problem,
+    });
+  }
+
   return {
     async requestCode(caller, language) {
       const budgets = await budgetsOf('code', caller);
       await limits.spend(budgets);
+      await refuseUnreachable(caller.email);
       const code = newCode();
       try {
         await sendCode({ email: caller.email, code, language });

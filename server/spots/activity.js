@@ -17,6 +17,15 @@ const LISTS = {
     WHERE author_id = $1 AND status <> 'deleted' ${NEWEST_COMMENTS_FIRST}`,
   reports: `SELECT id, target_type AS "targetType", target_id AS "targetId" FROM reports
     WHERE reporter_id = $1 ORDER BY created_at DESC`,
+  // Nothing that their authors wrote, which is hidden or erased.
+  gone_favorites: `SELECT spot_id AS "spotId", status, name, kind, district_id AS "districtId"
+    FROM favorites JOIN spots ON spots.id = spot_id
+    WHERE user_id = $1 AND status <> 'active' AND (status = 'deleted' OR author_id IS DISTINCT FROM $1)
+    ORDER BY favorites.created_at DESC, spot_id`,
+  under_review: `SELECT id FROM spots WHERE status = 'hidden' AND id IN (
+      SELECT spot_id FROM checks WHERE user_id = $1
+      UNION ALL SELECT spot_id FROM comments WHERE author_id = $1)
+    ORDER BY id`,
   hidden_spots: `SELECT id FROM spots ${OWN_HIDDEN}`,
   hidden_photos: `SELECT * FROM photos ${OWN_HIDDEN}`,
 };
@@ -45,6 +54,8 @@ export async function readActivity(db, account, now) {
     })),
     comments,
     reports: lists.reports,
+    goneFavorites: lists.gone_favorites,
+    spotIdsUnderReview: lists.under_review.map(({ id }) => id),
     hidden: {
       spots: await loadSpots(db, hiddenSpotIds, now),
       comments: comments.filter(({ status }) => status === 'hidden'),

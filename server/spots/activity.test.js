@@ -76,6 +76,8 @@ test('activity lists the caller’s own doings, until their spot is deleted', as
     ratings: [{ spotId: spot.id, stars: 3, updatedAt: expect.any(String) }],
     checks: [expect.objectContaining({ spotId: spot.id, verdict: 'free' })],
     comments: [comment],
+    goneFavorites: [],
+    spotIdsUnderReview: [],
     reports,
     hidden,
   });

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { checkSchema, disputeReasonSchema, idSchema, ratingSchema } from '../../rules/index.js';
+import {
+  checkSchema,
+  disputeReasonSchema,
+  favoriteSchema,
+  idSchema,
+  ratingSchema,
+} from '../../rules/index.js';
 import { readActivity } from './activity.js';
 import { explainDispute, recordCheck } from './checks.js';
 import { addFavorite, listFavorites, removeFavorite } from './favorites.js';
@@ -72,11 +78,13 @@ export const activityRoutes = (services) => [
     method: 'put',
     path: '/favorites/:spotId',
     access: 'driver',
-    summary: 'Save a spot as a favourite',
+    summary: 'Save a spot as a favourite, or name it',
     params: favoriteParams,
+    body: favoriteSchema,
     answers: { 204: 'The spot is saved', ...NO_SUCH_SPOT, 413: 'The list is full' },
     async handle(req, res) {
-      await editOnce(services, req, (write) => addFavorite(write, req.input.params.spotId));
+      const { params, body } = req.input;
+      await editOnce(services, req, (write) => addFavorite(write, params.spotId, body.name));
       res.status(204).end();
     },
   },

@@ -8,6 +8,7 @@ import {
 import { eraseReportedContent } from '../moderation/reportedContent.js';
 import { lockSpot, requireAuthor, requireVisible, wasDeletedBy } from './access.js';
 import { eraseComments } from './comments.js';
+import { removeFavorite } from './favorites.js';
 import { changePlace, inheritDisputes } from './placeDisputes.js';
 import { approvePlace, lockPlacement } from './placement.js';
 import { publishLockedSpot } from './publish.js';
@@ -63,7 +64,8 @@ export async function deleteSpot({ tx, account, now, media }, spotId) {
   if (wasDeletedBy(spot, account)) return [];
   requireAuthor(spot, account, 'spot');
   await updateSpot(tx, spotId, { ...OPTIONAL_SPOT_FIELDS, address: '', status: 'deleted' });
-  await tx.query('DELETE FROM favorites WHERE spot_id = $1', [spotId]);
+  // Other drivers keep theirs, as a line that says what became of it.
+  await removeFavorite({ tx, account }, spotId);
   await eraseReportedContent(tx, 'spot', 'id', spotId);
   await eraseComments(tx, 'spot_id', spotId);
   const { storageKeys } = await media.eraseBySpot(tx, spotId);

@@ -22,6 +22,10 @@ export const ANSWERS = {
   'POST /auth/refresh': Token,
   'PUT /me/password': Token,
   'GET /me': Profile,
+  'GET /me/export': z
+    .object({ exportedAt: time, profile: z.looseObject({ id, email: text }) })
+    .catchall(z.array(z.looseObject({}))),
+  'GET /operator': shape({ contact: text.nullable(), privacyUrl: text.nullable() }),
   'PATCH /me': Profile,
   'PUT /me/avatar': Profile,
   'DELETE /me/avatar': Profile,
