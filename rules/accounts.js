@@ -26,12 +26,10 @@ export const passwordChangeSchema = z.object({
 
 // Line breaks, controls and changes of writing direction would garble the text around a name.
 const DISRUPTIVE = /[\p{Cc}\u2028-\u202E\u2066-\u2069]/u;
-// The last five are letters and signs that are drawn as nothing.
-const VISIBLE = /[^\p{Cf}\p{Z}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 
 export const profileEditSchema = z.object({
   displayName: textSchema(TEXT_LIMITS.displayName)
-    .refine((name) => VISIBLE.test(name) && !DISRUPTIVE.test(name), {
+    .refine((name) => !DISRUPTIVE.test(name), {
       message: 'must be one line of visible characters',
       params: { problem: 'badCharacter' },
     })

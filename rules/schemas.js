@@ -30,7 +30,19 @@ function withLength(schema, { min, max }) {
     .meta({ minLength: min, maxLength: max });
 }
 
-export const textSchema = (limits) => withLength(z.string().trim(), limits);
+// The last five are letters and signs that are drawn as nothing. A NUL is left to be refused.
+// eslint-disable-next-line no-control-regex -- control characters are among the blank ones
+const BLANK = /^[\p{Cf}\p{Z}\p{M}\x01-\x1F\x7F-\x9F\u115F\u1160\u2800\u3164\uFFA0]*$/u;
+const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
+
+/** Lines that show nothing go from both ends, and fold into one between the others. */
+function withoutBlankRuns(text) {
+  const lines = text.split(LINE_BREAK).map((line) => (BLANK.test(line) ? '' : line));
+  return lines.join('\n').replace(/\n{3,}/g, '\n\n');
+}
+
+export const textSchema = (limits) =>
+  withLength(z.string().overwrite(withoutBlankRuns).trim(), limits);
 
 export const idSchema = z.guid().toLowerCase();
 export const timeSchema = z.iso

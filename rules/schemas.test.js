@@ -21,8 +21,14 @@ describe('text', () => {
     expect(schema.parse(' \n🚗🚗🚗🚗\u00a0')).toBe('🚗🚗🚗🚗');
   });
 
+  test('folds runs of lines that show nothing, and keeps the joiners inside words', () => {
+    const text = `\u200b\na${'\r\n \u200b'.repeat(990)}\n  b\n👨\u200d👧`;
+    expect(textSchema({ min: 1, max: 20 }).parse(text)).toBe('a\n\n  b\n👨\u200d👧');
+  });
+
   test.each([
     ['  ', { problem: 'required' }],
+    ['\u200b\u2060\n\u3164\ufe0f', { problem: 'required' }],
     ['🚗', { problem: 'tooShort', limit: 2 }],
     ['ёжики', { problem: 'tooLong', limit: 4 }],
     ['a\0b', { problem: 'badCharacter' }],

@@ -118,14 +118,12 @@ export function trustState(facts, stay) {
 
 /**
  * How far to trust a spot, at `now` (ms), for parking at `parkAt`. Every pin, badge and list shows
- * this one answer. `dispute` is the check behind a warning, and `excused` the newest dispute that
- * the spot's hours explain and that no driver has confirmed the spot after.
+ * this one answer. `dispute` is the check behind a warning, and `standing` has every dispute that stands.
  */
 export function assessTrust(spot, now, parkAt = now, stayMinutes = 0) {
   const sorted = sortChecks(spot.checks, spot.conditions ?? {});
   const facts = trustFacts(spot, sorted);
   const standing = standingDisputes(sorted, now);
-  const [excused] = sorted.excused;
   const isDispute = (check) => !isConfirmation(check);
   return {
     state: trustState(facts, stayAt(now, parkAt, stayMinutes)),
@@ -135,7 +133,7 @@ export function assessTrust(spot, now, parkAt = now, stayMinutes = 0) {
     confirmedByAuthor: facts.byAuthor,
     confirmedOnWorkingNight: partlyVouchedPeriods(facts, now).some(({ isWorking }) => isWorking),
     dispute: warningOf(facts, now) && (standing[0] ?? latestCheck(spot.checks, isDispute)),
-    excused: excused && !(sorted.answers[0]?.time > excused.time) ? excused.check : null,
+    standing,
   };
 }
 

@@ -35,6 +35,7 @@ const ACCESS = {
   'PATCH /spots/:id': author(200),
   'DELETE /spots/:id': author(204),
   'POST /spots/:id/checks': drivers(201),
+  'PUT /checks/:id/reason': [401, 401, 404, 204, 404],
   'PUT /spots/:id/rating': drivers(200),
   'GET /spots/:id/comments': anyone(200),
   'POST /spots/:id/comments': drivers(201),

@@ -7,6 +7,7 @@ import { changeFilters, showAllSpots, useMapStore, useSpotSet } from '../../stor
 import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
 import { ActiveFilters } from './ActiveFilters';
+import { ParkingTimeChip } from './ParkingTimeChip';
 
 /** Those that were on when the screen came into view go first. A tap moves none. */
 function useChosenFirst(chips) {
@@ -71,19 +72,22 @@ export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck
 
   return (
     <View style={styles.filters}>
-      <ScrollView
-        horizontal
-        role="group"
-        aria-label={t('map.filters.label')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
-      >
-        <Chip title={t('map.filters.all')} selected={active.length === 0} onPress={showAll} />
-        {useChosenFirst(chips).map((chip) => (
-          <Chip key={chip.title} {...chip} />
-        ))}
-      </ScrollView>
+      <View style={[styles.row, { paddingLeft: inset }]}>
+        <ParkingTimeChip style={styles.time} />
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label={t('map.filters.label')}
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={[styles.chips, { paddingRight: inset }]}
+        >
+          <Chip title={t('map.filters.all')} selected={active.length === 0} onPress={showAll} />
+          {useChosenFirst(chips).map((chip) => (
+            <Chip key={chip.title} {...chip} />
+          ))}
+        </ScrollView>
+      </View>
       {active.length > 0 && <ActiveFilters titles={active} inset={inset} onShowAll={showAll} />}
     </View>
   );
@@ -91,6 +95,8 @@ export function FilterChips({ inset = space.lg, needsCheck = false, onNeedsCheck
 
 const styles = StyleSheet.create({
   filters: { pointerEvents: 'box-none' },
-  strip: { flexGrow: 0 },
+  row: { flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
+  time: { maxWidth: '65%' },
+  strip: { flex: 1 },
   chips: { gap: space.sm },
 });

@@ -3,19 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
 import { useCanCheck } from '../../hooks/useCanCheck';
+import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useTrust } from '../../hooks/useTrust';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { checkSpot, undoCheck, useLastCheck } from '../../stores/trip/lastCheck';
+import { checkSpot, undoLastCheck, useLastCheck } from '../../stores/trip/lastCheck';
+import { noteNoRoom } from '../../stores/trip/trip';
 import { sizes, space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
+import { describeNextCheck } from '../../utils/wording/problems';
+import { OpStateTag } from '../sync/OpStateTag';
+import { NextBestSpot } from '../trip/NextBestSpot';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Text } from '../ui/Text';
 import { DisputeOffer } from './DisputeOffer';
 import { FailureTag } from './FailureTag';
 
-function Verdicts({ spot, disabled }) {
+function Verdicts({ spot, canConfirm, canDispute }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -25,7 +31,7 @@ function Verdicts({ spot, disabled }) {
   const buttonFor = (verdict) => ({
     compact: true,
     title: t(`spot.check.${verdict}`),
-    disabled,
+    disabled: !(isConfirmation({ verdict }) ? canConfirm : canDispute),
     onPress: () => check(verdict),
   });
   return (
@@ -46,16 +52,22 @@ function Verdicts({ spot, disabled }) {
   );
 }
 
-function DailyLimit({ nextCheckAt, lastCheck }) {
+function DailyLimit({ allowed, lastCheck, isPending }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const now = useNow();
+  const { canDispute, nextCheckAt, nextDisputeAt } = allowed;
+  const nextAt = canDispute ? nextCheckAt : nextDisputeAt;
   return (
     <View style={styles.limit}>
       <View aria-live="polite" style={styles.words}>
-        <Text variant="tag">{t('common.errors.check_too_soon')}</Text>
-        <Text variant="caption">
-          {t('spot.check.nextAt', { time: formatDateTime(nextCheckAt) })}
+        <Text variant="tag">
+          {canDispute ? t('spot.check.onlyDispute') : describeNextCheck(nextAt, now)}
         </Text>
+        <View style={styles.smallPrint}>
+          <Text variant="caption">{t('spot.check.nextAt', { time: formatDateTime(nextAt) })}</Text>
+          {isPending && <OpStateTag state="pending" />}
+        </View>
       </View>
       {lastCheck?.canUndo && (
         <Button
@@ -63,7 +75,7 @@ function DailyLimit({ nextCheckAt, lastCheck }) {
           variant="outline"
           icon="arrow-undo-outline"
           title={t('spot.check.undo')}
-          onPress={() => undoCheck(lastCheck)}
+          onPress={undoLastCheck}
           style={styles.undo}
         />
       )}
@@ -71,22 +83,40 @@ function DailyLimit({ nextCheckAt, lastCheck }) {
   );
 }
 
-/** Both verdicts, one tap each. After a dispute, the offer to add evidence takes their place. */
+/**
+ * Both verdicts, one tap each, and "No room" for a driver who has just been there. After a dispute,
+ * the offer to say why and the next best spot take their place.
+ */
 export function CheckButtons({ spot }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const myChecks = useActivity().checks.filter(({ spotId }) => spotId === spot.id);
-  const { canCheck, nextCheckAt } = useCanCheck(spot.id);
+  const allowed = useCanCheck(spot.id);
   const lastCheck = useLastCheck(spot.id);
-  const isJustDisputed = !canCheck && lastCheck && !isConfirmation(lastCheck);
+  const isAsking = useReturnQuestion(spot.id) && !lastCheck;
+  const isJustDisputed = !allowed.canDispute && lastCheck && !isConfirmation(lastCheck);
+  const isPending = myChecks.some(({ delivery }) => delivery?.state === 'pending');
   return (
     <View style={styles.block}>
       {isJustDisputed ? (
-        <DisputeOffer spot={spot} />
+        <DisputeOffer spot={spot} reason={lastCheck.reason} />
       ) : (
-        <Verdicts spot={spot} disabled={!canCheck} />
+        <Verdicts spot={spot} {...allowed} />
+      )}
+      {isAsking && (
+        <Button
+          compact
+          variant="outline"
+          title={t('spot.returned.noRoom')}
+          onPress={noteNoRoom}
+          style={styles.hollow}
+        />
       )}
       <FailureTag items={myChecks} />
-      {!canCheck && <DailyLimit nextCheckAt={nextCheckAt} lastCheck={lastCheck} />}
+      {!allowed.canConfirm && (
+        <DailyLimit allowed={allowed} lastCheck={lastCheck} isPending={isPending} />
+      )}
+      {isJustDisputed && <NextBestSpot spot={spot} />}
     </View>
   );
 }
@@ -97,5 +127,6 @@ const useStyles = themedStyles(({ colors }) => ({
   // As high with Undo as without, so that nothing jumps under the thumb when it goes.
   limit: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
+  smallPrint: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   undo: { maxWidth: '60%' },
 }));

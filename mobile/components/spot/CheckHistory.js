@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { sizes, space } from '../../theme';
-import { formatDateWithWeekday } from '../../utils/wording/format';
+import { formatDateTimeWithWeekday } from '../../utils/wording/format';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -21,7 +21,11 @@ function PastCheck({ check }) {
   const [icon, color] = isConfirmation(check)
     ? ['checkmark-circle', colors.green]
     : ['alert-circle', colors.destructive];
-  const words = [t(`spot.check.${check.verdict}`), check.byAuthor && t('spot.check.byAuthor')];
+  const words = [
+    t(`spot.check.${check.verdict}`),
+    check.reason && t(`trust.reasons.${check.reason}`),
+    check.byAuthor && t('spot.check.byAuthor'),
+  ];
   return (
     <View style={styles.check}>
       <Icon name={icon} color={color} />
@@ -29,14 +33,14 @@ function PastCheck({ check }) {
         <Text variant="muted" color={colors.text}>
           {words.filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="caption">{formatDateWithWeekday(check.createdAt)}</Text>
+        <Text variant="caption">{formatDateTimeWithWeekday(check.createdAt)}</Text>
       </View>
       <StatusTags item={check} />
     </View>
   );
 }
 
-/** The newest checks with their weekday, and never a name. */
+/** The newest checks with their weekday and hour, and never a name. */
 export function CheckHistory({ checks }) {
   const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_SHOWN);

@@ -23,14 +23,18 @@ export function CommentComposer({ spotId, comment }) {
   const [wasRefused, setWasRefused] = useState(false);
   const problem = describeProblem(commentEditSchema.shape.text, text);
 
+  function closeForGood() {
+    closeComposer();
+    setDraft(draftId, undefined);
+  }
+
   const send = useOneAtATime(async () => {
     setWasRefused(Boolean(problem));
     if (problem) return;
     await withAccount(async () => {
       if (!comment) await writes.comment(spotId, text);
       else if (text.trim() !== savedText) await writes.editComment(comment, text);
-      closeComposer();
-      setDraft(draftId, undefined);
+      closeForGood();
     });
   });
 
@@ -48,6 +52,14 @@ export function CommentComposer({ spotId, comment }) {
         inputStyle={styles.input}
       />
       <ButtonRow>
+        {comment && (
+          <Button
+            compact
+            variant="plain"
+            title={t('spot.comments.discard')}
+            onPress={closeForGood}
+          />
+        )}
         <Button compact variant="outline" title={t('common.close')} onPress={closeComposer} />
         <Button compact title={t(comment ? 'common.save' : 'spot.comments.send')} onPress={send} />
       </ButtonRow>

@@ -1,18 +1,20 @@
+import { DISPUTE_REASONS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { openComposer } from '../../stores/drafts/commentDrafts';
-import { dismissLastCheck } from '../../stores/trip/lastCheck';
+import { dismissLastCheck, explainLastCheck } from '../../stores/trip/lastCheck';
 import { space } from '../../theme';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { ChipGroup } from '../ui/ChipGroup';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-/** After a dispute, asks for its evidence without demanding it. */
-export function DisputeOffer({ spot }) {
+/** After a dispute, asks for its reason and its evidence without demanding them. */
+export function DisputeOffer({ spot, reason }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -31,6 +33,13 @@ export function DisputeOffer({ spot }) {
         </Text>
         <IconButton icon="close" label={t('spot.check.offerDecline')} onPress={dismissLastCheck} />
       </View>
+      <ChipGroup
+        hideLabel
+        label={t('trust.why')}
+        options={DISPUTE_REASONS.map((value) => ({ value, title: t(`trust.reasons.${value}`) }))}
+        value={reason}
+        onChange={explainLastCheck}
+      />
       <ButtonRow>
         <Button
           compact

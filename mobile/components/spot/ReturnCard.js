@@ -1,22 +1,29 @@
-import { isConfirmation } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useReturnQuestion } from '../../hooks/useReturnQuestion';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEndedTrip, useReturnQuestion } from '../../hooks/useReturnQuestion';
 import { useSpot } from '../../hooks/useSpot';
 import { useLastCheck } from '../../stores/trip/lastCheck';
 import { endTrip, useTrip } from '../../stores/trip/trip';
+import { space } from '../../theme';
+import { NextBestSpot } from '../trip/NextBestSpot';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { CheckButtons } from './CheckButtons';
 
+// Of the window's height. What follows a dispute is taller than that on a small phone.
+const SHARE_FOR_ANSWERS = 0.45;
+
 function Question({ spot }) {
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * SHARE_FOR_ANSWERS;
   const answer = useLastCheck(spot.id);
-  if (!useReturnQuestion(spot.id)) return null;
-  const title = answer
-    ? t('spot.returned.saved', { verdict: t(`spot.check.${answer.verdict}`) })
-    : t('spot.returned.question');
+  const hadNoRoom = useEndedTrip(spot.id)?.hadNoRoom;
+  if (!useReturnQuestion(spot.id) && !hadNoRoom) return null;
+  let title = t(hadNoRoom ? 'spot.returned.hadNoRoom' : 'spot.returned.question');
+  if (answer && !hadNoRoom) {
+    title = t('spot.returned.saved', { verdict: t(`spot.check.${answer.verdict}`) });
+  }
   return (
     <Card floating testID="return-card">
       <View style={styles.top}>
@@ -26,21 +33,27 @@ function Question({ spot }) {
             {spot.address}
           </Text>
         </View>
-        {/* After a dispute, declining the offer below closes the card. */}
-        {(!answer || isConfirmation(answer)) && (
-          <IconButton
-            icon="close"
-            label={t(answer ? 'common.close' : 'spot.returned.dismiss')}
-            onPress={endTrip}
-          />
-        )}
+        <IconButton
+          icon="close"
+          label={t(answer || hadNoRoom ? 'common.close' : 'spot.returned.dismiss')}
+          onPress={endTrip}
+        />
       </View>
-      <CheckButtons spot={spot} />
+      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.answers}>
+        {hadNoRoom ? (
+          <>
+            <Text variant="caption">{t('spot.returned.noRoomDetail')}</Text>
+            <NextBestSpot spot={spot} />
+          </>
+        ) : (
+          <CheckButtons spot={spot} />
+        )}
+      </ScrollView>
     </Card>
   );
 }
 
-/** Asks once, when the driver is back from the navigator. `onlyFor` limits it to one spot's id. */
+/** Asks when the driver is back from the navigator. `onlyFor` limits it to one spot's id. */
 export function ReturnCard({ onlyFor }) {
   const { spot } = useSpot(useTrip(({ trip }) => trip?.spotId));
   return spot && (!onlyFor || onlyFor === spot.id) ? <Question spot={spot} /> : null;
@@ -49,4 +62,5 @@ export function ReturnCard({ onlyFor }) {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
+  answers: { gap: space.sm },
 });

@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { Banner } from './Banner';
 import { CheckButtons } from './CheckButtons';
 import { LastConfirmed } from './LastConfirmed';
+import { OtherHoursNotice } from './OtherHoursNotice';
 import { ConditionRows } from './SpotConditions';
 import { TrustBadge } from './TrustBadge';
 
@@ -62,6 +63,7 @@ export function TrustCard({ spot }) {
         )}
         <LastConfirmed spot={spot} />
         <ConditionRows spot={spot} trust={trust} />
+        <OtherHoursNotice spot={spot} trust={trust} />
       </View>
       <CountStrip counts={counts} />
       {!isAskedBelow && <CheckButtons spot={spot} />}

@@ -65,7 +65,7 @@ export default {
     id_taken: 'It clashes with something that another driver added.',
     too_large: 'It is too large to send.',
     outside_moscow: 'Spots can only be added in Moscow',
-    check_too_soon: 'You can check again tomorrow',
+    check_too_soon: 'A spot takes one check from you in 24 hours.',
     rate_limited: 'Too many tries. Wait a while and try again.',
     internal: 'The server failed. Try again later.',
     unavailable: 'The server is busy. Try again later.',

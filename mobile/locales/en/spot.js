@@ -13,6 +13,9 @@ export default {
     paid_or_forbidden: 'Now paid or forbidden',
     freeCount: 'Still free',
     paidCount: 'Paid or forbidden',
+    againTomorrow: 'You can check again tomorrow',
+    againToday: 'You can check again at {{time}}',
+    onlyDispute: 'You cannot confirm it again yet',
     nextAt: 'From {{time}}',
     undo: 'Undo',
     undone: 'Check undone',
@@ -55,6 +58,7 @@ export default {
     send: 'Send',
     you: 'You',
     edited: 'edited',
+    discard: 'Discard',
     unsavedEdit: 'Your changes are not saved yet',
     actions: 'Comment actions',
     report: 'Report comment',
@@ -74,6 +78,9 @@ export default {
   returned: {
     question: 'Was it still free?',
     saved: 'Saved: {{verdict}}',
+    noRoom: 'No room',
+    hadNoRoom: 'No room this time',
+    noRoomDetail: 'This is not a dispute: a full car park is still free of charge.',
     dismiss: "Don't answer",
   },
 };

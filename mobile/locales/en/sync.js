@@ -14,6 +14,7 @@ export default {
     createSpot: 'New spot',
     editSpot: 'Spot edit',
     deleteSpot: 'Spot deletion',
+    checkReason: 'Reason for a dispute',
     rating: 'Rating: {{stars}} of 5',
     favorite: 'Add to favourites',
     unfavorite: 'Remove from favourites',

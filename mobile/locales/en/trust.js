@@ -103,6 +103,15 @@ export default {
     hint: 'Pins and lists show how far to trust each spot for this time. Once it has passed, they go back to Now.',
     done: 'Done',
   },
+  why: 'Why',
+  reasons: {
+    paid: 'Paid',
+    no_parking: 'No parking',
+    barrier: 'Barrier',
+    other_hours: 'Other hours',
+  },
+  otherHours: 'A driver found other hours here: {{time}}.',
+  editHours: 'Edit the hours',
   lastConfirmed: 'Last found free on {{date}}',
   lastConfirmedByAuthor: 'Last found free on {{date}}, by the author',
 };

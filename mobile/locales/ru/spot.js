@@ -14,6 +14,9 @@ export default {
     paid_or_forbidden: 'Теперь платно или запрещено',
     freeCount: 'Бесплатно',
     paidCount: 'Платно / запрет',
+    againTomorrow: 'Снова проверить можно завтра',
+    againToday: 'Снова проверить можно в {{time}}',
+    onlyDispute: 'Подтвердить снова пока нельзя',
     nextAt: 'С {{time}}',
     undo: 'Отменить',
     undone: 'Проверка отменена',
@@ -58,6 +61,7 @@ export default {
     send: 'Отправить',
     you: 'Вы',
     edited: 'изменён',
+    discard: 'Сбросить',
     unsavedEdit: 'Изменения ещё не сохранены',
     actions: 'Действия с комментарием',
     report: 'Пожаловаться',
@@ -77,6 +81,9 @@ export default {
   returned: {
     question: 'Там всё ещё бесплатно?',
     saved: 'Сохранено: {{verdict}}',
+    noRoom: 'Нет мест',
+    hadNoRoom: 'В этот раз мест не было',
+    noRoomDetail: 'На метку это не влияет: занятая парковка остаётся бесплатной.',
     dismiss: 'Не отвечать',
   },
 };

@@ -14,6 +14,7 @@ export default {
     createSpot: 'Новое место',
     editSpot: 'Правка места',
     deleteSpot: 'Удаление места',
+    checkReason: 'Причина отметки «платно или запрещено»',
     rating: 'Оценка: {{stars}} из 5',
     favorite: 'Добавление в избранное',
     unfavorite: 'Удаление из избранного',

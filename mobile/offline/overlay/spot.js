@@ -2,6 +2,7 @@ import {
   applyChecks,
   applyEdit,
   applyRating,
+  isConfirmation,
   isOutdatedRating,
   isSamePoint,
   withSpotDefaults,
@@ -37,6 +38,12 @@ function withCheck(spot, op, { author }) {
   return applyChecks(spot, [tagged({ ...check, byAuthor: spot.authorId === author.authorId }, op)]);
 }
 
+function withReason(spot, { state, payload: { createdAt, reason } }) {
+  if (state === 'failed') return spot;
+  const isMeant = (check) => check.createdAt === createdAt && !isConfirmation(check);
+  return { ...spot, checks: spot.checks.map((one) => (isMeant(one) ? { ...one, reason } : one)) };
+}
+
 function withRating(spot, op, { ratingBefore }) {
   if (op.state === 'failed') return spot;
   if (op.state !== 'sent') return applyRating(spot, ratingBefore(op), ratingOf(op));
@@ -69,6 +76,7 @@ const EFFECTS = {
   editSpot: withEdit,
   deleteSpot: (spot, op) => withDeletion([spot], op)[0] ?? null,
   check: withCheck,
+  checkReason: withReason,
   rating: withRating,
   comment: withComments,
   editComment: withComments,

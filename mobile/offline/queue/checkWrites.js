@@ -1,6 +1,13 @@
-import { checkSchema, isConfirmation, parseInput, Refusal } from '@free-parking-map/rules';
+import {
+  checkSchema,
+  disputeReasonSchema,
+  isConfirmation,
+  parseInput,
+  Refusal,
+} from '@free-parking-map/rules';
 import { myRatingAndCheck } from '../overlay/account';
 import { isDispute } from './kinds';
+import { mayHaveArrived } from './outcomes';
 
 const UNDO_HOLD_MS = 5_000;
 
@@ -36,6 +43,20 @@ export function checkWrites({ change, session, clock, timers, newId }) {
         return { put: [op], remove: outdone };
       });
       return op;
+    },
+
+    /** The reason joins a dispute that still waits, and follows one that may have arrived. */
+    async explainDispute({ id, spotId, createdAt }, chosen) {
+      const { reason } = parseInput(disputeReasonSchema, { reason: chosen });
+      await change(spotId, (context) => {
+        const own = context.unsent.filter(({ payload }) => payload.id === id);
+        const dispute = own.find(isDispute);
+        const put = dispute ? [{ ...dispute, payload: { ...dispute.payload, reason } }] : [];
+        if (!dispute || mayHaveArrived(dispute, context)) {
+          put.push(context.make('checkReason', { id, reason, createdAt }));
+        }
+        return { put, remove: own.filter((op) => op !== dispute) };
+      });
     },
   };
 }

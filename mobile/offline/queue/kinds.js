@@ -14,6 +14,11 @@ export const OP_KINDS = {
   editSpot: { call: (op) => ['PATCH', spotPath(op), op.payload] },
   deleteSpot: { removes: true, call: (op) => ['DELETE', spotPath(op)] },
   check: { call: (op) => ['POST', spotPath(op, '/checks'), op.payload] },
+  checkReason: {
+    // The dispute may have been refused, and it carries the reason itself when tried again.
+    removes: true,
+    call: ({ payload }) => ['PUT', `/checks/${payload.id}/reason`, { reason: payload.reason }],
+  },
   rating: {
     call: (op) => ['PUT', spotPath(op, '/rating'), { ...op.payload, createdAt: op.createdAt }],
   },

@@ -1,4 +1,4 @@
-import { HOUR_MS, moscowClock } from '@free-parking-map/rules';
+import { HOUR_MS, moscowDay } from '@free-parking-map/rules';
 import { AppState } from 'react-native';
 import { openRoute } from '../../device/navigators';
 import { i18n } from '../../utils/wording/i18n';
@@ -8,21 +8,32 @@ import { persistedStore } from '../persistedStore';
 import { engine } from '../engine';
 import { useSettings } from '../settings';
 import { showToast } from '../messages/toast';
+import { selectSpot } from '../map/view';
+import { noteSpotTried } from './destination';
+import { dismissLastCheck } from './lastCheck';
 
 const LATE_TRIP_MS = 2 * HOUR_MS;
 
 /**
  * The spot that the driver last set out for. The phone often kills the app behind a navigator, so
- * the trip is kept until the driver has been asked about it, and a fresh start counts as 'back'.
+ * the trip is kept until the question about it is closed or lapses, and a fresh start counts as 'back'.
  */
 export const useTrip = persistedStore(
   'trip',
-  { trip: null, phase: 'back', asked: false },
-  { partialize: ({ trip, asked }) => ({ trip: asked ? null : trip }) },
+  { trip: null, phase: 'back' },
+  { partialize: ({ trip }) => ({ trip }) },
 );
 
-export const markTripAsked = () => useTrip.setState({ asked: true });
 export const endTrip = () => useTrip.setState({ trip: null });
+
+/** It is no check and no dispute, since a full car park is still free of charge. */
+export function noteNoRoom() {
+  const { trip } = useTrip.getState();
+  useTrip.setState({ trip: { ...trip, hadNoRoom: true } });
+  noteSpotTried(trip.spotId);
+  // The card with the next best spot lies under the preview.
+  selectSpot(null);
+}
 
 AppState.addEventListener('change', (appState) => {
   const { phase } = useTrip.getState();
@@ -32,8 +43,7 @@ AppState.addEventListener('change', (appState) => {
 
 /** A check is dated when it is made, so Monday morning must not answer for Sunday's parking. */
 export function isTripRecent({ startedAt }, now) {
-  const dayOf = (time) => moscowClock(time).toISOString().slice(0, 10);
-  return now - startedAt <= LATE_TRIP_MS || dayOf(now) === dayOf(startedAt);
+  return now - startedAt <= LATE_TRIP_MS || moscowDay(now) === moscowDay(startedAt);
 }
 
 /** Asks which navigator to use from now on. Gives undefined if the driver cancels. */
@@ -56,7 +66,8 @@ export async function startTrip(spot) {
   const navigator = useSettings.getState().navigator ?? (await chooseNavigator());
   if (!navigator) return;
   const trip = { spotId: spot.id, startedAt: engine.now() };
-  useTrip.setState({ trip, phase: 'leaving', asked: false });
+  useTrip.setState({ trip, phase: 'leaving' });
+  dismissLastCheck();
   try {
     await openRoute(navigator, spot);
   } catch {

@@ -22,6 +22,9 @@ const DATE = { day: 'numeric', month: 'short', year: 'numeric' };
 export const formatDate = moscowFormatter(DATE);
 export const formatDateWithWeekday = moscowFormatter({ ...DATE, weekday: 'long' });
 export const formatDateTime = moscowFormatter({ ...DATE, hour: '2-digit', minute: '2-digit' });
+/** With the hour, since a night's check says less than a day's. */
+export const formatDateTimeWithWeekday = (time) =>
+  `${formatDateWithWeekday(time)}, ${formatTime(time)}`;
 export const formatTime = (time) =>
   moscowClock(new Date(time).getTime()).toISOString().slice(11, 16);
 

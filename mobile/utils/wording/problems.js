@@ -1,4 +1,12 @@
+import { moscowDay } from '@free-parking-map/rules';
+import { formatTime } from './format';
 import { i18n } from './i18n';
+
+/** "Tomorrow" only when it is: the wait after a check at 23:00 ends today, seen from 01:00. */
+export function describeNextCheck(nextAt, now) {
+  const day = moscowDay(nextAt) > moscowDay(now) ? 'againTomorrow' : 'againToday';
+  return i18n.t(`spot.check.${day}`, { time: formatTime(nextAt) });
+}
 
 /** Words for anything with an error `code`: the server's, the rules' or the device's. */
 export function describeError(error) {

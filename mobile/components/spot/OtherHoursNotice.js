@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../stores/account/session';
+import { formatDateTimeWithWeekday } from '../../utils/wording/format';
+import { Button } from '../ui/Button';
+import { Note } from './Note';
+
+/** Leads the author from a standing dispute about the hours to the field that has them. */
+export function OtherHoursNotice({ spot, trust }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isMine = useSession(({ accountId }) => Boolean(accountId) && accountId === spot.authorId);
+  const dispute = trust.standing.find(({ reason }) => reason === 'other_hours');
+  if (!isMine || !dispute) return null;
+  return (
+    <>
+      <Note icon="time-outline">
+        {t('trust.otherHours', { time: formatDateTimeWithWeekday(dispute.createdAt) })}
+      </Note>
+      <Button
+        compact
+        variant="outline"
+        title={t('trust.editHours')}
+        onPress={() => navigation.navigate('SpotForm', { spotId: spot.id, field: 'hours' })}
+      />
+    </>
+  );
+}
