@@ -30,6 +30,7 @@ export const MIGRATIONS = {
   // Its ops are records with a version of their own.
   journal: [(entry) => ({ ...entry, put: entry.put.map((value) => ({ format: 1, value })) })],
   manifest: [],
+  copyTimes: [],
   // Of one spot in a segment's details. The pin and the address are then made from that anew.
   segment: [markUnlistedDisputes],
   photoLists: [],

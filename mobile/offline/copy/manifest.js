@@ -3,6 +3,8 @@
 // page replaced or removed, and `stale` marks what a resync has yet to see again.
 
 export const MANIFEST_KEY = 'copy/manifest';
+// `{ cursor, lastSyncedAt, purgedAt }`, so that a sync with no news need not write the manifest.
+export const TIMES_KEY = 'copy/times';
 export const EMPTY_MANIFEST = { epoch: null, cursor: null, lastSyncedAt: null, segments: [] };
 
 /** Reads the feed from its start, leaving today's spots in view until it ends. */

@@ -35,6 +35,11 @@ export function createPinIndex() {
     hasSegment: ({ id }) => loaded.has(id),
     livePins: ({ id }) =>
       loaded.get(id).pins.filter((pin) => pin.segment === id && byId.get(pin.id) === pin),
+    /** The spots whose rows in this segment are dead, each as `{ id, row }`. */
+    deadPins({ id, dead }) {
+      const pins = loaded.get(id)?.pins ?? [];
+      return dead.filter((row) => pins[row]).map((row) => ({ id: pins[row].id, row }));
+    },
 
     /** Follows a manifest's `segments`. `newPins` has the pins of those not seen before. */
     follow(segments, newPins) {

@@ -1,13 +1,14 @@
 import { decodeRecord, encodeRecord, keysUnder, readEach } from '../records';
-import { EMPTY_MANIFEST, MANIFEST_KEY, restarted } from './manifest';
+import { EMPTY_MANIFEST, MANIFEST_KEY, restarted, TIMES_KEY } from './manifest';
 import { createPinIndex } from './pinIndex';
-import { keysOf, readPart, SEGMENT_PREFIX } from './segments';
+import { keysOf, readSegments, SEGMENT_PREFIX } from './segments';
 
 /** Keeps the manifest, the segments and the pins in memory in step. Work on it `inTurn`. */
 export function createSegmentStore({ storage, onDamage }) {
   const pins = createPinIndex();
   let manifest = EMPTY_MANIFEST;
   let manifestText = null;
+  let times = {};
 
   async function commit(next, packed = []) {
     const entries = packed.flatMap((made) => made.entries);
@@ -35,8 +36,8 @@ export function createSegmentStore({ storage, onDamage }) {
     onDamage();
   }
 
-  async function read(segments, part) {
-    const found = await readPart(storage, segments, part);
+  async function read(segments, reading) {
+    const found = await readSegments(storage, segments, reading);
     const damaged = segments.filter((segment, index) => !found[index]);
     for (const segment of damaged) await reportDamage(segment);
     return found;
@@ -44,11 +45,12 @@ export function createSegmentStore({ storage, onDamage }) {
 
   /** Takes up what was stored before this launch, or by another tab. */
   async function catchUp() {
-    const [text] = await readEach(storage, [MANIFEST_KEY]);
+    const [text, timesText] = await readEach(storage, [MANIFEST_KEY, TIMES_KEY]);
+    times = decodeRecord('copyTimes', timesText) ?? {};
     if (text === manifestText) return;
     [manifest, manifestText] = [decodeRecord('manifest', text) ?? EMPTY_MANIFEST, text];
     const unseen = manifest.segments.filter((segment) => !pins.hasSegment(segment));
-    const found = await readPart(storage, unseen, 'pins');
+    const found = await readSegments(storage, unseen, 'pins');
     pins.follow(manifest.segments, new Map(unseen.map(({ id }, at) => [id, found[at] ?? []])));
     for (const segment of unseen.filter((_, at) => !found[at])) await reportDamage(segment);
   }
@@ -56,10 +58,16 @@ export function createSegmentStore({ storage, onDamage }) {
   return {
     pins,
     manifest: () => manifest,
+    times: () => times,
     commit,
     read,
     reportDamage,
     inTurn: (task) => storage.lock(MANIFEST_KEY, () => catchUp().then(task)),
+
+    async saveTimes(changes) {
+      await storage.set(TIMES_KEY, encodeRecord('copyTimes', { ...times, ...changes }));
+      times = { ...times, ...changes };
+    },
 
     /** Removes segments that a kill left outside the manifest. */
     async sweep() {
@@ -70,8 +78,8 @@ export function createSegmentStore({ storage, onDamage }) {
 
     /** Needs no room, so it also works on a full disk. */
     async erase() {
-      await storage.remove([MANIFEST_KEY]);
-      [manifest, manifestText] = [EMPTY_MANIFEST, null];
+      await storage.remove([MANIFEST_KEY, TIMES_KEY]);
+      [manifest, manifestText, times] = [EMPTY_MANIFEST, null, {}];
       pins.follow([], new Map());
     },
   };

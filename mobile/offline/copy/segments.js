@@ -1,13 +1,16 @@
-import { trustFacts } from '@free-parking-map/rules';
-import { packFacts, unpackFacts } from './packedFacts';
+import { trustFacts, withSpotDefaults } from '@free-parking-map/rules';
 import { fromRecord, versionOf } from '../formats';
 import { parseOrNull, readEach } from '../records';
+import { packFacts, unpackFacts } from './packedFacts';
+import { packSpot, unpackSpot } from './packedSpot';
 
 // A segment is three stored values that never change, each with one row a spot. The small `pins`
 // are read at launch, `addresses` for a search, and `details` only for spots that are opened.
 const PARTS = ['pins', 'addresses', 'details'];
 const MAX_ROWS = 100;
 const MAX_CHARACTERS = 200_000;
+// Bounds the details that are in memory at once, and how long one read holds up another.
+export const SEGMENTS_PER_BATCH = 10;
 
 export const SEGMENT_PREFIX = 'copy/segment/';
 const keyOf = (segmentId, part) => `${SEGMENT_PREFIX}${segmentId}/${part}`;
@@ -26,9 +29,10 @@ export function pinOf(spot) {
 export const rowOf = (spot) => ({
   pin: pinOf(spot),
   address: spot.address,
-  details: JSON.stringify(spot),
+  details: packSpot(withSpotDefaults(spot)),
 });
 
+// The first six cells are also part of the details, so every format must keep them.
 function encodePin({ id, lat, lon, kind, districtId, authorId, facts }) {
   return [id, lat, lon, kind, districtId, authorId, ...packFacts(facts)];
 }
@@ -82,41 +86,52 @@ export function packSegments(rows, newId) {
   });
 }
 
-const DECODERS = {
-  pins(text) {
-    const rows = parseOrNull(text);
-    return Array.isArray(rows) && rows.every(Array.isArray) ? rows.map(decodePin) : null;
-  },
-  addresses: parseOrNull,
-  details: (text) => text?.split('\n'),
-};
-
-const PART_OF_SPOT = {
-  pins: pinOf,
-  addresses: (spot) => spot.address,
-  details: (spot) => JSON.stringify(spot),
-};
-
-/** One part of a segment in an older format, made anew from its migrated details. */
-async function readOutdated(storage, segment, part) {
-  const [text] = await readEach(storage, [keyOf(segment.id, 'details')]);
-  const spots = DECODERS.details(text)?.map((line) =>
-    fromRecord('segment', { format: formatOf(segment), value: parseOrNull(line) }),
-  );
-  return spots?.every(Boolean) ? spots.map(PART_OF_SPOT[part]) : null;
+function decodePins(text) {
+  const rows = parseOrNull(text);
+  return Array.isArray(rows) && rows.every(Array.isArray) ? rows.map(decodePin) : null;
 }
 
-/** For each segment, the rows of one part, or null where it is damaged. */
-export async function readPart(storage, segments, part) {
+function decodeRows(addressText, detailsText) {
+  const addresses = parseOrNull(addressText);
+  const lines = detailsText?.split('\n');
+  if (!lines || addresses?.length !== lines.length) return null;
+  return lines.map((details, row) => ({ address: addresses[row], details }));
+}
+
+// What can be read of a segment: the stored parts that it takes, and one row of it from a spot.
+const READINGS = {
+  pins: { parts: ['pins'], decode: decodePins, ofSpot: pinOf },
+  addresses: { parts: ['addresses'], decode: parseOrNull, ofSpot: (spot) => spot.address },
+  rows: { parts: ['addresses', 'details'], decode: decodeRows, ofSpot: rowOf },
+};
+
+/** The spots of a segment in an older format, migrated. Format 1 kept them as plain JSON. */
+async function readOutdated(storage, segment) {
+  const format = formatOf(segment);
+  const [pinText, addressText, details] = await readEach(storage, keysOf(segment));
+  const [pins, addresses] = format === 1 ? [] : [decodePins(pinText), parseOrNull(addressText)];
+  const spots = details?.split('\n').map((line, row) => {
+    const value =
+      format === 1
+        ? parseOrNull(line)
+        : pins && addresses && unpackSpot(line, pins[row], addresses[row]);
+    return fromRecord('segment', { format, value });
+  });
+  return spots?.every(Boolean) ? spots : null;
+}
+
+/** For each segment, one of its READINGS, or null where it is damaged. */
+export async function readSegments(storage, segments, reading) {
+  const { parts, decode, ofSpot } = READINGS[reading];
   const current = segments.filter((segment) => !isOutdated(segment));
-  const texts = await readEach(
-    storage,
-    current.map(({ id }) => keyOf(id, part)),
+  const keys = current.flatMap(({ id }) => parts.map((part) => keyOf(id, part)));
+  const texts = await readEach(storage, keys);
+  const found = new Map(
+    current.map((segment) => [segment, decode(...texts.splice(0, parts.length))]),
   );
-  const found = new Map(current.map((segment, index) => [segment, DECODERS[part](texts[index])]));
   // One at a time, since all the details would not fit in memory.
   for (const segment of segments.filter(isOutdated)) {
-    found.set(segment, await readOutdated(storage, segment, part));
+    found.set(segment, (await readOutdated(storage, segment))?.map(ofSpot));
   }
   return segments.map((segment) => {
     const rows = found.get(segment);

@@ -1,0 +1,133 @@
+// A spot's details as one stored line, less than half the size of its JSON. The commonest fields
+// are cells of an array, what can be worked out is left out, and any other field keeps its name.
+// So a new field needs no change here, and the cells below must stay as they are.
+import { isSameValue, SPOT_DEFAULTS } from '@free-parking-map/rules';
+
+const DIGITS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_'];
+// Three hexadecimal digits are two of these.
+const PAIRS = DIGITS.flatMap((high) => DIGITS.map((low) => high + low));
+const hexOf = (value) => value.toString(16).padStart(3, '0');
+const PAIR_OF_HEX = new Map(PAIRS.map((pair, value) => [hexOf(value), pair]));
+const HEX_OF_PAIR = new Map(PAIRS.map((pair, value) => [pair, hexOf(value)]));
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+function translate(text, step, table) {
+  let result = '';
+  for (let at = 0; at < text.length; at += step) result += table.get(text.slice(at, at + step));
+  return result;
+}
+
+const plain = { pack: (value) => value, unpack: (cell) => cell };
+
+const id = {
+  pack: (value) =>
+    UUID.test(value) ? translate(`${value.replaceAll('-', '')}0`, 3, PAIR_OF_HEX) : [value],
+  unpack: (cell) =>
+    Array.isArray(cell)
+      ? cell[0]
+      : translate(cell, 2, HEX_OF_PAIR).replace(
+          /(.{8})(.{4})(.{4})(.{4})(.{12})0/,
+          '$1-$2-$3-$4-$5',
+        ),
+};
+
+// Counted from 2027 and not from 1970, a time has two digits fewer.
+const START = Date.UTC(2027, 0);
+const time = {
+  pack: (value) => (value?.length === 24 ? Date.parse(value) - START : value),
+  unpack: (cell) => (typeof cell === 'number' ? new Date(cell + START).toISOString() : cell),
+};
+
+const oneOf = (...values) => ({
+  pack: (value) => values.indexOf(value) + 1 || [value],
+  unpack: (cell) => (Array.isArray(cell) ? cell[0] : values[cell - 1]),
+});
+
+/** `implied(item, spot)` gives the fields that are not stored unless they differ from it. */
+function record(fields, implied = () => ({})) {
+  const names = Object.keys(fields);
+  return {
+    pack(item, spot) {
+      const cells = names.map((name) => fields[name].pack(item[name], spot));
+      const known = implied(item, spot);
+      let others;
+      for (const name in item) {
+        if (name in fields || isSameValue(item[name], known[name])) continue;
+        (others ??= {})[name] = item[name];
+      }
+      if (others) cells.push(others);
+      return cells;
+    },
+    unpack(cells, spot) {
+      const item = {};
+      names.forEach((name, at) => (item[name] = fields[name].unpack(cells[at], spot)));
+      return { ...implied(item, spot), ...item, ...cells[names.length] };
+    },
+  };
+}
+
+const listOf = ({ pack, unpack }) => ({
+  pack: (items, spot) => items.map((item) => pack(item, spot)),
+  unpack: (cells, spot) => cells.map((item) => unpack(item, spot)),
+});
+
+const check = record({
+  createdAt: time,
+  verdict: oneOf('free', 'paid_or_forbidden'),
+  byAuthor: oneOf(false, true),
+});
+
+const comment = record(
+  { id, authorId: id, authorName: plain, text: plain, createdAt: time },
+  (item, spot) => ({ spotId: spot.id, status: 'visible', editedAt: null }),
+);
+
+const photo = record(
+  { id, authorId: id, storageKey: id, width: plain, height: plain, createdAt: time },
+  (item, spot) => ({
+    spotId: spot.id,
+    status: 'ready',
+    url: `/photos/${item.id}.jpg`,
+    thumbnailUrl: `/photos/${item.id}/thumbnail.jpg`,
+  }),
+);
+
+const details = record(
+  {
+    authorName: plain,
+    description: plain,
+    ratingSum: plain,
+    ratingCount: plain,
+    confirmFree: plain,
+    confirmPaid: plain,
+    commentCount: plain,
+    lastConfirmedAt: time,
+    createdAt: time,
+    updatedAt: time,
+    checks: listOf(check),
+    comments: listOf(comment),
+    photos: listOf(photo),
+  },
+  (item, { id, lat, lon, kind, districtId, authorId, address }) => ({
+    ...SPOT_DEFAULTS,
+    ...{ id, lat, lon, kind, districtId, authorId, address },
+  }),
+);
+
+export const packSpot = (spot) => JSON.stringify(details.pack(spot, spot));
+
+/** The spot from its line, its pin and its address. Null if the line is damaged. */
+export function unpackSpot(line, pin, address) {
+  try {
+    return details.unpack(JSON.parse(line), { ...pin, address });
+  } catch {
+    return null;
+  }
+}
+
+/** Whether a newer line of a spot has lost any words of an older one. */
+export function hasLostText(olderLine, line) {
+  return (olderLine.match(/"(?:[^"\\]|\\.)+"|""/g) ?? []).some(
+    (text) => text !== '""' && !line.includes(text),
+  );
+}
