@@ -10,6 +10,7 @@ export const network = {
     NetInfo.addEventListener(({ type, details }) =>
       listener({ onWifi: type === 'wifi' && !details?.isConnectionExpensive }),
     ),
+  isInForeground: () => AppState.currentState !== 'background',
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener();

@@ -14,6 +14,7 @@ export const network = {
     ];
     return () => stops.forEach((stop) => stop?.());
   },
+  isInForeground: () => !document.hidden,
   watchForeground: (listener) =>
     listen(document, ['visibilitychange'], () => !document.hidden && listener()),
   watchLeaving(listener) {

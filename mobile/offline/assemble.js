@@ -3,6 +3,7 @@ import { createAccountCalls } from './accountCalls';
 import { createClock } from './clock';
 import { createCopy } from './copy';
 import { createDistricts } from './districts';
+import { createForegroundTimers } from './foreground';
 import { deliver } from './queue/deliver';
 import { createOpStore } from './queue/opStore';
 import { createStrandedWork } from './queue/restore';
@@ -19,12 +20,18 @@ import { watchDevice } from './watchDevice';
  * made before it, and reaches the later ones only through the listeners at the bottom.
  */
 export function assemble(device, store, signal) {
-  const { storage, files, tokenStore, http, timers, newId, bundledDistricts } = device;
+  const { storage, files, tokenStore, network, http, timers, newId, bundledDistricts } = device;
   const onStatus = store.setState;
   let isLoaded = false;
 
   const send = createClient({ http, timers, signal, onAnswer });
-  const reachability = createReachability({ askHealth, timers, signal, onChange: onConnection });
+  const foreground = createForegroundTimers({ network, timers, signal });
+  const reachability = createReachability({
+    askHealth,
+    foreground,
+    signal,
+    onChange: onConnection,
+  });
   const clock = createClock({ storage, timers });
   const copy = createCopy({ storage, newId, onDamage: syncNow });
   const queue = createOpStore({ storage, files, newId, onChange });
@@ -49,6 +56,7 @@ export function assemble(device, store, signal) {
     districts,
     view,
     reachability,
+    foreground,
     signal,
     onStatus,
     newId,
@@ -61,13 +69,20 @@ export function assemble(device, store, signal) {
     reachability,
     signal,
     store,
-    deliver: (op, options) => deliver({ request, files }, op, options),
+    deliver: deliverDated,
     clock,
     readEpoch: () => copy.position().then(({ epoch }) => epoch),
     onDrained: syncNow,
   });
   const writes = createWrites({ queue, session, view, sender, clock, timers, newId, syncNow });
   const stranded = createStrandedWork({ queue, session, store });
+
+  async function deliverDated(op, options) {
+    if (clock.isInDoubt()) await sync.syncNow({ isQuiet: true });
+    const mended = (item) =>
+      item.createdAt ? { ...item, createdAt: clock.mend(item.createdAt) } : item;
+    return deliver({ request, files }, { ...mended(op), payload: mended(op.payload) }, options);
+  }
 
   function askHealth() {
     return send({ method: 'GET', path: '/health' }).then(
@@ -103,7 +118,8 @@ export function assemble(device, store, signal) {
     await queue.change(() => ({ remove: queue.opsOf(accountId) }));
     await session.signOut();
     store.setState({ forgottenAccountId: accountId });
-    syncNow();
+    // The driver's words leave this disk as soon as they have left the feed.
+    sync.syncNow().then(() => copy.purge(timers.now()).catch(() => {}));
   }
 
   /** Brings the stored state into view, then starts sending and syncing. */
@@ -130,8 +146,6 @@ export function assemble(device, store, signal) {
       signal,
     });
     syncNow();
-    // It only makes the next launch quicker, so a full disk can do without it.
-    copy.rewriteOutdated().catch(() => {});
   }
 
   return { load, forgetAccount, calls, clock, copy, session, view, sync, sender, writes, stranded };

@@ -22,9 +22,9 @@ export function createDistricts({ storage, newId, bundledDistricts, request }) {
       return locate(point);
     },
 
-    async update(version) {
+    async update(version, signal) {
       if (version === current.version) return;
-      const answer = await request({ method: 'GET', path: '/districts' });
+      const answer = await request({ method: 'GET', path: '/districts', signal, mayBeLarge: true });
       if (!Array.isArray(answer?.districts)) throw noAnswer();
       await record.write(answer);
       adopt(answer);

@@ -61,6 +61,7 @@ export function createEngine(device) {
 
     now: () => parts.clock.now(),
     syncNow: () => parts.sync.syncNow(),
+    syncQuietly: () => parts.sync.syncNow({ isQuiet: true }),
     peekSpot: (id) => parts.view.peekSpot(id),
     readSpots: (ids) => parts.view.readSpots(ids),
     readPhotoLists: (ids) => parts.view.readPhotoLists(ids),

@@ -1,4 +1,3 @@
-const WHILE_ONLINE_MS = 60_000;
 const JUST_LOST_MS = 5_000;
 const LONG_LOST_MS = 30_000;
 const QUICK_PROBES = 12;
@@ -6,11 +5,12 @@ const QUICK_PROBES = 12;
 /**
  * Online means that our server answers: a mobile network may say "connected" and pass nothing.
  * `askHealth` resolves with whether it does. `onChange` gets the new and the previous verdict.
+ * While online nothing is asked here: the sync's poll is the probe.
  */
-export function createReachability({ askHealth, timers, signal, onChange }) {
+export function createReachability({ askHealth, foreground, signal, onChange }) {
   let online = null;
   let failures = 0;
-  let timer;
+  let cancelProbe = () => {};
   // Evidence is numbered, so that a probe which hung cannot overrule a later answer.
   let issued = 0;
   let heeded = 0;
@@ -20,8 +20,8 @@ export function createReachability({ askHealth, timers, signal, onChange }) {
     heeded = number;
     failures = isOnline ? 0 : failures + 1;
     const lostDelay = failures <= QUICK_PROBES ? JUST_LOST_MS : LONG_LOST_MS;
-    timers.clearTimeout(timer);
-    timer = timers.setTimeout(probe, isOnline ? WHILE_ONLINE_MS : lostDelay);
+    cancelProbe();
+    if (!isOnline) cancelProbe = foreground.setTimeout(probe, lostDelay);
     const previous = online;
     online = isOnline;
     if (online !== previous) onChange(online, previous);
@@ -33,8 +33,6 @@ export function createReachability({ askHealth, timers, signal, onChange }) {
     heed(number, isOnline);
     return isOnline;
   }
-
-  signal.addEventListener('abort', () => timers.clearTimeout(timer));
 
   return { probe, noteAnswer: () => heed(++issued, true), isOnline: () => online === true };
 }

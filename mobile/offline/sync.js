@@ -1,67 +1,39 @@
 import { noAnswer } from '../api/client';
+import { createFeedReader } from './feedReader';
 import { planAfterSync } from './queue/restore';
-import { isSameJson } from './records';
 
+// With one stall of 15 s on top, a change still reaches an open map within 75 s.
+export const POLL_MS = 55_000;
 const RETRY_MS = 30_000;
 
-const isPage = (answer) => Array.isArray(answer?.spots) && answer.syncedAt && answer.epoch;
-const isPowerOfTwo = (number) => Number.isInteger(Math.log2(number));
-
-/** Brings the account's snapshot, the copy and the districts up to date. */
+/** Brings the account's snapshot, the copy and the districts up to date, and keeps them so. */
 export function createSync(parts) {
-  const { storage, timers, request, session, copy, queue, clock, districts, view } = parts;
-  const { reachability, signal: lifetime, onStatus, newId } = parts;
+  const { storage, request, session, copy, queue, clock, districts, view } = parts;
+  const { timers, reachability, foreground, signal: lifetime, onStatus, newId } = parts;
+  const readFeed = createFeedReader(parts);
   let running;
   let following;
+  let tidying;
   let cancel = () => {};
-  let retryTimer;
+  let cancelPoll = () => {};
 
   async function pullAccount({ accountId, token, snapshot }, signal) {
-    const [profile, activity, saved] = await Promise.all(
-      ['/me', '/me/activity', '/favorites'].map((path) =>
-        request({ method: 'GET', path, token, signal }),
-      ),
+    const call = { method: 'GET', path: '/me/changes', params: snapshot?.digests };
+    const { favorites, ...news } =
+      (await request({ ...call, token, signal, mayBeLarge: true })) ?? {};
+    const fresh = { ...snapshot, ...news, ...favorites };
+    const isWhole = news.digests && fresh.activity?.hidden && fresh.favorites;
+    if (!isWhole || fresh.profile?.id !== accountId) throw noAnswer();
+    if (news.profile || news.activity || favorites) await session.saveSnapshot(accountId, fresh);
+  }
+
+  async function renewToken({ token }, signal) {
+    if (session.current().token !== token || !session.isDueForRenewal(clock.now())) return;
+    const answer = await request({ method: 'POST', path: '/auth/refresh', token, signal }).catch(
+      // A server that takes no writes for now can still be synced with.
+      (error) => (error.status ? null : Promise.reject(error)),
     );
-    if (profile?.id !== accountId || !activity?.hidden || !saved?.favorites) throw noAnswer();
-    const fresh = { profile, activity, favorites: saved.favorites };
-    if (!isSameJson(fresh, snapshot)) await session.saveSnapshot(accountId, fresh);
-  }
-
-  /** The page after `cursor`, or null if the server does not know that place. */
-  async function fetchPage({ cursor, epoch }, signal) {
-    try {
-      const params = { updatedAfter: cursor ?? undefined };
-      const page = await request({ method: 'GET', path: '/spots', params, signal });
-      if (!isPage(page)) throw noAnswer();
-      await clock.correct(Date.parse(page.serverTime));
-      return cursor && (page.reset || page.epoch !== epoch) ? null : page;
-    } catch (error) {
-      if (cursor && error.code === 'invalid') return null;
-      throw error;
-    }
-  }
-
-  /** Starts on the page after `page`, so that it travels while that one is stored. */
-  function fetchAhead({ syncedAt: cursor, epoch }, signal) {
-    const page = fetchPage({ cursor, epoch }, signal);
-    // Nobody waits for it if the storing fails.
-    page.catch(() => {});
-    return { cursor, page };
-  }
-
-  /** Gives the last page. */
-  async function pullFeed(signal) {
-    let ahead;
-    for (let count = 1; ; count += 1) {
-      const position = await copy.position();
-      const isAhead = ahead?.cursor === position.cursor;
-      const page = await (isAhead ? ahead.page : fetchPage(position, signal));
-      ahead = page?.hasMore ? fetchAhead(page, signal) : undefined;
-      if (!page) await copy.restart();
-      else if ((await copy.addPage(position.cursor, page)) && !page.hasMore) return page;
-      // Pins appear as they come, but redrawing all of them for each page would be quadratic.
-      if (isPowerOfTwo(count)) await view.refresh();
-    }
+    if (answer?.token) await session.renew(token, answer.token);
   }
 
   async function pullAll(signal) {
@@ -69,30 +41,45 @@ export function createSync(parts) {
     const isSignedIn = account.accountId && !account.expired;
     // Only what the server accepted before this sync began is sure to be in its answers.
     const delivered = queue.opsOf(account.accountId).filter(({ state }) => state === 'sent');
+    const tryAccount = () => pullAccount(account, signal).catch((error) => error);
     // Trouble with the account must not keep the map out of date.
-    const accountError = isSignedIn && (await pullAccount(account, signal).catch((error) => error));
-    const { districtsVersion, epoch } = await pullFeed(signal);
+    let accountError = isSignedIn && (await tryAccount());
+    const { districtsVersion, epoch } = await readFeed(signal);
     await view.refresh();
+    // After a stall it comes in parts.
+    if (accountError?.isStall) accountError = await tryAccount();
     if (accountError && accountError.status !== 401) throw accountError;
     if (isSignedIn && !accountError) {
       await queue.change(() =>
         planAfterSync(queue.opsOf(account.accountId), delivered, epoch, newId),
       );
-      if (session.current().token === account.token && session.isDueForRenewal(clock.now())) {
-        const { token } = account;
-        const answer = await request({ method: 'POST', path: '/auth/refresh', token, signal });
-        if (answer?.token) await session.renew(token, answer.token);
-      }
+      await renewToken(account, signal);
     }
-    await districts.update(districtsVersion);
-    await copy.tidy();
+    await districts.update(districtsVersion, signal);
+  }
+
+  function pollIn(ms) {
+    cancelPoll();
+    cancelPoll = foreground.setTimeout(() => {
+      // While offline, the reconnection starts the next sync.
+      if (reachability.isOnline()) syncNow({ isQuiet: true });
+      else tidy().then(() => pollIn(POLL_MS));
+    }, ms);
+  }
+
+  function tidy() {
+    // A full disk can do without it until the next poll.
+    tidying ??= copy
+      .tidy(timers.now())
+      .catch(() => {})
+      .then(() => (tidying = undefined));
+    return tidying;
   }
 
   async function run() {
     const controller = new AbortController();
     cancel = () => controller.abort();
-    timers.clearTimeout(retryTimer);
-    onStatus({ syncing: true });
+    cancelPoll();
     let error = null;
     try {
       await storage.lock('sync', () => pullAll(controller.signal));
@@ -101,19 +88,22 @@ export function createSync(parts) {
     }
     await view.refresh();
     onStatus({ syncing: false, error });
-    // While offline there is no timer: the reconnection starts the next sync.
-    if (error && (await reachability.probe()) && !lifetime.aborted) {
-      retryTimer = timers.setTimeout(syncNow, RETRY_MS);
-    }
+    if (error) reachability.probe();
+    pollIn(error ? RETRY_MS : POLL_MS);
+    tidy();
   }
 
-  /** Resolves, never rejecting, once a sync that began after this call has ended. */
-  function syncNow() {
+  /**
+   * Resolves, never rejecting, once a sync that began after this call has ended. One that `isQuiet`
+   * is not shown as `syncing`.
+   */
+  function syncNow({ isQuiet } = {}) {
     if (lifetime.aborted) return Promise.resolve();
+    if (!isQuiet) onStatus({ syncing: true });
     if (!running) return (running = run().finally(() => (running = undefined)));
     return (following ??= running.then(() => {
       following = undefined;
-      return syncNow();
+      return syncNow({ isQuiet });
     }));
   }
 
@@ -122,9 +112,8 @@ export function createSync(parts) {
       cancel();
       await (running ?? Promise.resolve());
     }
+    await tidying;
   }
-
-  lifetime.addEventListener('abort', () => timers.clearTimeout(retryTimer));
 
   return { syncNow, interrupt };
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@free-parking-map/rules';
-import { MANIFEST_KEY } from './copy/manifest';
+import { MANIFEST_KEY, TIMES_KEY } from './copy/manifest';
 import { QUEUE_PREFIX } from './queue/opStore';
 import { SNAPSHOT_PREFIX } from './session';
 
@@ -17,7 +17,7 @@ export function watchDevice({ network, storage, tokenStore, timers }, parts) {
     () => timers.clearTimeout(ticker),
     network.watch(({ onWifi }) => {
       store.setState({ onWifi });
-      reachability.probe();
+      if (network.isInForeground()) reachability.probe();
     }),
     network.watchForeground(() => {
       store.setState({ now: clock.now() });
@@ -27,10 +27,10 @@ export function watchDevice({ network, storage, tokenStore, timers }, parts) {
     network.watchLeaving(({ isClosing }) =>
       isClosing ? sender.sendChecksAtOnce() : sender.endHolds(),
     ),
-    tokenStore.watch(() => session.load().then(sync.syncNow)),
+    tokenStore.watch(() => session.load().then(() => sync.syncNow())),
     storage.watch(async (keys) => {
       const touches = (prefix) => keys.some((key) => key.startsWith(prefix));
-      if (touches(MANIFEST_KEY)) await copy.load().then(view.refresh);
+      if (touches(MANIFEST_KEY) || touches(TIMES_KEY)) await copy.load().then(view.refresh);
       if (touches(SNAPSHOT_PREFIX)) await session.load();
       if (touches(QUEUE_PREFIX)) await queue.change();
     }),

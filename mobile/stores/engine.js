@@ -19,6 +19,8 @@ export const engine = createEngine({
   bundledDistricts: readDistrictCollection(districtCollection),
   timers: {
     now: () => Date.now(),
+    // Nobody can set it, but it stands still while the phone sleeps.
+    uptime: () => performance.now(),
     setTimeout: (task, ms) => setTimeout(task, ms),
     clearTimeout: (timer) => clearTimeout(timer),
   },

@@ -61,6 +61,7 @@ export function createDevice(backend, { platform = 'ios', link = LINKS.working }
 
   const device = {
     link,
+    isInForeground: true,
     disk: asyncStorage.disk,
     photos,
     timers: createTimers(settle),
@@ -105,7 +106,11 @@ export function createDevice(backend, { platform = 'ios', link = LINKS.working }
         },
         network: {
           watch: () => () => {},
-          watchForeground: () => () => {},
+          isInForeground: () => device.isInForeground,
+          watchForeground(listener) {
+            device.comeBack = listener;
+            return () => {};
+          },
           watchLeaving(listener) {
             device.leave = listener;
             return () => {};

@@ -7,6 +7,7 @@ export function createTimers(settle) {
     /** How far the device's clock is from the truth. */
     skew: 0,
     now: () => startedAt + timers.elapsed + timers.skew,
+    uptime: () => timers.elapsed,
     setTimeout(task, ms) {
       const timer = { task, at: timers.elapsed + ms };
       waiting.add(timer);
