@@ -103,6 +103,7 @@ export function decodeCell(bytes, cell) {
       y: (y += pbf.readSVarint()),
     };
   });
+  if (pbf.pos !== pbf.length) throw new Error('This is no cell of detail.');
   return { shapes: shapes.filter(({ kind }) => kind), labels: labels.filter(({ kind }) => kind) };
 }
 

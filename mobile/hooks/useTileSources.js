@@ -1,3 +1,5 @@
+import { TILE_ZOOMS } from '@free-parking-map/rules';
+import { hasDetail } from '@free-parking-map/rules/detail';
 import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { useState } from 'react';
@@ -6,6 +8,7 @@ import { mapboxTileUrl, PROBE_AGAIN_MS, probeMapbox } from '../api/mapbox';
 import { packDir } from '../offline/pack/folders';
 import { pack } from '../stores/map/pack';
 import { api } from '../stores/engine';
+import { MAP_ZOOMS } from '../utils/map/mapView';
 import { useConnection } from './useConnection';
 
 /** Mapbox's URL template while it serves tiles, otherwise null. */
@@ -28,25 +31,45 @@ function useReconnections(isOnline) {
   return seen.count;
 }
 
+/** While online, the last value from before. */
+function useHeldWhileOnline(value, isOnline) {
+  const [held, setHeld] = useState(value);
+  if (!isOnline && held !== value) setHeld(value);
+  return held;
+}
+
+/** Our server's tiles, which HTTP caches keep for good under their version. */
+function useOwnTiles() {
+  const offer = useStore(pack.store, (state) => state.offer);
+  return {
+    url: api.url(`/tiles/{z}/{x}/{y}.png${offer ? `?v=${offer.version}` : ''}`),
+    maxZoom: hasDetail(offer?.files) ? MAP_ZOOMS.lastOfTiles : TILE_ZOOMS.max,
+  };
+}
+
 /**
  * The layers to draw: the pack at the bottom and, while the server answers, an online one above.
  * With no pack the online layer stays through an outage, so that the streets in view do not vanish;
- * its `key` changes afterwards, since no map asks again for a tile that failed.
+ * its URL changes afterwards, since no map asks again for a tile that failed. The pack's `revision`
+ * reloads it, which waits until no layer covers it.
  */
 export function useTileSources() {
   const isOnline = useConnection().online !== false;
   // Part of a first pack is better than no map.
   const version = useStore(pack.store, (state) => (state.installed ?? state.unfinished)?.version);
-  const revision = useStore(pack.store, (state) => state.revision);
+  const revision = useHeldWhileOnline(
+    useStore(pack.store, (state) => state.revision),
+    isOnline,
+  );
   const mapboxUrl = useMapboxUrl(isOnline);
-  const ownUrl = api.url('/tiles/{z}/{x}/{y}.png');
-  const url = mapboxUrl ?? ownUrl;
+  const own = useOwnTiles();
+  const { url, maxZoom } = mapboxUrl ? { url: mapboxUrl, maxZoom: TILE_ZOOMS.max } : own;
   const reconnections = useReconnections(isOnline);
-  const online = isOnline || !version ? { url, key: `${url}/${reconnections}` } : null;
+  const again = `${url.includes('?') ? '&' : '?'}again=${reconnections}`;
+  const isShown = isOnline || !version;
   return {
-    pack: version ? { dir: packDir(version), key: `${version}/${revision}` } : null,
-    ownUrl,
-    online,
-    isMapbox: Boolean(online && mapboxUrl),
+    pack: version ? { dir: packDir(version), revision } : null,
+    online: isShown ? { url: reconnections && !version ? url + again : url, maxZoom } : null,
+    isMapbox: Boolean(isShown && mapboxUrl),
   };
 }

@@ -2,9 +2,11 @@ import { isInBox } from '@free-parking-map/rules';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { files } from '../../device/files';
+import { useDetail } from '../../hooks/useDetail';
 import { useStay } from '../../hooks/useStay';
 import { useTileSources } from '../../hooks/useTileSources';
-import { themedStyles } from '../../hooks/useTheme';
+import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { guardTap } from '../../stores/tapGuard';
 import { sizes } from '../../theme';
 import { createClusters } from '../../utils/pins/clusters';
@@ -20,6 +22,7 @@ import { NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Attribution } from './Attribution';
 import { canDrawMap, MapSurface } from './MapSurface';
 import { createMarkerDrawer, drawFix, drawPlace } from './markerDrawings';
+import { outlineLayer } from './outlineLayer';
 
 const READY_TIMEOUT_MS = 12 * 1000;
 const NO_PINS = [];
@@ -33,6 +36,7 @@ function isSameView(one, other) {
 /**
  * The street map with clustered pins. `insets` are the heights that a header and a card cover,
  * and `insets.credit` puts the credit line lower than that. `fix` marks the driver, and `place` a flag.
+ * `outline` is a GeoJSON polygon to draw the border of, and `onLongPress` gets a position.
  * `onSelect` gets a spot's id, or null for a tap beside the pins. `onOpenStack` gets the place of
  * spots that no zoom would part. `onUnavailable` says that this phone cannot draw the map, and
  * `onReady` that it does after all.
@@ -45,6 +49,7 @@ export function MapCanvas({
   selectedId,
   fix,
   place,
+  outline,
   insets = {},
   style,
   ...handlers
@@ -63,6 +68,15 @@ export function MapCanvas({
   const [size, setSize] = useState(windowSize);
   const [view, setView] = useState({ ...initialView, zoom: clampZoom(initialView.zoom) });
   const [isReady, setReady] = useState(false);
+
+  const { colors, isNight } = useTheme();
+  const closeUp = useDetail(view, size, !sources.isMapbox);
+  const border = useMemo(() => outline && outlineLayer(outline, colors.primary), [outline, colors]);
+  const detail = useMemo(() => {
+    if (!border) return closeUp;
+    const key = `${closeUp.key}/${border.shapes[0].id}`;
+    return { ...closeUp, key, layers: [...closeUp.layers, border] };
+  }, [closeUp, border]);
 
   const clusters = useMemo(() => createClusters(pins, filters), [pins, filters]);
   const markers = useMemo(
@@ -175,10 +189,14 @@ export function MapCanvas({
         view={view}
         size={size}
         sources={sources}
+        detail={detail}
         drawings={drawings}
+        isNight={isNight}
+        uriOfFile={files.uri}
         onReady={becomeReady}
         onSettle={settle}
         onPress={() => handlers.onSelect?.(null)}
+        onLongPress={(position) => handlers.onLongPress?.(position)}
         onMarkerPress={pressMarker}
       />
       <Attribution showsMapbox={sources.isMapbox} bottom={insets.credit ?? bottom} />

@@ -1,78 +1,36 @@
-import { TILE_SIZE_PX, TILE_ZOOMS } from '@free-parking-map/rules';
 import Constants from 'expo-constants';
-import { useCallback, useImperativeHandle, useRef, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, { UrlTile } from 'react-native-maps';
-import { files } from '../../device/files';
-import { boxOfView, MAP_ZOOMS, viewOfBox } from '../../utils/map/mapView';
+import MapView from 'react-native-maps';
+import { regionOfView, viewOfRegion, zoomLimits } from './nativeCamera';
+import { NativeLabel } from './NativeLabel';
 import { NativeMarker } from './NativeMarker';
+import { NativeShapes } from './NativeShapes';
+import { drawableOnline, NativeTiles } from './NativeTiles';
 
 const MOVE_MS = 350;
+// Apple Maps takes its own time over a move, and may never report the end of a long one.
+const MOVE_UNREPORTED_MS = 1200;
 // Apple Maps reports a tap on a marker as a tap on the map too.
 const SAME_TAP_MS = 500;
+// It may also leave a new tile layer blank until the map moves, so it is moved too little to see.
+const REPAINT_AFTER_MS = 300;
+const REPAINT_POINTS = 0.2;
 
 /** Android's map needs a Google key although it draws none of Google's tiles, and crashes without. */
 export const canDrawMap = () =>
   Platform.OS !== 'android' || Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey);
 
-// The library counts Apple Maps' zoom in tiles of 512 points, and Google's in tiles of 256.
-const nativeZoom = (zoom) => (Platform.OS === 'ios' ? zoom - 1 : zoom);
-
-function regionOfView(view, size) {
-  const { south, west, north, east } = boxOfView(view, size);
-  return {
-    latitude: view.lat,
-    longitude: view.lon,
-    latitudeDelta: north - south,
-    longitudeDelta: east - west,
-  };
-}
-
-function viewOfRegion({ latitude: lat, longitude: lon, longitudeDelta }, size) {
-  const line = { south: lat, north: lat, west: lon, east: lon + longitudeDelta };
-  return { lat, lon, zoom: viewOfBox(line, size).zoom };
-}
-
-/**
- * The pack layer never fetches, and the online layer has no cache path, since iOS would save any
- * answer there, error pages included. Neither can change its mode or path once mounted, and iOS
- * stacks layers in the order they were added, so the keys remount them in order.
- */
-function tileLayers({ pack, ownUrl, online }) {
-  const shared = { tileSize: TILE_SIZE_PX, maximumNativeZ: TILE_ZOOMS.max };
-  const lowest = Platform.OS === 'ios' ? { shouldReplaceMapContent: true } : {};
-  return [
-    pack && (
-      <UrlTile
-        key={pack.key}
-        {...shared}
-        {...lowest}
-        urlTemplate={ownUrl}
-        tileCachePath={files.plainPath(pack.dir)}
-        offlineMode
-        zIndex={1}
-      />
-    ),
-    online && (
-      <UrlTile
-        key={`${pack?.key}/${online.key}`}
-        {...shared}
-        {...(pack ? {} : lowest)}
-        urlTemplate={online.url}
-        zIndex={2}
-      />
-    ),
-  ];
-}
-
-/** Draws what MapCanvas has worked out. `view` is read once; `ref.show(view)` moves the map. */
+/** Draws what MapCanvas has worked out. `view` places the map once; `ref.show(view)` moves it. */
 export function MapSurface({
   ref,
   label,
   view,
   size,
   sources,
+  detail,
   drawings,
+  isNight,
   onMarkerPress,
   ...handlers
 }) {
@@ -80,20 +38,59 @@ export function MapSurface({
   const wasTouched = useRef(false);
   const markerPressedAt = useRef(-Infinity);
   const [initialRegion] = useState(() => regionOfView(view, size));
+  const region = useRef(initialRegion);
+  const moveTimer = useRef(null);
+  const latest = useRef(null);
+  const [isReady, setReady] = useState(false);
+  const { pack } = sources;
+  const online = drawableOnline(sources.online);
 
-  useImperativeHandle(ref, () => ({
-    show(target) {
-      wasTouched.current = false;
-      map.current.animateToRegion(regionOfView(target, size), MOVE_MS);
-    },
-  }));
+  function stopWaitingForMove() {
+    clearTimeout(moveTimer.current);
+    moveTimer.current = null;
+  }
 
-  function settle(region, details) {
+  function settle(next, details) {
     // Apple Maps never sets isGesture.
     const byGesture = Boolean(details?.isGesture) || wasTouched.current;
     wasTouched.current = false;
-    if (region.longitudeDelta > 0) handlers.onSettle({ ...viewOfRegion(region, size), byGesture });
+    stopWaitingForMove();
+    if (!(next.longitudeDelta > 0)) return;
+    region.current = next;
+    handlers.onSettle({ ...viewOfRegion(next, size), byGesture });
   }
+
+  function repaint() {
+    // A map that is moving paints by itself.
+    if (wasTouched.current || moveTimer.current) return;
+    const { longitude, longitudeDelta } = region.current;
+    const shift = (longitudeDelta * REPAINT_POINTS) / size.width;
+    map.current.animateToRegion({ ...region.current, longitude: longitude + shift }, 0);
+  }
+
+  useEffect(() => {
+    latest.current = { settle, repaint };
+  });
+  useEffect(() => stopWaitingForMove, []);
+
+  const tilesText = JSON.stringify([pack, online]);
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !isReady) return undefined;
+    const timer = setTimeout(() => latest.current.repaint(), REPAINT_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, tilesText]);
+
+  useImperativeHandle(ref, () => ({
+    show(target) {
+      const next = regionOfView(target, size);
+      wasTouched.current = false;
+      stopWaitingForMove();
+      if (Platform.OS === 'ios') {
+        moveTimer.current = setTimeout(() => latest.current.settle(next), MOVE_UNREPORTED_MS);
+      }
+      map.current.animateToRegion(next, MOVE_MS);
+    },
+  }));
 
   const pressMarker = useCallback(
     (marker) => {
@@ -103,7 +100,16 @@ export function MapSurface({
     [onMarkerPress],
   );
 
-  const noteTouch = () => (wasTouched.current = true);
+  function noteTouch() {
+    wasTouched.current = true;
+    stopWaitingForMove();
+  }
+
+  function becomeReady() {
+    setReady(true);
+    handlers.onReady();
+  }
+
   return (
     <MapView
       ref={map}
@@ -111,22 +117,33 @@ export function MapSurface({
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-      userInterfaceStyle="light"
-      minZoomLevel={nativeZoom(MAP_ZOOMS.min)}
-      maxZoomLevel={nativeZoom(MAP_ZOOMS.max)}
+      userInterfaceStyle={isNight ? 'dark' : 'light'}
+      {...zoomLimits(size)}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={handlers.onReady}
+      onMapReady={becomeReady}
       onPanDrag={noteTouch}
       onDoublePress={noteTouch}
       onRegionChangeComplete={settle}
       onPress={() =>
         performance.now() - markerPressedAt.current > SAME_TAP_MS && handlers.onPress()
       }
+      onLongPress={({ nativeEvent: { coordinate } }) =>
+        handlers.onLongPress({ lat: coordinate.latitude, lon: coordinate.longitude })
+      }
     >
-      {tileLayers(sources)}
+      <NativeTiles pack={pack} online={online} zoom={view.zoom} />
+      <NativeShapes
+        layers={detail.layers}
+        layersKey={detail.key}
+        tilesKey={`${pack?.dir}/${Boolean(online)}`}
+        isNight={isNight}
+      />
+      {detail.labels.map(({ id, ...look }) => (
+        <NativeLabel key={`${id}/${look.text}/${look.size}/${look.colour}`} {...look} />
+      ))}
       {drawings.map((drawing) => (
         <NativeMarker
           key={`${drawing.id}/${drawing.look}`}

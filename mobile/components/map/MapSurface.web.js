@@ -3,6 +3,7 @@ import { MOSCOW_BOX } from '@free-parking-map/rules';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { MapContainer, TileLayer, useMapEvents } from 'react-leaflet';
 import { MAP_ZOOMS } from '../../utils/map/mapView';
+import { LeafletDetail } from './LeafletDetail.web';
 import { LeafletMarker } from './LeafletMarker.web';
 import { PackLayer } from './PackLayer.web';
 
@@ -13,14 +14,18 @@ const TILED_AREA = [
   [MOSCOW_BOX.south, MOSCOW_BOX.west],
   [MOSCOW_BOX.north, MOSCOW_BOX.east],
 ];
+// Turns the tiles' light to dark and keeps their hues.
+const NIGHT_FILTER = 'invert(0.93) hue-rotate(180deg)';
 
 export const canDrawMap = () => true;
 
-function Camera({ ref, label, size, onReady, onSettle, onPress }) {
+function Camera({ ref, label, size, isNight, onReady, onSettle, onPress, onLongPress }) {
   const isCommanded = useRef(false);
   const [announceReady] = useState(() => onReady);
   const map = useMapEvents({
-    click: onPress,
+    click: () => onPress(),
+    // A long press, or the right button.
+    contextmenu: ({ latlng }) => onLongPress({ lat: latlng.lat, lon: latlng.lng }),
     dragstart: () => (isCommanded.current = false),
     moveend() {
       const { lat, lng } = map.getCenter();
@@ -38,6 +43,10 @@ function Camera({ ref, label, size, onReady, onSettle, onPress }) {
     map.getContainer().setAttribute('role', 'region');
     map.getContainer().setAttribute('aria-label', label);
   }, [map, label]);
+
+  useEffect(() => {
+    map.getPane('tilePane').style.filter = isNight ? NIGHT_FILTER : '';
+  }, [map, isNight]);
 
   useEffect(() => {
     const wasCommanded = isCommanded.current;
@@ -58,7 +67,16 @@ function Camera({ ref, label, size, onReady, onSettle, onPress }) {
   return null;
 }
 
-export function MapSurface({ view, sources, drawings, onMarkerPress, ...camera }) {
+/** It reads no store and no storage: `uriOfFile(path)` resolves with a stored tile's URL, or null. */
+export function MapSurface({
+  view,
+  sources,
+  detail,
+  drawings,
+  uriOfFile,
+  onMarkerPress,
+  ...camera
+}) {
   const { pack, online } = sources;
   return (
     <MapContainer
@@ -72,16 +90,19 @@ export function MapSurface({ view, sources, drawings, onMarkerPress, ...camera }
       style={FILL}
     >
       <Camera {...camera} />
-      {pack && <PackLayer key={pack.key} dir={pack.dir} />}
+      {pack && <PackLayer key={pack.revision} dir={pack.dir} uriOfFile={uriOfFile} />}
       {online && (
         <TileLayer
-          key={online.key}
+          key={online.maxZoom}
+          maxNativeZoom={online.maxZoom}
+          maxZoom={MAP_ZOOMS.max}
           url={online.url}
           bounds={TILED_AREA}
           zIndex={2}
           updateWhenZooming={false}
         />
       )}
+      <LeafletDetail layers={detail.layers} labels={detail.labels} />
       {drawings.map((drawing) => (
         <LeafletMarker key={drawing.id} drawing={drawing} onPress={onMarkerPress} />
       ))}

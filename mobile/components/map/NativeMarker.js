@@ -1,6 +1,7 @@
-import { memo, useEffect, useState } from 'react';
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
+import { useSnapshotTracking } from './useSnapshotTracking';
 
 // Drawn by `npm run pins:draw`.
 const PIN_ICONS = {
@@ -21,24 +22,16 @@ const PIN_ICONS = {
   disputed: require('../../assets/pins/disputed.png'),
   reportedPaid: require('../../assets/pins/reportedPaid.png'),
 };
-const SNAPSHOT_MS = 500;
 
 /**
- * Android shows a snapshot of a marker's views, and takes one every frame while it tracks them, so
- * plain pins are bundled icons there. On iOS the `image` prop silently draws nothing, and only the
- * children reach the screen, so they carry the name. Android's markers can be given none.
+ * Plain pins are bundled icons on Android, which spares it their snapshots. On iOS the `image` prop
+ * silently draws nothing, and only the children reach the screen, so they carry the name. Android's
+ * markers can be given none.
  */
 export const NativeMarker = memo(function NativeMarker({ drawing, onPress }) {
   const { lat, lon, side, anchorY, marker } = drawing;
-  const isAndroid = Platform.OS === 'android';
-  const image = isAndroid ? PIN_ICONS[drawing.plainState] : undefined;
-  const [isTracking, setTracking] = useState(isAndroid && !image);
-
-  useEffect(() => {
-    if (!isTracking) return undefined;
-    const timer = setTimeout(setTracking, SNAPSHOT_MS, false);
-    return () => clearTimeout(timer);
-  }, [isTracking]);
+  const image = Platform.OS === 'android' ? PIN_ICONS[drawing.plainState] : undefined;
+  const isTracking = useSnapshotTracking(!image);
 
   const press = () => marker && onPress(marker);
   return (

@@ -2,13 +2,12 @@ import { TILE_SIZE_PX, TILE_ZOOMS } from '@free-parking-map/rules';
 import { GridLayer } from 'leaflet';
 import { useEffect } from 'react';
 import { useMap } from 'react-leaflet';
-import { files } from '../../device/files';
 import { tilePath } from '../../offline/pack/folders';
 
 /** Draws the tile, or its part of the closest lower zoom that the pack holds. */
-async function drawTile(canvas, dir, { z, x, y }) {
+async function drawTile(canvas, { dir, uriOfFile }, { z, x, y }) {
   for (let up = 0; z - up >= TILE_ZOOMS.min; up++) {
-    const uri = await files.uri(tilePath(dir, { z: z - up, x: x >> up, y: y >> up }));
+    const uri = await uriOfFile(tilePath(dir, { z: z - up, x: x >> up, y: y >> up }));
     if (!uri) continue;
     const image = Object.assign(new Image(), { src: uri });
     await image.decode();
@@ -26,7 +25,7 @@ const StoredTiles = GridLayer.extend({
   createTile(tile, done) {
     const canvas = document.createElement('canvas');
     canvas.width = canvas.height = TILE_SIZE_PX;
-    drawTile(canvas, this.options.dir, tile).then(
+    drawTile(canvas, this.options, tile).then(
       () => done(null, canvas),
       (error) => done(error, canvas),
     );
@@ -34,11 +33,13 @@ const StoredTiles = GridLayer.extend({
   },
 });
 
-export function PackLayer({ dir }) {
+export function PackLayer({ dir, uriOfFile }) {
   const map = useMap();
   useEffect(() => {
-    const layer = new StoredTiles({ dir, zIndex: 1, updateWhenZooming: false }).addTo(map);
+    const layer = new StoredTiles({ dir, uriOfFile, zIndex: 1, updateWhenZooming: false }).addTo(
+      map,
+    );
     return () => layer.remove();
-  }, [map, dir]);
+  }, [map, dir, uriOfFile]);
   return null;
 }

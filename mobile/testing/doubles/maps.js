@@ -1,24 +1,45 @@
 // react-native-maps 1.29, with the limits read from its Android and iOS sources. What would crash
 // or silently draw nothing on a phone throws here.
-import { TILE_SIZE_PX } from '@free-parking-map/rules';
+import { MOSCOW_CENTRE, TILE_SIZE_PX } from '@free-parking-map/rules';
 import { act, screen } from '@testing-library/react-native';
-import { Children, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Dimensions, Platform, View } from 'react-native';
 
-const MAX_MARKERS = 155;
+// Our own budgets; the window is a tablet's.
+const SCREENS = (Dimensions.get('window').width * Dimensions.get('window').height) / (430 * 932);
+const MOST = { pin: 155, label: 60 * SCREENS, shape: 400 * SCREENS + 20 };
 
 /**
- * Set `becomesReady` to false for a phone with no Play services, and `settlesEarly` for a map that
- * reports where it is before it has made the move it was given.
+ * Set `becomesReady` to false for a phone with no Play services, `settlesEarly` for a map that
+ * reports where it is before it has made the move it was given, and `swallowsMoves` for an Apple
+ * map that does not report a move it was given.
  */
-export const maps = { becomesReady: true, settlesEarly: false };
+export const maps = { becomesReady: true, settlesEarly: false, swallowsMoves: false };
+
+const MapContext = createContext(null);
 
 function refuse(isBroken, why) {
   if (isBroken) throw new Error(`react-native-maps on ${Platform.OS}: ${why}`);
 }
 
-const zoomOf = ({ longitudeDelta }) =>
-  Math.log2((360 * Dimensions.get('window').width) / 256 / longitudeDelta);
+const width = () => Dimensions.get('window').width;
+
+/** Apple's camera sees 30 degrees from the top of the map to its foot. */
+function zoomAtDistance(metres) {
+  const metresPerPoint = (2 * metres * Math.tan(Math.PI / 12)) / Dimensions.get('window').height;
+  const parallel = 40_075_017 * Math.cos((MOSCOW_CENTRE.lat * Math.PI) / 180);
+  return Math.log2(parallel / 256 / metresPerPoint);
+}
+
+const zoomOf = ({ longitudeDelta }) => Math.log2((360 * width()) / 256 / longitudeDelta);
 
 function zoomedTo(region, zoom) {
   const scale = 2 ** (zoomOf(region) - zoom);
@@ -39,27 +60,42 @@ export default function MapView({ ref, children, ...props }) {
   const { hasGoogleMapsKey } = require('expo-constants').default.expoConfig.extra;
   refuse(isAndroid && !hasGoogleMapsKey, 'the map crashes without a Google key');
   refuse(!isAndroid && props.mapType === 'none', 'mapType "none" is Android only');
-  refuse(Children.toArray(children).length > MAX_MARKERS, 'too many markers');
+  refuse(
+    !isAndroid && (props.minZoomLevel ?? props.maxZoomLevel),
+    'limits given as zoom levels can freeze the map',
+  );
+  const [moves, setMoves] = useState(0);
+  const [tally] = useState(() => ({ counts: {}, arrivals: 0 }));
 
   function withinZoomLimits(wanted) {
-    // Apple Maps' limits are counted in tiles of 512 points.
-    const [min, max] = [props.minZoomLevel, props.maxZoomLevel].map((zoom) => zoom + !isAndroid);
-    const zoom = zoomOf(wanted);
-    return zoomedTo(wanted, Math.min(max, Math.max(min, zoom)));
+    const range = props.cameraZoomRange;
+    const [min, max] = isAndroid
+      ? [props.minZoomLevel, props.maxZoomLevel]
+      : [range.maxCenterCoordinateDistance, range.minCenterCoordinateDistance].map(zoomAtDistance);
+    return zoomedTo(wanted, Math.min(max, Math.max(min, zoomOf(wanted))));
   }
 
   function settle(wanted, isGesture) {
     refuse(!Object.values(wanted).every(Number.isFinite), 'a region must be finite');
     const next = withinZoomLimits(wanted);
     setRegion(next);
+    setMoves((count) => count + 1);
+    if (!isAndroid && !isGesture && maps.swallowsMoves) return;
     // Apple Maps never sets isGesture.
     latest.current.onRegionChangeComplete(next, { isGesture: isAndroid && isGesture });
   }
 
-  // A command sent before the map is ready is dropped.
-  useImperativeHandle(ref, () => ({
-    animateToRegion: (next) => isReady && settle(maps.settlesEarly ? region : next, false),
-  }));
+  function animateToRegion(next, duration) {
+    // A command sent before the map is ready is dropped.
+    if (!isReady) return;
+    if (duration > 0) return settle(maps.settlesEarly ? region : next, false);
+    // The app jumps only to have the tiles painted, which must not show.
+    const points = (next.longitude - region.longitude) / (region.longitudeDelta / width());
+    refuse(!(Math.abs(points) < 1), 'the map jumped');
+    setMoves((count) => count + 1);
+  }
+
+  useImperativeHandle(ref, () => ({ animateToRegion }));
   useEffect(() => setReady(maps.becomesReady), []);
   useEffect(() => {
     if (isReady) latest.current.onMapReady();
@@ -77,13 +113,56 @@ export default function MapView({ ref, children, ...props }) {
       onDrag={drag}
       onMapReady={props.onMapReady}
       onPress={props.onPress}
+      onLongPress={props.onLongPress}
     >
-      {isReady ? children : null}
+      <MapContext value={{ tally, moves, zoom: zoomOf(region) }}>{isReady && children}</MapContext>
     </View>
   );
 }
 
+function useBudget(kind) {
+  const { counts } = useContext(MapContext).tally;
+  useLayoutEffect(() => {
+    counts[kind] = (counts[kind] ?? 0) + 1;
+    refuse(counts[kind] > MOST[kind], `too many of the kind ${kind}`);
+    return () => counts[kind]--;
+  }, [counts, kind]);
+}
+
+/** Where an overlay lies. Apple Maps ignores zIndex, and puts one on top whenever its `look` is new. */
+function useLevel(zIndex, look) {
+  const { tally } = useContext(MapContext);
+  const arrival = useRef({});
+  if (arrival.current.look !== look) arrival.current = { look, level: ++tally.arrivals };
+  return Platform.OS === 'ios' ? arrival.current.level : zIndex;
+}
+
+function Shape(props) {
+  useBudget('shape');
+  refuse(props.tappable !== false, "a shape would take the map's taps");
+  return <View {...props} level={useLevel(props.zIndex, JSON.stringify(props))} />;
+}
+
+export function Polygon(props) {
+  refuse(
+    [props.coordinates, ...props.holes].some((ring) => ring.length < 3),
+    'a ring needs three corners',
+  );
+  refuse(!props.strokeColor, 'a polygon has a black edge by default');
+  return <Shape {...props} />;
+}
+
+export function Polyline(props) {
+  refuse(props.coordinates.length < 2, 'a line needs two points');
+  return <Shape {...props} />;
+}
+
+/** `isPainted` is false while iOS may show nothing: from when it is given a URL until the map moves. */
 export function UrlTile(props) {
+  const { moves, zoom } = useContext(MapContext);
+  const attached = useRef({});
+  if (attached.current.url !== props.urlTemplate)
+    attached.current = { url: props.urlTemplate, moves };
   const [mounted] = useState(props);
   const { tileCachePath: path, offlineMode } = props;
   refuse(path && !offlineMode, 'an online layer writes any answer into its cache path');
@@ -92,18 +171,34 @@ export function UrlTile(props) {
   refuse(offlineMode !== mounted.offlineMode, 'the caching mode is fixed at mount');
   refuse('minimumZ' in props, 'Android throws below minimumZ');
   refuse(props.tileSize !== TILE_SIZE_PX, 'tileSize must match the real pixels');
-  refuse(!/^https?:\/\/.*\{z\}\/\{x\}\/\{y\}/.test(props.urlTemplate), 'the URL must be absolute');
-  return <View testID={offlineMode ? 'pack-layer' : 'online-layer'} {...props} />;
+  refuse(
+    !/^https?:\/\/.*\{z\}\/\{x\}\/\{y\}/.test(props.urlTemplate),
+    'a relative URL crashes Android',
+  );
+  return (
+    <View
+      testID={offlineMode ? 'pack-layer' : 'online-layer'}
+      {...props}
+      level={useLevel(props.zIndex, 'mounted')}
+      isPainted={Platform.OS === 'android' || moves > attached.current.moves}
+      // Android enlarges the closest native zoom, or else a stored tile up to three zooms down.
+      farthestZoom={Math.min(
+        props.maximumNativeZ,
+        Math.round(zoom) - (Platform.OS === 'ios' ? 5 : 3),
+      )}
+    />
+  );
 }
 
 export function Marker({ children, onPress, ...props }) {
+  useBudget(onPress ? 'pin' : 'label');
   refuse(Platform.OS === 'ios' && props.image, 'the image prop draws nothing');
   refuse(!props.image && !children, 'this would be the default red marker');
   refuse(props.tracksViewChanges === undefined, 'Android would snapshot it on every frame');
   refuse(props.accessibilityLabel, 'a name given to the marker itself reaches no screen reader');
   // Both platforms can report the same tap to the map too.
   function press() {
-    onPress();
+    onPress?.();
     screen.getAllByTestId('map').at(-1).props.onPress();
   }
   return (
@@ -125,4 +220,9 @@ export function mapView() {
 export function dragMapTo({ lat, lon, zoom = mapView().zoom }) {
   const { region, onDrag } = topMap().props;
   act(() => onDrag({ ...zoomedTo(region, zoom), latitude: lat, longitude: lon }));
+}
+
+export function longPressMapAt({ lat, lon }) {
+  const coordinate = { latitude: lat, longitude: lon };
+  act(() => topMap().props.onLongPress({ nativeEvent: { coordinate } }));
 }

@@ -9,8 +9,8 @@ import {
   yOfLat,
 } from '@free-parking-map/rules';
 
-// Android enlarges a missing pack tile from at most three zooms below, and the pack reaches 15.
-export const MAP_ZOOMS = { min: 9, city: 10, street: 16, max: 18 };
+// From `street` on, the app draws detail over the enlarged tiles.
+export const MAP_ZOOMS = { min: 9, city: 10, lastOfTiles: 15, street: 16, max: 19 };
 
 export const worldPoints = (zoom) => TILE_POINTS * 2 ** zoom;
 export const clampZoom = (zoom) => Math.min(MAP_ZOOMS.max, Math.max(MAP_ZOOMS.min, zoom));

@@ -1,0 +1,124 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { http } from '../../api/http';
+import { pack } from '../../stores/map/pack';
+import { showOnMap, useMapStore } from '../../stores/map/view';
+import { useSettings } from '../../stores/settings';
+import { box, detailFiles, inCell, YARD } from '../../testing/detailCells';
+import { fileSystem } from '../../testing/doubles/fileSystem';
+import { dragMapTo, maps } from '../../testing/doubles/maps';
+import { addSpot, fakeServer, renderApp, restartApp, setOnline } from '../../testing/renderApp';
+import { createTileServer } from '../../testing/tileServer';
+
+const MIDDLE = inCell(2048, 2048);
+const HIDDEN = { includeHiddenElements: true };
+const propsOf = (testID) => screen.getAllByTestId(testID)[0].props;
+const download = () => act(() => pack.download({ onMobileData: false }));
+let tiles;
+
+function expectBottomUp(...testIDs) {
+  const levels = testIDs.map((testID) =>
+    screen.getAllByTestId(testID).map(({ props }) => props.level),
+  );
+  for (let at = 1; at < levels.length; at++) {
+    expect(Math.max(...levels[at - 1])).toBeLessThan(Math.min(...levels[at]));
+  }
+}
+
+beforeEach(() => {
+  tiles = Object.assign(createTileServer(), { files: detailFiles() });
+  fileSystem.serve = tiles.serve;
+  fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
+  maps.swallowsMoves = false;
+});
+afterEach(() => jest.restoreAllMocks());
+
+test('close up, the same detail is drawn from the server and, with no signal, from the pack', async () => {
+  const drawn = async () => {
+    await screen.findByText('12', HIDDEN);
+    return screen.getAllByTestId(/^shape-/).map(({ props: { level, ...props } }) => props);
+  };
+  await renderApp();
+  dragMapTo({ ...MIDDLE, zoom: 15 });
+  expect(tiles.downloads).toEqual([]);
+  dragMapTo({ ...MIDDLE, zoom: 18 });
+  const online = await drawn();
+  expect(propsOf('online-layer')).toMatchObject({
+    urlTemplate: expect.stringMatching(/\.png\?v=first$/),
+    maximumNativeZ: 15,
+  });
+
+  await download();
+  tiles.answer = () => Promise.reject(new Error('Airplane mode'));
+  await setOnline(false);
+  await restartApp();
+  expect(await drawn()).toEqual(online);
+  dragMapTo({ ...MIDDLE, zoom: 19 });
+  expect(propsOf('pack-layer').farthestZoom).toBeLessThanOrEqual(15);
+});
+
+test('shapes keep their order over the tiles through pans, nightfall and a new tile layer', async () => {
+  tiles.files = detailFiles({ ...YARD, shapes: [...YARD.shapes, box('parking', 2700, 2000, 50)] });
+  await renderApp();
+  await download();
+  await setOnline(false);
+  dragMapTo({ ...MIDDLE, zoom: 18 });
+  await screen.findByTestId('shape-gate');
+  dragMapTo({ ...inCell(2300, 2048), zoom: 18 });
+  await waitFor(() => expect(screen.getAllByTestId('shape-parking')).toHaveLength(2));
+  const shapes = ['land', 'parking', 'building', 'street'].map((id) => `shape-${id}`);
+  expectBottomUp('pack-layer', ...shapes);
+  act(() => void useSettings.setState({ colorScheme: 'dark' }));
+  await setOnline(true);
+  await screen.findByTestId('online-layer');
+  expectBottomUp('pack-layer', 'online-layer', 'night-shade', ...shapes);
+});
+
+test("a pin over a house's number takes the tap", async () => {
+  const spot = addSpot(inCell(2100, 2100));
+  await renderApp();
+  dragMapTo({ ...MIDDLE, zoom: 18 });
+  const number = await screen.findByTestId('label-house');
+  const pin = screen.getByTestId(`pin-${spot.id}`);
+  expect(number.props.zIndex).toBeLessThan(pin.props.zIndex);
+  // iOS gives a tap to whichever frame it finds first, and Android draws only what is in the frame.
+  const { width } = StyleSheet.flatten(number.props.children.props.style);
+  expect(width > 1).toBe(Platform.OS === 'android');
+  expect(within(number).queryByText('12')).toBeNull();
+  fireEvent.press(pin);
+  expect(useMapStore.getState().selectedId).toBe(spot.id);
+});
+
+test('with no server address, the map opens with no online layer', async () => {
+  jest.replaceProperty(http.defaults, 'baseURL', undefined);
+  await renderApp();
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
+  expect(screen.queryByTestId('online-layer')).toBeNull();
+});
+
+test('the pins of the new view come although the map does not report its move', async () => {
+  const spot = addSpot(MIDDLE);
+  await renderApp();
+  dragMapTo({ lat: 55.6, lon: 37.6, zoom: 16 });
+  expect(screen.queryByTestId(`pin-${spot.id}`)).toBeNull();
+  maps.swallowsMoves = true;
+  act(() => showOnMap(MIDDLE));
+  expect(await screen.findByTestId(`pin-${spot.id}`)).toBeOnTheScreen();
+});
+
+test("the pack's layer is mounted once, and every new layer gets painted", async () => {
+  tiles.answer = (url, count) => (count > 10 ? { status: 500 } : undefined);
+  await renderApp();
+  await download();
+  const layer = screen.getByTestId('pack-layer');
+  const { urlTemplate } = layer.props;
+  tiles.answer = () => undefined;
+  await download();
+  await setOnline(false);
+  expect(layer).toBeOnTheScreen();
+  expect(layer.props.urlTemplate).not.toBe(urlTemplate);
+  await waitFor(() => expect(layer.props.isPainted).toBe(true));
+  await setOnline(true);
+  await waitFor(() => expect(propsOf('online-layer').isPainted).toBe(true));
+  expect(layer).toBeOnTheScreen();
+});

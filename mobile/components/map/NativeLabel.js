@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { Platform, StyleSheet, Text, View } from 'react-native';
+import { Marker } from 'react-native-maps';
+import { useSnapshotTracking } from './useSnapshotTracking';
+
+const RADIANS = Math.PI / 180;
+const CENTRE = { x: 0.5, y: 0.5 };
+// Under every pin, so that Android gives a tap on both to the pin.
+const Z_INDEX = -1;
+
+/** Android cuts a marker off at its frame. iOS does not, and one this small can catch no tap. */
+function frameOf({ width, height, angle }) {
+  if (Platform.OS === 'ios') return { width: 1, height: 1 };
+  const [cos, sin] = [Math.cos, Math.sin].map((ratio) => Math.abs(ratio(angle * RADIANS)));
+  return {
+    width: Math.ceil(width * cos + height * sin),
+    height: Math.ceil(width * sin + height * cos),
+  };
+}
+
+/** One label of `chooseDetail`. It must be mounted anew when its look changes. */
+export const NativeLabel = memo(function NativeLabel(label) {
+  const { kind, lat, lon, text, angle, size, width, height, colour, halo, plate } = label;
+  const frame = frameOf(label);
+  const place = {
+    left: (frame.width - width) / 2,
+    top: (frame.height - height) / 2,
+    width,
+    height,
+    backgroundColor: plate,
+    transform: [{ rotate: `${angle}deg` }],
+  };
+  const ink = { fontSize: size, lineHeight: height, color: colour, textShadowColor: halo };
+  return (
+    <Marker
+      testID={`label-${kind}`}
+      coordinate={{ latitude: lat, longitude: lon }}
+      anchor={CENTRE}
+      zIndex={Z_INDEX}
+      tracksViewChanges={useSnapshotTracking(true)}
+    >
+      <View aria-hidden collapsable={false} style={frame}>
+        <View style={[styles.place, place]}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.text, halo && styles.halo, ink]}
+          >
+            {text}
+          </Text>
+        </View>
+      </View>
+    </Marker>
+  );
+});
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', borderRadius: 4, pointerEvents: 'none' },
+  text: { fontWeight: '600', textAlign: 'center' },
+  halo: { textShadowRadius: 2 },
+});
