@@ -5,7 +5,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Row } from '../ui/Row';
 import { ResultList } from './ResultList';
 
-const FRACTION_OR_DEGREE = /\d[.,]\d{2}|°/;
+const FRACTION_OR_DEGREE = /\d\.\d|\d,\d{2}|°/;
 
 /** `parseCoordinates`' answer, or null for what is more likely an address, such as "7 с 1". */
 export function readPastedPosition(text) {

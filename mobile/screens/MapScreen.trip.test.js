@@ -1,0 +1,128 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { showOnMap, showSpotsOnMap } from '../stores/map/view';
+import { dragMapTo, mapView } from '../testing/doubles/maps';
+import { openTab, press, see } from '../testing/forms';
+import { addSpot, navigate, renderApp, restartApp } from '../testing/renderApp';
+
+const HOUSE = { lat: 55.7312, lon: 37.5874, label: 'Фрунзенская набережная, 8' };
+const northOfHouse = (metres) => ({ lat: HOUSE.lat + metres / 111195, lon: HOUSE.lon });
+const card = () => within(screen.getByTestId('place-card'));
+const pinOf = ({ id }) => screen.queryByTestId(`pin-${id}`);
+const tapPin = (spot) => act(async () => void fireEvent.press(pinOf(spot)));
+
+async function searchFor(text) {
+  await act(async () => openTab('Search'));
+  fireEvent.changeText(screen.UNSAFE_getByType(TextInput), text);
+}
+
+test('a destination outlasts "My location" and a restart, until it is cleared', async () => {
+  addSpot({ ...northOfHouse(300), address: 'Двор' });
+  await renderApp();
+  act(() => showOnMap(HOUSE));
+  await press('My location');
+  await restartApp();
+  expect(card().getByText(HOUSE.label)).toBeOnTheScreen();
+  expect(await card().findByText(/^300.m from the destination · about.5.min/)).toBeOnTheScreen();
+
+  await press('Take the address off the map');
+  await restartApp();
+  expect(screen.queryByTestId('place-card')).toBeNull();
+  await act(async () => openTab('Search'));
+  await press(HOUSE.label);
+  expect(card().getByText(HOUSE.label)).toBeOnTheScreen();
+});
+
+test('a row and its preview give the same distance, and the preview has the heart', async () => {
+  addSpot({ ...northOfHouse(100), address: 'Двор', description: 'Через арку.\nПосле семи пусто.' });
+  await renderApp();
+  act(() => showOnMap(HOUSE));
+  await press(/100.m from the destination/);
+  const preview = within(await screen.findByTestId('spot-preview'));
+  expect(preview.getByText(/^100.m from the destination/)).toBeOnTheScreen();
+  expect(preview.getByText('Через арку. После семи пусто.')).toBeOnTheScreen();
+  expect(preview.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
+});
+
+test('Search opens with the keyboard up, but not on the way back from a spot', async () => {
+  const spot = addSpot();
+  await renderApp();
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+  await act(async () => openTab('Search'));
+  expect(focus).toHaveBeenCalledTimes(1);
+  await navigate('SpotDetail', { spotId: spot.id });
+  await press('Back');
+  expect(focus).toHaveBeenCalledTimes(1);
+  await act(async () => openTab('Map'));
+  await act(async () => openTab('Search'));
+  expect(focus).toHaveBeenCalledTimes(2);
+});
+
+test('Search takes a pasted position, and says what is wrong with one that it cannot use', async () => {
+  await renderApp();
+  await searchFor('Я тут https://yandex.ru/maps/-/CDabc');
+  await see(/^This link holds no coordinates/);
+  await searchFor('59.9, 30.3');
+  await see('This point is outside Moscow.');
+  await searchFor('37.5874, 55.7312');
+  await see(/wrong way round/);
+  await searchFor('7 с 1');
+  await see('Nothing found – try a street name');
+
+  await searchFor(`${'Жду тебя! '.repeat(30)}maps://?saddr=55.7,37.5&daddr=55.7312,37.5874`);
+  await press(/Park near this position/);
+  expect(card().getByText('55.73120, 37.58740')).toBeOnTheScreen();
+  expect(screen.getByTestId('searched-place').props.coordinate.latitude).toBe(HOUSE.lat);
+});
+
+test('after a restart an active filter comes first, and "Show all" clears every one', async () => {
+  const street = addSpot({ ...northOfHouse(0), kind: 'street' });
+  await renderApp();
+  await tapPin(street);
+  await press('Near a park', 'checkbox');
+  expect(pinOf(street)).toBeNull();
+
+  await restartApp();
+  const chips = within(screen.getByLabelText('Filters')).getAllByRole('checkbox');
+  expect(chips[1]).toHaveAccessibleName('Near a park');
+  await navigate('Nearby');
+  await press('Needs a check', 'checkbox');
+  expect(screen.getByText('Needs a check · Near a park')).toBeOnTheScreen();
+  await press('Show all');
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('All');
+  await see(street.address);
+});
+
+test('a set of spots stands alone on the map, as a filter', async () => {
+  const [mine, other] = [addSpot(northOfHouse(0)), addSpot(northOfHouse(90))];
+  await renderApp();
+  await press('Near a park', 'checkbox');
+  act(() => showSpotsOnMap({ ids: [mine.id], title: 'My favourites' }));
+  expect(within(screen.getByTestId('active-filters')).getByText('My favourites')).toBeTruthy();
+  expect([pinOf(mine), pinOf(other)].map(Boolean)).toEqual([true, false]);
+  await press('Show all');
+  expect(pinOf(other)).toBeOnTheScreen();
+});
+
+test('at street zoom only spots that overlap are a cluster, and a tap parts them', async () => {
+  const [one, other, third] = [0, 22, 85].map((metres) =>
+    addSpot({ ...northOfHouse(metres), allowDuplicate: true }),
+  );
+  await renderApp();
+  dragMapTo({ ...HOUSE, zoom: 16 });
+  expect(pinOf(third)).toBeOnTheScreen();
+  await press('2 spots');
+  expect([pinOf(one), pinOf(other)].map(Boolean)).toEqual([true, true]);
+});
+
+test('the buttons zoom by one step, and open the legend', async () => {
+  await renderApp();
+  dragMapTo({ ...HOUSE, zoom: 14 });
+  await press('Zoom in');
+  await press('Zoom in');
+  await press('Zoom out');
+  expect(mapView().zoom).toBeCloseTo(15);
+  await press('What the pins mean');
+  expect(screen.getByRole('heading', { name: 'What the pins mean' })).toBeOnTheScreen();
+});
