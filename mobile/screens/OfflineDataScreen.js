@@ -68,6 +68,11 @@ export function OfflineDataScreen() {
 
   // The answer goes to the pack's store. With none, the card says that the size is unknown.
   useQuery({ queryKey: ['packOffer'], queryFn: pack.checkServer, gcTime: 0 });
+  useQuery({
+    queryKey: ['packFiles'],
+    queryFn: () => pack.checkFiles().then(() => null),
+    gcTime: 0,
+  });
 
   async function download() {
     setAsking(true);

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { files } from '../device/files';
 import { signOut } from '../stores/account/session';
+import { clearOfflineData } from '../stores/map/pack';
+import { detailFiles } from '../testing/detailCells';
 import { fileSystem } from '../testing/doubles/fileSystem';
 import { press } from '../testing/forms';
 import {
@@ -99,7 +102,8 @@ test('a download begun on Wi-Fi waits on mobile data, and resumes by itself', as
   Object.assign(tiles, { answer: () => undefined, downloads: [] });
   await restartApp();
   await navigate('OfflineData');
-  await screen.findByText(/^Paused/);
+  await screen.findByText(/^Paused.* resumes on Wi-Fi/);
+  await screen.findByText('About 1.7 MB left to download');
   expect(tiles.downloads).toEqual([]);
   await setOnline(true, 'wifi');
   await packIsReady();
@@ -118,6 +122,91 @@ test('a pack with no streets says so, and an import offers an update', async () 
   await restartApp();
   await navigate('OfflineData');
   expect(await screen.findByText('An update is available, about 2.5 MB')).toBeTruthy();
+});
+
+test.each([
+  ['the server failed', { status: 500 }],
+  ['the server is busy', { status: 503 }],
+  ['Wi-Fi may need a sign-in', { status: 200, bytes: Buffer.from('<html>') }],
+])('the map says "%s", and the download resumes by itself', async (why, answer) => {
+  tiles.answer = (url, count) => (count > 10 ? answer : undefined);
+  await renderApp();
+  await press('Download');
+  await screen.findByText(`Map download stopped: ${why} · synced just now`);
+  tiles.answer = () => undefined;
+  await screen.findByText('Synced just now');
+  await navigate('OfflineData');
+  expect(await packIsReady()).toBeTruthy();
+});
+
+test('the map says that a download waits for Wi-Fi, or for any connection if that was allowed', async () => {
+  tiles.answer = (url, count, { signal }) =>
+    count > 10
+      ? new Promise((resolve) => signal.addEventListener('abort', () => resolve()))
+      : undefined;
+  await renderApp();
+  await press('Download');
+  await waitFor(() => expect(tiles.downloads).toHaveLength(16));
+  await setOnline(true, 'cellular');
+  await screen.findByText(/^Map download stopped: waiting for Wi-Fi/);
+
+  tiles.answer = () => Promise.reject(new Error('No signal'));
+  await navigate('OfflineData');
+  await press('Download / Update');
+  await screen.findByText(/^About 1.7 MB will be downloaded/);
+  await press('Download anyway');
+  await setOnline(false);
+  expect(await screen.findByText(/resumes when the connection is back/)).toBeTruthy();
+});
+
+test('a pack that has lost files is not called ready, and is mended on Wi-Fi', async () => {
+  await renderApp();
+  await press('Download');
+  await navigate('OfflineData');
+  await packIsReady();
+  await setOnline(false);
+  await files.remove('tiles/first/15');
+  await restartApp();
+  await screen.findByText(/^Offline · part of the map is lost/);
+  await navigate('OfflineData');
+  await screen.findByText('Part of the map is missing from this phone');
+  expect(within(screen.getByTestId('pack-card')).queryByLabelText('Ready')).toBeNull();
+  await setOnline(true);
+  await packIsReady();
+  expect(fileSystem.urisIn('first')).toHaveLength(31);
+});
+
+test('the map offers an update that brings streets or detail, until it is turned down', async () => {
+  tiles.hasStreets = false;
+  await renderApp();
+  await press('Download');
+  await waitFor(() => expect(fileSystem.urisIn('first')).toHaveLength(31));
+  await screen.findByText('Synced just now');
+  Object.assign(tiles, { version: 'second', hasStreets: true });
+  fakeServer.db.districts = { ...fakeServer.db.districts, version: 'second' };
+  await sync();
+  await screen.findByText(/can now have streets/);
+  await press('Update');
+  await waitFor(() => expect(fileSystem.urisIn('first')).toEqual([]));
+
+  tiles.files = detailFiles();
+  await restartApp();
+  await screen.findByText(/can now have house numbers/);
+  await press('Not now');
+  await restartApp();
+  expect(screen.queryByText(/can now have/)).toBeNull();
+});
+
+test('after "Clear" with a signal, the spots come back', async () => {
+  const spot = addSpot();
+  await renderApp();
+  await navigate('OfflineData');
+  await screen.findByText(/^1 spot ·/);
+  addSpot();
+  await act(clearOfflineData);
+  await screen.findByText(/^2 spots ·/);
+  await navigate('SpotDetail', { spotId: spot.id });
+  expect(await screen.findByText(spot.address)).toBeTruthy();
 });
 
 test("a deleted photo's file is gone after the next sync", async () => {

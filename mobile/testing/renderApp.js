@@ -7,6 +7,7 @@ import { FAKE_CODE } from '../api/fakeServer/accounts';
 import { http } from '../api/http';
 import { App } from '../App';
 import { tokenStore } from '../device/token';
+import { stopPack } from '../stores/map/pack';
 import { navigationRef } from '../stores/navigation/navigationRef';
 import { queryClient } from '../stores/queryClient';
 import { engine } from '../stores/engine';
@@ -54,6 +55,7 @@ const settle = () => act(() => new Promise(jest.requireActual('node:timers').set
 async function closeApp() {
   view?.unmount();
   view = undefined;
+  stopPack();
   AsyncStorage.disk.writesLeft = Infinity;
   await settle();
   // Resetting the stores writes to the disk and clears caches, which closing an app does not.

@@ -14,21 +14,26 @@ const OFFLINE = { icon: 'cloud-offline-outline', tone: 'strong' };
 const BUSY = { icon: 'cloud-download-outline', tone: 'info' };
 const FAILED = { icon: 'warning-outline', tone: 'caution' };
 
-function statusOf(online, { lastSyncedAt, syncing, error }, { installed, progress }) {
+function statusOf(online, { lastSyncedAt, syncing, error }, { installed, progress, stop }) {
+  const isDamaged = installed?.isDamaged;
   if (online === false) {
     if (!lastSyncedAt) return { ...OFFLINE, key: 'noData' };
+    if (isDamaged) return { ...OFFLINE, key: 'offlineDamaged' };
+    if (stop) return { ...OFFLINE, key: 'offlineStopped' };
     return { ...OFFLINE, key: installed ? 'offline' : 'offlineNoMap' };
   }
   if (!lastSyncedAt) {
     if (syncing) return { ...BUSY, key: 'loading' };
     return error ? { ...FAILED, key: 'firstSyncFailed' } : { ...OFFLINE, key: 'noData' };
   }
+  if (isDamaged && !progress) return { ...FAILED, key: 'damaged' };
+  if (stop) return { ...FAILED, key: 'stopped' };
   if (progress) return { ...BUSY, key: 'downloading' };
   if (error) return { ...FAILED, key: 'syncFailed' };
   return { icon: 'cloud-done-outline', tone: 'info', key: 'synced' };
 }
 
-/** Says whether the server answers and how old the spots are, and leads to Offline data. */
+/** Says whether the server answers, how old the spots are and what ails the map, and leads to Offline data. */
 export function DataBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,6 +42,7 @@ export function DataBadge() {
   const pack = usePackState();
   const { key, ...look } = statusOf(useConnection().online, sync, pack);
   const ago = sync.lastSyncedAt && formatAgo(sync.lastSyncedAt, now);
+  const why = pack.stop && t([`map.stops.${pack.stop.cause}`, 'map.stops.unknown']);
   return (
     <Touchable
       testID="data-badge"
@@ -44,7 +50,7 @@ export function DataBadge() {
       onPress={() => navigation.navigate('OfflineData')}
     >
       <Tag
-        title={t(`map.status.${key}`, { ago, percent: pack.percent })}
+        title={t(`map.status.${key}`, { ago, why, percent: pack.percent })}
         style={shadows.control}
         {...look}
       />

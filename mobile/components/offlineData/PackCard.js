@@ -3,7 +3,7 @@ import { usePackState } from '../../hooks/usePackState';
 import { formatBytes, formatDateTime, formatNumber } from '../../utils/wording/format';
 import { DataCard } from './DataCard';
 
-function describeDownload({ progress: { done, total, bytes }, percent }, t) {
+function describeDownload({ progress: { done, total, bytes }, percent, stop }, t) {
   const values = {
     done: formatNumber(done),
     count: total,
@@ -13,43 +13,50 @@ function describeDownload({ progress: { done, total, bytes }, percent }, t) {
   return {
     percent,
     summary: total ? t('map.data.tileProgress', values) : t('common.loading'),
-    notes: [t('map.data.downloading')],
+    notes: [!stop && t('map.data.downloading')],
   };
 }
 
-function describeInstalled({ installed, offer, hasUpdate, tilesState }, t) {
-  const { tileCount, bytes, downloadedAt, hasStreets } = installed;
+function describeInstalled({ installed, offer, hasUpdate, tilesState, bytesLeft }, t) {
+  const { tileCount, bytes, downloadedAt, hasStreets, isDamaged } = installed;
+  const left = { size: formatBytes(bytesLeft ?? 0) };
+  const isWhole = !isDamaged;
   return {
-    isReady: tilesState === 'ready' && !hasUpdate,
-    summary: t('map.data.tiles', {
-      count: tileCount,
-      number: formatNumber(tileCount),
-      size: formatBytes(bytes),
-    }),
+    // A pack that can be bettered, or whose update was cut off, still works.
+    isReady: isWhole,
+    summary: isWhole
+      ? t('map.data.tiles', {
+          count: tileCount,
+          number: formatNumber(tileCount),
+          size: formatBytes(bytes),
+        })
+      : t('map.data.damaged'),
     notes: [
       t('map.data.downloadedAt', { time: formatDateTime(downloadedAt) }),
-      tilesState === 'failed' && t('map.data.oldStillWorks'),
-      hasUpdate && t('map.data.updateAvailable', { size: formatBytes(offer.bytes) }),
+      isWhole && tilesState === 'failed' && t('map.data.oldStillWorks'),
+      isWhole && hasUpdate && t('map.data.updateAvailable', left),
+      isDamaged && offer && t('map.data.left', left),
       !hasStreets && !offer?.hasStreets && t('map.data.noStreets'),
     ],
   };
 }
 
-function describeMissing({ offer, unfinished }, t) {
+function describeMissing({ offer, unfinished, bytesLeft }, t) {
   return {
     summary: t(unfinished ? 'map.data.unfinished' : 'map.data.none'),
     notes: [
       offer
-        ? t('map.data.toDownload', { size: formatBytes(offer.bytes) })
+        ? t(unfinished ? 'map.data.left' : 'map.data.toDownload', { size: formatBytes(bytesLeft) })
         : t('map.data.sizeUnknown'),
       offer?.hasStreets === false && t('map.data.noStreets'),
     ],
   };
 }
 
-function problemOf({ tilesState, error }, t) {
-  if (tilesState !== 'failed') return null;
-  return error ? t([`map.data.errors.${error}`, 'map.data.errors.unknown']) : t('map.data.paused');
+function problemOf({ stop }, t) {
+  if (!stop) return null;
+  const cause = t([`map.data.errors.${stop.cause}`, 'map.data.errors.unknown']);
+  return `${cause} ${t(`map.data.next.${stop.next}`)}`;
 }
 
 export function PackCard() {

@@ -29,10 +29,7 @@ export function totalsByFolder(stored) {
   return totals;
 }
 
-export const foldersOf = ({ version, files }) => [
-  packDir(version),
-  ...Object.entries(files).map(([name, file]) => fileDir(name, file)),
-];
+export const foldersOf = (pack) => Object.keys(totalsOfPack(pack));
 
 /** Removes every folder but those of `packs`. Gives what `listStored` found before. */
 export async function keepOnly(files, packs) {
@@ -52,8 +49,16 @@ export function isWhole({ version, tileCount, files }, stored) {
   );
 }
 
-/** About how much of `offer` has yet to come, given the totals of the folders. */
-export function bytesLeft({ version, tileCount, bytes, files }, totals) {
+/** The totals that the folders of a whole pack have. */
+function totalsOfPack({ version, tileCount, files }) {
+  const named = Object.entries(files).map(([name, file]) => [fileDir(name, file), file]);
+  return { [packDir(version)]: { count: tileCount }, ...Object.fromEntries(named) };
+}
+
+/** About how much of the offer has yet to come. Until the disk has been seen, the record is trusted. */
+export function bytesLeft({ offer, installed, folders }) {
+  const { version, tileCount, bytes, files } = offer;
+  const totals = folders ?? (installed ? totalsOfPack(installed) : {});
   const tileShare = Math.max(0, 1 - (totals[packDir(version)]?.count ?? 0) / tileCount);
   return Object.entries(files).reduce(
     (sum, [name, file]) =>

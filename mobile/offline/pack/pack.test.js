@@ -138,7 +138,7 @@ test('a download resumes after a restart', async () => {
   pack.pause();
   await startApp();
   await pack.checkFiles();
-  expect(bytesLeft(state().offer, state().folders)).toBeCloseTo((2_500_000 * 21) / 31, -1);
+  expect(bytesLeft(state())).toBeCloseTo((2_500_000 * 21) / 31, -1);
   expect(state()).toMatchObject({ installed: null, unfinished: { version: 'first' } });
   server.downloads = [];
   await download();

@@ -8,18 +8,31 @@ import { createPhotoCache } from '../../offline/photoCache';
 import { formatBytes } from '../../utils/wording/format';
 import { i18n } from '../../utils/wording/i18n';
 import { confirm } from '../messages/dialog';
+import { persistedStore } from '../persistedStore';
 import { useMapStore } from './view';
 import { api, clearSpotCopy, engine, syncNow } from '../engine';
 
 export const pack = createPack({ api, files, storage, now: engine.now });
 export const photoCache = createPhotoCache({ api, files });
 
+/** The version whose update the driver has turned down on the map. */
+export const useDeclinedUpdate = persistedStore(
+  'packUpdate',
+  { version: null },
+  { keep: 'device' },
+);
+
 let stopUpkeep;
+
+export function stopPack() {
+  stopUpkeep?.();
+  pack.pause();
+}
 
 /** Call once the engine has started. Reads the pack's record, and never waits for the network. */
 export async function startPack() {
   keepAppShell();
-  stopUpkeep?.();
+  stopPack();
   photoCache.open();
   await pack.open();
   stopUpkeep = keepUpToDate({ engine, pack, photoCache });
@@ -36,8 +49,8 @@ function agreeToMobileData(bytes) {
 /** "Download / Update": the spots, the map, and the photos of favourites and own spots. */
 export async function downloadOfflineData() {
   syncNow();
-  const [offer] = await Promise.all([pack.checkServer(), pack.checkFiles()]);
-  const bytes = bytesLeft(offer, pack.store.getState().folders ?? {});
+  await Promise.all([pack.checkServer(), pack.checkFiles()]);
+  const bytes = bytesLeft(pack.store.getState());
   const onMobileData = !engine.store.getState().onWifi;
   if (onMobileData && bytes > 0 && !(await agreeToMobileData(bytes))) return;
   useMapStore.setState({ packOffered: true });
