@@ -26,11 +26,11 @@ export const test = base.extend({
     await server.stop('SIGKILL');
   },
 
-  /** Each call gives a separate device. The test fails if any of them met a fault. */
+  /** Each call gives a separate device, perhaps `via` a proxy. The test fails if any of them met a fault. */
   async openPhone({ browser, server }, use) {
     const phones = [];
-    await use(async (options) => {
-      const phone = new Phone(server);
+    await use(async ({ via = server, ...options } = {}) => {
+      const phone = new Phone({ ...server, url: via.url });
       phones.push(phone);
       await phone.start(browser, options);
       return phone;

@@ -38,7 +38,7 @@ async function readInParts(send, call) {
  * error that has a `code`, and `isStall` if the call timed out. An answer that `mayBeLarge` comes
  * in parts on a link that freezes. `onAnswer` hears of each sign that our own server is working.
  */
-export function createClient({ http, timers, signal: lifetime, onAnswer }) {
+export function createClient({ http, timers, signal: lifetime, onAnswer, onStall }) {
   const open = new Set();
   lifetime.addEventListener('abort', () => open.forEach((abort) => abort()));
   let stalledAt = -Infinity;
@@ -71,6 +71,7 @@ export function createClient({ http, timers, signal: lifetime, onAnswer }) {
       if (patience > 0) return allow(patience);
       [isStall, stalledAt] = [true, timers.now()];
       abort();
+      onStall();
     }
     function onUploadProgress({ progress }) {
       allow(TIMEOUT_MS);

@@ -10,6 +10,8 @@ export const network = {
     NetInfo.addEventListener(({ type, details }) =>
       listener({ onWifi: type === 'wifi' && !details?.isConnectionExpensive }),
     ),
+  /** On a phone the map's tiles have connections of their own, so none needs freeing. */
+  freeConnections() {},
   isInForeground: () => AppState.currentState !== 'background',
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -14,7 +14,13 @@ export const network = {
     ];
     return () => stops.forEach((stop) => stop?.());
   },
-  isInForeground: () => !document.hidden,
+  /** Pictures have no time limit, and six that hang take all of a browser's connections to us. */
+  freeConnections() {
+    for (const image of document.images) {
+      if (!image.complete && image.src.startsWith(location.origin)) image.src = '';
+    }
+  },
+  isInForeground: () => document.visibilityState !== 'hidden',
   watchForeground: (listener) =>
     listen(document, ['visibilitychange'], () => !document.hidden && listener()),
   watchLeaving(listener) {

@@ -24,7 +24,7 @@ export function assemble(device, store, signal) {
   const onStatus = store.setState;
   let isLoaded = false;
 
-  const send = createClient({ http, timers, signal, onAnswer });
+  const send = createClient({ http, timers, signal, onAnswer, onStall: network.freeConnections });
   const foreground = createForegroundTimers({ network, timers, signal });
   const reachability = createReachability({
     askHealth,

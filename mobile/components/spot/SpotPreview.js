@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDestination } from '../../hooks/useDestination';
 import { useMyLocation } from '../../hooks/useMyLocation';
+import { useOpenSpot } from '../../hooks/useOpenSpot';
 import { useReturnQuestion } from '../../hooks/useReturnQuestion';
-import { useSpot } from '../../hooks/useSpot';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { useLastCheck } from '../../stores/trip/lastCheck';
@@ -29,7 +29,7 @@ export function SpotPreview({ spotId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { spot, loading } = useSpot(spotId);
+  const { spot, loading } = useOpenSpot(spotId);
   const destination = useDestination();
   const { driver } = useMyLocation();
   const isAsking = useReturnQuestion(spotId);

@@ -55,6 +55,18 @@ export default {
     tooLong_one: 'Use at most {{count}} character',
     tooLong_other: 'Use at most {{count}} characters',
   },
+  live: {
+    title: 'This spot has just changed',
+    news: {
+      gone: 'it has just been removed from the map.',
+      disputed: 'a driver has just marked it as paid or forbidden.',
+      moved: 'its pin has just been moved.',
+      conditions: 'its conditions no longer cover your stay.',
+    },
+    open: 'See the spot',
+    close: 'Got it',
+    accountNotLoaded: 'Your list is not on this phone yet',
+  },
   errors: {
     network: "Can't reach the server. Check your connection and try again.",
     invalid: 'Something in it could not be accepted.',
@@ -69,6 +81,7 @@ export default {
     rate_limited: 'Too many tries. Wait a while and try again.',
     internal: 'The server failed. Try again later.',
     unavailable: 'The server is busy. Try again later.',
+    server_full: 'The server is out of space. Try again later.',
     storage_full: 'Not saved: the phone is out of space. Free some and try again.',
     unknown: 'That did not work. Try again.',
   },

@@ -106,6 +106,7 @@ export function createDevice(backend, { platform = 'ios', link = LINKS.working }
         },
         network: {
           watch: () => () => {},
+          freeConnections() {},
           isInForeground: () => device.isInForeground,
           watchForeground(listener) {
             device.comeBack = listener;

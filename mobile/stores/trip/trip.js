@@ -11,6 +11,7 @@ import { showToast } from '../messages/toast';
 import { selectSpot } from '../map/view';
 import { noteSpotTried } from './destination';
 import { dismissLastCheck } from './lastCheck';
+import { refreshForRoute } from './spotNews';
 
 const LATE_TRIP_MS = 2 * HOUR_MS;
 
@@ -68,6 +69,7 @@ export async function startTrip(spot) {
   const trip = { spotId: spot.id, startedAt: engine.now() };
   useTrip.setState({ trip, phase: 'leaving' });
   dismissLastCheck();
+  refreshForRoute(spot.id);
   try {
     await openRoute(navigator, spot);
   } catch {

@@ -10,7 +10,9 @@ export function describeNextCheck(nextAt, now) {
 
 /** Words for anything with an error `code`: the server's, the rules' or the device's. */
 export function describeError(error) {
-  return i18n.t([`common.errors.${error?.code}`, 'common.errors.unknown']);
+  // The server's full disk has the same code as the phone's.
+  const code = error?.status === 507 ? 'server_full' : error?.code;
+  return i18n.t([`common.errors.${code}`, 'common.errors.unknown']);
 }
 
 /** Words for what is wrong with a field's `value` under a rules schema, or null if it is right. */
