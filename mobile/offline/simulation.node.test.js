@@ -10,7 +10,7 @@ const SEED = Number(process.env.SEED ?? 1);
 const SCHEDULES_PER_SERVER = 50;
 
 async function onNewServer(work) {
-  const backend = await startRealBackend();
+  const backend = await startRealBackend({ isRestorable: true });
   await work(backend).finally(backend.stop);
 }
 

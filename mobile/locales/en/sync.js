@@ -65,7 +65,7 @@ export default {
   },
   problems: {
     tooManyPhotos: 'This spot already has {{limit}} photos, which is all that it can hold.',
-    banned: 'A moderator has barred this account from posting.',
+    banned: 'A moderator has blocked this account from making changes.',
   },
   discard: {
     action: 'Discard',

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@free-parking-map/rules';
 import fc from 'fast-check';
 import { newSpot } from '../../../server/testing/client.js';
-import { createDevice, LINKS } from './device';
+import { createDevice, LINKS, onCalls } from './device';
 import { bearsOn, commentSubject, expectLedgerSettled, photoSubject } from './ledger';
+import { proxyPage, rateLimited, serverFull, SYNC_CALLS, WRITE_CALLS } from './serverFaults';
 
 const DEVICES = 3;
 const pickFrom = (items, number) => items[number % items.length];
@@ -94,8 +95,35 @@ function flaky(fault, pattern) {
     (pattern & (1 << (count++ % 6)) ? fault : LINKS.working)(config, forward);
 }
 
+/** Passes small calls, and hangs on an upload or a page of the feed that asks for many spots. */
+function freezing(config, forward) {
+  const isLargePage =
+    config.method === 'get' && config.url === '/spots' && !(config.params?.limit <= 20);
+  return (isLargePage || config.data instanceof FormData ? LINKS.silent : LINKS.working)(
+    config,
+    forward,
+  );
+}
+
+/**
+ * Takes a backup, or restores the one taken. No sync succeeds between the two, so the devices
+ * still hold all that the restore loses, and none of it may stay lost.
+ */
+async function backUpOrRestore({ backend, devices, backup }) {
+  for (const device of devices) await device.settle();
+  await (backup.isTaken ? backend.restore() : backend.backUp());
+  backup.isTaken = !backup.isTaken;
+}
+
+const refusing = (answer, pattern) => onCalls(WRITE_CALLS, flaky(answer, pattern));
+
 const EVENTS = {
   discard,
+  backUpOrRestore,
+  freeze: ({ device }) => (device.link = freezing),
+  limitRate: ({ device, number }) => (device.link = refusing(rateLimited(number * 5), number)),
+  fillServer: ({ device, number }) => (device.link = refusing(serverFull, number)),
+  answerAsProxy: ({ device, number }) => (device.link = refusing(proxyPage(403), number)),
   dropRequests: ({ device, number }) => (device.link = flaky(LINKS.down, number)),
   dropAnswers: ({ device, number }) => (device.link = flaky(LINKS.losesAnswer, number)),
   goOffline: ({ device }) => (device.link = LINKS.down),
@@ -122,11 +150,12 @@ export const schedules = fc.array(
   { minLength: 30, maxLength: 50 },
 );
 
-async function play(step, mark, { devices, drivers, ledger }) {
+async function play(step, mark, world) {
+  const { devices, drivers, ledger } = world;
   const { action, number } = step;
   const device = devices[step.deviceNumber];
   if (device.isDead()) await device.launch();
-  if (EVENTS[action]) return EVENTS[action]({ device, drivers, ledger, number });
+  if (EVENTS[action]) return EVENTS[action]({ ...world, device, number });
   const { session, pins, activity } = device.state();
   const spots = pins.filter(({ authorId }) => drivers.some(({ id }) => id === authorId));
   const { accountId } = session;
@@ -189,15 +218,22 @@ export async function simulate(backend, steps) {
     const { id } = await driver.addSpot({ description: 'seed' });
     ledger.push({ accountId: driver.id, subject: `spot ${id}`, value: 'seed', isSeed: true });
   }
+  const backup = { isTaken: false };
+  const noSync = onCalls(SYNC_CALLS, LINKS.down);
+  const adapter = (config) => (backup.isTaken ? noSync : LINKS.working)(config, backend.adapter);
   const devices = [];
   while (devices.length < DEVICES) {
-    const device = createDevice(backend, {
-      platform: pickFrom(['ios', 'android'], devices.length),
-    });
+    const device = createDevice(
+      { ...backend, adapter },
+      {
+        platform: pickFrom(['ios', 'android'], devices.length),
+      },
+    );
     devices.push(await (await device.launch()).signIn(pickFrom(drivers, devices.length)));
   }
-  for (const [index, step] of steps.entries())
-    await play(step, `m${index}`, { devices, drivers, ledger });
+  const world = { backend, devices, drivers, ledger, backup };
+  for (const [index, step] of steps.entries()) await play(step, `m${index}`, world);
+  if (backup.isTaken) await backUpOrRestore(world);
 
   const flagged = await drain(devices, drivers);
   const feed = await backend.readFeed();
