@@ -23,6 +23,8 @@ const ACCESS = {
   'GET /me/activity': drivers(200),
   'GET /me/export': drivers(200),
   'GET /operator': anyone(200),
+  'GET /me/changes': drivers(200),
+  'GET /uploads/:id': drivers(200),
   'PATCH /me': drivers(200),
   'PUT /me/password': drivers(200),
   'PUT /me/avatar': drivers(200),

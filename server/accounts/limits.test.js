@@ -134,6 +134,15 @@ test('writes are limited for each account, and reads are not', async () => {
   await (await server.signIn()).api.delete('/me/avatar').expect(200);
 });
 
+test('a window that began under a clock a year ahead is over once it is put right', async () => {
+  const { api } = await server.signIn();
+  await api.delete('/me/avatar').expect(200);
+  await leaveOne('writes');
+  await server.db.query('UPDATE rate_limits SET expire = expire + 365 * 86400000::bigint');
+  await api.delete('/me/avatar').expect(200);
+  await api.delete('/me/avatar').expect(200);
+});
+
 test('a network is an IPv4 address or an IPv6 /64', () => {
   expect(networkOf('::ffff:192.0.2.1')).toBe(networkOf('192.0.2.1'));
   expect(networkOf('192.0.2.1')).not.toBe(networkOf('192.0.2.2'));

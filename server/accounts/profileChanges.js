@@ -18,7 +18,7 @@ export async function renameDriver({ accounts, db, now, republisher }, req) {
 
 /** A request without a file removes the avatar. */
 export async function replaceAvatar({ db, media, now }, req) {
-  const avatarKey = req.file ? await media.storeAvatar(req.file.buffer) : null;
+  const avatarKey = req.file ? await media.storeAvatar(req.file.path) : null;
   const remove = (key) => media.removeFiles(key ? [key] : []);
   const unusedKey = await db
     .transaction(async (tx) => {

@@ -27,6 +27,8 @@ export function answerErrors(log) {
     if (!refusal) log.error({ err: error }, cause ? `cannot store: ${cause}` : 'request failed');
     if (res.headersSent) return next(error);
     const answer = refusal ?? failure(cause);
+    const { retryAfterSeconds } = answer.details;
+    if (retryAfterSeconds) res.set('Retry-After', String(retryAfterSeconds));
     res.status(answer.status).set('Cache-Control', 'no-store').type('json').json(answer.toBody());
   };
 }

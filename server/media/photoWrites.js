@@ -6,9 +6,11 @@ import { writeAs } from '../spots/write.js';
 import { renderPhoto } from './images.js';
 import { countShownPhotos, erasePhotos, insertPhoto, readOthersLatestTime } from './photos.js';
 
-async function requireRoom(tx, spotId) {
+/** Other drivers' photos never take the author's room. */
+async function requireRoom(tx, spot, account) {
   const limit = PHOTO_LIMITS.perSpot;
-  if ((await countShownPhotos(tx, spotId)) < limit) return;
+  const onlyBy = spot.author_id === account.id ? account.id : null;
+  if ((await countShownPhotos(tx, spot.id, onlyBy)) < limit) return;
   throw new Refusal('invalid', `A spot may have at most ${limit} photos.`, {
     problem: 'tooManyPhotos',
     limit,
@@ -16,17 +18,19 @@ async function requireRoom(tx, spotId) {
 }
 
 /** Refuses an upload that has no place to go. Gives the earlier photo if this is a replay. */
-async function admit({ tx, account }, { id, spotId }) {
+async function admit(write, { id, spotId }) {
+  const { tx, account } = write;
   const earlier = await findReplay(tx, 'photos', id, account);
   if (earlier) return earlier;
-  await lockVisibleSpot(tx, spotId, account);
-  await requireRoom(tx, spotId);
+  await requireRoom(tx, await lockVisibleSpot(tx, spotId, account), account);
+  await write.daily.requireRoom(write, 'photos');
   return undefined;
 }
 
 async function record(write, photo) {
   const earlier = await admit(write, photo);
   if (earlier) return { created: false, row: earlier };
+  await write.daily.spend(write, 'photos');
   const own = { ...photo, authorId: write.account.id };
   const time = photoTime(photo.createdAt, await readOthersLatestTime(write.tx, own), write.now);
   const row = await insertPhoto(write.tx, own, time);

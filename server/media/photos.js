@@ -7,10 +7,12 @@ export async function findPhotoWithSpot(db, id) {
   return row;
 }
 
-export async function countShownPhotos(db, spotId) {
+/** Everyone's, if `authorId` is null. */
+export async function countShownPhotos(db, spotId, authorId) {
   const [{ count }] = await db.query(
-    `SELECT count(*) FROM photos WHERE spot_id = $1 AND status = 'ready'`,
-    [spotId],
+    `SELECT count(*) FROM photos WHERE spot_id = $1 AND status = 'ready'
+       AND ($2::uuid IS NULL OR author_id = $2)`,
+    [spotId, authorId],
   );
   return count;
 }

@@ -84,12 +84,21 @@ describe('adding a photo', () => {
     expect(body.error.code).toBe('id_taken');
   });
 
-  test('a full spot refuses more, also in a race for its last place', async () => {
+  test('a full spot refuses more, also in a race for its last place, but not its author', async () => {
     for (let count = 1; count < PHOTO_LIMITS.perSpot; count++) await addPhoto();
-    const answers = await Promise.all([author, stranger].map((one) => sendPhoto(one, spot.id)));
+    const answers = await Promise.all(
+      [photographer, stranger].map((one) => sendPhoto(one, spot.id)),
+    );
     expect(statusesOf(answers)).toEqual([201, 400]);
     expect(answers.find(({ ok }) => !ok).body.error.problem).toBe('tooManyPhotos');
     expect(await newFiles()).toHaveLength(2 * PHOTO_LIMITS.perSpot);
+
+    await sendPhoto(author, spot.id).expect(201);
+    await server.db.query('UPDATE photos SET author_id = $1 WHERE spot_id = $2', [
+      author.id,
+      spot.id,
+    ]);
+    await sendPhoto(author, spot.id).expect(400);
   });
 
   test('5 MB passes and one byte more does not', async () => {

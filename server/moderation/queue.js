@@ -54,7 +54,11 @@ async function loadTargets(db, reports, now) {
 /** A page of reports, newest first, each with its target. */
 export async function readQueue(db, { state, before = null }, now) {
   const rows = await db.query(
-    `SELECT * FROM reports WHERE ${QUEUE_FILTERS[state]} AND ($1::uuid IS NULL
+    `SELECT *,
+       (SELECT json_build_object('address', address, 'status', status) FROM spots
+        WHERE spots.id = spot_id) AS spot,
+       (target_type, target_id) IN (SELECT * FROM moderator_hides) AS is_kept_hidden
+     FROM reports WHERE ${QUEUE_FILTERS[state]} AND ($1::uuid IS NULL
        OR (created_at, id) < (SELECT created_at, id FROM reports WHERE id = $1))
      ORDER BY created_at DESC, id DESC LIMIT ${REPORTS_PER_PAGE + 1}`,
     [before],
@@ -70,6 +74,8 @@ export async function readQueue(db, { state, before = null }, now) {
       ...reportView(row),
       handledBy: row.handled_by,
       reported: row.reported,
+      spot: row.spot,
+      hiddenByModerator: row.is_kept_hidden,
       target: targets[row.target_type].get(row.target_id),
     })),
     hasMore: rows.length > REPORTS_PER_PAGE,

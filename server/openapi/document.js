@@ -25,14 +25,17 @@ function requestBodyOf({ body, upload }) {
 }
 
 /** The statuses that a call can give: its own, and those that the router and the guard add. */
-export function answersOf({ method, access, params, query, body, upload, answers }) {
+export function answersOf(route) {
+  const { method, access, params, query, body, upload, evenIfBanned, answers } = route;
   const needsToken = access === 'driver' || access === 'moderator';
   return {
     ...((params || query || body || upload) && { 400: 'The input is invalid' }),
     ...(needsToken && { 401: 'The token is missing, ended or out of date' }),
+    ...(needsToken && method !== 'get' && !evenIfBanned && { 403: 'The driver is banned' }),
     ...(access === 'moderator' && { 403: 'The caller is not a moderator' }),
     ...((body || upload) && { 413: 'The request is too large' }),
-    ...(needsToken && method !== 'get' && { 429: 'The account has made too many writes' }),
+    ...(needsToken &&
+      method !== 'get' && { 429: 'Too many writes this hour, or of this kind today' }),
     ...(method !== 'get' && { 507: 'The server cannot store anything now' }),
     ...answers,
   };

@@ -46,6 +46,7 @@ export const SAMPLE_INPUTS = {
     body: { id: randomUUID(), spotId: spot.id },
     file: await makeJpeg(),
   }),
+  'GET /uploads/:id': on('photo'),
   'DELETE /photos/:id': on('photo'),
   'GET /photos/:id.jpg': on('photo'),
   'GET /photos/:id/thumbnail.jpg': on('photo'),

@@ -25,6 +25,8 @@ export const Report = shape({
 const each = (names, value) => Object.fromEntries(names.map((name) => [name, value]));
 
 const QueuedReport = Report.extend({
+  spot: Spot.pick({ address: true, status: true }),
+  hiddenByModerator: z.boolean(),
   target: z.union([Spot, Comment, Photo.extend({ authorName: text.nullable() })]),
   reported: z
     .union([Spot.pick(each(WRITABLE_SPOT_FIELDS, true)).partial(), shape({ text })])
