@@ -29,6 +29,7 @@ export function listScreens({ role, language, isOnline, spot, own, comment }) {
     isGuest
       ? [t('adding.addTitle', { step: 1 }), t('adding.signInTitle')]
       : [t(title, { step: 1 }), t('adding.next')];
+  const work = isOnline ? spot.description : t('common.errors.network');
   const reports = isOnline ? comment.text : t('common.errors.network');
   return {
     map: ['/', app, t('map.filters.confirmedOnly')],
@@ -54,6 +55,11 @@ export function listScreens({ role, language, isOnline, spot, own, comment }) {
       `/report/spot/${spot.id}`,
       t('moderation.report.titles.spot'),
       t('moderation.report.about'),
+    ],
+    driver: [
+      `/driver/${spot.authorId}`,
+      t('moderation.driver.title'),
+      role === 'moderator' ? work : t('moderation.queue.moderatorsOnly'),
     ],
     moderation: [
       '/moderation-queue',

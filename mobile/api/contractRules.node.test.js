@@ -56,6 +56,15 @@ describe.each([
     expect(data.spots).toEqual([]);
   });
 
+  test.each([
+    ['deleted', () => author.call('DELETE', path)],
+    ['moved away', () => edit(north(spot, 50))],
+  ])('a new spot takes on the dispute of one that was %s', async (_, leave) => {
+    await check(other, 'paid_or_forbidden');
+    await leave();
+    expect(await other.addSpot(north(spot, 10))).toMatchObject({ confirmPaid: 1 });
+  });
+
   test("a driver's new rating replaces their old one", async () => {
     await rate(author, 4);
     await rate(other, 2);

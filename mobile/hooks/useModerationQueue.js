@@ -1,16 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { queryClient } from '../stores/queryClient';
-import { api, syncNow } from '../stores/engine';
+import { api } from '../stores/engine';
 import { useSession } from '../stores/account/session';
 
 /** One case a target, in the order of each one's newest report. */
 function groupByTarget(reports) {
   const cases = new Map();
   for (const report of reports) {
-    const { targetType, targetId, spotId, target } = report;
+    const { targetType, targetId, target } = report;
     if (!cases.has(targetId))
-      cases.set(targetId, { id: targetId, targetType, spotId, target, reports: [] });
+      cases.set(targetId, { id: targetId, targetType, target, reports: [] });
     cases.get(targetId).reports.push(report);
   }
   return [...cases.values()];
@@ -35,10 +34,12 @@ export function useModerationQueue(state) {
   return { cases, query };
 }
 
-/** `action` is 'hide', 'dismiss' or 'restore'. It settles every report on the same target. */
-export async function decide(report, action) {
-  await api.post(`/moderation/reports/${report.id}/${action}`);
-  // Brings the decision to this phone's map.
-  syncNow();
-  await queryClient.invalidateQueries({ queryKey: ['moderation'] });
+/** A call whose answer only a moderator may see. Each of their decisions reads it again. */
+export function useModeratorQuery(path, params) {
+  const { accountId, expired } = useSession();
+  return useQuery({
+    queryKey: ['moderation', accountId, expired, path, params],
+    queryFn: ({ signal }) => api.get(path, { params, signal }),
+    gcTime: 0,
+  });
 }

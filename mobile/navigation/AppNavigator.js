@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { AboutScreen } from '../screens/AboutScreen';
 import { DistrictScreen } from '../screens/DistrictScreen';
+import { DriverScreen } from '../screens/DriverScreen';
 import { FavouritesScreen } from '../screens/FavouritesScreen';
 import { LegendScreen } from '../screens/LegendScreen';
 import { MapScreen } from '../screens/MapScreen';
@@ -102,6 +103,7 @@ export function AppNavigator({ children }) {
         <Stack.Screen name="Waiting" component={WaitingScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Driver" component={DriverScreen} />
       </Stack.Navigator>
       {children}
     </NavigationContainer>

@@ -25,6 +25,7 @@ export const links = {
       Waiting: 'waiting',
       Report: 'report/:targetType/:targetId',
       Moderation: 'moderation-queue',
+      Driver: 'driver/:driverId',
     },
   },
 };

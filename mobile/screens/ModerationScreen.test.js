@@ -1,9 +1,10 @@
 import { Refusal } from '@free-parking-map/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { openTab, press } from '../testing/forms';
+import { openTab, press, see } from '../testing/forms';
 import {
   addDriver,
+  addPhoto,
   addSpot,
   fakeServer,
   navigate,
@@ -135,4 +136,76 @@ test('when the last report listed was withdrawn, asking for older ones reads the
   firstPage = { reports: pageOf(older), hasMore: false };
   await press('Show older reports');
   expect(await screen.findByText(older.address)).toBeOnTheScreen();
+});
+
+const addComment = (driver, spot, text = TEXT) =>
+  driver.call('POST', `/spots/${spot.id}/comments`, { id: randomUUID(), text });
+
+test('a decision says what drivers now see, and can be undone', async () => {
+  const author = addDriver();
+  const spot = addSpot({}, author);
+  const comment = addComment(author, spot);
+  reportAsOthers(3, 'comment', comment);
+  author.call('PATCH', `/comments/${comment.id}`, { text: 'Quite innocent' });
+  const moderator = addModerator();
+  await renderApp({ driver: moderator });
+  await navigate('Moderation');
+  for (const text of ['When it was reported', TEXT, 'Now, after an edit', 'Quite innocent'])
+    await see(text);
+
+  await press('Dismiss');
+  await see('Reports dismissed. Drivers see it again.');
+  moderator.call('POST', '/moderation/hide', { targetType: 'spot', targetId: spot.id });
+  await press('Undo');
+  await see('Decision undone');
+  expect(await see('3 reports')).toBeOnTheScreen();
+
+  await press('Restore');
+  await see('Restored, but drivers cannot see it while its spot is hidden.');
+});
+
+test('a moderator hides a comment and a spot where they stand, and goes on to ban the author', async () => {
+  const author = addDriver({ displayName: 'Tyre seller' });
+  const [spot, other] = [addSpot({}, author), addSpot({}, author)];
+  addComment(author, spot);
+  const read = ({ id }) => addDriver().call('GET', `/spots/${id}`);
+  await renderApp({ driver: addModerator() });
+  await navigate('SpotDetail', { spotId: spot.id });
+
+  await press('Comment actions');
+  await press('Hide comment');
+  await see('Hidden until restored');
+  expect(read(spot).comments).toEqual([]);
+  await press('More actions');
+  await press('Hide spot');
+  await see('Hidden from drivers');
+
+  fireEvent.press(screen.getAllByRole('button', { name: /Tyre seller/ })[0]);
+  await see(other.address);
+  await press('Ban');
+  await see('Ban Tyre seller?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Ban' }).at(-1));
+  await see('Banned');
+  expect(() => read(other)).toThrow('not_found');
+  expect(() => addSpot({}, author)).toThrow('forbidden');
+  await press('Unban');
+  await see('Ban lifted. Their work is back.');
+  expect(read(other).status).toBe('active');
+});
+
+test('Report shows which comment or photo it is about, and a driver is offered no Hide', async () => {
+  const author = addDriver();
+  const spot = addSpot({}, author);
+  const [comment, photo] = [addComment(author, spot), addPhoto(spot, author)];
+  await renderApp({ driver: addDriver() });
+  await navigate('Report', { targetType: 'comment', targetId: comment.id, spotId: spot.id });
+  expect(await see(TEXT)).toBeOnTheScreen();
+  await press('Back');
+  await navigate('Report', { targetType: 'photo', targetId: photo.id, spotId: spot.id });
+  expect(await screen.findByLabelText('Reported photo')).toBeOnTheScreen();
+
+  await navigate('SpotDetail', { spotId: spot.id });
+  await press('More actions');
+  await see('Report spot');
+  expect(screen.queryByText('Hide spot')).toBeNull();
 });

@@ -1,8 +1,9 @@
-import { reportSchema, TEXT_LIMITS } from '@free-parking-map/rules';
+import { reportSchema, reportTargetSchema, TEXT_LIMITS } from '@free-parking-map/rules';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ItemToReport } from '../components/moderation/ItemToReport';
 import { ReasonPicker } from '../components/moderation/ReasonPicker';
 import { Note } from '../components/spot/Note';
 import { OnceSynced } from '../components/sync/OnceSynced';
@@ -23,14 +24,12 @@ import { writes } from '../stores/engine';
 import { showToast } from '../stores/messages/toast';
 import { describeProblem } from '../utils/wording/problems';
 
-const targetSchema = reportSchema.pick({ targetType: true, targetId: true });
-
 export function ReportScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { targetType, targetId } = route.params;
   const spotId = route.params.spotId ?? targetId;
   const { spot, loading } = useSpot(spotId);
-  const { canCheck } = useCanCheck(spotId);
+  const { canDispute } = useCanCheck(spotId);
   const { reports } = useActivity();
   const [wasReported] = useState(() => reports.some((report) => report.targetId === targetId));
   const [reason, setReason] = useState('');
@@ -39,9 +38,9 @@ export function ReportScreen({ route, navigation }) {
   const [wasTried, setTried] = useState(false);
   const [isSent, setSent] = useState(false);
   // The parameters may come from a link.
-  const hasTarget = Boolean(spot) && targetSchema.safeParse(route.params).success;
+  const hasTarget = Boolean(spot) && reportTargetSchema.safeParse(route.params).success;
   const textProblem = describeProblem(reportSchema.shape.text, text);
-  const offersDispute = targetType === 'spot' && reason === 'paid_or_forbidden' && canCheck;
+  const offersDispute = targetType === 'spot' && reason === 'paid_or_forbidden' && canDispute;
 
   usePreventRemove(hasTarget && Boolean(text.trim()) && !isSent, async ({ data }) => {
     const isSure = await confirm({
@@ -87,6 +86,9 @@ export function ReportScreen({ route, navigation }) {
       <Text variant="strong" numberOfLines={2}>
         {spot.address}
       </Text>
+      {targetType !== 'spot' && (
+        <ItemToReport spot={spot} targetType={targetType} targetId={targetId} />
+      )}
       <ReasonPicker
         reason={reason}
         onChange={setReason}

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
+import { HiddenSpot } from '../components/moderation/HiddenSpot';
 import { NoPhotos } from '../components/photos/NoPhotos';
 import { PhotoCarousel } from '../components/photos/PhotoCarousel';
 import { Banner } from '../components/spot/Banner';
@@ -20,6 +21,7 @@ import { Text } from '../components/ui/Text';
 import { usePullToSync } from '../hooks/usePullToSync';
 import { useSpot } from '../hooks/useSpot';
 import { useSyncState } from '../hooks/useSyncState';
+import { useSession } from '../stores/account/session';
 import { closeComposer, useComposer } from '../stores/drafts/commentDrafts';
 import { formatDate } from '../utils/wording/format';
 
@@ -91,6 +93,13 @@ function Detail({ spot }) {
 }
 
 export function SpotDetailScreen({ route }) {
-  const { spot, loading } = useSpot(route.params.spotId);
-  return spot ? <Detail key={spot.id} spot={spot} /> : <MissingSpot loading={loading} />;
+  const { spotId } = route.params;
+  const { spot, loading } = useSpot(spotId);
+  const isModerator = useSession((session) => session.isModerator);
+  if (spot) return <Detail key={spot.id} spot={spot} />;
+  return isModerator && !loading ? (
+    <HiddenSpot spotId={spotId} />
+  ) : (
+    <MissingSpot loading={loading} />
+  );
 }

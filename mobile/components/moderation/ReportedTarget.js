@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme';
 import { radius, sizes, space } from '../../theme';
+import { describeConditions } from '../../utils/wording/conditionWords';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Text } from '../ui/Text';
 
@@ -16,37 +17,25 @@ function Photo({ target }) {
   );
 }
 
-function Author({ target }) {
-  const { t } = useTranslation();
-  return <Text variant="muted">{target.authorName ?? t('spot.formerDriver')}</Text>;
-}
-
-function Comment({ target }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.lines}>
-      <Text>{target.text}</Text>
-      <Author target={target} />
-    </View>
-  );
-}
+const Comment = ({ target }) => <Text>{target.text}</Text>;
 
 function Spot({ target }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const conditions = describeConditions(target.conditions);
   return (
     <View style={styles.lines}>
       <Text variant="strong">{target.address}</Text>
       <Text variant="muted">{`${t(`common.kinds.${target.kind}`)} · ${formatCoordinates(target)}`}</Text>
+      {Boolean(conditions) && <Text variant="muted">{conditions}</Text>}
       {Boolean(target.description) && <Text>{target.description}</Text>}
-      <Author target={target} />
     </View>
   );
 }
 
 const VIEWS = { spot: Spot, comment: Comment, photo: Photo };
 
-/** The spot, comment or photo as its reporters saw it. */
+/** The content of a spot, a comment or a photo. */
 export function ReportedTarget({ targetType, target }) {
   const Target = VIEWS[targetType];
   return <Target target={target} />;

@@ -7,6 +7,7 @@ import { navigationRef } from '../../stores/navigation/navigationRef';
 import { withAccount } from '../../stores/account/withAccount';
 import { confirm } from '../../stores/messages/dialog';
 import { writes } from '../../stores/engine';
+import { hideItem } from '../../stores/moderation';
 import { radius, sizes, space } from '../../theme';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
@@ -115,6 +116,11 @@ export function PhotoCarousel({ spot }) {
     if (isSure) await withAccount(() => writes.deletePhoto(photo));
   }
 
+  function hidePhoto(photo) {
+    closeGallery();
+    hideItem('photo', photo);
+  }
+
   function reportPhoto({ id: targetId }) {
     closeGallery();
     const target = { targetType: 'photo', targetId, spotId: spot.id };
@@ -138,6 +144,7 @@ export function PhotoCarousel({ spot }) {
           onClose={closeGallery}
           onDelete={deletePhoto}
           onReport={reportPhoto}
+          onHide={hidePhoto}
         />
       )}
     </View>

@@ -37,12 +37,12 @@ function Control(props) {
 }
 
 /** Photos on the whole screen, with pinch and double-tap zoom. `photos` is never empty. */
-export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport }) {
+export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport, onHide }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const accountId = useSession((session) => session.accountId);
+  const { accountId, isModerator } = useSession();
   const gallery = useRef(null);
   const [reached, setReached] = useState(initialIndex);
   // A sync may remove photos while they are on show.
@@ -76,6 +76,13 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
         />
         <View style={[styles.bar, { top: insets.top + space.sm }]}>
           <Control icon="close" label={t('common.close')} onPress={onClose} />
+          {isModerator && photo.authorId !== accountId && (
+            <Control
+              icon="eye-off-outline"
+              label={t('moderation.hide.photo')}
+              onPress={() => onHide(photo)}
+            />
+          )}
           {photo.authorId === accountId ? (
             <Control
               icon="trash-outline"

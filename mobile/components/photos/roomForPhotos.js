@@ -1,7 +1,15 @@
 import { PHOTO_LIMITS } from '@free-parking-map/rules';
+import { currentSession } from '../../stores/account/session';
 
-/** How many photos one pick or one form may add to `spot`, or to a new spot without it. */
+/**
+ * How many photos one pick or one form may add to `spot`, or to a new spot without it. Other
+ * drivers' photos never take the author's room.
+ */
 export function roomForPhotos(spot) {
-  const shown = spot?.photos.filter(({ status }) => status !== 'hidden').length ?? 0;
-  return Math.max(0, Math.min(PHOTO_LIMITS.perNewSpot, PHOTO_LIMITS.perSpot - shown));
+  const { accountId } = currentSession();
+  const isAuthor = Boolean(accountId) && spot?.authorId === accountId;
+  const counts = ({ status, authorId }) =>
+    status !== 'hidden' && (!isAuthor || authorId === accountId);
+  const taken = spot?.photos.filter(counts).length ?? 0;
+  return Math.max(0, Math.min(PHOTO_LIMITS.perNewSpot, PHOTO_LIMITS.perSpot - taken));
 }

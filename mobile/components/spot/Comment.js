@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useModeratorOptions } from '../../hooks/useModeratorOptions';
 import { useNow } from '../../hooks/useNow';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -23,6 +24,7 @@ export function Comment({ comment }) {
   const now = useNow();
   const { id, spotId, text } = comment;
   const isMine = useSession(({ accountId }) => accountId === comment.authorId);
+  const moderatorOptions = useModeratorOptions('comment', comment);
   const hasUnsavedEdit = useCommentDrafts(({ drafts }) => id in drafts);
 
   async function remove() {
@@ -45,7 +47,10 @@ export function Comment({ comment }) {
           { title: t('common.edit'), icon: 'pencil-outline', value: edit },
           { title: t('common.delete'), icon: 'trash-outline', value: remove, destructive: true },
         ]
-      : [{ title: t('spot.comments.report'), icon: 'flag-outline', value: report }];
+      : [
+          { title: t('spot.comments.report'), icon: 'flag-outline', value: report },
+          ...moderatorOptions,
+        ];
     const act = await choose({ title: t('spot.comments.actions'), options });
     if (act) withAccount(act);
   });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useModeratorOptions } from '../../hooks/useModeratorOptions';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { goBack } from '../../stores/navigation/navigationRef';
 import { withAccount } from '../../stores/account/withAccount';
@@ -16,6 +17,7 @@ function MenuButton({ spot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMine = useSession(({ accountId }) => accountId === spot.authorId);
+  const moderatorOptions = useModeratorOptions('spot', spot);
   const { id: spotId, lat, lon } = spot;
 
   async function remove() {
@@ -44,6 +46,7 @@ function MenuButton({ spot }) {
           { ...option('delete', 'trash-outline', () => withAccount(remove)), destructive: true },
         ]
       : [option('report', 'flag-outline', () => withAccount(report))]),
+    ...moderatorOptions,
   ];
   const open = useOneAtATime(async () => {
     const act = await choose({ title: t('spot.title'), options });

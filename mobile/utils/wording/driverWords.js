@@ -1,0 +1,20 @@
+import { i18n } from './i18n';
+
+export const driverName = (name) => name ?? i18n.t('spot.formerDriver');
+
+/** A line such as "Spots: 2 · Disputes: 20", without the kinds at zero. */
+export function describeCounts(counts) {
+  const parts = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => `${i18n.t(`moderation.driver.kinds.${kind}`)}:\u00a0${count}`);
+  return parts.join(' · ') || i18n.t('moderation.driver.idle');
+}
+
+/** The words, the reason or the stars of one item of a driver's work. */
+export function describeWork(kind, detail) {
+  if (!detail) return '';
+  if (kind === 'ratings') return i18n.t('moderation.driver.stars', { stars: detail });
+  if (kind === 'reports') return i18n.t(`moderation.reasons.${detail}`);
+  if (kind === 'disputes') return i18n.t(`moderation.driver.disputeReasons.${detail}`);
+  return detail;
+}
