@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NewsNotice } from './components/news/NewsNotice';
 import { NamePrompt } from './components/profile/NamePrompt';
 import { SyncNotices } from './components/sync/SyncNotices';
 import { DialogHost } from './components/ui/DialogHost';
@@ -70,6 +71,7 @@ function LoadedApp() {
   return (
     <AppNavigator>
       <SyncNotices />
+      <NewsNotice />
       <NamePrompt />
       <UnfinishedWork />
     </AppNavigator>

@@ -30,6 +30,9 @@ export const TEXT_LIMITS = {
   search: { min: 0, max: 500 },
 };
 
+/** The most items in each list of a driver's activity. */
+export const ACTIVITY_ITEMS_SHOWN = 5000;
+
 export const PHOTO_LIMITS = {
   perNewSpot: 5,
   perSpot: 50,

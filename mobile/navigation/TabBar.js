@@ -1,6 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useNewsDot } from '../components/news/NewsDot';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -13,6 +14,7 @@ export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const { colors, isNight } = useTheme();
   const styles = useStyles();
+  const news = useNewsDot();
   return (
     <View style={[styles.lane, { bottom: insets.bottom + sizes.tabBarGap }]}>
       <View style={styles.pill}>
@@ -29,6 +31,7 @@ export function TabBar({ state, navigation, insets }) {
             const selected = index === state.index;
             const color = selected ? colors.activeTab : colors.text;
             const title = t(`common.tabs.${name}`);
+            const { props, dot } = name === 'Profile' ? news : {};
             return (
               <Touchable
                 key={key}
@@ -37,6 +40,7 @@ export function TabBar({ state, navigation, insets }) {
                 aria-selected={selected}
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}
+                {...props}
               >
                 <Icon name={`${ICONS[name]}-outline`} color={color} size={sizes.icon + 2} />
                 <Text
@@ -48,6 +52,7 @@ export function TabBar({ state, navigation, insets }) {
                 >
                   {title}
                 </Text>
+                {dot}
               </Touchable>
             );
           })}

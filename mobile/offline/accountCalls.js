@@ -4,11 +4,17 @@ const SIGN_IN_PATHS = ['/auth/code', '/auth/verify', '/auth/password'];
 /** Calls to the server that keep the session true: a 401 expires it, and a new token replaces it. */
 export function createAccountCalls({ send, session, reachability, onAccountDeleted }) {
   let tokenReplacement;
+  // A change of password that got no answer, and may have ended its token all the same.
+  let unanswered;
 
   const request = (call) =>
     send(call).catch(async (error) => {
       // The server ends the old token before the answer with the new one gets here.
-      if (error.status === 401 && !call.replacesToken) await tokenReplacement;
+      if (error.status === 401 && !call.replacesToken) {
+        if (call.token && call.token === unanswered?.token)
+          savePassword(unanswered.body).catch(() => {});
+        await tokenReplacement;
+      }
       if (error.status === 401 && call.token && call.token === session.current().token) {
         await (error.details.accountDeleted ? onAccountDeleted() : session.expire(call.token));
       }
@@ -24,11 +30,24 @@ export function createAccountCalls({ send, session, reachability, onAccountDelet
     });
   }
 
+  /** Profile says so at once, although the next sync may be a long way off. */
+  async function notePassword(ownerId) {
+    const { accountId, snapshot } = session.current();
+    if (accountId !== ownerId || !snapshot) return;
+    const profile = { ...snapshot.profile, hasPassword: true };
+    await session.saveSnapshot(accountId, { ...snapshot, profile }).catch(() => {});
+  }
+
   /** The change ends every token, this phone's too, so the new one takes its place. */
   function savePassword(body) {
-    const oldToken = session.liveToken();
-    const saving = call('PUT', '/me/password', { body, replacesToken: true }).then(({ token }) =>
-      session.renew(oldToken, token),
+    const [oldToken, { accountId }] = [session.liveToken(), session.current()];
+    unanswered = undefined;
+    const saving = call('PUT', '/me/password', { body, replacesToken: true }).then(
+      ({ token }) => session.renew(oldToken, token).then(() => notePassword(accountId)),
+      (error) => {
+        if (!(error.status < 500)) unanswered = { token: oldToken, body };
+        throw error;
+      },
     );
     tokenReplacement = Promise.allSettled([saving]);
     return saving;

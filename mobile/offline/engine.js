@@ -4,7 +4,8 @@ import { EMPTY_VIEW } from './view';
 
 /**
  * The local copy, sync and the queue of one device. `device` has `storage`, `files`, `tokenStore`,
- * `network`, `http`, `timers`, `newId` and `bundledDistricts`. Screens follow `store`.
+ * `network`, `http`, `timers`, `newId` and `bundledDistricts`, and may have `onNews` (see news.js).
+ * Screens follow `store`.
  */
 export function createEngine(device) {
   const store = createStore(() => ({
@@ -19,6 +20,7 @@ export function createEngine(device) {
     undoableOpIds: [],
     strandedCount: 0,
     forgottenAccountId: null,
+    lostOpCount: 0,
   }));
   let lifetime = new AbortController();
   let parts = assemble(device, store, lifetime.signal);

@@ -4,7 +4,10 @@ import { createPageSize } from './pageSize';
 const isPage = (answer) => Array.isArray(answer?.spots) && answer.syncedAt && answer.epoch;
 const isPowerOfTwo = (number) => Number.isInteger(Math.log2(number));
 
-/** Gives `readFeed(signal)`, which brings the copy up to date and resolves with the last page. */
+/**
+ * Gives `readFeed(signal, beforeStoring)`, which brings the copy up to date and resolves with the
+ * last page. `beforeStoring(page)` runs while the copy still has the versions that the page replaces.
+ */
 export function createFeedReader({ timers, request, reachability, copy, clock, view, onStatus }) {
   const size = createPageSize(timers);
 
@@ -35,13 +38,14 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
     return { cursor, page };
   }
 
-  return async function readFeed(signal) {
+  return async function readFeed(signal, beforeStoring) {
     let ahead;
     for (let count = 1; ; count += 1) {
       const position = await copy.position();
       const isAhead = ahead?.cursor === position.cursor;
       const page = await (isAhead ? ahead.page : fetchPage(position, signal));
       ahead = page?.hasMore ? fetchAhead(page, signal) : undefined;
+      if (page) await beforeStoring(page);
       if (!page) await copy.restart();
       else if ((await copy.addPage(position.cursor, page)) && !page.hasMore) return page;
       // Even a sync that nobody asked for is shown once it takes more than a page.

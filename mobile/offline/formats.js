@@ -17,6 +17,11 @@ function datePhotosApart(op) {
   return { ...op, createdAt: new Date(Date.parse(op.createdAt) + op.order).toISOString() };
 }
 
+// Their authors may since have deleted their accounts.
+function dropNeighboursNames(op) {
+  return { ...op, duplicates: op.duplicates?.map((spot) => ({ ...spot, authorName: null })) };
+}
+
 function addPackFiles({ installed, unfinished }) {
   const { places, firstTile, ...pack } = installed ?? {};
   return {
@@ -26,7 +31,7 @@ function addPackFiles({ installed, unfinished }) {
 }
 
 export const MIGRATIONS = {
-  op: [renameLull, datePhotosApart],
+  op: [renameLull, datePhotosApart, dropNeighboursNames],
   // Its ops are records with a version of their own.
   journal: [(entry) => ({ ...entry, put: entry.put.map((value) => ({ format: 1, value })) })],
   manifest: [],

@@ -104,6 +104,17 @@ export function createPhotoCache({ api, files, limits = LIMITS }) {
       listing = undefined;
     },
 
+    /** Takes a file that the device already has as the avatar at `url`, in place of a download. */
+    async adoptAvatar(url, localPath) {
+      const [bytes] = await Promise.all([files.read(localPath), ready()]);
+      const name = nameOf(url);
+      if (!bytes || entries.has(name)) return;
+      const path = `${PHOTOS_DIR}/${NO_SPOT}/${name}`;
+      await files.write(path, bytes);
+      entries.set(name, { name, path, bytes: bytes.length, spotId: NO_SPOT });
+      publish();
+    },
+
     /** Names the spots whose photos are never evicted. */
     async want(spots) {
       await ready();

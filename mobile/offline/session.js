@@ -1,7 +1,7 @@
 import { DAY_MS } from '@free-parking-map/rules';
 import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
-import { largeRecord } from './records';
+import { keysUnder, largeRecord } from './records';
 
 const GUEST = { token: null, accountId: null, role: null, expired: false, snapshot: null };
 export const SNAPSHOT_PREFIX = 'account/';
@@ -30,12 +30,20 @@ export function createSession({ storage, newId, tokenStore, onChange }) {
     return onChange();
   }
 
+  /** It goes by what is on the disk, which also holds what release 1.0.0 or a kill left behind. */
+  async function removeSnapshotsBut(accountId) {
+    const keys = await keysUnder(storage, SNAPSHOT_PREFIX);
+    const owners = new Set(keys.map((key) => key.split('/')[1]));
+    for (const owner of owners) if (owner !== accountId) await snapshotOf(owner).remove();
+  }
+
   async function adopt(token) {
     const claims = claimsOf(token);
     if (!claims?.sub) return change(GUEST);
     const snapshot = await snapshotOf(claims.sub).read();
     const expired = current.expired && token === current.token;
-    return change({ token, accountId: claims.sub, role: claims.role, expired, snapshot });
+    await change({ token, accountId: claims.sub, role: claims.role, expired, snapshot });
+    await removeSnapshotsBut(claims.sub);
   }
 
   const store = (token) => tokenStore.write(token).then(() => adopt(token));
@@ -49,10 +57,9 @@ export function createSession({ storage, newId, tokenStore, onChange }) {
 
     signOut: () =>
       inTurn(async () => {
-        const { accountId } = current;
         await tokenStore.clear();
         await change(GUEST);
-        if (accountId) await snapshotOf(accountId).remove();
+        await removeSnapshotsBut(null);
       }),
 
     /** A 401 for a token that has since been replaced says nothing about the present one. */

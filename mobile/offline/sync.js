@@ -1,5 +1,6 @@
 import { noAnswer } from '../api/client';
 import { createFeedReader } from './feedReader';
+import { createNewsFinder } from './news';
 import { planAfterSync } from './queue/restore';
 
 // With one stall of 15 s on top, a change still reaches an open map within 75 s.
@@ -11,6 +12,7 @@ export function createSync(parts) {
   const { storage, request, session, copy, queue, clock, districts, view } = parts;
   const { timers, reachability, foreground, signal: lifetime, onStatus, newId } = parts;
   const readFeed = createFeedReader(parts);
+  const findNews = createNewsFinder(parts);
   let running;
   let following;
   let tidying;
@@ -44,7 +46,7 @@ export function createSync(parts) {
     const tryAccount = () => pullAccount(account, signal).catch((error) => error);
     // Trouble with the account must not keep the map out of date.
     let accountError = isSignedIn && (await tryAccount());
-    const { districtsVersion, epoch } = await readFeed(signal);
+    const { districtsVersion, epoch } = await readFeed(signal, (page) => findNews(page, account));
     await view.refresh();
     // After a stall it comes in parts.
     if (accountError?.isStall) accountError = await tryAccount();

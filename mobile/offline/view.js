@@ -6,6 +6,7 @@ import {
   overlayActivity,
   overlayCounts,
   overlayFavoriteIds,
+  overlayFavoriteNames,
   overlayProfile,
   ratingOfSpot,
 } from './overlay/account';
@@ -20,6 +21,7 @@ export const EMPTY_VIEW = {
   spotsVersion: 0,
   mySpotIds: [],
   favoriteIds: [],
+  favoriteNames: {},
   activity: NO_ACTIVITY,
   profile: null,
   pendingOps: [],
@@ -118,6 +120,7 @@ export function createView({ store, copy, queue, session, districts, clock, sign
       session: { accountId, isModerator: (named?.role ?? role) === 'moderator', expired },
       summary,
       favoriteIds: overlayFavoriteIds(snapshot, ops),
+      favoriteNames: overlayFavoriteNames(snapshot, ops),
       activity,
       profile: named && { ...named, counts: overlayCounts(snapshot, activity, spotCount) },
       pendingOps: ops.filter(isUnsent),

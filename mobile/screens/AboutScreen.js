@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OperatorRows } from '../components/profile/OperatorRows';
 import { RowGroup } from '../components/profile/RowGroup';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
@@ -14,6 +15,7 @@ import { showError, showToast } from '../stores/messages/toast';
 import { sizes, space } from '../theme';
 import { CREDIT_LINKS } from '../utils/map/credits';
 
+const STORED = ['about.onServer', 'about.location', 'about.onPhone', 'deletion.digest'];
 const CREDITS = ['osm', 'districts', 'mapbox', 'fonts', 'icons'];
 
 export function AboutScreen() {
@@ -41,8 +43,16 @@ export function AboutScreen() {
           <Text key={line}>{t(`common.disclaimer.${line}`)}</Text>
         ))}
       </Card>
+      <OperatorRows />
       <RowGroup title={t('profile.about.privacyTitle')}>
         <Text style={styles.paragraph}>{t('profile.about.privacy')}</Text>
+      </RowGroup>
+      <RowGroup title={t('profile.about.storedTitle')}>
+        {STORED.map((key) => (
+          <Text key={key} style={styles.paragraph}>
+            {t(`profile.${key}`)}
+          </Text>
+        ))}
       </RowGroup>
       <RowGroup title={t('profile.about.creditsTitle')}>
         {credits.map((name) => (

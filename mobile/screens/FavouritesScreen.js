@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { SpotList } from '../components/spot/SpotList';
+import { OnMapButton, SortedSpots } from '../components/saved/SortedSpots';
 import { OnceSynced } from '../components/sync/OnceSynced';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
-import { useFavoriteIds } from '../hooks/useFavoriteIds';
+import { useRankedFavorites } from '../hooks/useRankedFavorites';
 import { useSession } from '../stores/account/session';
 
 export function FavouritesScreen({ navigation }) {
   const { t } = useTranslation();
   const isGuest = useSession(({ accountId }) => !accountId);
+  const favorites = useRankedFavorites();
+  const title = t('common.tabs.Favourites');
   const signIn = {
     title: t('search.favourites.signIn'),
     onPress: () => navigation.navigate('SignIn'),
@@ -22,10 +24,10 @@ export function FavouritesScreen({ navigation }) {
     />
   );
   return (
-    <Screen scroll={false}>
-      <SpotList
-        ids={useFavoriteIds()}
-        header={<SectionTitle>{t('common.tabs.Favourites')}</SectionTitle>}
+    <Screen scroll={false} actions={<OnMapButton pins={favorites.pins} title={title} />}>
+      <SortedSpots
+        {...favorites}
+        heading={<SectionTitle>{title}</SectionTitle>}
         empty={isGuest ? empty : <OnceSynced>{empty}</OnceSynced>}
       />
     </Screen>

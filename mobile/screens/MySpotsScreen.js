@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { NoContributions } from '../components/profile/NoContributions';
 import { ProfileGate } from '../components/profile/ProfileGate';
-import { SpotList } from '../components/spot/SpotList';
+import { OnMapButton, SortedSpots } from '../components/saved/SortedSpots';
 import { OnceSynced } from '../components/sync/OnceSynced';
 import { Screen } from '../components/ui/Screen';
-import { Text } from '../components/ui/Text';
 import { useRankedOwnSpots } from '../hooks/useRankedOwnSpots';
 
 export function MySpotsScreen() {
   const { t } = useTranslation();
-  const { ids, toCheck } = useRankedOwnSpots();
-  const header = toCheck > 0 ? <Text variant="muted">{t('profile.spots.order')}</Text> : null;
+  const { pins, ids } = useRankedOwnSpots();
+  const title = t('profile.spots.title');
 
   const empty = (
     <OnceSynced>
@@ -19,8 +18,8 @@ export function MySpotsScreen() {
   );
 
   return (
-    <Screen title={t('profile.spots.title')} scroll={false}>
-      <ProfileGate>{() => <SpotList ids={ids} header={header} empty={empty} />}</ProfileGate>
+    <Screen title={title} actions={<OnMapButton pins={pins} title={title} />} scroll={false}>
+      <ProfileGate>{() => <SortedSpots pins={pins} ids={ids} empty={empty} />}</ProfileGate>
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { NewsList } from '../components/news/NewsList';
 import { AccountRows } from '../components/profile/AccountRows';
 import { AppRows } from '../components/profile/AppRows';
 import { ContributionRows } from '../components/profile/ContributionRows';
+import { OwnDataRows } from '../components/profile/OwnDataRows';
 import { ProfileGate } from '../components/profile/ProfileGate';
 import { ProfileSummary } from '../components/profile/ProfileSummary';
 import { Button } from '../components/ui/Button';
@@ -29,11 +31,13 @@ export function ProfileScreen({ navigation }) {
           />
         </Card>
       )}
+      <NewsList />
       <View style={styles.top}>
         <ProfileGate>{() => <ProfileSummary profile={profile} />}</ProfileGate>
       </View>
       {accountId && <ContributionRows />}
       <AppRows />
+      {accountId && <OwnDataRows />}
       {accountId && <AccountRows profile={profile} />}
     </Screen>
   );

@@ -8,6 +8,7 @@ import { network } from '../device/network';
 import { storage } from '../device/storage';
 import { tokenStore } from '../device/token';
 import { createEngine } from '../offline/engine';
+import { noteNews } from './account/news';
 
 export const engine = createEngine({
   storage,
@@ -16,6 +17,7 @@ export const engine = createEngine({
   network,
   http,
   newId,
+  onNews: noteNews,
   bundledDistricts: readDistrictCollection(districtCollection),
   timers: {
     now: () => Date.now(),

@@ -2,6 +2,7 @@
 // whoever is signed in, and is erased when its `keep` says so.
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { storage } from '../device/storage';
 import { migrate, versionAfter } from '../offline/formats';
 import { isSameJson, parseOrNull } from '../offline/records';
 import { STORE_PREFIX, storedTexts } from './storedTexts';
@@ -13,6 +14,8 @@ const tiedStores = [];
 const memoryStores = [];
 // The id of the account whose state the stores show, GUEST, or undefined until the session is known.
 let owner;
+let opening;
+let markOpen;
 
 const keyOf = (name, whose) => STORE_PREFIX + (whose ? `${name}/${whose}` : name);
 
@@ -25,6 +28,7 @@ const keyOf = (name, whose) => STORE_PREFIX + (whose ? `${name}/${whose}` : name
  *   partialize  the part of the state that is stored; `migrations` are as in offline/formats.js
  *   fromGuest   `(state, guestState)`: what follows a guest who signs in. By default, all they set.
  *   onErase     `(state)`: removes the files that it points to
+ *   followsOtherTabs  it takes up what another browser tab stores
  *   splitShared `(state)`: `{ [accountId]: state }`, if release 1.0.0 kept several accounts in it
  */
 export function persistedStore(name, initialState, options = {}) {
@@ -103,6 +107,7 @@ function bringGuestAlong(tied) {
 /** The first step of a launch. The stores that are tied to an account wait for `openStoresOf`. */
 export async function loadPersistedStores() {
   owner = undefined;
+  opening = new Promise((resolve) => (markOpen = resolve));
   await storedTexts.load();
   await Promise.all(deviceStores.map((store) => store.persist.rehydrate()));
 }
@@ -112,7 +117,24 @@ export async function openStoresOf(accountId) {
   await Promise.all(tiedStores.map(adoptShared));
   eraseEndedSignIns();
   tiedStores.forEach(show);
+  markOpen();
 }
+
+/** Gives whose state the stores show. The launch sync may ask before they have opened. */
+export async function whenStoresOpen() {
+  await opening;
+  return owner;
+}
+
+storage.watch(async (keys) => {
+  const changed = tiedStores.filter(
+    ({ name, followsOtherTabs }) => followsOtherTabs && keys.includes(keyOf(name, owner)),
+  );
+  for (const tied of changed) {
+    await storedTexts.reload(keyOf(tied.name, owner));
+    show(tied);
+  }
+});
 
 export function switchStoresTo(accountId) {
   const before = owner;

@@ -1,4 +1,5 @@
-import { applyLanguage } from '../utils/wording/i18n';
+import { applyLanguage, i18n } from '../utils/wording/i18n';
+import { hideToast } from './messages/toast';
 import { persistedStore } from './persistedStore';
 
 // A null language or colour scheme follows the device; a null navigator is asked for at first use.
@@ -14,3 +15,5 @@ export const useSettings = persistedStore(
 );
 
 useSettings.subscribe(({ language }) => applyLanguage(language));
+// A toast is worded once, when it is shown.
+i18n.on('languageChanged', hideToast);

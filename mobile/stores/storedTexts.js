@@ -13,6 +13,9 @@ export const storedTexts = {
     const values = await readEach(storage, keys);
     texts = new Map(keys.map((key, index) => [key, values[index]]));
   },
+  async reload(key) {
+    texts.set(key, (await readEach(storage, [key]))[0]);
+  },
   keys: () => [...texts.keys()],
   getItem: (key) => texts.get(key) ?? null,
 

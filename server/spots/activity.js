@@ -1,8 +1,7 @@
-import { nextCheckAfter } from '../../rules/index.js';
+import { ACTIVITY_ITEMS_SHOWN, nextCheckAfter } from '../../rules/index.js';
 import { asList } from '../db/sql.js';
 import { photoView } from '../media/photoView.js';
 import { commentView, NEWEST_COMMENTS_FIRST, SELECT_COMMENTS } from './commentView.js';
-import { ACTIVITY_ITEMS_SHOWN } from './limits.js';
 import { loadSpots } from './spotView.js';
 
 const SPOT_REMAINS = "(SELECT status FROM spots WHERE spots.id = spot_id) <> 'deleted'";

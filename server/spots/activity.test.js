@@ -65,7 +65,15 @@ test('a full list of favourites refuses a new one, and not one that it holds', a
 
 test('activity lists the caller’s own doings, until their spot is deleted', async () => {
   const hidden = { spots: [], comments: [], photos: [] };
-  const nothing = { ratings: [], checks: [], comments: [], reports: [], hidden };
+  const nothing = {
+    ratings: [],
+    checks: [],
+    comments: [],
+    reports: [],
+    goneFavorites: [],
+    spotIdsUnderReview: [],
+    hidden,
+  };
   await rate(second, 3).expect(200);
   await postCheck(second, spot).expect(201);
   const comment = await addComment(second, spot);

@@ -7,4 +7,3 @@ export const RECENT_CHECKS_SHOWN = 1000;
 export const DUPLICATES_SHOWN = 20;
 export const FAVORITES_PER_DRIVER = 5000;
 export const EDIT_MEMORY_MS = 180 * DAY_MS;
-export const ACTIVITY_ITEMS_SHOWN = 5000;

@@ -1,25 +1,18 @@
+import { readableEmail } from '@free-parking-map/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { usePendingOps } from '../../hooks/usePendingOps';
 import { withAccount } from '../../stores/account/withAccount';
-import { confirm } from '../../stores/messages/dialog';
-import { api } from '../../stores/engine';
-import { forgetAccount, signOut } from '../../stores/account/session';
-import { showError, showToast } from '../../stores/messages/toast';
+import { choose, confirm } from '../../stores/messages/dialog';
+import { deleteAccount } from '../../stores/account/deletion';
+import { saveExport } from '../../stores/account/ownData';
+import { signOut } from '../../stores/account/session';
+import { showError } from '../../stores/messages/toast';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { RowGroup } from './RowGroup';
-
-async function deleteOnServer() {
-  try {
-    await api.delete('/me');
-  } catch (error) {
-    // An earlier try went through, and only its answer was lost.
-    if (!error.details?.accountDeleted) throw error;
-  }
-}
 
 /** `profile` is null until the account's first sync. */
 export function AccountRows({ profile }) {
@@ -38,21 +31,24 @@ export function AccountRows({ profile }) {
     if (agreed) await signOut().catch(showError);
   });
 
-  const deleteAccount = useOneAtATime(async () => {
-    const parts = ['goes', 'stays', ...(count ? ['unsent'] : []), 'final'];
-    const agreed = await confirm({
+  function askAboutDeletion() {
+    const parts = ['goes', 'stays', 'digest', ...(count ? ['unsent'] : []), 'final'];
+    return choose({
       title: t('profile.deletion.question'),
       message: parts.map((part) => t(`profile.deletion.${part}`)).join('\n\n'),
-      confirmTitle: t('profile.deletion.confirm'),
-      destructive: true,
+      options: [
+        { value: 'export', title: t('profile.deletion.exportFirst'), icon: 'download-outline' },
+        { value: 'delete', title: t('profile.deletion.confirm'), destructive: true },
+      ],
     });
-    if (!agreed) return;
+  }
+
+  const askAndDelete = useOneAtATime(async () => {
+    const answer = await askAboutDeletion();
+    if (answer === 'export') await withAccount(saveExport);
+    if (answer !== 'delete') return;
     setDeleting(true);
-    await withAccount(async () => {
-      await deleteOnServer();
-      await forgetAccount();
-      showToast(t('profile.deletion.done'));
-    });
+    await withAccount(deleteAccount);
     setDeleting(false);
   });
 
@@ -60,7 +56,7 @@ export function AccountRows({ profile }) {
     <RowGroup title={t('profile.groups.account')}>
       {profile && (
         <>
-          <Text variant="muted">{profile.email}</Text>
+          <Text variant="muted">{readableEmail(profile.email)}</Text>
           <Row
             icon="key-outline"
             title={t('profile.password.title')}
@@ -81,7 +77,7 @@ export function AccountRows({ profile }) {
         title={t('profile.deletion.action')}
         value={isDeleting && t('profile.deletion.running')}
         disabled={isDeleting}
-        onPress={deleteAccount}
+        onPress={askAndDelete}
       />
     </RowGroup>
   );

@@ -20,10 +20,12 @@ const LISTS = {
 function ActivityRow({ item, children }) {
   const { t } = useTranslation();
   const { spot, loading } = useSpot(item.spotId);
+  const isUnderReview = useActivity().spotIdsUnderReview.includes(item.spotId);
+  const absence = isUnderReview ? 'profile.spotUnderReview' : 'spot.gone';
   return (
     <RowWithStatus
       item={item}
-      title={spot?.address ?? t(loading ? 'common.loading' : 'spot.gone')}
+      title={spot?.address ?? t(loading ? 'common.loading' : absence)}
       detail={formatDateWithWeekday(item.createdAt)}
       onPress={() => openSpot(item.spotId)}
     >

@@ -1,4 +1,4 @@
-import { CODE_LIMITS, MINUTE_MS } from '@free-parking-map/rules';
+import { CODE_LIMITS, MINUTE_MS, readableEmail } from '@free-parking-map/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export function CodeForm({ email, submitTitle, onCode, children }) {
   return (
     <>
       <Text centred>
-        {t('profile.code.sentTo')} <Text variant="strong">{email}</Text>
+        {t('profile.code.sentTo')} <Text variant="strong">{readableEmail(email)}</Text>
       </Text>
       <Field
         testID="sign-in-code"

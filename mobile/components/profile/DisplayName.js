@@ -2,7 +2,7 @@ import { profileEditSchema, TEXT_LIMITS } from '@free-parking-map/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOneAtATime } from '../../hooks/useOneAtATime';
+import { useServerCall } from '../../hooks/useServerCall';
 import { useTheme } from '../../hooks/useTheme';
 import { setEditingName, useNamePrompt } from '../../stores/account/namePrompt';
 import { writes } from '../../stores/engine';
@@ -18,18 +18,14 @@ import { Touchable } from '../ui/Touchable';
 function NameEditor({ profile: { displayName, hasDefaultName } }) {
   const { t } = useTranslation();
   const [name, setName] = useState(hasDefaultName ? '' : displayName);
-  const [error, setError] = useState(null);
-
-  const save = useOneAtATime(async () => {
-    const problem = describeProblem(profileEditSchema.shape.displayName, name);
-    if (problem) return setError(problem);
-    try {
-      if (name.trim() !== displayName) await writes.rename(name);
-      setEditingName(false);
-    } catch (failure) {
-      setError(describeError(failure));
-    }
+  const [wasTried, setTried] = useState(false);
+  const saving = useServerCall(async () => {
+    if (name.trim() !== displayName) await writes.rename(name);
+    setEditingName(false);
   });
+  const problem = describeProblem(profileEditSchema.shape.displayName, name);
+  const error = (wasTried && problem) || (saving.error && describeError(saving.error));
+  const save = () => (problem ? setTried(true) : saving.run());
 
   return (
     <View style={styles.editor}>
@@ -42,7 +38,8 @@ function NameEditor({ profile: { displayName, hasDefaultName } }) {
         value={name}
         onChangeText={(text) => {
           setName(text);
-          setError(null);
+          setTried(false);
+          saving.clearError();
         }}
         onSubmitEditing={save}
         enterKeyHint="done"

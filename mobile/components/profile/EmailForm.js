@@ -1,4 +1,4 @@
-import { emailSchema } from '@free-parking-map/rules';
+import { emailSchema, readableEmail } from '@free-parking-map/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ import { PasswordField } from './PasswordField';
 /** Takes an address, with or without a password. Both handlers are async. */
 export function EmailForm({ initialEmail, onAskForCode, onPassword }) {
   const { t } = useTranslation();
-  const [email, setEmail] = useState(initialEmail);
+  const [email, setEmail] = useState(() => readableEmail(initialEmail));
   const [password, setPassword] = useState('');
   const [usesPassword, setUsesPassword] = useState(false);
   const [wasTried, setTried] = useState(false);

@@ -1,21 +1,14 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openTabName, useOpenTab } from '../../hooks/useOpenTab';
 import { useProfile } from '../../hooks/useProfile';
-import { navigationRef, openTab } from '../../stores/navigation/navigationRef';
+import { openTab } from '../../stores/navigation/navigationRef';
 import { markAsked, setEditingName, useNamePrompt } from '../../stores/account/namePrompt';
 import { hideToast, showToast, useToast } from '../../stores/messages/toast';
 
 const OFFER_MS = 10_000;
 // On the other tabs a toast would cover the search field or the first favourite.
 const TABS_TO_ASK_ON = ['Map', 'Profile'];
-
-const watchNavigation = (onChange) => navigationRef.addListener('state', onChange);
-
-/** The tab in view, or null while another screen covers the tabs. */
-function openTabName() {
-  const isAtTabs = navigationRef.isReady() && navigationRef.getRootState()?.routes.length === 1;
-  return isAtTabs ? navigationRef.getCurrentRoute().name : null;
-}
 
 function chooseName() {
   setEditingName(true);
@@ -29,7 +22,7 @@ function chooseName() {
 export function NamePrompt() {
   const { t } = useTranslation();
   const profile = useProfile();
-  const tab = useSyncExternalStore(watchNavigation, openTabName);
+  const tab = useOpenTab();
   const toast = useToast((state) => state.toast);
   const isDue = useNamePrompt(({ wasAsked }) => Boolean(profile?.hasDefaultName) && !wasAsked);
 

@@ -4,12 +4,18 @@ import { sizes, space } from '../../theme';
 import { Row } from '../ui/Row';
 import { StatusTags } from './StatusTags';
 
-/** A Row with the status of its `item` beneath. A tag can be a button, so it stays outside. */
-export function RowWithStatus({ item, ...row }) {
+/**
+ * A Row with the status of its `item` beneath, and an `action` button in place of its chevron.
+ * A tag can be a button too, so both stay outside the Row.
+ */
+export function RowWithStatus({ item, action, ...row }) {
   const styles = useStyles();
   return (
     <View style={styles.item}>
-      <Row titleLines={2} style={styles.row} {...row} />
+      <View style={styles.line}>
+        <Row titleLines={2} hasChevron={!action} style={styles.row} {...row} />
+        {action}
+      </View>
       <StatusTags item={item} style={[styles.status, row.icon && styles.indented]} />
     </View>
   );
@@ -17,7 +23,8 @@ export function RowWithStatus({ item, ...row }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   item: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  row: { borderBottomWidth: 0 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1, borderBottomWidth: 0 },
   status: { marginTop: -space.sm, marginBottom: space.sm },
   indented: { marginLeft: sizes.icon + space.md },
 }));

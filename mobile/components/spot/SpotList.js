@@ -6,9 +6,10 @@ import { sizes } from '../../theme';
 import { useContentStyle } from '../ui/Screen';
 import { SpotRow } from './SpotRow';
 
-const ListedSpot = memo(function ListedSpot({ spotId, from }) {
+/** A SpotRow for an id. */
+export const ListedSpot = memo(function ListedSpot({ spotId, ...row }) {
   const { spot, loading } = useSpot(spotId);
-  if (spot) return <SpotRow spot={spot} from={from} />;
+  if (spot) return <SpotRow spot={spot} {...row} />;
   // Without a height, the list would mount every row at once to fill the screen.
   return loading ? <View style={styles.loading} /> : null;
 });

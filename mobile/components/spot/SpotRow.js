@@ -5,18 +5,20 @@ import { kindIcon } from './kindIcon';
 import { RowWithStatus } from './RowWithStatus';
 import { TrustBadge } from './TrustBadge';
 
-/** A spot in a list, with its distance from `from` if that is given. */
-export function SpotRow({ spot, from, onPress = () => openSpot(spot.id) }) {
+/** A spot in a list, with its distance from `from` if that is given, under the driver's `name` for it. */
+export function SpotRow({ spot, from, name, action, children, onPress = () => openSpot(spot.id) }) {
   // The words are made outside React, so this redraws them when the language changes.
   useTranslation();
   return (
     <RowWithStatus
       item={spot}
       icon={kindIcon(spot.kind)}
-      title={spot.address}
-      detail={describeSpot(spot, from)}
+      title={name ?? spot.address}
+      action={action}
+      detail={[name && spot.address, describeSpot(spot, from)].filter(Boolean).join('\n')}
       onPress={() => onPress(spot)}
     >
+      {children}
       <TrustBadge spot={spot} />
     </RowWithStatus>
   );

@@ -16,6 +16,7 @@ export function Row({
   detail,
   value,
   destructive,
+  hasChevron = true,
   children,
   style,
   ...props
@@ -38,7 +39,7 @@ export function Row({
           {value}
         </Text>
       )}
-      <Icon name="chevron-forward" size={sizes.iconSmall} color={colors.grey} />
+      {hasChevron && <Icon name="chevron-forward" size={sizes.iconSmall} color={colors.grey} />}
     </Touchable>
   );
 }

@@ -8,8 +8,9 @@ export default {
   notLoadedDetail: 'It will load as soon as the server can be reached.',
   memberSince: 'Member since {{month}} {{year}}',
   months: 'January February March April May June July August September October November December',
-  counts: { spots: 'Spots added', confirmations: 'Confirmations', comments: 'Comments' },
+  counts: { spots: 'Spots added', confirmations: 'Checks', comments: 'Comments' },
   newestShown: 'The newest {{shown}} of {{total}}',
+  spotUnderReview: 'This spot is under review',
   openMap: 'Open the map',
   name: {
     label: 'Display name',
@@ -18,6 +19,7 @@ export default {
     offer: 'Others see you as {{name}}',
     choose: 'Choose a name',
     later: 'Later',
+    lookalike: 'A driver named “{{name}}”',
   },
   avatar: {
     title: 'Your avatar',
@@ -26,7 +28,12 @@ export default {
     replace: 'New picture',
     remove: 'Remove picture',
   },
-  groups: { contributions: 'My contributions', app: 'App', account: 'Account' },
+  groups: {
+    contributions: 'My contributions',
+    app: 'App',
+    ownData: 'Your data',
+    account: 'Account',
+  },
   rows: {
     waiting: 'Waiting to send',
     nothingWaiting: 'Nothing',
@@ -49,7 +56,6 @@ export default {
     title: 'My spots',
     toCheck_one: '{{count}} needs a check',
     toCheck_other: '{{count}} need a check',
-    order: 'Spots that are disputed or going stale come first.',
     empty: 'You have not added a spot yet',
     emptyDetail: 'Know a place to park without paying? Tap + on the map.',
   },
@@ -76,7 +82,9 @@ export default {
     passwordNote:
       'Forgot your password, or never set one? Sign in with a code, then set it in Profile.',
     badEmail: 'Type the whole address, like name@example.com',
-    latinOnly: 'The address has a Cyrillic letter. Type it in Latin letters.',
+    latinOnly: 'The address has a Cyrillic letter where a Latin one belongs. Retype it.',
+    noZone: 'The address lacks its ending, such as .com or .ru',
+    strayDot: 'The address has an extra dot: at the start, before the @ or after another dot',
     noMailbox: 'There is no such mailbox. Check the address.',
     notSent: 'The code could not be sent. Try again in a few minutes.',
     wrongPassword: 'The address or the password is wrong',
@@ -117,6 +125,15 @@ export default {
     unsent_other:
       '{{count}} changes have not been sent. They will wait on this phone until you sign in to this account again.',
   },
+  ownData: {
+    json: 'Export my data',
+    jsonDetail: 'All that the server holds about you, as a JSON file',
+    gpx: 'Export as GPX',
+    gpxDetail: 'Saved and added spots, for Organic Maps or OsmAnd',
+    preparing: 'Preparing the file…',
+    saved: 'Saved as {{name}}',
+    noSpots: 'There are no saved or added spots on this phone yet',
+  },
   deletion: {
     action: 'Delete account',
     question: 'Delete your account?',
@@ -124,6 +141,13 @@ export default {
     stays:
       'Kept: your spots, shown as added by “Former driver”, and your checks and ratings, with no name.',
     unsent: 'What you have not sent yet will be lost.',
+    digest:
+      'After an account is deleted, the server keeps a scrambled fingerprint of its mailbox for 60 days, or for as long as it is banned, so that limits and bans hold. The address cannot be read from it.',
+    exportFirst: 'Export my data first',
+    workLost_one:
+      '{{count}} change on this phone had not been sent. It belonged to that account, and has been erased with it.',
+    workLost_other:
+      '{{count}} changes on this phone had not been sent. They belonged to that account, and have been erased with it.',
     final: 'This cannot be undone.',
     confirm: 'Delete for good',
     running: 'Deleting…',
@@ -135,7 +159,17 @@ export default {
       'Places in Moscow where drivers have parked without paying, added and checked by drivers. It works without a connection.',
     privacyTitle: 'What others see',
     privacy:
-      'Your display name appears on your spots and comments. Your e-mail address and favourites are private, and so is who checked or rated a spot, except that a check of your own spot is marked as the author’s. Photos lose their location data.',
+      'Spots, photos and comments are public, and your display name appears on your spots and comments. Your e-mail address and favourites are private, and so is who checked or rated a spot, except that a check of your own spot is marked as the author’s. Photos lose their location data.',
+    operatorTitle: 'Who runs this map',
+    contact: 'Contact',
+    privacyPage: 'Privacy policy',
+    storedTitle: 'What is stored',
+    onServer:
+      'The server stores your e-mail address, name and avatar, your password in scrambled form, which phones have signed in, and all that you add, check, rate, save or report. Moderators see reports and how active a driver is, but no addresses.',
+    location:
+      'Your location is not stored. The server learns of a place only when you add it, search for it, or load the map around it.',
+    onPhone:
+      'This phone keeps your profile and favourites until you sign out. Drafts and unsent work wait, out of sight, until you sign in again.',
     creditsTitle: 'Data and credits',
     credits: {
       osm: {

@@ -1,4 +1,11 @@
-import { isOutdatedRating, nextCheckAfter, nextCheckTime } from '@free-parking-map/rules';
+import {
+  ACTIVITY_ITEMS_SHOWN,
+  isOutdatedRating,
+  mapValues,
+  nextCheckAfter,
+  nextCheckTime,
+  pick,
+} from '@free-parking-map/rules';
 import { hasId, overlayComments, ratingOf, tagged } from './items';
 
 export const NO_ACTIVITY = {
@@ -6,10 +13,14 @@ export const NO_ACTIVITY = {
   checks: [],
   comments: [],
   reports: [],
+  goneFavorites: [],
+  spotIdsUnderReview: [],
   hidden: { spots: [], comments: [], photos: [] },
 };
 
 const standing = (ops, kind) => ops.filter((op) => op.kind === kind && op.state !== 'failed');
+
+const apartFrom = (spotId, items) => items.filter((item) => item.spotId !== spotId);
 
 export const ratingOfSpot = ({ ratings }, spotId) => ratings.find((one) => one.spotId === spotId);
 
@@ -39,13 +50,22 @@ function withOp(activity, op, author) {
       if (reports.some((report) => report.targetId === targetId)) return activity;
       return { ...activity, reports: [tagged({ id, targetType, targetId }, op), ...reports] };
     }
+    case 'favorite':
+      if (payload.isFavorite || op.state === 'failed') return activity;
+      return { ...activity, goneFavorites: apartFrom(spotId, activity.goneFavorites) };
+    case 'deleteSpot': {
+      if (op.state === 'failed') return activity;
+      const lists = pick(activity, ['checks', 'comments', 'ratings']);
+      return { ...activity, ...mapValues(lists, (items) => apartFrom(spotId, items)) };
+    }
     default:
       return { ...activity, comments: overlayComments(activity.comments, op, author) };
   }
 }
 
 export function overlayActivity(snapshot, ops, author) {
-  const stored = snapshot?.activity ?? NO_ACTIVITY;
+  // An older server, or an older snapshot, lacks some of the lists.
+  const stored = { ...NO_ACTIVITY, ...snapshot?.activity };
   return ops.reduce((activity, op) => withOp(activity, op, author), stored);
 }
 
@@ -63,6 +83,20 @@ export function overlayFavoriteIds(snapshot, ops) {
   return [...ids].reverse();
 }
 
+/** The driver's own names for favourites, by the spot's id. */
+export function overlayFavoriteNames(snapshot, ops) {
+  const namings = [
+    ...(snapshot?.favorites ?? []),
+    ...standing(ops, 'favorite').map(({ spotId, payload }) => ({ spotId, ...payload })),
+  ];
+  const names = {};
+  for (const { spotId, name, isFavorite = true } of namings) {
+    if (name) names[spotId] = name;
+    else if (name === '' || !isFavorite) delete names[spotId];
+  }
+  return names;
+}
+
 /** The profile with a pending name or avatar, or null before the account's first sync. */
 export function overlayProfile(snapshot, ops) {
   if (!snapshot) return null;
@@ -70,21 +104,20 @@ export function overlayProfile(snapshot, ops) {
     if (op.kind === 'rename')
       return tagged({ ...profile, ...op.payload, hasDefaultName: false }, op);
     if (op.kind !== 'avatar') return profile;
-    return tagged({ ...profile, avatarUrl: null, avatarLocalPath: op.payload.path }, op);
+    const avatarUrl = op.result?.avatarUrl ?? null;
+    return tagged({ ...profile, avatarUrl, avatarLocalPath: op.payload.path }, op);
   }, snapshot.profile);
 }
 
-/** The server's counts, with what the overlay added to or took from the lists behind them. */
+/** Each is the length of the list that it opens, plus what the server left off a very long one. */
 export function overlayCounts({ profile, activity: stored }, activity, spotCount) {
-  function change(list) {
-    const isRefused = ({ id, delivery }) =>
-      delivery?.state === 'failed' && !hasId(stored[list], id);
-    return activity[list].filter((item) => !isRefused(item)).length - stored[list].length;
-  }
+  const count = (list, total) =>
+    activity[list].length +
+    (stored[list].length < ACTIVITY_ITEMS_SHOWN ? 0 : total - stored[list].length);
   return {
     spots: spotCount,
-    confirmations: profile.counts.confirmations + change('checks'),
-    comments: profile.counts.comments + change('comments'),
+    confirmations: count('checks', profile.counts.confirmations),
+    comments: count('comments', profile.counts.comments),
   };
 }
 

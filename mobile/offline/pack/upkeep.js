@@ -65,6 +65,12 @@ export function keepUpToDate({ engine, pack, photoCache }) {
     if (online && (onWifi || installed)) await photoCache.fetchAhead();
   });
 
+  // The upload's file goes with the next sync, and the signal may be gone by then.
+  const keepAvatar = coalesced(async () => {
+    const { avatarUrl, avatarLocalPath } = device().profile ?? {};
+    if (avatarUrl && avatarLocalPath) await photoCache.adoptAvatar(avatarUrl, avatarLocalPath);
+  });
+
   // Each of these would tell the next user of the phone what the last one kept.
   const forgetAccount = coalesced(() =>
     Promise.all([photoCache.dropUnattached(), engine.forgetPhotoLists()]),
@@ -75,6 +81,7 @@ export function keepUpToDate({ engine, pack, photoCache }) {
       const changed = (...keys) => keys.some((key) => state[key] !== before[key]);
       const { accountId } = before.session;
       if (accountId && accountId !== state.session.accountId) forgetAccount();
+      if (changed('profile')) keepAvatar();
       // New districts are the sign of a new import.
       if (changed('online', 'onWifi', 'districts')) followConnection();
       if (changed('online', 'onWifi', 'syncing', 'spotsVersion', 'favoriteIds', 'mySpotIds')) {
@@ -86,5 +93,6 @@ export function keepUpToDate({ engine, pack, photoCache }) {
   ];
   followConnection();
   dropWithdrawn();
+  keepAvatar();
   return () => stops.forEach((stop) => stop());
 }

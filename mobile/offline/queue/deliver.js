@@ -22,8 +22,8 @@ export async function deliver({ request, files }, op, options) {
   try {
     const answer = await request({ method, path, body, headers, ...options });
     if (answer !== null && !answer.id && !answer.spot) throw noAnswer();
-    const { ratingSum, ratingCount, updatedAt, nextCheckAt } = answer ?? {};
-    return { ratingSum, ratingCount, updatedAt, nextCheckAt };
+    const { ratingSum, ratingCount, updatedAt, nextCheckAt, avatarUrl } = answer ?? {};
+    return { ratingSum, ratingCount, updatedAt, nextCheckAt, avatarUrl };
   } catch (error) {
     if (removes && error.code === 'not_found') return {};
     throw error;

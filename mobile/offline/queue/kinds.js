@@ -22,7 +22,13 @@ export const OP_KINDS = {
   rating: {
     call: (op) => ['PUT', spotPath(op, '/rating'), { ...op.payload, createdAt: op.createdAt }],
   },
-  favorite: { call: (op) => [op.payload.isFavorite ? 'PUT' : 'DELETE', `/favorites/${op.spotId}`] },
+  favorite: {
+    call: ({ spotId, payload: { isFavorite, name } }) => [
+      isFavorite ? 'PUT' : 'DELETE',
+      `/favorites/${spotId}`,
+      name === undefined ? undefined : { name },
+    ],
+  },
   comment: {
     undoneBy: 'deleteComment',
     call: (op) => ['POST', spotPath(op, '/comments'), op.payload],

@@ -43,8 +43,13 @@ export function afterRefusal(op, { status, code, message, details = {} }, device
       refusal: { message, ...pick(details, ['problem', 'limit']) },
     };
   }
-  // Comments and photos could make the record too large, and the question needs neither.
-  const duplicates = details.spots.map((spot) => ({ ...spot, comments: [], photos: [] }));
+  // The question needs none of these, and they would outlast their authors' accounts.
+  const duplicates = details.spots.map((spot) => ({
+    ...spot,
+    authorName: null,
+    comments: [],
+    photos: [],
+  }));
   return { ...tried, state: 'duplicate', duplicates };
 }
 

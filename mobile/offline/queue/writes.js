@@ -1,5 +1,6 @@
 import {
   commentEditSchema,
+  favoriteSchema,
   parseInput,
   pick,
   profileEditSchema,
@@ -36,6 +37,8 @@ export function createWrites({ queue, session, view, sender, clock, timers, newI
 
     rate: async (spotId, stars) => replace('rating', spotId, parseInput(ratingSchema, { stars })),
     setFavorite: (spotId, isFavorite) => replace('favorite', spotId, { isFavorite }),
+    nameFavorite: async (spotId, name) =>
+      replace('favorite', spotId, { isFavorite: true, ...parseInput(favoriteSchema, { name }) }),
 
     comment: async (spotId, text) =>
       add('comment', spotId, {

@@ -15,7 +15,7 @@ export function onSessionChange(listener) {
   });
 }
 
-export const { signIn, savePassword, signOut, forgetAccount } = engine;
+export const { signIn, savePassword, signOut } = engine;
 
 engine.store.subscribe(({ session: { accountId }, forgottenAccountId }, before) => {
   if (accountId !== before.session.accountId) {

@@ -1,28 +1,54 @@
-import { stayAt, trustState } from '@free-parking-map/rules';
+import { distanceMetres, stayAt, trustState } from '@free-parking-map/rules';
 
-// Most urgent first.
-const STATES_TO_CHECK = [
+// Most urgent first. A spot that the server turned down is 'refused', and needs an edit.
+const URGENT_STATES = [
   'reportedPaid',
   'disputed',
   'underReview',
+  'refused',
   'stale',
   'staleUnconfirmed',
+  'listed',
   'ageing',
   'ageingUnconfirmed',
 ];
 
-/** Orders a driver's pins: disputed and ageing ones, then unsent ones, then the newest. */
-export function rankOwnSpots(pins, now) {
+/** A pin's place in URGENT_STATES, or the one after them if it needs neither a check nor an edit. */
+function urgencyOf({ facts, delivery }, stay) {
+  const isRefused = delivery && delivery.state !== 'pending';
+  // Whether it needs a check does not depend on the hour.
+  const state = isRefused
+    ? 'refused'
+    : trustState(facts.limits ? { ...facts, limits: null } : facts, stay);
+  const urgency = URGENT_STATES.indexOf(state);
+  return urgency >= 0 ? urgency : URGENT_STATES.length;
+}
+
+/** `{ ids, toCheck }`: the pins that need the driver, longest waiting first, then the rest by `orderOf`. */
+export function rankByNeed(pins, now, orderOf) {
   const stay = stayAt(now);
-  const ranked = pins.map(({ id, facts, delivery }) => {
-    // Whether it needs a check does not depend on the hour.
-    const urgency = STATES_TO_CHECK.indexOf(trustState({ ...facts, limits: null }, stay));
-    if (urgency >= 0) return { id, rank: urgency, order: facts.since };
-    return { id, rank: STATES_TO_CHECK.length + (delivery ? 0 : 1), order: -facts.since };
+  const ranked = pins.map((pin) => {
+    const rank = urgencyOf(pin, stay);
+    return {
+      id: pin.id,
+      rank,
+      order: rank < URGENT_STATES.length ? pin.facts.since : orderOf(pin),
+    };
   });
   ranked.sort((one, other) => one.rank - other.rank || one.order - other.order);
   return {
     ids: ranked.map(({ id }) => id),
-    toCheck: ranked.filter(({ rank }) => rank < STATES_TO_CHECK.length).length,
+    toCheck: ranked.filter(({ rank }) => rank < URGENT_STATES.length).length,
   };
+}
+
+/** After those that need the driver come unsent ones, then the newest. */
+export const rankOwnSpots = (pins, now) =>
+  rankByNeed(pins, now, ({ delivery, facts }) => -facts.since - (delivery ? now : 0));
+
+export function idsByDistance(pins, origin) {
+  return pins
+    .map((pin) => ({ id: pin.id, metres: distanceMetres(origin, pin) }))
+    .sort((one, other) => one.metres - other.metres)
+    .map(({ id }) => id);
 }

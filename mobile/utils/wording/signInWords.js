@@ -10,10 +10,9 @@ export function readCode(text) {
 }
 
 export function describeEmailProblem(text) {
-  if (emailSchema.safeParse(text).success) return null;
   if (!text.trim()) return i18n.t('common.problems.required');
-  // A Cyrillic "с" or "е" looks exactly like the Latin one.
-  return i18n.t(/[а-яё]/i.test(text) ? 'profile.signIn.latinOnly' : 'profile.signIn.badEmail');
+  const issue = emailSchema.safeParse(text).error?.issues[0];
+  return issue ? i18n.t(`profile.signIn.${issue.params?.problem ?? 'badEmail'}`) : null;
 }
 
 /** Words for a failed call. `keys` gives the text for each error code that means more here. */
@@ -26,6 +25,6 @@ export function describeRefusal(error, keys) {
 
 export const describeSendFailure = (error) =>
   describeRefusal(error, {
-    invalid: 'profile.signIn.noMailbox',
+    invalid: `profile.signIn.${error?.details?.problem ?? 'noMailbox'}`,
     unavailable: 'profile.signIn.notSent',
   });

@@ -21,6 +21,8 @@ test.each([
   [{ code: 'rate_limited', details: { retryAfterSeconds: 61 } }, 'Try again in 2 min'],
   [{ code: 'unavailable', details: {} }, 'could not be sent'],
   [{ code: 'invalid', details: { field: 'email' } }, 'no such mailbox'],
+  [{ code: 'invalid', details: { problem: 'noZone' } }, 'such as .com'],
+  [{ code: 'invalid', details: { problem: 'strayDot' } }, 'extra dot'],
   [{ code: 'network' }, "Can't reach the server"],
 ])('the failure %j is put into words', (error, words) => {
   expect(describeSendFailure(error)).toMatch(words);
