@@ -5,6 +5,7 @@ import { createCopy } from './copy';
 import { createDistricts } from './districts';
 import { createForegroundTimers } from './foreground';
 import { deliver } from './queue/deliver';
+import { isUnsent } from './queue/kinds';
 import { createOpStore } from './queue/opStore';
 import { createStrandedWork } from './queue/restore';
 import { createSender } from './queue/sender';
@@ -59,6 +60,7 @@ export function assemble(device, store, signal) {
     foreground,
     signal,
     onStatus,
+    onNews: device.onNews,
     newId,
   });
   const sender = createSender({
@@ -115,9 +117,10 @@ export function assemble(device, store, signal) {
   async function forgetAccount() {
     const { accountId } = session.current();
     if (!accountId) return;
+    const lostOpCount = queue.opsOf(accountId).filter(isUnsent).length;
     await queue.change(() => ({ remove: queue.opsOf(accountId) }));
     await session.signOut();
-    store.setState({ forgottenAccountId: accountId });
+    store.setState({ forgottenAccountId: accountId, lostOpCount });
     // The driver's words leave this disk as soon as they have left the feed.
     sync.syncNow().then(() => copy.purge(timers.now()).catch(() => {}));
   }

@@ -28,7 +28,7 @@ export function FavouritesScreen({ navigation }) {
       <SortedSpots
         {...favorites}
         heading={<SectionTitle>{title}</SectionTitle>}
-        empty={isGuest ? empty : <OnceSynced>{empty}</OnceSynced>}
+        empty={isGuest ? empty : <OnceSynced needsAccount>{empty}</OnceSynced>}
       />
     </Screen>
   );

@@ -34,7 +34,7 @@ test('acceptance check 11: Guest action', async () => {
   );
 });
 
-test('favourites from another device show offline with their badge, until the spot is deleted', async () => {
+test('favourites from another device show offline with their badge, and a deleted one leaves a line', async () => {
   const [author, driver] = [addDriver(), addDriver()];
   const spot = addSpot({}, author);
   driver.call('PUT', `/favorites/${spot.id}`);
@@ -49,6 +49,8 @@ test('favourites from another device show offline with their badge, until the sp
   author.call('DELETE', `/spots/${spot.id}`);
   await setOnline(true);
   await sync();
+  await press(/Deleted from the map/);
+  await press('Remove from favourites');
   expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
 });
 

@@ -50,6 +50,7 @@ export default {
     required: 'Fill this in',
     invalid: 'Check what you typed',
     badCharacter: 'There is an invisible character that cannot be saved. Retype this text.',
+    reservedName: 'The app uses these words in place of a name. Choose another.',
     tooShort_one: 'Use at least {{count}} character',
     tooShort_other: 'Use at least {{count}} characters',
     tooLong_one: 'Use at most {{count}} character',

@@ -15,7 +15,7 @@ const URGENT_STATES = [
 
 /** A pin's place in URGENT_STATES, or the one after them if it needs neither a check nor an edit. */
 function urgencyOf({ facts, delivery }, stay) {
-  const isRefused = delivery && delivery.state !== 'pending';
+  const isRefused = ['failed', 'duplicate'].includes(delivery?.state);
   // Whether it needs a check does not depend on the hour.
   const state = isRefused
     ? 'refused'
