@@ -32,7 +32,7 @@ test('each count opens its list, and each row its spot', async ({ openPhone, ser
   await expect(phone.row(/ street/)).toContainText(['Disputed street', 'Old street', 'New street']);
   await phone.button('Back').click();
 
-  await phone.row(/^1\s*Confirmations/).click();
+  await phone.row(/^1\s*Checks/).click();
   await expect(phone.row('Far avenue')).toContainText('Still free');
   await phone.expectAccessible();
   await phone.button('Back').click();

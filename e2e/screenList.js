@@ -46,6 +46,11 @@ export function listScreens({ role, language, isOnline, spot, own, comment }) {
     signIn: ['/sign-in', t('profile.signIn.title'), t('profile.signIn.sendCode')],
     password: ['/password', t('profile.password.title'), mine(t('profile.password.new'))],
     mySpots: ['/my-spots', t('profile.spots.title'), mine(own.address)],
+    favouriteName: [
+      `/favourite-name/${spot.id}`,
+      t('saved.name.title'),
+      mine(t('saved.name.hint')),
+    ],
     myChecks: ['/my-checks', t('profile.checks.title'), mine(spot.address)],
     myComments: ['/my-comments', t('profile.comments.title'), mine(comment.text)],
     about: ['/about', t('profile.about.title'), t('profile.about.description')],

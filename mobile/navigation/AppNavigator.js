@@ -7,6 +7,7 @@ import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { AboutScreen } from '../screens/AboutScreen';
 import { DistrictScreen } from '../screens/DistrictScreen';
 import { DriverScreen } from '../screens/DriverScreen';
+import { FavouriteNameScreen } from '../screens/FavouriteNameScreen';
 import { FavouritesScreen } from '../screens/FavouritesScreen';
 import { LegendScreen } from '../screens/LegendScreen';
 import { MapScreen } from '../screens/MapScreen';
@@ -95,6 +96,7 @@ export function AppNavigator({ children }) {
         <Stack.Screen name="District" component={DistrictScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Password" component={PasswordScreen} />
+        <Stack.Screen name="FavouriteName" component={FavouriteNameScreen} />
         <Stack.Screen name="MySpots" component={MySpotsScreen} />
         <Stack.Screen name="MyChecks" component={MyChecksScreen} />
         <Stack.Screen name="MyComments" component={MyCommentsScreen} />

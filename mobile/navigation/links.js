@@ -17,6 +17,7 @@ export const links = {
       District: 'district/:districtId',
       SignIn: 'sign-in',
       Password: 'password',
+      FavouriteName: 'favourite-name/:spotId',
       MySpots: 'my-spots',
       MyChecks: 'my-checks',
       MyComments: 'my-comments',

@@ -27,6 +27,7 @@ export function FavouritesScreen({ navigation }) {
     <Screen scroll={false} actions={<OnMapButton pins={favorites.pins} title={title} />}>
       <SortedSpots
         {...favorites}
+        canName
         heading={<SectionTitle>{title}</SectionTitle>}
         empty={isGuest ? empty : <OnceSynced needsAccount>{empty}</OnceSynced>}
       />

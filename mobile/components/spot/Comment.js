@@ -11,6 +11,7 @@ import { forgetComment, openComposer, useCommentDrafts } from '../../stores/draf
 import { writes } from '../../stores/engine';
 import { useSession } from '../../stores/account/session';
 import { sizes, space } from '../../theme';
+import { driverName } from '../../utils/wording/driverWords';
 import { formatAgo } from '../../utils/wording/format';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -61,7 +62,7 @@ export function Comment({ comment }) {
       <View style={styles.top}>
         <View style={styles.byline}>
           <Text variant="strong" numberOfLines={1} style={styles.name}>
-            {isMine ? t('spot.comments.you') : (comment.authorName ?? t('spot.formerDriver'))}
+            {isMine ? t('spot.comments.you') : driverName(comment.authorName)}
           </Text>
           <Text variant="caption">{when.filter(Boolean).join(' · ')}</Text>
           <StatusTags item={comment} />

@@ -84,6 +84,8 @@ export default {
     unavailable: 'The server is busy. Try again later.',
     server_full: 'The server is out of space. Try again later.',
     storage_full: 'Not saved: the phone is out of space. Free some and try again.',
+    folder_unwritable:
+      'The file could not be saved there. Choose another folder, or free some space.',
     unknown: 'That did not work. Try again.',
   },
 };

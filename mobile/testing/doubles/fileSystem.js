@@ -14,6 +14,8 @@ export const fileSystem = {
   isFull: false,
   /** Answers a download with `{ status, bytes, cutOff }`, or rejects. */
   serve: null,
+  /** The uri that the folder picker gives, or null if the driver cancels. */
+  pickedFolder: null,
 
   /** Puts a file in the cache directory, as a picker would, and gives its uri. */
   addToCache(name, bytes) {
@@ -63,6 +65,20 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!fileSystem.pickedFolder) {
+      const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+      throw Object.assign(new Error('Cancelled by the user'), { code });
+    }
+    fileSystem.directories.add(fileSystem.pickedFolder);
+    return new Directory(fileSystem.pickedFolder);
+  }
+  createFile(name) {
+    const file = new File(this, name);
+    if (file.exists) throw new Error('The file exists');
+    fileSystem.files.set(file.uri, new Uint8Array());
+    return file;
+  }
   constructor(...parts) {
     super();
     this.uri = `${join(parts)}/`;
@@ -120,10 +136,10 @@ export class File extends Entry {
     if (!this.exists) throw new Error('No such file');
     return fileSystem.files.get(this.uri);
   }
-  write(bytes) {
+  write(content) {
     if (!this.parentDirectory.exists) throw new Error('No such directory');
     if (fileSystem.isFull) throw new Error('No space left on device');
-    fileSystem.files.set(this.uri, Uint8Array.from(bytes));
+    fileSystem.files.set(this.uri, Uint8Array.from(Buffer.from(content)));
   }
   async move(target, { overwrite } = {}) {
     if (!this.exists || !target.parentDirectory.exists) throw new Error('No such file');

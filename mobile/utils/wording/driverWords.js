@@ -1,6 +1,11 @@
+import { isReservedName } from '@free-parking-map/rules';
 import { i18n } from './i18n';
 
-export const driverName = (name) => name ?? i18n.t('spot.formerDriver');
+export function driverName(name) {
+  if (typeof name !== 'string') return i18n.t('spot.formerDriver');
+  // Release 1.0.0 let a driver take a name such as "You".
+  return isReservedName(name) ? i18n.t('profile.name.lookalike', { name }) : name;
+}
 
 /** A line such as "Spots: 2 · Disputes: 20", without the kinds at zero. */
 export function describeCounts(counts) {
