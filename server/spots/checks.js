@@ -5,9 +5,9 @@ import {
   recordedTime,
   Refusal,
 } from '../../rules/index.js';
-import { lockSpot, lockVisibleSpot } from './access.js';
+import { lockSpots, lockVisibleSpot } from './access.js';
 import { markHeirs } from './placeDisputes.js';
-import { publishLockedSpot } from './publish.js';
+import { publishLockedSpot, publishSpots } from './publish.js';
 import { findReplay } from './replay.js';
 import { loadSpotForReplay } from './spotView.js';
 
@@ -58,12 +58,16 @@ export async function explainDispute({ tx, account, now }, checkId, reason) {
     [checkId, account.id],
   );
   if (!check || isConfirmation(check)) throw new Refusal('not_found', 'There is no such dispute.');
-  await lockSpot(tx, check.spot_id);
+  const heirs = await tx.query('SELECT spot_id FROM inherited_disputes WHERE check_id = $1', [
+    checkId,
+  ]);
+  const spotIds = [check, ...heirs].map((row) => row.spot_id);
+  await lockSpots(tx, spotIds);
   const changed = await tx.query(
     'UPDATE checks SET reason = $2 WHERE id = $1 AND reason IS DISTINCT FROM $2 RETURNING id',
     [checkId, reason],
   );
   if (changed.length === 0) return;
   await markHeirs(tx, checkId);
-  await publishLockedSpot(tx, check.spot_id, now);
+  await publishSpots(tx, spotIds, now);
 }

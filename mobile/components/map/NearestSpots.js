@@ -13,6 +13,7 @@ import { hasFilters } from '../../utils/pins/pinFilters';
 import { describeAge, describeFixTrouble } from '../../utils/wording/tripWords';
 import { Note } from '../spot/Note';
 import { SpotList } from '../spot/SpotList';
+import { ParkingTimeInView } from '../spot/TrustBadge';
 import { OnceSynced } from '../sync/OnceSynced';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -110,7 +111,11 @@ export function NearestSpots({ point, header }) {
       <NothingListed hasPins={pins.length > 0} filters={filters} />
     </OnceSynced>
   );
-  return <SpotList ids={ids} from={origin} header={choices} empty={empty} {...touchProps} />;
+  return (
+    <ParkingTimeInView value>
+      <SpotList ids={ids} from={origin} header={choices} empty={empty} {...touchProps} />
+    </ParkingTimeInView>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -27,7 +27,7 @@ const { green, amber, grey, muted } = markerColors;
 /** One look for each trust state. Fill, letter and badge tell them all apart without colour. */
 export const PIN_LOOKS = {
   fresh: { ...solid(green), badge: 'checkmark-sharp' },
-  freshDaysOff: { ...hollow(green), badge: 'calendar-clear' },
+  freshDaysOff: { ...hollow(green), badge: 'calendar-clear-outline' },
   freshNights: { ...hollow(green), badge: 'moon' },
   freshRecheck: { ...hollow(green), badge: 'help-sharp' },
   freshAuthor: { ...hollow(green), badge: 'person' },

@@ -60,15 +60,7 @@ function DailyLimit({ allowed, lastCheck, isPending }) {
   const nextAt = canDispute ? nextCheckAt : nextDisputeAt;
   return (
     <View style={styles.limit}>
-      <View aria-live="polite" style={styles.words}>
-        <Text variant="tag">
-          {canDispute ? t('spot.check.onlyDispute') : describeNextCheck(nextAt, now)}
-        </Text>
-        <View style={styles.smallPrint}>
-          <Text variant="caption">{t('spot.check.nextAt', { time: formatDateTime(nextAt) })}</Text>
-          {isPending && <OpStateTag state="pending" />}
-        </View>
-      </View>
+      {/* At the left, away from the finger that has just disputed. */}
       {lastCheck?.canUndo && (
         <Button
           compact
@@ -79,6 +71,15 @@ function DailyLimit({ allowed, lastCheck, isPending }) {
           style={styles.undo}
         />
       )}
+      <View aria-live="polite" style={styles.words}>
+        <Text variant="tag">
+          {canDispute ? t('spot.check.onlyDispute') : describeNextCheck(nextAt, now)}
+        </Text>
+        <View style={styles.smallPrint}>
+          <Text variant="caption">{t('spot.check.nextAt', { time: formatDateTime(nextAt) })}</Text>
+          {isPending && <OpStateTag state="pending" />}
+        </View>
+      </View>
     </View>
   );
 }
@@ -98,11 +99,7 @@ export function CheckButtons({ spot }) {
   const isPending = myChecks.some(({ delivery }) => delivery?.state === 'pending');
   return (
     <View style={styles.block}>
-      {isJustDisputed ? (
-        <DisputeOffer spot={spot} reason={lastCheck.reason} />
-      ) : (
-        <Verdicts spot={spot} {...allowed} />
-      )}
+      {!isJustDisputed && <Verdicts spot={spot} {...allowed} />}
       {isAsking && (
         <Button
           compact
@@ -116,6 +113,7 @@ export function CheckButtons({ spot }) {
       {!allowed.canConfirm && (
         <DailyLimit allowed={allowed} lastCheck={lastCheck} isPending={isPending} />
       )}
+      {isJustDisputed && <DisputeOffer spot={spot} reason={lastCheck.reason} />}
       {isJustDisputed && <NextBestSpot spot={spot} />}
     </View>
   );

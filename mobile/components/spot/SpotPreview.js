@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDestination } from '../../hooks/useDestination';
 import { useMyLocation } from '../../hooks/useMyLocation';
 import { useOpenSpot } from '../../hooks/useOpenSpot';
@@ -22,7 +22,8 @@ import { NavigateButton } from './NavigateButton';
 import { StatusTags } from './StatusTags';
 import { TrustBadge } from './TrustBadge';
 
-const DESCRIPTION_LINES = 3;
+// On a lower screen, a longer description would push the check buttons out of sight.
+const TALL_SCREEN = 640;
 
 /** What the map's sheet holds. The sheet gives it its padding. */
 export function SpotPreview({ spotId }) {
@@ -32,6 +33,7 @@ export function SpotPreview({ spotId }) {
   const { spot, loading } = useOpenSpot(spotId);
   const destination = useDestination();
   const { driver } = useMyLocation();
+  const descriptionLines = useWindowDimensions().height < TALL_SCREEN ? 1 : 3;
   const isAsking = useReturnQuestion(spotId);
   // What follows a check needs room on a small phone, so the small print makes way for it.
   const lastCheck = useLastCheck(spotId);
@@ -49,7 +51,7 @@ export function SpotPreview({ spotId }) {
         <TrustBadge spot={spot} />
         {!lastCheck && <LastConfirmed spot={spot} />}
         {!lastCheck && Boolean(description) && (
-          <Text variant="muted" color={colors.text} numberOfLines={DESCRIPTION_LINES}>
+          <Text variant="muted" color={colors.text} numberOfLines={descriptionLines}>
             {description}
           </Text>
         )}

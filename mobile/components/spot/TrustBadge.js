@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStay } from '../../hooks/useStay';
@@ -9,6 +10,9 @@ import { trustTags } from '../../utils/wording/spotWords';
 import { Tag } from '../ui/Tag';
 import { ConditionsLine } from './SpotConditions';
 
+/** Goes round spots that stand under the chip with the time of parking. */
+export const ParkingTimeInView = createContext(false);
+
 /**
  * How far to trust a spot, in words and colour, over its conditions unless it is `bare`. It ages
  * while it is on screen, and names the time of parking whenever that is not simply now.
@@ -18,13 +22,14 @@ export function TrustBadge({ spot, bare }) {
   useTranslation();
   const stay = useStay();
   const trust = useTrust(spot);
+  const namesTime = !use(ParkingTimeInView) && isChosen(stay);
   return (
     <>
       <View style={styles.tags}>
         {trustTags(trust, stay.now).map((tag) => (
           <Tag key={tag.icon} {...tag} />
         ))}
-        {isChosen(stay) && <Tag tone="info" icon="alarm-outline" title={describeStay(stay)} />}
+        {namesTime && <Tag tone="info" icon="alarm-outline" title={describeStay(stay)} />}
       </View>
       {!bare && <ConditionsLine spot={spot} trust={trust} />}
     </>
