@@ -10,6 +10,7 @@ import { DEMO_STATES, statesOnAWorkingDay } from '../../rules/testing/demoStates
 import { addSpot } from '../testing/actions.js';
 import { clientFor } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
+import { importNeighbourhood } from './neighbourhood.js';
 import { seedDemo } from './seedDemo.js';
 
 const readSpots = async (api) => (await api.get('/spots').expect(200)).body.spots;
@@ -27,6 +28,17 @@ describe('seeding', () => {
       expect(spots).toHaveLength(DEMO_SPOTS.length);
       expect(statesOnAWorkingDay(spots, server.clock.now())).toEqual(DEMO_STATES);
     }
+  });
+
+  test('each spot stands at its house in the invented neighbourhood, which is imported once', async () => {
+    await importNeighbourhood(server.services);
+    const version = await server.services.geo.version();
+    for (const { lat, lon, address } of DEMO_SPOTS) {
+      const { body } = await server.guest.get('/reverse').query({ lat, lon }).expect(200);
+      expect(body.address).toBe(address);
+    }
+    await importNeighbourhood(server.services);
+    expect(await server.services.geo.version()).toBe(version);
   });
 
   test("labels every spot of its own, and keeps a visitor's", async () => {
@@ -56,6 +68,7 @@ test('the command leaves DATA_DIR and DATABASE_URL alone', async () => {
     }
     child.stdout.resume();
     expect(await readSpots(clientFor(url))).toHaveLength(DEMO_SPOTS.length);
+    expect((await clientFor(url).get('/tiles/pack.json')).body.hasStreets).toBe(true);
     expect(await readdir(cwd)).toEqual(['demo-data']);
   } finally {
     child.kill();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createDistrictLocator } from '../../rules/index.js';
 import { findOverlaps } from '../testing/districtOverlaps.js';
-import { ringOfBox } from '../testing/osmPbf.js';
+import { ringOfBox } from '../demo/osmPbf.js';
 import { mergeDistricts } from './districts.js';
 
 const strip = (west, east) => ringOfBox({ south: 55.7, west, north: 55.8, east });

@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { SetupError } from '../config.js';
 import { newSpot } from '../testing/client.js';
 import { createNeighbourhood, importInto, NEIGHBOURHOOD } from '../testing/neighbourhood.js';
-import { createExtract, dataBlock, headerBlock, ringOfBox } from '../testing/osmPbf.js';
+import { createExtract, dataBlock, headerBlock, ringOfBox } from '../demo/osmPbf.js';
 import { startTestServer } from '../testing/testServer.js';
 
 let server;

@@ -1,9 +1,5 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
-import { importExtract } from '../import/index.js';
-import { openPbfFile } from '../import/pbfFile.js';
-import { createExtract, ringOfBox } from './osmPbf.js';
+import { importBytes } from '../demo/importBytes.js';
+import { createExtract, ringOfBox } from '../demo/osmPbf.js';
 
 // Made up, around the point where the app's map first opens.
 export const NEIGHBOURHOOD = {
@@ -56,19 +52,8 @@ export function createNeighbourhood() {
 }
 
 /** Imports an extract's bytes, by default the neighbourhood's, with a test server's `services`. */
-export async function importInto(
+export const importInto = (
   services,
   bytes = createNeighbourhood().toBuffer(),
   options = { allowLoss: true },
-) {
-  const directory = await mkdtemp(path.join(os.tmpdir(), 'free-parking-extract-'));
-  const file = path.join(directory, 'extract.osm.pbf');
-  try {
-    await writeFile(file, bytes);
-    const pbf = await openPbfFile(file);
-    const progress = { over: (title, items) => items };
-    return await importExtract(services, pbf, progress, options).finally(pbf.close);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
+) => importBytes(services, bytes, options);

@@ -1,5 +1,5 @@
 import { tileAt } from '../../rules/index.js';
-import { ringOfBox } from '../testing/osmPbf.js';
+import { ringOfBox } from '../demo/osmPbf.js';
 import { readTile } from '../testing/pixels.js';
 import { readRecords } from './cells.js';
 import { drawTile } from './drawTile.js';
