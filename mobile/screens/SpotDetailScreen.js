@@ -15,6 +15,7 @@ import { SpotActions } from '../components/spot/SpotActions';
 import { SpotHeading } from '../components/spot/SpotHeading';
 import { StarPicker } from '../components/spot/StarPicker';
 import { TrustCard } from '../components/spot/TrustCard';
+import { AddAnotherButton } from '../components/spotForm/AddAnotherButton';
 import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
@@ -78,6 +79,7 @@ function Detail({ spot }) {
           message={t('spot.underReviewDetail')}
         />
       )}
+      <AddAnotherButton spot={spot} />
       {hasPhotos && <PhotoCarousel spot={spot} />}
       <SpotHeading spot={spot} />
       <TrustCard spot={spot} />

@@ -1,3 +1,4 @@
+import { positionSchema } from '@free-parking-map/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SpotForm } from '../components/spotForm/SpotForm';
@@ -32,15 +33,17 @@ export function SpotFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const accountId = useSession((session) => session.accountId);
   const [attempt, setAttempt] = useState(0);
-  const spotId = route.params?.spotId;
+  const { spotId, likeSpotId, lat, lon } = route.params ?? {};
+  const point = positionSchema.safeParse({ lat: Number(lat), lon: Number(lon) }).data;
+  const like = useSpot(likeSpotId);
 
   // Only a link brings a guest here.
   if (!accountId) {
     return (
-      <Screen title={t('adding.addTitle', { step: 1 })}>
+      <Screen title={t(spotId ? 'adding.editTitle' : 'adding.addTitle', { step: 1 })}>
         <EmptyState
           icon="person-outline"
-          title={t('adding.signInTitle')}
+          title={t(spotId ? 'adding.signInToEdit' : 'adding.signInTitle')}
           action={{
             title: t('profile.signIn.action'),
             onPress: () => navigation.navigate('SignIn'),
@@ -50,12 +53,15 @@ export function SpotFormScreen({ navigation, route }) {
     );
   }
 
+  if (like.loading) return <Loading />;
+
   const key = draftKey(accountId, spotId);
   const form = (spot) => (
     <SpotForm
       key={`${key}/${attempt}`}
       draftKey={key}
       spot={spot}
+      start={spotId ? {} : { point, like: like.spot }}
       onRestart={() => setAttempt(attempt + 1)}
     />
   );

@@ -1,24 +1,46 @@
 import { countCharacters, spotFieldsSchema, TEXT_LIMITS } from '@free-parking-map/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { describeProblem } from '../../utils/wording/problems';
-import { addressOf, foundAddress } from '../../utils/spotForm/spotDraft';
+import { addressOf, foundAddress, isFarFrom, positionOf } from '../../utils/spotForm/spotDraft';
 import { Field } from '../ui/Field';
+import { AddressMatches } from './AddressMatches';
 import { Suggestion } from './Suggestion';
 
 const { max: LIMIT } = TEXT_LIMITS.address;
 const COUNTER_FROM = LIMIT * 0.8;
+const MATCHES_FROM = 3;
 const HINTS = { offline: 'offline', answered: 'none' };
 
-/** Holds the looked-up address until the driver types their own. */
-export function AddressField({ draft, editor, lookupStatus, isChecked }) {
+/** Follows the pin until the driver types their own address. Choosing a match moves the pin. */
+export function AddressField({ draft, editor, lookupStatus, isChecked, placeAt }) {
   const { t } = useTranslation();
+  const [hasTyped, setHasTyped] = useState(false);
+  const { typedAddress, typedAt, givenAddress } = draft;
   const address = addressOf(draft);
   const found = foundAddress(draft);
   const isEmpty = address.trim() === '';
-  const hint = isEmpty && !found && HINTS[lookupStatus];
+  const isLeftBehind = typedAddress !== null && typedAt && isFarFrom(typedAt, draft.position);
+  const hint = isEmpty ? !found && HINTS[lookupStatus] : isLeftBehind && 'leftBehind';
   const error = isEmpty
     ? isChecked && t('adding.address.required')
     : describeProblem(spotFieldsSchema.shape.address, address);
+
+  const keepText = (text) =>
+    editor.change({ typedAddress: text, typedAt: draft.isPlaced ? draft.position : null });
+
+  function type(text) {
+    setHasTyped(true);
+    keepText(text);
+  }
+
+  function choose(place) {
+    Keyboard.dismiss();
+    const given = { ...positionOf(place), address: place.address };
+    editor.change({ typedAddress: null, typedCoordinates: null, givenAddress: given });
+    placeAt(place);
+  }
 
   return (
     <>
@@ -30,10 +52,19 @@ export function AddressField({ draft, editor, lookupStatus, isChecked }) {
         error={error}
         limit={countCharacters(address) > COUNTER_FROM ? LIMIT : undefined}
         returnKeyType="done"
-        onChangeText={(typedAddress) => editor.change({ typedAddress })}
+        onChangeText={type}
       />
+      {hasTyped && typedAddress?.trim().length >= MATCHES_FROM && !error && (
+        <AddressMatches text={typedAddress} onChoose={choose} />
+      )}
       {Boolean(found) && found !== address.trim() && (
-        <Suggestion value={found} onPress={() => editor.change({ typedAddress: null })} />
+        <Suggestion
+          value={found}
+          onPress={() => editor.change({ typedAddress: null, givenAddress: draft.lookup })}
+        />
+      )}
+      {isEmpty && !found && givenAddress && (
+        <Suggestion value={givenAddress.address} onPress={() => keepText(givenAddress.address)} />
       )}
     </>
   );

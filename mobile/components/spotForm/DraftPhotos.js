@@ -4,6 +4,7 @@ import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { radius, sizes, space } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
 import { roomForPhotos } from '../photos/roomForPhotos';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -30,10 +31,11 @@ function Preview({ photo, number, onRemove }) {
 }
 
 /** The photos to be added. `spot` is the one being edited, and `picker` is `usePhotoPicker`'s. */
-export function DraftPhotos({ draft: { photos }, editor, spot, picker: { pick, isPreparing } }) {
+export function DraftPhotos({ draft, editor, spot, picker: { pick, isPreparing } }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { photos, removedPhotos } = draft;
   const limit = roomForPhotos(spot);
   if (limit === 0 && photos.length === 0) return null;
   const addLabel = t(`adding.photos.${isPreparing ? 'preparing' : 'add'}`);
@@ -69,6 +71,16 @@ export function DraftPhotos({ draft: { photos }, editor, spot, picker: { pick, i
           </Touchable>
         )}
       </View>
+      {removedPhotos.length > 0 && photos.length < limit && (
+        <Button
+          compact
+          variant="plain"
+          icon="arrow-undo-outline"
+          title={t('adding.photos.bringBack')}
+          onPress={editor.bringPhotoBack}
+          style={styles.bringBack}
+        />
+      )}
       <Text variant="muted">{t('adding.photos.hint')}</Text>
       {spot?.photos.length > 0 && <Text variant="muted">{t('adding.photos.editHint')}</Text>}
     </View>
@@ -77,6 +89,7 @@ export function DraftPhotos({ draft: { photos }, editor, spot, picker: { pick, i
 
 const useStyles = themedStyles(({ colors }) => ({
   section: { gap: space.sm },
+  bringBack: { alignSelf: 'flex-start' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     width: sizes.preview,

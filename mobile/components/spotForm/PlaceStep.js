@@ -27,7 +27,7 @@ import { PinMap } from './PinMap';
 import { SamePlaceCard } from './SamePlaceCard';
 
 /** Step 1: the pin, its address, and "Same place?". `spot` is the one being edited. */
-export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
+export function PlaceStep({ draft, editor, spot, duplicates, banner, header, onSame }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -107,6 +107,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
             draft={draft}
             editor={editor}
             lookupStatus={lookup.status}
+            placeAt={placement.placeAt}
             isChecked={isAddressChecked}
           />
           <CoordinatesField
@@ -124,6 +125,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header }) {
               spots={nearby}
               place={draft.position}
               onOpen={({ id }) => openSpot(id)}
+              onSame={onSame}
               onContinue={continueAnyway}
             />
           )}

@@ -1,6 +1,8 @@
 import { distanceMetres } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCanCheck } from '../../hooks/useCanCheck';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { space } from '../../theme';
 import { formatDistance } from '../../utils/wording/format';
 import { TrustBadge } from '../spot/TrustBadge';
@@ -9,35 +11,42 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
-/** Lists the `spots` near `place`. `onOpen` gets the one that the driver wants to see. */
-export function SamePlaceCard({ spots, place, onOpen, onContinue }) {
+const BUTTON = { compact: true, variant: 'outline' };
+
+function Neighbour({ spot, place, onOpen, onSame }) {
   const { t } = useTranslation();
-  const button = { compact: true, variant: 'outline' };
-  const continueButton = (
-    <Button {...button} title={t('adding.samePlace.continue')} onPress={() => onContinue()} />
+  const { canConfirm } = useCanCheck(spot.id);
+  const answerYes = useOneAtATime(() => onSame(spot, { canConfirm }));
+  return (
+    <View style={styles.spot}>
+      <Text variant="muted">
+        {t('adding.samePlace.spot', {
+          address: spot.address,
+          kind: t(`common.kinds.${spot.kind}`),
+          distance: formatDistance(distanceMetres(place, spot)),
+        })}
+      </Text>
+      <TrustBadge spot={spot} />
+      <ButtonRow>
+        <Button {...BUTTON} title={t('adding.samePlace.open')} onPress={() => onOpen(spot)} />
+        {onSame && <Button {...BUTTON} title={t('adding.samePlace.yes')} onPress={answerYes} />}
+      </ButtonRow>
+    </View>
   );
+}
+
+/** Lists the `spots` near `place`. Only a new spot can be one of them, so a move has no `onSame`. */
+export function SamePlaceCard({ spots, onContinue, ...props }) {
+  const { t } = useTranslation();
   return (
     <Card style={styles.card}>
       <Text role="heading" aria-level={2} aria-live="polite" variant="strong">
         {t('adding.samePlace.title')}
       </Text>
       {spots.map((spot) => (
-        <View key={spot.id} style={styles.spot}>
-          <Text variant="muted">
-            {t('adding.samePlace.spot', {
-              address: spot.address,
-              kind: t(`common.kinds.${spot.kind}`),
-              distance: formatDistance(distanceMetres(place, spot)),
-            })}
-          </Text>
-          <TrustBadge spot={spot} />
-          <ButtonRow>
-            <Button {...button} title={t('adding.samePlace.open')} onPress={() => onOpen(spot)} />
-            {spots.length === 1 && continueButton}
-          </ButtonRow>
-        </View>
+        <Neighbour key={spot.id} spot={spot} {...props} />
       ))}
-      {spots.length !== 1 && continueButton}
+      <Button {...BUTTON} title={t('adding.samePlace.continue')} onPress={() => onContinue()} />
     </Card>
   );
 }

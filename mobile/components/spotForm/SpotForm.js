@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useChosenPoint } from '../../hooks/useChosenPoint';
 import { useDuplicates } from '../../hooks/useDuplicates';
 import { useAskBeforeLeaving } from '../../hooks/useAskBeforeLeaving';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
@@ -12,15 +13,17 @@ import { openSpot } from '../../stores/navigation/openSpot';
 import { withAccount } from '../../stores/account/withAccount';
 import { showOnMap, useMapStore } from '../../stores/map/view';
 import { MAP_ZOOMS } from '../../utils/map/mapView';
+import { fieldsOf, positionOf } from '../../utils/spotForm/spotDraft';
 import { roomForPhotos } from '../photos/roomForPhotos';
 import { IconButton } from '../ui/IconButton';
 import { DetailsStep } from './DetailsStep';
 import { DraftBanner } from './DraftBanner';
+import { giveToExisting } from './giveToExisting';
 import { PlaceStep } from './PlaceStep';
 import { saveDraft } from './saveDraft';
 
-/** Opens the new spot, with its pin waiting on the map behind. */
-function showNewSpot({ id, position }) {
+/** Opens the spot, with its pin waiting on the map behind. */
+function showSpot(id, position) {
   showOnMap({ ...position, zoom: MAP_ZOOMS.street, spotId: id });
   // The driver did not choose this view, so their next spot starts at their location again.
   useMapStore.setState({ movedAt: null });
@@ -28,10 +31,10 @@ function showNewSpot({ id, position }) {
 }
 
 /** The two steps. `spot` is the one being edited; `onRestart` must mount the form afresh. */
-export function SpotForm({ draftKey, spot, onRestart }) {
+export function SpotForm({ draftKey, spot, start, onRestart }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { draft, editor, isRestored } = useSpotDraft(draftKey, spot);
+  const { draft, editor, isRestored } = useSpotDraft(draftKey, spot, start);
   const duplicates = useDuplicates(draft);
   const { close, leaveBy, isLeaving } = useAskBeforeLeaving(draft, editor);
   const [isSaving, setSaving] = useState(false);
@@ -53,18 +56,26 @@ export function SpotForm({ draftKey, spot, onRestart }) {
     // A sync has brought another spot here since step 1.
     if (duplicates.needsAnswer) return editor.adjust({ step: 1 });
     setSaving(true);
-    const allowDuplicate = duplicates.ids.length > 0;
-    if (!(await withAccount(() => saveDraft(editor, spot, { allowDuplicate })))) {
+    if (!(await withAccount(() => saveDraft(editor, spot, duplicates.ids)))) {
       return setSaving(false);
     }
     editor.closeSaved();
-    leaveBy(spot ? goBack : () => showNewSpot(draft));
+    leaveBy(spot ? goBack : () => showSpot(draft.id, draft.position));
   });
+
+  async function takeExisting(existing, situation) {
+    const gifts = { fields: fieldsOf(draft), photos: draft.photos };
+    if (!(await giveToExisting(existing, situation, gifts))) return;
+    editor.closeSaved();
+    leaveBy(() => showSpot(existing.id, positionOf(existing)));
+  }
 
   function startOver() {
     editor.discard();
     onRestart();
   }
+
+  useChosenPoint(start.point, editor, { onStartOver: startOver, onMoved: onRestart });
 
   const shared = {
     draft,
@@ -84,7 +95,7 @@ export function SpotForm({ draftKey, spot, onRestart }) {
     },
   };
   return draft.step === 1 ? (
-    <PlaceStep {...shared} duplicates={duplicates} />
+    <PlaceStep {...shared} duplicates={duplicates} onSame={!spot && takeExisting} />
   ) : (
     <DetailsStep {...shared} picker={picker} isSaving={isSaving || isLeaving} onSave={save} />
   );

@@ -11,6 +11,7 @@ import { openSpot } from '../../stores/navigation/openSpot';
 import { sizes, space } from '../../theme';
 import { formatDateTime } from '../../utils/wording/format';
 import { describeOp, describeWhyUnsent } from '../../utils/wording/opWords';
+import { giveToExisting } from '../spotForm/giveToExisting';
 import { SamePlaceCard } from '../spotForm/SamePlaceCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -40,6 +41,8 @@ export function WaitingCard({ op, spot, situation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const discard = useOneAtATime(() => askToDiscard(op).catch(showError));
+  const takeExisting = (existing, standing) =>
+    giveToExisting(existing, standing, { fields: op.payload, createOpId: op.id });
   const canEdit = spot && isStopped(op) && ['createSpot', 'editSpot'].includes(op.kind);
 
   return (
@@ -60,6 +63,7 @@ export function WaitingCard({ op, spot, situation }) {
           spots={op.duplicates}
           place={op.payload}
           onOpen={({ id }) => openSpot(id)}
+          onSame={op.kind === 'createSpot' && takeExisting}
           onContinue={() => writes.confirmDuplicate(op.id).catch(showError)}
         />
       )}

@@ -1,11 +1,10 @@
-import { OP_KINDS } from '../../offline/queue/kinds';
 import { writes } from '../../stores/engine';
 import { confirm } from '../../stores/messages/dialog';
 import { showToast } from '../../stores/messages/toast';
 import { i18n } from '../../utils/wording/i18n';
 
 const say = (key, values) => i18n.t(`sync.discard.${key}`, values);
-const isDeletion = ({ kind }) => OP_KINDS[kind]?.removes;
+const isDeletion = ({ kind }) => kind.startsWith('delete');
 
 /** Discarding a deletion keeps the item, so it must not read as "delete". */
 export const discardTitleOf = (op) => say(isDeletion(op) ? 'deletionAction' : 'action');

@@ -3,8 +3,13 @@ import { withDraftDefaults } from '../../utils/spotForm/spotDraft';
 import { persistedStore } from '../persistedStore';
 import { currentSession } from '../account/session';
 
-const removePhotos = (draft) =>
-  Promise.allSettled((draft?.photos ?? []).map(({ path }) => files.remove(path)));
+const removeFiles = (photos) => Promise.allSettled(photos.map(({ path }) => files.remove(path)));
+
+/** The photos that the driver took out of the form can no longer be brought back. */
+export const eraseRemovedPhotos = ({ removedPhotos = [] }) =>
+  removeFiles(removedPhotos.map(({ photo }) => photo));
+
+const removePhotos = (draft) => Promise.all([removeFiles(draft.photos), eraseRemovedPhotos(draft)]);
 
 const accountOf = (key) => key.split('/')[0];
 
@@ -48,8 +53,7 @@ export function forgetDraft(key) {
   if (forgotten) useSpotDrafts.setState({ drafts });
 }
 
-export function discardDraft(key) {
-  const draft = readDraft(key);
+export function discardDraft(key, draft) {
   forgetDraft(key);
   return removePhotos(draft);
 }

@@ -2,6 +2,7 @@
 import {
   applyEdit,
   changedFields,
+  distanceMetres,
   isConfirmation,
   isInMoscow,
   isSamePlace,
@@ -9,10 +10,15 @@ import {
   mapValues,
   OPTIONAL_SPOT_FIELDS,
   parseCoordinates,
+  pick,
   spotFieldsSchema,
   writtenFields,
 } from '@free-parking-map/rules';
 
+// As far as a lookup reaches for a house.
+const ADDRESS_REACH_METRES = 150;
+
+export const isFarFrom = (one, other) => distanceMetres(one, other) > ADDRESS_REACH_METRES;
 export const positionOf = ({ lat, lon }) => ({ lat, lon });
 
 export function newDraft(id, position) {
@@ -25,16 +31,30 @@ export function newDraft(id, position) {
     // Whether the driver has done anything that would be a pity to lose.
     isTouched: false,
     typedCoordinates: null,
+    // The point on the Map that the form was opened for.
+    chosenPoint: null,
     typedAddress: null,
-    // The server's `{ lat, lon, address }` for the pin.
+    // Where the pin stood when it was typed.
+    typedAt: null,
+    // `{ lat, lon, address }` of the spot being edited, or of a match that the driver chose.
+    givenAddress: null,
+    // The same as found for the pin.
     lookup: null,
     acceptedDuplicateIds: [],
     kind: null,
     ...OPTIONAL_SPOT_FIELDS,
     photos: [],
+    // Each `{ photo, index }`, kept until the form is done so that it can be brought back.
+    removedPhotos: [],
     // When editing, the fields as they were.
     original: null,
   };
+}
+
+/** A new spot at a `point` that the driver chose, or beside the spot `like` and of its sort. */
+export function startDraft(id, view, { point, like }) {
+  if (point) return { ...newDraft(id, point), isPlaced: true, chosenPoint: point };
+  return { ...newDraft(id, like ?? view), ...(like && pick(like, ['kind', 'conditions'])) };
 }
 
 export function draftOfSpot(spot) {
@@ -43,7 +63,7 @@ export function draftOfSpot(spot) {
   return {
     ...newDraft(spot.id, spot),
     isPlaced: true,
-    typedAddress: address,
+    givenAddress: { lat, lon, address },
     ...details,
     original,
   };
@@ -51,7 +71,7 @@ export function draftOfSpot(spot) {
 
 /** A draft that was stored before some field existed has not changed that field. */
 export const withDraftDefaults = (draft) => ({
-  ...OPTIONAL_SPOT_FIELDS,
+  ...newDraft(draft.id, draft.position),
   ...draft,
   original: draft.original && writtenFields(draft.original),
 });
@@ -65,7 +85,11 @@ export function foundAddress({ lookup, position }) {
   return lookup && isSamePlace(lookup, position) ? lookup.address : null;
 }
 
-export const addressOf = (draft) => draft.typedAddress ?? foundAddress(draft) ?? '';
+export function addressOf(draft) {
+  const { typedAddress, givenAddress: given, position } = draft;
+  const stillGiven = given && !isFarFrom(given, position) ? given.address : null;
+  return typedAddress ?? stillGiven ?? foundAddress(draft) ?? '';
+}
 
 export const hasValidAddress = (draft) =>
   spotFieldsSchema.shape.address.safeParse(addressOf(draft)).success;
@@ -85,6 +109,19 @@ export function fieldsOf(draft) {
 export function changesOf(draft) {
   const changed = changedFields(draft.original, fieldsOf(draft));
   return { ...changed, ...(hasNewPosition(draft) && draft.position) };
+}
+
+/** A kept edit on `spot` as it is today: whatever the driver did not change is the spot's. */
+export function onLatestSpot(draft, spot) {
+  const { lat, lon, address, ...details } = changesOf(draft);
+  const isMoved = hasNewPosition(draft);
+  const next = {
+    ...draftOfSpot(spot),
+    ...pick(draft, ['isTouched', 'photos', 'removedPhotos', 'lookup', ...Object.keys(details)]),
+    ...(isMoved && pick(draft, ['position', 'typedCoordinates', 'acceptedDuplicateIds'])),
+    ...(address !== undefined && pick(draft, ['typedAddress', 'typedAt', 'givenAddress'])),
+  };
+  return { ...next, step: hasValidAddress(next) ? draft.step : 1 };
 }
 
 export function hasUnsavedWork(draft) {

@@ -1,4 +1,5 @@
 import { distanceMetres, formatCoordinates, WRITABLE_SPOT_FIELDS } from '@free-parking-map/rules';
+import { describeConditions } from './conditionWords';
 import { formatDateTime, formatDistance } from './format';
 import { i18n } from './i18n';
 
@@ -10,9 +11,11 @@ export function describeOp({ kind, payload }) {
 
 const describeKind = (kind) => i18n.t(`common.kinds.${kind}`);
 
+const describeReason = ({ reason }) => reason && i18n.t(`trust.reasons.${reason}`);
+
 function describeValue(name, value) {
   if (name === 'kind') return describeKind(value);
-  return typeof value === 'object' ? '' : String(value);
+  return name === 'conditions' ? describeConditions(value) : String(value);
 }
 
 function describeEdit({ payload, before = {} }) {
@@ -38,8 +41,14 @@ function describeEdit({ payload, before = {} }) {
 export function describeChange(op) {
   const { kind, payload, before } = op;
   const lines = {
-    createSpot: () => [describeKind(payload.kind), payload.description],
+    createSpot: () => [
+      describeKind(payload.kind),
+      describeConditions(payload.conditions),
+      payload.description,
+    ],
     editSpot: () => describeEdit(op),
+    check: () => [describeReason(payload)],
+    checkReason: () => [describeReason(payload)],
     deleteComment: () => [before?.text],
     report: () => [i18n.t(`moderation.reasons.${payload.reason}`), payload.text],
   }[kind]?.() ?? [payload.text, payload.displayName];
