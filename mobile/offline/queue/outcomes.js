@@ -1,6 +1,6 @@
 // What becomes of an op after a call that did not succeed.
 import { ERROR_STATUS, MINUTE_MS, PHOTO_LIMITS, pick } from '@free-parking-map/rules';
-import { createdId, isMedia } from './kinds';
+import { createdId } from './kinds';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const SERVER_FULL_MS = 2 * MINUTE_MS;
@@ -15,7 +15,7 @@ const postponed = (op, lastError, from, ms) => ({ ...op, lastError, wait: { from
 export function afterSetback(op, error, deviceNow) {
   const retryAfter = (ms) => ({ from: deviceNow, ms, isRetry: true });
   // Some networks let a small call through and freeze an upload, or answer it with a page of theirs.
-  if (error.foreignStatus || (error.code === 'network' && isMedia(op))) {
+  if (error.foreignStatus || (error.isStall && op.payload.path)) {
     const { stalls = 0 } = op;
     const ms = RETRY_DELAYS_MS[stalls] ?? RETRY_DELAYS_MS.at(-1);
     return { ...op, lastError: 'blocked', stalls: stalls + 1, wait: retryAfter(ms) };
