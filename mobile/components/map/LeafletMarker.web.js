@@ -2,6 +2,7 @@ import { divIcon } from 'leaflet';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Marker } from 'react-leaflet';
+import { MarkerPicture } from './MarkerPicture';
 
 // Leaflet stacks markers by their height on the screen, in pixels.
 const Z_STEP = 10_000;
@@ -46,7 +47,7 @@ export const LeafletMarker = memo(function LeafletMarker({ drawing, onPress }) {
         zIndexOffset={drawing.zIndex * Z_STEP}
         eventHandlers={eventHandlers}
       />
-      {createPortal(drawing.content, html)}
+      {createPortal(<MarkerPicture {...drawing.picture} />, html)}
     </>
   );
 });

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
+import { MarkerPicture } from './MarkerPicture';
 import { useSnapshotTracking } from './useSnapshotTracking';
 
 // Drawn by `npm run pins:draw`.
@@ -56,7 +57,7 @@ export const NativeMarker = memo(function NativeMarker({ drawing, onPress }) {
           collapsable={false}
           style={{ width: side, height: side }}
         >
-          {drawing.content}
+          <MarkerPicture {...drawing.picture} />
         </View>
       )}
     </Marker>

@@ -1,8 +1,6 @@
-// What a marker looks like and is called, for both the native map and the web's.
+// What a marker looks like and is called, as plain data for both the native map and the web's.
 import { opacity } from '../../theme';
-import { ClusterBubble } from './ClusterBubble';
-import { LocationDot } from './LocationDot';
-import { Pin, pinFrame } from './Pin';
+import { pinFrame } from './Pin';
 import { PIN } from './pinLooks';
 
 // `look` changes whenever the drawing does. `anchorY` is the height on it that marks the place.
@@ -18,7 +16,7 @@ function drawCluster(marker, t) {
     label: words.join(', '),
     testID: 'cluster',
     zIndex: 1,
-    content: <ClusterBubble count={count} disputed={disputed} />,
+    picture: { type: 'cluster', count, disputed },
   };
 }
 
@@ -34,7 +32,7 @@ function drawPin({ id, kind, state, selected, unsent }, t) {
     testID: `pin-${id}`,
     zIndex: selected ? 3 : 2,
     plainState: selected ? undefined : state,
-    content: <Pin state={state} selected={selected} />,
+    picture: { type: 'pin', state, selected },
   };
 }
 
@@ -50,8 +48,8 @@ export function createMarkerDrawer(t) {
 
 /** It has no `marker`, so it takes no taps. */
 function drawLandmark(id, { lat, lon }, kind, label) {
-  const content = <LocationDot kind={kind} />;
-  return { ...ROUND, id, testID: id, lat, lon, look: kind, label, zIndex: 0, content };
+  const picture = { type: 'dot', kind };
+  return { ...ROUND, id, testID: id, lat, lon, look: kind, label, zIndex: 0, picture };
 }
 
 export function drawFix(fix, t) {
