@@ -15,7 +15,7 @@ const TILED_AREA = [
   [MOSCOW_BOX.north, MOSCOW_BOX.east],
 ];
 // Turns the tiles' light to dark and keeps their hues.
-const NIGHT_FILTER = 'invert(1) hue-rotate(180deg) brightness(2.2)';
+const NIGHT_FILTER = 'invert(1) hue-rotate(180deg) brightness(2) saturate(0.5)';
 
 export const canDrawMap = () => true;
 

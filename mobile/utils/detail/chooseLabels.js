@@ -3,7 +3,7 @@ import { LABEL_LOOKS } from './looks';
 
 const MAX_LABELS = 60;
 // Shares of the type's size. No text can be measured here, so they allow for wide letters.
-const LETTER_WIDTH = 0.64;
+const LETTER_WIDTH = 0.68;
 const ROW_HEIGHT = 1.3;
 const PADDING = 6;
 // Room is taken in squares of this many points.
