@@ -18,8 +18,9 @@ const derived = (schema, initial) => ({ schema, initial });
 
 const FIELDS = {
   id: stored(id),
-  authorId: stored(id),
+  authorId: stored(id.nullable()),
   authorName: derived(authorName),
+  source: stored(z.string().nullable().describe('The list that it was imported from'), null),
   lat: written(positionSchema.shape.lat),
   lon: written(positionSchema.shape.lon),
   address: written(textSchema(TEXT_LIMITS.address)),
@@ -89,3 +90,7 @@ export function changedFields(spot, input) {
   const differs = (name) => !isSameValue(input[name], spot[name]);
   return pick(input, WRITABLE_SPOT_FIELDS.filter(differs));
 }
+
+/** A spot from a list has no author, so moderators look after it. */
+export const canChangeSpot = ({ authorId }, { id, role }) =>
+  authorId === null ? role === 'moderator' : authorId === id;

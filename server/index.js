@@ -11,6 +11,11 @@ const COMMANDS = {
     summary: 'Load addresses, districts and map features',
     module: './commands/import.js',
   },
+  'import:spots': {
+    usage: 'FILE --source NAME',
+    summary: 'Load a list of spots; --undo takes a source back',
+    module: './commands/importSpots.js',
+  },
   'districts:bundle': {
     usage: '[FILE]',
     summary: "Write the imported district borders into the app's GeoJSON",
@@ -32,7 +37,7 @@ const help = () =>
   [
     'Usage: free-parking-map [COMMAND]\n',
     ...Object.entries(COMMANDS).map(
-      ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(25)}${summary}`,
+      ([name, { usage, summary }]) => `  ${`${name} ${usage}`.padEnd(34)}${summary}`,
     ),
   ].join('\n');
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../../rules/index.js';
+import { canChangeSpot, Refusal } from '../../rules/index.js';
 
 // Enough to tell who may see or change a spot, and where it is.
 const SPOT_COLUMNS = 'id, author_id, lat, lon, status';
@@ -19,16 +19,19 @@ export function requireVisible(row, account, noun) {
   return row;
 }
 
+// Only a spot can lack an author, so its rule serves comments and photos too.
+const canChange = (row, account) => canChangeSpot({ authorId: row.author_id }, account);
+
 export function requireAuthor(row, account, noun) {
   requireVisible(row, account, noun);
-  if (row.author_id !== account.id) {
+  if (!canChange(row, account)) {
     throw new Refusal('forbidden', `Only its author can change this ${noun}.`);
   }
   return row;
 }
 
 export function wasDeletedBy(row, account) {
-  return row?.status === 'deleted' && row.author_id === account.id;
+  return row?.status === 'deleted' && canChange(row, account);
 }
 
 export async function findSpot(db, spotId) {

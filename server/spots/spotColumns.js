@@ -15,21 +15,28 @@ export function fieldsOfRow(row) {
   return fields;
 }
 
-// Sent as one JSON value, from which the database reads each column in that column's type.
-function asRecord(fields) {
+function rowOfFields(fields) {
   const entries = Object.entries(pick(fields, STORED_SPOT_FIELDS));
-  const row = Object.fromEntries(entries.map(([field, value]) => [columnOf(field), value]));
-  const columns = Object.keys(row).join(', ');
-  const select = `SELECT ${columns} FROM json_populate_record(NULL::spots, $1::text::json)`;
-  return { columns, select, json: JSON.stringify(row) };
+  return Object.fromEntries(entries.map(([field, value]) => [columnOf(field), value]));
 }
 
-export function insertSpot(tx, fields) {
-  const { columns, select, json } = asRecord(fields);
+// Sent as one JSON value, from which the database reads each column in that column's type.
+function asRecords(spots) {
+  const rows = spots.map(rowOfFields);
+  const columns = Object.keys(rows[0]).join(', ');
+  const select = `SELECT ${columns} FROM json_populate_recordset(NULL::spots, $1::text::json)`;
+  return { columns, select, json: JSON.stringify(rows) };
+}
+
+/** All of `spots` must have the same fields. */
+export function insertSpots(tx, spots) {
+  const { columns, select, json } = asRecords(spots);
   return tx.query(`INSERT INTO spots (${columns}) ${select}`, [json]);
 }
 
+export const insertSpot = (tx, fields) => insertSpots(tx, [fields]);
+
 export function updateSpot(tx, spotId, fields) {
-  const { columns, select, json } = asRecord(fields);
+  const { columns, select, json } = asRecords([fields]);
   return tx.query(`UPDATE spots SET (${columns}) = (${select}) WHERE id = $2`, [json, spotId]);
 }

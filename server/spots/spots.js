@@ -58,17 +58,22 @@ export async function editSpot(write, spotId, changes) {
   return publishLockedSpot(tx, spotId, now);
 }
 
-/** Gives the storage keys of the spot's photos, whose files go once the transaction commits. */
-export async function deleteSpot({ tx, account, now, media }, spotId) {
+/** Empties a locked spot. Gives its photos' storage keys, whose files go after the commit. */
+export async function eraseSpot({ tx, media }, spotId) {
+  await updateSpot(tx, spotId, { ...OPTIONAL_SPOT_FIELDS, address: '', status: 'deleted' });
+  await eraseReportedContent(tx, 'spot', 'id', spotId);
+  await eraseComments(tx, 'spot_id', spotId);
+  return (await media.eraseBySpot(tx, spotId)).storageKeys;
+}
+
+export async function deleteSpot(write, spotId) {
+  const { tx, account, now } = write;
   const spot = await lockSpot(tx, spotId);
   if (wasDeletedBy(spot, account)) return [];
   requireAuthor(spot, account, 'spot');
-  await updateSpot(tx, spotId, { ...OPTIONAL_SPOT_FIELDS, address: '', status: 'deleted' });
   // Other drivers keep theirs, as a line that says what became of it.
-  await removeFavorite({ tx, account }, spotId);
-  await eraseReportedContent(tx, 'spot', 'id', spotId);
-  await eraseComments(tx, 'spot_id', spotId);
-  const { storageKeys } = await media.eraseBySpot(tx, spotId);
+  await removeFavorite(write, spotId);
+  const storageKeys = await eraseSpot(write, spotId);
   await publishLockedSpot(tx, spotId, now);
   return storageKeys;
 }

@@ -1,0 +1,33 @@
+import { spawnSync } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { createTestStorage } from '../testing/storage.js';
+
+let storage;
+beforeAll(async () => (storage = await createTestStorage()));
+afterAll(() => storage.remove());
+
+const importSpots = (...args) =>
+  spawnSync(process.execPath, ['server/index.js', 'import:spots', ...args], {
+    env: { ...storage.env, INIT_CWD: storage.env.DATA_DIR, npm_lifecycle_event: 'import:spots' },
+    encoding: 'utf8',
+  });
+
+test.each([
+  [['list.csv'], '--source must not be empty'],
+  [['list.csv', '--source', 'Клуб', '--dryrun'], "Unknown option '--dryrun'"],
+  [['absent.csv', '--source', 'Клуб'], 'absent.csv. It does not exist.'],
+])('%j fails, naming the cause', (args, cause) => {
+  expect(importSpots(...args)).toMatchObject({ status: 1, stderr: expect.stringContaining(cause) });
+});
+
+test('it prints what became of each row, and takes a source back', async () => {
+  await writeFile(
+    path.join(storage.env.DATA_DIR, 'list.csv'),
+    'name;lat;lon\nДвор;55,7;37,6\n\nНигде',
+  );
+  expect(importSpots('list.csv', '--source', ' Клуб ').stdout).toBe(
+    'Row 2: added Двор\nRow 4: skipped, no position\nAdded 1 spot from "Клуб", and skipped 1.\n',
+  );
+  expect(importSpots('--undo', '--source', 'Клуб').stdout).toMatch(/^Removed 1 spot from "Клуб"/);
+});

@@ -1,0 +1,35 @@
+import { compile } from 'html-to-text';
+
+const withoutMarkup = compile({
+  wordwrap: false,
+  preserveNewlines: true,
+  limits: { maxDepth: 100 },
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'hr', format: 'block' },
+    { selector: 'tr', format: 'block' },
+    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, format: 'block' })),
+    ...['td', 'th'].map((selector) => ({
+      selector,
+      format: 'inlineSurround',
+      options: { suffix: ' ' },
+    })),
+  ],
+});
+
+/** Lines of words, with no markup, control characters, runs of spaces or empty lines. */
+export function plainText(text = '') {
+  return (/[<&]/.test(text) ? withoutMarkup(text) : text)
+    .normalize()
+    .toWellFormed()
+    .split(/[\r\n]/)
+    .map((line) =>
+      line
+        .replace(/[\u200b\u2060]/g, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim(),
+    )
+    .filter(Boolean)
+    .join('\n');
+}
