@@ -1,7 +1,8 @@
 import { MINUTE_MS, MOSCOW_CENTRE, tileAt } from '@free-parking-map/rules';
 import axios from 'axios';
 
-const DEFAULT_STYLE_URL = 'https://api.mapbox.com/styles/v1/mapbox/streets-v12';
+const STYLES = 'https://api.mapbox.com/styles/v1/';
+const DEFAULT_STYLE_URL = `${STYLES}mapbox/streets-v12`;
 const PROBE_TILE = tileAt(MOSCOW_CENTRE, 10);
 const PROBE_TIMEOUT_MS = 5000;
 // A wrong token, account or style does not mend by itself.
@@ -13,7 +14,7 @@ export const PROBE_AGAIN_MS = { works: 10 * MINUTE_MS, busy: 2 * MINUTE_MS, refu
 /** 256 points at twice the density are 512 px, like the app's own tiles. */
 export function mapboxTileUrl({ mapboxToken, mapboxStyleUrl = DEFAULT_STYLE_URL }) {
   if (!mapboxToken) return null;
-  const style = mapboxStyleUrl.replace(/\/+$/, '');
+  const style = mapboxStyleUrl.trim().replace('mapbox://styles/', STYLES).replace(/\/+$/, '');
   return `${style}/tiles/256/{z}/{x}/{y}@2x?access_token=${encodeURIComponent(mapboxToken.trim())}`;
 }
 

@@ -15,6 +15,12 @@ test('there is no Mapbox layer without a token', () => {
   expect(mapboxTileUrl({})).toBeNull();
 });
 
+test('a style may be pasted as Mapbox Studio shows it', () => {
+  expect(
+    mapboxTileUrl({ mapboxToken: 'pk.a', mapboxStyleUrl: ' mapbox://styles/owner/ck1 ' }),
+  ).toBe('https://api.mapbox.com/styles/v1/owner/ck1/tiles/256/{z}/{x}/{y}@2x?access_token=pk.a');
+});
+
 test.each([
   [200, 'image/png', 'works'],
   [200, 'text/html', 'busy'],

@@ -8,8 +8,16 @@ import { mapboxTileUrl, PROBE_AGAIN_MS, probeMapbox } from '../api/mapbox';
 import { packDir } from '../offline/pack/folders';
 import { pack } from '../stores/map/pack';
 import { api } from '../stores/engine';
+import { showToast } from '../stores/messages/toast';
 import { MAP_ZOOMS } from '../utils/map/mapView';
+import { i18n } from '../utils/wording/i18n';
 import { useConnection } from './useConnection';
+
+async function probeAndTell(url) {
+  const verdict = await probeMapbox(url);
+  if (verdict === 'refused') showToast(i18n.t('map.mapboxRefused'), { durationMs: 8000 });
+  return verdict;
+}
 
 /** Mapbox's URL template while it serves tiles, otherwise null. */
 function useMapboxUrl(isOnline) {
@@ -17,7 +25,7 @@ function useMapboxUrl(isOnline) {
   const holdsFor = ({ state }) => PROBE_AGAIN_MS[state.data] ?? false;
   const { data } = useQuery({
     queryKey: ['mapbox', url],
-    queryFn: () => probeMapbox(url),
+    queryFn: () => probeAndTell(url),
     enabled: Boolean(url) && isOnline,
     staleTime: (query) => holdsFor(query) || Infinity,
     refetchInterval: holdsFor,

@@ -12,6 +12,7 @@ export default {
   legend: { title: 'What the pins mean', cluster: 'Several spots; "!" if any of them is disputed' },
   spotsNearPlace: 'Spots near this address',
   forgetPlace: 'Take the address off the map',
+  mapboxRefused: 'Mapbox refused the token or the style, so our own map is shown.',
   credits: {
     osm: '© OpenStreetMap',
     mapbox: '© Mapbox',

@@ -17,6 +17,7 @@ export default {
   },
   spotsNearPlace: 'Парковки рядом',
   forgetPlace: 'Убрать адрес с карты',
+  mapboxRefused: 'Mapbox не принял токен или стиль, поэтому показана наша карта.',
   credits: {
     osm: '© OpenStreetMap',
     mapbox: '© Mapbox',
