@@ -91,6 +91,9 @@ export function changedFields(spot, input) {
   return pick(input, WRITABLE_SPOT_FIELDS.filter(differs));
 }
 
+/** A guest has no id and a listed spot no author, which does not make it theirs. */
+export const isAuthorOf = (spot, accountId) => Boolean(accountId) && spot?.authorId === accountId;
+
 /** A spot from a list has no author, so moderators look after it. */
 export const canChangeSpot = ({ authorId }, { id, role }) =>
   authorId === null ? role === 'moderator' : authorId === id;

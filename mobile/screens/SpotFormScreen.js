@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { SpotForm } from '../components/spotForm/SpotForm';
 import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
+import { useCanChangeSpot } from '../hooks/useCanChangeSpot';
 import { useSpot } from '../hooks/useSpot';
 import { goBack } from '../stores/navigation/navigationRef';
 import { useSession } from '../stores/account/session';
 import { draftKey } from '../stores/drafts/spotDrafts';
 
-function EditableSpot({ spotId, accountId, form }) {
+function EditableSpot({ spotId, form }) {
   const { t } = useTranslation();
   const { spot, loading } = useSpot(spotId);
-  if (spot?.authorId === accountId) return form(spot);
+  const canChange = useCanChangeSpot(spot);
+  if (canChange) return form(spot);
   return (
     <Screen title={t('spot.menu.edit')}>
       {loading ? (
@@ -65,5 +67,5 @@ export function SpotFormScreen({ navigation, route }) {
       onRestart={() => setAttempt(attempt + 1)}
     />
   );
-  return spotId ? <EditableSpot spotId={spotId} accountId={accountId} form={form} /> : form();
+  return spotId ? <EditableSpot spotId={spotId} form={form} /> : form();
 }

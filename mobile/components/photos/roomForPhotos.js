@@ -1,4 +1,4 @@
-import { PHOTO_LIMITS } from '@free-parking-map/rules';
+import { isAuthorOf, PHOTO_LIMITS } from '@free-parking-map/rules';
 import { currentSession } from '../../stores/account/session';
 
 /**
@@ -7,7 +7,7 @@ import { currentSession } from '../../stores/account/session';
  */
 export function roomForPhotos(spot) {
   const { accountId } = currentSession();
-  const isAuthor = Boolean(accountId) && spot?.authorId === accountId;
+  const isAuthor = isAuthorOf(spot, accountId);
   const counts = ({ status, authorId }) =>
     status !== 'hidden' && (!isAuthor || authorId === accountId);
   const taken = spot?.photos.filter(counts).length ?? 0;

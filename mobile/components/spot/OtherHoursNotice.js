@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../stores/account/session';
+import { useCanChangeSpot } from '../../hooks/useCanChangeSpot';
 import { formatDateTimeWithWeekday } from '../../utils/wording/format';
 import { Button } from '../ui/Button';
 import { Note } from './Note';
@@ -9,9 +9,9 @@ import { Note } from './Note';
 export function OtherHoursNotice({ spot, trust }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isMine = useSession(({ accountId }) => Boolean(accountId) && accountId === spot.authorId);
+  const canChange = useCanChangeSpot(spot);
   const dispute = trust.standing.find(({ reason }) => reason === 'other_hours');
-  if (!isMine || !dispute) return null;
+  if (!canChange || !dispute) return null;
   return (
     <>
       <Note icon="time-outline">

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useCanChangeSpot } from '../../hooks/useCanChangeSpot';
 import { useModeratorOptions } from '../../hooks/useModeratorOptions';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { goBack } from '../../stores/navigation/navigationRef';
@@ -7,7 +8,6 @@ import { withAccount } from '../../stores/account/withAccount';
 import { choose, confirm } from '../../stores/messages/dialog';
 import { showOnMap } from '../../stores/map/view';
 import { writes } from '../../stores/engine';
-import { useSession } from '../../stores/account/session';
 import { showToast } from '../../stores/messages/toast';
 import { chooseNavigator } from '../../stores/trip/trip';
 import { IconButton } from '../ui/IconButton';
@@ -16,7 +16,7 @@ import { FavouriteButton } from './FavouriteButton';
 function MenuButton({ spot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isMine = useSession(({ accountId }) => accountId === spot.authorId);
+  const canChange = useCanChangeSpot(spot);
   const moderatorOptions = useModeratorOptions('spot', spot);
   const { id: spotId, lat, lon } = spot;
 
@@ -40,7 +40,7 @@ function MenuButton({ spot }) {
   const options = [
     option('showOnMap', 'map-outline', () => showOnMap({ lat, lon, spotId })),
     option('changeNavigator', 'navigate-outline', chooseNavigator),
-    ...(isMine
+    ...(canChange
       ? [
           option('edit', 'pencil-outline', edit),
           { ...option('delete', 'trash-outline', () => withAccount(remove)), destructive: true },

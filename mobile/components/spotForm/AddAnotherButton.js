@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MINUTE_MS } from '@free-parking-map/rules';
+import { isAuthorOf, MINUTE_MS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useSession } from '../../stores/account/session';
@@ -11,7 +11,7 @@ const JUST_ADDED_MS = 30 * MINUTE_MS;
 export function AddAnotherButton({ spot }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isMine = useSession(({ accountId }) => accountId === spot.authorId);
+  const isMine = useSession(({ accountId }) => isAuthorOf(spot, accountId));
   const isNew = useNow() - Date.parse(spot.createdAt) < JUST_ADDED_MS;
   if (!isMine || !isNew) return null;
   return (

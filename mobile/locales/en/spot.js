@@ -7,6 +7,7 @@ export default {
   copy: 'Copy coordinates',
   copied: 'Coordinates copied',
   addedBy: 'Added by {{name}}',
+  fromList: 'From the list “{{name}}”',
   formerDriver: 'Former driver',
   check: {
     free: 'Still free',

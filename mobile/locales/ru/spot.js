@@ -8,6 +8,7 @@ export default {
   copy: 'Скопировать координаты',
   copied: 'Координаты скопированы',
   addedBy: 'Автор: {{name}}',
+  fromList: 'Из списка «{{name}}»',
   formerDriver: 'Бывший водитель',
   check: {
     free: 'Всё ещё бесплатно',

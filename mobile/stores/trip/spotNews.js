@@ -1,4 +1,10 @@
-import { assessTrust, distanceMetres, SAME_PLACE_METRES, isOffered } from '@free-parking-map/rules';
+import {
+  assessTrust,
+  distanceMetres,
+  isAuthorOf,
+  SAME_PLACE_METRES,
+  isOffered,
+} from '@free-parking-map/rules';
 import { i18n } from '../../utils/wording/i18n';
 import { engine } from '../engine';
 import { choiceAt, useParkingTime } from '../map/parkingTime';
@@ -22,7 +28,7 @@ function badNews(before, after) {
     ({ spot }) => spot && assessTrust(spot, now, parkAt ?? now, minutes),
   );
   if (is?.dispute && !was.dispute) return 'disputed';
-  if (before.spot.authorId === session.accountId) return null;
+  if (isAuthorOf(before.spot, session.accountId)) return null;
   if (!after.spot) return 'gone';
   if (distanceMetres(before.spot, after.spot) > SAME_PLACE_METRES) return 'moved';
   return isOffered(was.state) && !isOffered(is.state) ? 'conditions' : null;
