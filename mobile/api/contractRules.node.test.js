@@ -36,6 +36,26 @@ describe.each([
     expect((await backend.readFeed()).get(spot.id)).toEqual(stored);
   });
 
+  test('a favourite keeps its name, and leaves a line once its spot is deleted', async () => {
+    await other.call('PUT', `/favorites/${spot.id}`, { name: ' Work ' });
+    await other.call('PUT', `/favorites/${spot.id}`);
+    expect((await other.read('/favorites')).favorites).toMatchObject([{ name: 'Work' }]);
+    await author.call('DELETE', path);
+    expect((await other.read('/me/activity')).goneFavorites).toEqual([
+      { spotId: spot.id, status: 'deleted', name: 'Work', ...pick(spot, ['kind', 'districtId']) },
+    ]);
+  });
+
+  test('the token that a new password ended can only repeat that change', async () => {
+    const save = async (password) => (await other.call('PUT', '/me/password', { password })).status;
+    const statuses = [
+      await save('the first one'),
+      await save('another one'),
+      await save('the first one'),
+    ];
+    expect(statuses).toEqual([200, 401, 200]);
+  });
+
   test('only writable fields are taken from a request', async () => {
     const forged = { status: 'hidden', authorId: other.id, districtId: 'x', confirmFree: 9 };
     expect(await edit({ ...forged, kind: 'park' })).toMatchObject({

@@ -6,13 +6,15 @@ export function createAccountCalls({ send, session, reachability, onAccountDelet
   let tokenReplacement;
   // A change of password that got no answer, and may have ended its token all the same.
   let unanswered;
+  // Such a change once it has been repeated, with the token that it gave.
+  let saved;
 
   const request = (call) =>
     send(call).catch(async (error) => {
       // The server ends the old token before the answer with the new one gets here.
       if (error.status === 401 && !call.replacesToken) {
         if (call.token && call.token === unanswered?.token)
-          savePassword(unanswered.body).catch(() => {});
+          savePassword(unanswered.body, { isRepeat: true }).catch(() => {});
         await tokenReplacement;
       }
       if (error.status === 401 && call.token && call.token === session.current().token) {
@@ -39,11 +41,17 @@ export function createAccountCalls({ send, session, reachability, onAccountDelet
   }
 
   /** The change ends every token, this phone's too, so the new one takes its place. */
-  function savePassword(body) {
+  function savePassword(body, { isRepeat } = {}) {
     const [oldToken, { accountId }] = [session.liveToken(), session.current()];
+    // The driver tries again what a 401 has already made this phone repeat.
+    if (saved?.token === oldToken && saved.password === body.password) return Promise.resolve();
     unanswered = undefined;
     const saving = call('PUT', '/me/password', { body, replacesToken: true }).then(
-      ({ token }) => session.renew(oldToken, token).then(() => notePassword(accountId)),
+      async ({ token }) => {
+        saved = isRepeat ? { token, password: body.password } : undefined;
+        await session.renew(oldToken, token);
+        await notePassword(accountId);
+      },
       (error) => {
         if (!(error.status < 500)) unanswered = { token: oldToken, body };
         throw error;

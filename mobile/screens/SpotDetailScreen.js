@@ -19,6 +19,8 @@ import { AddAnotherButton } from '../components/spotForm/AddAnotherButton';
 import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
+import { useAuthorName } from '../hooks/useAuthorName';
+import { useNewsIsRead } from '../hooks/useNews';
 import { usePullToSync } from '../hooks/usePullToSync';
 import { useSpot } from '../hooks/useSpot';
 import { useSyncState } from '../hooks/useSyncState';
@@ -63,7 +65,8 @@ function Detail({ spot }) {
   const { t } = useTranslation();
   const hasPhotos = spot.photos.length > 0;
   const pullToSync = usePullToSync();
-  const addedBy = t('spot.addedBy', { name: spot.authorName ?? t('spot.formerDriver') });
+  const addedBy = t('spot.addedBy', { name: useAuthorName(spot) });
+  useNewsIsRead(spot.id);
   return (
     <Screen
       title={t('spot.title')}

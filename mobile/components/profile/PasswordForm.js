@@ -22,7 +22,9 @@ export function PasswordForm({ profile: { email, hasPassword }, onSaved }) {
   const [awaitsCode, setAwaitsCode] = useState(false);
   const [wasTried, setTried] = useState(false);
   const newInput = useRef(null);
-  const needsCurrent = hasPassword && !isForgotten;
+  // A first password whose answer was lost must not turn the form into another.
+  const [hadPassword] = useState(hasPassword);
+  const needsCurrent = hadPassword && !isForgotten;
 
   /** Gives the error that the form should show. A 401 is left to `withAccount`. */
   async function trySaving() {

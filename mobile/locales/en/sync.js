@@ -17,6 +17,7 @@ export default {
     checkReason: 'Reason for a dispute',
     rating: 'Rating: {{stars}} of 5',
     favorite: 'Add to favourites',
+    favoriteName: 'Name of a favourite',
     unfavorite: 'Remove from favourites',
     comment: 'Comment',
     editComment: 'Comment edit',

@@ -17,6 +17,7 @@ export default {
     checkReason: 'Причина отметки «платно или запрещено»',
     rating: 'Оценка: {{stars}} из 5',
     favorite: 'Добавление в избранное',
+    favoriteName: 'Название избранного места',
     unfavorite: 'Удаление из избранного',
     comment: 'Комментарий',
     editComment: 'Правка комментария',

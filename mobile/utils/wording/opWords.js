@@ -5,6 +5,7 @@ import { i18n } from './i18n';
 
 export function describeOp({ kind, payload }) {
   if (kind === 'check') return i18n.t(`sync.verdicts.${payload.verdict}`);
+  if (kind === 'favorite' && 'name' in payload) return i18n.t('sync.kinds.favoriteName');
   if (kind === 'favorite' && !payload.isFavorite) return i18n.t('sync.kinds.unfavorite');
   return i18n.t(`sync.kinds.${kind}`, { stars: payload.stars });
 }
