@@ -68,7 +68,7 @@ test("a name that is not sent yet is on the driver's spots", async () => {
   await setOnline(false);
   await act(() => writes.rename('Early bird'));
   await navigate('SpotDetail', { spotId: own.id });
-  await see(/^Added by Early bird/);
+  expect(await see(/^Added by Early bird/)).toBeOnTheScreen();
 });
 
 test('an error on show follows the language', async () => {
@@ -77,7 +77,7 @@ test('an error on show follows the language', async () => {
   await press('Save');
   await see(/in place of a name/);
   await act(async () => useSettings.setState({ language: 'ru' }));
-  await see(/вместо имени/);
+  expect(await see(/вместо имени/)).toBeOnTheScreen();
 });
 
 describe('a new password', () => {
