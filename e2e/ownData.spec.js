@@ -86,7 +86,7 @@ test('a driver with a Cyrillic address exports their data, and deletes the accou
   await field(phone, 'Code from the e-mail').fill(await server.readCode(email));
 
   await phone.row('Delete account').click();
-  await expect(phone.text('fingerprint of its mailbox for 60 days')).toBeVisible();
+  await expect(phone.text('your mailbox is kept for 60 days')).toBeVisible();
   const json = await download(phone, () => answer(phone, 'Export my data first'));
   expect(JSON.parse(json)).toMatchObject({
     profile: { email },

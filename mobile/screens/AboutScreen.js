@@ -15,7 +15,7 @@ import { showError, showToast } from '../stores/messages/toast';
 import { sizes, space } from '../theme';
 import { CREDIT_LINKS } from '../utils/map/credits';
 
-const STORED = ['about.onServer', 'about.location', 'about.onPhone', 'deletion.digest'];
+const STORED = ['onServer', 'location', 'onPhone', 'afterDeletion'];
 const CREDITS = ['osm', 'districts', 'mapbox', 'fonts', 'icons'];
 
 export function AboutScreen() {
@@ -50,7 +50,7 @@ export function AboutScreen() {
       <RowGroup title={t('profile.about.storedTitle')}>
         {STORED.map((key) => (
           <Text key={key} style={styles.paragraph}>
-            {t(`profile.${key}`)}
+            {t(`profile.about.${key}`)}
           </Text>
         ))}
       </RowGroup>

@@ -32,10 +32,14 @@ export function AccountRows({ profile }) {
   });
 
   function askAboutDeletion() {
-    const parts = ['goes', 'stays', 'digest', ...(count ? ['unsent'] : []), 'final'];
+    const say = (...parts) =>
+      parts
+        .filter(Boolean)
+        .map((part) => t(`profile.deletion.${part}`))
+        .join(' ');
     return choose({
       title: t('profile.deletion.question'),
-      message: parts.map((part) => t(`profile.deletion.${part}`)).join('\n\n'),
+      message: `${say('goes', count > 0 && 'unsent', 'final')}\n\n${say('stays', 'digest')}`,
       options: [
         { value: 'export', title: t('profile.deletion.exportFirst'), icon: 'download-outline' },
         { value: 'delete', title: t('profile.deletion.confirm'), destructive: true },

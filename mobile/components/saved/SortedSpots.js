@@ -8,7 +8,6 @@ import { idsByDistance } from '../../utils/pins/ownSpots';
 import { SpotList } from '../spot/SpotList';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 import { SavedRow } from './SavedRow';
 
 const ORDERS = ['need', 'distance'];
@@ -25,7 +24,7 @@ export function OnMapButton({ pins, title }) {
 /** Favourites or own spots: in the order of `ids`, which is by need, or by distance. */
 export function SortedSpots({ pins, ids, lostIds = NONE, canName, heading, empty }) {
   const { t } = useTranslation();
-  const { driver, locate } = useMyLocation();
+  const { driver, locateQuietly } = useMyLocation();
   // The map's centre when the driver asked for distances. It stands in until there is a position.
   const [centre, setCentre] = useState(null);
   const origin = centre && (driver ?? centre);
@@ -35,8 +34,8 @@ export function SortedSpots({ pins, ids, lostIds = NONE, canName, heading, empty
   );
 
   function choose(order) {
-    setCentre(order === 'distance' ? useMapStore.getState().view : null);
-    if (order === 'distance') locate();
+    setCentre(order === 'distance' ? { ...useMapStore.getState().view, kind: 'centre' } : null);
+    if (order === 'distance') locateQuietly();
   }
 
   const header = (
@@ -55,7 +54,6 @@ export function SortedSpots({ pins, ids, lostIds = NONE, canName, heading, empty
           ))}
         </View>
       )}
-      {origin && !driver && <Text variant="caption">{t('saved.fromCentre')}</Text>}
     </>
   );
   return (

@@ -141,8 +141,7 @@ export default {
     stays:
       'Kept: your spots, shown as added by “Former driver”, and your checks and ratings, with no name.',
     unsent: 'What you have not sent yet will be lost.',
-    digest:
-      'After an account is deleted, the server keeps a scrambled fingerprint of its mailbox for 60 days, or for as long as it is banned, so that limits and bans hold. The address cannot be read from it.',
+    digest: 'For limits, a fingerprint of your mailbox is kept for 60 days, or while it is banned.',
     exportFirst: 'Export my data first',
     workLost_one:
       '{{count}} change on this phone had not been sent. It belonged to that account, and has been erased with it.',
@@ -170,6 +169,8 @@ export default {
       'Your location is not stored. The server learns of a place only when you add it, search for it, or load the map around it.',
     onPhone:
       'This phone keeps your profile and favourites until you sign out. Drafts and unsent work wait, out of sight, until you sign in again.',
+    afterDeletion:
+      'After an account is deleted, the server keeps a scrambled fingerprint of its mailbox for 60 days, or for as long as it is banned, so that limits and bans hold. The address cannot be read from it.',
     creditsTitle: 'Data and credits',
     credits: {
       osm: {

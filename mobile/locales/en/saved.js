@@ -1,7 +1,6 @@
 export default {
   order: 'Order',
   orders: { need: 'Needs attention', distance: 'Nearest' },
-  fromCentre: 'Distances are from the centre of the map',
   onMap: 'Show only these on the map',
   name: {
     action: 'Name this favourite',

@@ -1,7 +1,6 @@
 export default {
   order: 'Порядок',
   orders: { need: 'Сначала важные', distance: 'Ближайшие' },
-  fromCentre: 'Расстояния — от центра карты',
   onMap: 'Показать на карте только их',
   name: {
     action: 'Назвать место',
