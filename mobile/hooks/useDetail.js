@@ -1,6 +1,6 @@
 import { blockNameOf, hasDetail } from '@free-parking-map/rules/detail';
 import { useQueries } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { storedFiles } from '../offline/pack';
@@ -29,11 +29,11 @@ export function useDetail(view, size, isWanted) {
     pack.store,
     useShallow((state) => filesToDraw(state, isOnline)),
   );
-  // As text, so that a pan within the frame changes nothing.
-  const frameText = JSON.stringify(isWanted && files ? frameOfView(view, size) : null);
+  // As text, so that a pan within the frame changes nothing. The pins are drawn first.
+  const frameText = useDeferredValue(JSON.stringify(isWanted ? frameOfView(view, size) : null));
   const frame = useMemo(() => JSON.parse(frameText), [frameText]);
 
-  const queries = (frame ? cellsOfFrame(frame) : []).map((cell) => {
+  const queries = (frame && files ? cellsOfFrame(frame) : []).map((cell) => {
     const hash = files[blockNameOf(cell)]?.hash;
     return {
       queryKey: ['detail', cell, hash],

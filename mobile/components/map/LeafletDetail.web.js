@@ -49,6 +49,7 @@ function markerOf({ kind, lat, lon, text, angle, size, width, height, colour, ha
 export function LeafletDetail({ layers, labels }) {
   const map = useMap();
   const [renderer] = useState(() => svg({ padding: RENDERER_PADDING }));
+  const [markers] = useState(() => new Map());
 
   useEffect(() => {
     const pane = map.getPane(LABEL_PANE.name) ?? map.createPane(LABEL_PANE.name);
@@ -61,10 +62,16 @@ export function LeafletDetail({ layers, labels }) {
     return () => group.remove();
   }, [map, renderer, layers]);
 
+  // A pan keeps most labels, and making their elements is the dearest part of it.
   useEffect(() => {
-    const group = layerGroup(labels.map(markerOf)).addTo(map);
-    return () => group.remove();
-  }, [map, labels]);
+    const wanted = new Map(labels.map((label) => [JSON.stringify(label), label]));
+    for (const [key, shown] of markers) {
+      if (wanted.delete(key)) continue;
+      shown.remove();
+      markers.delete(key);
+    }
+    for (const [key, label] of wanted) markers.set(key, markerOf(label).addTo(map));
+  }, [map, markers, labels]);
 
   return null;
 }
