@@ -23,6 +23,12 @@ const lookupQuery = (position, hash) => ({
   queryFn: async ({ signal }) => ({ ...position, address: await lookUp(position, hash, signal) }),
 });
 
+/** The address at `position`, or nothing until one is known. */
+export function useAddressAt(position) {
+  const query = lookupQuery(position, useHousesHash());
+  return useQuery({ ...query, enabled: isInMoscow(position) }).data?.address;
+}
+
 /**
  * Keeps `draft.lookup` in step with the pin. `status` is 'idle', 'looking', 'answered' or
  * 'offline', when there is neither a server nor a pack with houses; `finish()` resolves once the

@@ -68,7 +68,7 @@ function useCoveredParts(controlsHeight, sheetHeight) {
   return {
     isCramped,
     insets: { top: top + head, bottom: covered, credit: foot },
-    lane: { top: top + sizes.touch, bottom: cardsBottom },
+    lane: { top, bottom: cardsBottom, room: height - top - controlsHeight - cardsBottom },
   };
 }
 

@@ -1,7 +1,8 @@
 import { isInBox } from '@free-parking-map/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { files } from '../../device/files';
 import { useDetail } from '../../hooks/useDetail';
 import { useStay } from '../../hooks/useStay';
@@ -68,6 +69,10 @@ export function MapCanvas({
   const [size, setSize] = useState(windowSize);
   const [view, setView] = useState({ ...initialView, zoom: clampZoom(initialView.zoom) });
   const [isReady, setReady] = useState(false);
+  // Android detaches a screen that is out of view. Its map then leaks, and loses the markers and
+  // tiles that change meanwhile, so it is made anew instead.
+  const isMounted = useIsFocused() || Platform.OS !== 'android';
+  if (isReady && !isMounted) setReady(false);
 
   const { colors, isNight } = useTheme();
   const closeUp = useDetail(view, size, !sources.isMapbox);
@@ -93,11 +98,11 @@ export function MapCanvas({
   );
 
   useEffect(() => {
-    if (isReady) return undefined;
+    if (isReady || !isMounted) return undefined;
     const giveUp = () => latest.current.onUnavailable?.();
     const timer = setTimeout(giveUp, canDrawMap() ? READY_TIMEOUT_MS : 0);
     return () => clearTimeout(timer);
-  }, [isReady]);
+  }, [isReady, isMounted]);
 
   function moveTo({ lat, lon, zoom = view.zoom }) {
     const target = { lat, lon, zoom: clampZoom(zoom) };
@@ -105,8 +110,7 @@ export function MapCanvas({
     if (isReady) surface.current.show(target);
   }
 
-  // A native map drops what it is told before it is ready, and Android's gets ready anew each time
-  // its screen comes back into view.
+  // A native map drops what it is told before it is ready.
   function becomeReady() {
     setReady(true);
     if (heading.current) surface.current.show(heading.current);
@@ -180,7 +184,7 @@ export function MapCanvas({
       setSize({ width: layout.width, height: layout.height });
   }
 
-  if (!canDrawMap()) return <View style={[styles.map, style]} />;
+  if (!canDrawMap() || !isMounted) return <View style={[styles.map, style]} />;
   return (
     <View style={[styles.map, style]} onLayout={measure}>
       <MapSurface

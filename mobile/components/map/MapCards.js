@@ -27,19 +27,25 @@ function Cards() {
 
 /**
  * What floats over the foot of the map, between `top` and `bottom`: the buttons, and the cards
- * unless `isOverPreview`. Toasts stand on top of it.
+ * unless `isOverPreview`. `room` is the height that the chips and the badge leave. Toasts stand on top.
  */
-export function MapCards({ top, bottom, isOverPreview, ...buttons }) {
+export function MapCards({ top, bottom, room, isOverPreview, ...buttons }) {
   const [height, setHeight] = useState(0);
-  const [cardsHeight, setCardsHeight] = useState(0);
-  useToastsAtFoot(isOverPreview ? null : bottom + height + space.sm);
+  const [measured, setMeasured] = useState(0);
+  const cardsHeight = isOverPreview ? 0 : measured;
+  const rowsLeft = (room - cardsHeight) / (sizes.touch + space.sm);
+  const isFlat = isOverPreview || cardsHeight > 2 * sizes.touch || rowsLeft < 3;
+  useToastsAtFoot(isOverPreview ? null : bottom + Math.min(height, room) + space.sm);
   return (
     <TextScaleLimit value={TEXT_SCALES.overlay}>
       <View style={[styles.lane, { top, bottom }]}>
-        <View style={styles.stack} onLayout={(event) => setHeight(heightOf(event))}>
-          <MapButtons isFlat={isOverPreview || cardsHeight > 2 * sizes.touch} {...buttons} />
+        <View
+          style={[styles.stack, styles.column]}
+          onLayout={(event) => setHeight(heightOf(event))}
+        >
+          {rowsLeft >= 1 && <MapButtons isFlat={isFlat} {...buttons} />}
           {!isOverPreview && (
-            <View style={styles.stack} onLayout={(event) => setCardsHeight(heightOf(event))}>
+            <View style={styles.stack} onLayout={(event) => setMeasured(heightOf(event))}>
               <Cards />
             </View>
           )}
@@ -52,12 +58,12 @@ export function MapCards({ top, bottom, isOverPreview, ...buttons }) {
 const styles = StyleSheet.create({
   lane: {
     position: 'absolute',
-    alignSelf: 'center',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    width: '100%',
-    maxWidth: sizes.content,
-    paddingHorizontal: space.lg,
     pointerEvents: 'box-none',
   },
+  column: { width: '100%', maxWidth: sizes.content, paddingHorizontal: space.lg },
   stack: { flexShrink: 1, gap: space.sm, pointerEvents: 'box-none' },
 });

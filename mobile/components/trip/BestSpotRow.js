@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpot } from '../../hooks/useSpot';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
-import { showOnMap } from '../../stores/map/view';
+import { selectSpot } from '../../stores/map/view';
+import { openTab } from '../../stores/navigation/navigationRef';
 import { foldDestination } from '../../stores/trip/destination';
 import { startTrip } from '../../stores/trip/trip';
 import { sizes, space } from '../../theme';
@@ -12,52 +13,54 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+function showMapWith(spotId) {
+  selectSpot(spotId);
+  openTab('Map');
+}
+
+/** The driver comes back to the map, where the question about the spot needs the room. */
+function driveTo(spot) {
+  showMapWith(null);
+  foldDestination(true);
+  return startTrip(spot);
+}
+
 /** A suggested spot: its words open the preview, and its round button the navigator. */
-export function BestSpotRow({ spotId, from, driveLabel = 'trip.navigateTo', onDrive }) {
+export function BestSpotRow({ spotId, from, driveLabel = 'trip.navigateTo' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { spot } = useSpot(spotId);
   if (!spot) return <View style={styles.row} />;
-  const { lat, lon, address } = spot;
-
-  function drive() {
-    // The question on return needs the card's room.
-    foldDestination(true);
-    onDrive?.();
-    return startTrip(spot);
-  }
-
   return (
     <View testID="best-spot" style={styles.row}>
-      <Touchable style={styles.words} onPress={() => showOnMap({ lat, lon, spotId })}>
-        <Text variant="strong" numberOfLines={1}>
-          {address}
-        </Text>
-        <Text variant="caption">{describeDistance(from, spot)}</Text>
+      <Touchable style={styles.words} onPress={() => showMapWith(spotId)}>
+        <View style={styles.heading}>
+          <Text variant="strong" numberOfLines={2}>
+            {spot.address}
+          </Text>
+          <Text variant="caption">{describeDistance(from, spot)}</Text>
+        </View>
         <TrustBadge spot={spot} />
       </Touchable>
       <IconButton
         icon="navigate"
-        label={t(driveLabel, { address })}
+        label={t(driveLabel, { address: spot.address })}
         color={colors.onColor}
         style={styles.drive}
-        onPress={drive}
+        onPress={() => driveTo(spot)}
       />
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: {
-    minHeight: 2 * sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
+  row: { minHeight: 2 * sizes.touch, borderTopWidth: 1, borderTopColor: colors.hairline },
+  words: { paddingTop: space.xs, paddingBottom: space.sm },
+  heading: {
+    minHeight: sizes.field,
+    justifyContent: 'center',
+    marginRight: sizes.touch + space.sm,
   },
-  words: { flex: 1, gap: space.xs / 2 },
-  drive: { width: sizes.button, height: sizes.button, backgroundColor: colors.primary },
+  drive: { position: 'absolute', top: space.xs + 2, right: 0, backgroundColor: colors.primary },
 }));

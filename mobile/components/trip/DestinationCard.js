@@ -14,8 +14,8 @@ import { Touchable } from '../ui/Touchable';
 import { BestSpotRow } from './BestSpotRow';
 
 // The header, the chips, the buttons, the tab bar, and enough map to get one's bearings.
-const TAKEN_BY_THE_REST = 420;
-const HEIGHTS = { least: 150, most: 340 };
+const TAKEN_BY_THE_REST = 480;
+const HEIGHTS = { least: 190, most: 320 };
 
 /** How high the open card may grow. Its rows scroll beyond that. */
 export function useDestinationCardHeight() {

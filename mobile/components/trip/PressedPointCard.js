@@ -2,6 +2,7 @@ import { formatCoordinates, isInMoscow } from '@free-parking-map/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAddressAt } from '../../hooks/useAddressLookup';
 import { withAccount } from '../../stores/account/withAccount';
 import { markPoint, showOnMap } from '../../stores/map/view';
 import { space } from '../../theme';
@@ -15,7 +16,8 @@ import { Text } from '../ui/Text';
 export function PressedPointCard({ point }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const label = formatCoordinates(point);
+  const address = useAddressAt(point);
+  const label = address ? t('trip.near', { address }) : formatCoordinates(point);
 
   const addSpot = () =>
     withAccount(() => {

@@ -1,6 +1,7 @@
 // react-native-maps 1.29, with the limits read from its Android and iOS sources. What would crash
 // or silently draw nothing on a phone throws here.
 import { MOSCOW_CENTRE, TILE_SIZE_PX } from '@free-parking-map/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import {
   createContext,
@@ -64,6 +65,8 @@ export default function MapView({ ref, children, ...props }) {
     !isAndroid && (props.minZoomLevel ?? props.maxZoomLevel),
     'limits given as zoom levels can freeze the map',
   );
+  const isDetached = !useIsFocused() && isAndroid;
+  useEffect(() => refuse(isDetached, 'a detached map leaks and loses its markers'), [isDetached]);
   const [moves, setMoves] = useState(0);
   const [tally] = useState(() => ({ counts: {}, arrivals: 0 }));
 

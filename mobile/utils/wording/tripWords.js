@@ -16,7 +16,7 @@ export function describeFixTrouble(fix) {
 export const describeAge = (ageMs) => formatAgo(0, ageMs);
 
 /**
- * "350 m from the destination · about 6 min on foot". An origin is `{ lat, lon, kind, ageMs? }`,
+ * "350 m from the destination · ~6 min walk". An origin is `{ lat, lon, kind, ageMs? }`,
  * and its `kind` is 'driver', 'destination', 'centre', 'point' or 'tried'.
  */
 export function describeDistance(origin, spot) {
