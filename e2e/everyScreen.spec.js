@@ -1,5 +1,5 @@
-// Opens every screen by its link, online and then offline. ALL_PHONES=1 tries every role, language
-// and width instead of two of them, and SCREENSHOTS=DIRECTORY keeps a picture of each visit.
+// Opens every screen by its link, online and then offline. ALL_PHONES=1 tries every role, language,
+// width and theme instead of two of them, and SCREENSHOTS=DIRECTORY keeps a picture of each visit.
 import path from 'node:path';
 import { addComment, addPhoto, addSpot, postCheck, postReport } from '../server/testing/actions.js';
 import { MODERATOR_EMAIL } from '../server/testing/client.js';
@@ -10,11 +10,15 @@ const EMAILS = { guest: undefined, driver: 'driver@example.org', moderator: MODE
 const HEIGHTS = { 320: 640, 430: 932 };
 const PHONES = process.env.ALL_PHONES
   ? Object.keys(EMAILS).flatMap((role) =>
-      ['ru', 'en'].flatMap((language) => [320, 430].map((width) => ({ role, language, width }))),
+      ['ru', 'en'].flatMap((language) =>
+        [320, 430].flatMap((width) =>
+          ['light', 'dark'].map((colorScheme) => ({ role, language, width, colorScheme })),
+        ),
+      ),
     )
   : [
-      { role: 'moderator', language: 'ru', width: 320 },
-      { role: 'guest', language: 'en', width: 430 },
+      { role: 'moderator', language: 'ru', width: 320, colorScheme: 'dark' },
+      { role: 'guest', language: 'en', width: 430, colorScheme: 'light' },
     ];
 
 /** Gives the driver something in each of their lists. */
@@ -63,14 +67,20 @@ async function expectSound(phone, title, content) {
   expect(await page.evaluate(findCutOff)).toEqual([]);
 }
 
-for (const { role, language, width } of PHONES) {
-  test(`every screen is sound for a ${role}, in ${language} at ${width} px`, async ({
+for (const { role, language, width, colorScheme } of PHONES) {
+  test(`every screen is sound for a ${role}, in ${language} at ${width} px, ${colorScheme}`, async ({
     server,
     openPhone,
   }) => {
     test.slow();
     const scene = await fillServer(server, EMAILS[role]);
-    const phone = await openPhone({ email: EMAILS[role], language, width, height: HEIGHTS[width] });
+    const phone = await openPhone({
+      email: EMAILS[role],
+      language,
+      width,
+      colorScheme,
+      height: HEIGHTS[width],
+    });
     for (const connection of ['online', 'offline']) {
       if (connection === 'offline') await phone.goOffline();
       const screens = listScreens({ role, language, isOnline: connection === 'online', ...scene });
@@ -79,7 +89,7 @@ for (const { role, language, width } of PHONES) {
           await phone.open(link);
           await expectSound(phone, title, content);
           if (!process.env.SCREENSHOTS) return;
-          const file = `${[role, language, width, connection, name].join('_')}.png`;
+          const file = `${[role, language, width, colorScheme, connection, name].join('_')}.png`;
           await phone.page.screenshot({ path: path.join(process.env.SCREENSHOTS, file) });
         });
       }

@@ -1,6 +1,8 @@
-import { mkdir, symlink } from 'node:fs/promises';
+import { execFileSync } from 'node:child_process';
+import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { createNeighbourhood } from '../server/testing/neighbourhood.js';
 import { startServerProcess } from '../server/testing/serverProcess.js';
 import { createTestStorage } from '../server/testing/storage.js';
 import { Phone } from './phone.js';
@@ -38,5 +40,18 @@ export const test = base.extend({
     const faults = phones.flatMap((phone) => phone.faults());
     await Promise.all(phones.map((phone) => phone.context?.close()));
     expect(faults).toEqual([]);
+  },
+});
+
+/** A test whose server has imported the made-up neighbourhood. */
+export const withAddresses = test.extend({
+  async storage({ storage }, use) {
+    const extract = path.join(storage.DATA_DIR, 'neighbourhood.osm.pbf');
+    await writeFile(extract, createNeighbourhood().toBuffer());
+    execFileSync(process.execPath, ['server/index.js', 'import', extract], {
+      env: { ...process.env, ...storage },
+      stdio: 'pipe',
+    });
+    await use(storage);
   },
 });

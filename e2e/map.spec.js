@@ -3,21 +3,11 @@ import { addComment, addPhoto, addSpot, northOf, postCheck } from '../server/tes
 import { newEmail } from '../server/testing/client.js';
 import { NEIGHBOURHOOD } from '../server/testing/neighbourhood.js';
 import { expect, test } from './fixtures.js';
+import { downloadPack } from './offlineData.js';
 
 const { centre } = NEIGHBOURHOOD;
 const pinOf = ({ page }, spot) => page.getByTestId(`pin-${spot.id}`);
 const packTiles = ({ page }) => page.locator('canvas[data-pack-zoom]');
-
-async function downloadPack(phone) {
-  await phone.page.getByTestId('data-badge').click();
-  await expect(phone.text(/^About .* to download$/)).toBeVisible();
-  await phone.button('Download / Update').click();
-  const isReady = phone.page.getByTestId('pack-card').getByRole('img', { name: 'Ready' });
-  const warning = phone.button('Download anyway');
-  await expect(warning.or(phone.button('Cancel the download')).or(isReady).first()).toBeVisible();
-  if (await warning.isVisible()) await warning.click();
-  await expect(isReady).toBeVisible({ timeout: 90_000 });
-}
 
 test('acceptance check 1: First launch', async ({ openPhone }) => {
   const phone = await openPhone({ offline: true, fresh: true });

@@ -1,10 +1,6 @@
-import { execFileSync } from 'node:child_process';
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { addSpot } from '../server/testing/actions.js';
 import { newEmail } from '../server/testing/client.js';
-import { createNeighbourhood } from '../server/testing/neighbourhood.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, withAddresses } from './fixtures.js';
 
 // In the neighbourhood's Arbat, 1.4 km apart: one cluster until the map zooms in.
 const IN_ARBAT = [
@@ -13,18 +9,6 @@ const IN_ARBAT = [
 ];
 const NEXT_DOOR = { address: 'Берёзовый переулок, 4А', lat: 55.7556, lon: 37.6206 };
 const FAR_AWAY = { address: 'Дальняя улица, 9', lat: 55.68, lon: 37.55 };
-
-const withAddresses = test.extend({
-  async storage({ storage }, use) {
-    const extract = path.join(storage.DATA_DIR, 'neighbourhood.osm.pbf');
-    await writeFile(extract, createNeighbourhood().toBuffer());
-    execFileSync(process.execPath, ['server/index.js', 'import', extract], {
-      env: { ...process.env, ...storage },
-      stdio: 'pipe',
-    });
-    await use(storage);
-  },
-});
 
 async function addSpots(server, spots) {
   const author = await server.signIn();
