@@ -111,8 +111,8 @@ describe('Android', () => {
     });
   });
 
-  test("the system's pickers stay light, like the app, on a phone in dark mode", () => {
-    expect(android.read('values/strings.xml')).toMatch(/user_interface_style"[^>]*>light</);
+  test("the system's pickers follow the phone's dark mode, like the app", () => {
+    expect(android.read('values/strings.xml')).toMatch(/user_interface_style"[^>]*>automatic</);
   });
 
   test.each(['xxxhdpi/splashscreen_logo.png', 'xxxhdpi/ic_launcher.webp'])(
