@@ -8,6 +8,7 @@ const day = {
     mauveSoft: '#e7e2f4',
     surface: '#ffffff',
     floating: '#ffffff',
+    floatingEdge: '#ffffff',
     card: '#f7f6fa',
     field: '#f0f0f4',
     hairline: '#e2e2e6',
@@ -40,7 +41,7 @@ const day = {
   },
 };
 
-// Shadows are lost in the dark, so what floats is lighter than the page.
+// Shadows are lost in the dark, so what floats is lighter than the page, and has an edge.
 const night = {
   isNight: true,
   colors: {
@@ -50,6 +51,7 @@ const night = {
     mauveSoft: '#2f2749',
     surface: '#15121d',
     floating: '#252031',
+    floatingEdge: '#5f5778',
     card: '#211d2c',
     field: '#2c273a',
     hairline: '#3a344a',

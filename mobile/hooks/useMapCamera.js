@@ -10,7 +10,7 @@ import { WALK_METRES } from '../utils/pins/bestPins';
 import { describeFixTrouble } from '../utils/wording/tripWords';
 
 // Further out, a destination's own street cannot be made out.
-const WIDEST_DESTINATION_ZOOM = MAP_ZOOMS.street - 2;
+const WIDEST_DESTINATION_ZOOM = MAP_ZOOMS.street - 3;
 
 const closeUp = ({ lat, lon }) => ({
   lat,

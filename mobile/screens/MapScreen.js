@@ -64,7 +64,7 @@ function useCoveredParts(controlsHeight, sheetHeight) {
   let [head, covered] = [sizes.touch, foot];
   if (isCramped) head = Math.min(sizes.touch, room - sizes.touch);
   else if (hasPreview) [head, covered] = [controlsHeight + sizes.touch, cardsBottom + sizes.touch];
-  else if (hasCard) [head, covered] = [controlsHeight, cardsBottom + cardHeight + sizes.touch];
+  else if (hasCard) covered = cardsBottom + cardHeight;
   return {
     isCramped,
     insets: { top: top + head, bottom: covered, credit: foot },

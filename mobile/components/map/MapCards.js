@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDestination } from '../../hooks/useDestination';
+import { useNow } from '../../hooks/useNow';
 import { useToastsAtFoot } from '../../hooks/useToastsAtFoot';
 import { useMapStore } from '../../stores/map/view';
+import { isTripRecent, useTrip } from '../../stores/trip/trip';
 import { sizes, space } from '../../theme';
 import { ReturnCard } from '../spot/ReturnCard';
+import { ParkingTimeInView } from '../spot/TrustBadge';
 import { DestinationCard } from '../trip/DestinationCard';
 import { PressedPointCard } from '../trip/PressedPointCard';
 import { TEXT_SCALES, TextScaleLimit } from '../ui/Text';
@@ -15,13 +18,16 @@ const heightOf = ({ nativeEvent }) => nativeEvent.layout.height;
 
 function Cards() {
   const destination = useDestination();
+  const now = useNow();
   const pressedPoint = useMapStore((state) => state.pressedPoint);
+  const isOnTrip = useTrip(({ trip }) => Boolean(trip) && isTripRecent(trip, now));
   if (pressedPoint) return <PressedPointCard point={pressedPoint} />;
   return (
-    <>
-      {destination ? <DestinationCard destination={destination} /> : <PackOffer />}
+    <ParkingTimeInView value>
+      {destination && <DestinationCard destination={destination} />}
+      {!destination && !isOnTrip && <PackOffer />}
       <ReturnCard />
-    </>
+    </ParkingTimeInView>
   );
 }
 

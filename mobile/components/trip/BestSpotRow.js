@@ -56,9 +56,9 @@ export function BestSpotRow({ spotId, from, driveLabel = 'trip.navigateTo' }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { minHeight: 2 * sizes.touch, borderTopWidth: 1, borderTopColor: colors.hairline },
-  words: { paddingTop: space.xs, paddingBottom: space.sm },
+  words: { gap: space.xs / 2, paddingTop: space.xs, paddingBottom: space.sm },
   heading: {
-    minHeight: sizes.field,
+    minHeight: sizes.touch + 2,
     justifyContent: 'center',
     marginRight: sizes.touch + space.sm,
   },

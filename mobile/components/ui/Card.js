@@ -18,6 +18,8 @@ const useStyles = themedStyles(({ colors }) => ({
   floating: {
     gap: space.sm,
     padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.floatingEdge,
     backgroundColor: colors.floating,
     ...shadows.floating,
   },

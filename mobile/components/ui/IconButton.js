@@ -33,5 +33,10 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  raised: { backgroundColor: colors.floating, ...shadows.control },
+  raised: {
+    borderWidth: 1,
+    borderColor: colors.floatingEdge,
+    backgroundColor: colors.floating,
+    ...shadows.control,
+  },
 }));
