@@ -7,6 +7,11 @@ export default defineConfig({
   testDir: '.',
   outputDir: path.join(os.tmpdir(), `free-parking-e2e-${process.ppid}`),
   globalSetup: '../server/testing/prepareTemplate.js',
+  projects: [
+    { name: 'app', testIgnore: 'production/**' },
+    // Needs Caddy and PostgreSQL, which `npm test` does not.
+    { name: 'production', testDir: 'production' },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(os.availableParallelism(), 4),

@@ -24,7 +24,7 @@ async function findOwner() {
   return { uid: await idOf('-u'), gid: await idOf('-g') };
 }
 
-async function findFreePort() {
+export async function findFreePort() {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();
