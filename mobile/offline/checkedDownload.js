@@ -12,10 +12,11 @@ export const hasBytesAt = (bytes, offset, expected) =>
 export const badAnswer = () => codedError('bad_answer', 'What arrived is not what was asked for.');
 
 /** The cause of a failed call, as far as a driver can act on it. */
-export function causeOf({ code, status }) {
+export function causeOf({ code, isStall, foreignStatus, status = foreignStatus }) {
+  if (isStall) return 'stalled';
   if (!status) return code ?? 'unknown';
   if (BUSY_STATUSES.includes(status)) return 'server_busy';
-  return GATEKEEPER_STATUSES.includes(status) ? 'bad_answer' : 'server_failed';
+  return status < 400 || GATEKEEPER_STATUSES.includes(status) ? 'bad_answer' : 'server_failed';
 }
 
 /**

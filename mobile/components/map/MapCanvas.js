@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { files } from '../../device/files';
 import { useDetail } from '../../hooks/useDetail';
+import { useOverlays } from '../../hooks/useOverlays';
 import { useStay } from '../../hooks/useStay';
 import { useTileSources } from '../../hooks/useTileSources';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
@@ -23,7 +24,6 @@ import { NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Attribution } from './Attribution';
 import { canDrawMap, MapSurface } from './MapSurface';
 import { createMarkerDrawer, drawFix, drawPlace } from './markerDrawings';
-import { outlineLayer } from './outlineLayer';
 
 const READY_TIMEOUT_MS = 12 * 1000;
 const NO_PINS = [];
@@ -74,14 +74,9 @@ export function MapCanvas({
   const isMounted = useIsFocused() || Platform.OS !== 'android';
   if (isReady && !isMounted) setReady(false);
 
-  const { colors, isNight } = useTheme();
+  const { isNight } = useTheme();
   const closeUp = useDetail(view, size, !sources.isMapbox);
-  const border = useMemo(() => outline && outlineLayer(outline, colors.primary), [outline, colors]);
-  const detail = useMemo(() => {
-    if (!border) return closeUp;
-    const key = `${closeUp.key}/${border.shapes[0].id}`;
-    return { ...closeUp, key, layers: [...closeUp.layers, border] };
-  }, [closeUp, border]);
+  const detail = useOverlays(closeUp, { outline, place, zoom: Math.round(view.zoom) });
 
   const clusters = useMemo(() => createClusters(pins, filters), [pins, filters]);
   const markers = useMemo(

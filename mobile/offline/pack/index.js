@@ -3,7 +3,7 @@
 import { isSameValue } from '@free-parking-map/rules/collections';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { causeOf } from '../checkedDownload';
+import { causeOf, STALL_MS } from '../checkedDownload';
 import { fetchVersion } from './fetchVersion';
 import {
   filePath,
@@ -107,11 +107,15 @@ export function createPack(device) {
       onArrival: () => getState().error && whileWanted({ error: null }),
       onProgress: (progress) => whileWanted({ progress }),
     };
+    function askServer() {
+      const timer = setTimeout(onStall, STALL_MS);
+      return refreshOffer(signal).finally(() => clearTimeout(timer));
+    }
 
     // Before the first call, so that a download which fails at once is resumed too.
     const { unfinished, offer } = getState();
     await saveUnfinished((unfinished ?? offer)?.version, unfinished?.files);
-    let manifest = await refreshOffer(signal);
+    let manifest = await askServer();
     let fetched;
     // An import during the download leaves a mix of two maps, which is not called ready.
     while (!isSameMap(fetched, manifest)) {
@@ -123,7 +127,7 @@ export function createPack(device) {
         onFiles: () => saveUnfinished(version, named),
       });
       fetched = { version, hasStreets, tileCount, bytes, files: named, downloadedAt: now() };
-      manifest = await refreshOffer(signal);
+      manifest = await askServer();
     }
     await saveRecord({ installed: fetched, unfinished: null });
     await removeNames(storage);

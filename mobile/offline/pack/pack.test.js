@@ -118,6 +118,20 @@ describe.each(FAULTS)('%s', (_, error, fault) => {
   });
 });
 
+test.each([
+  ['bad_answer', { code: 'network', foreignStatus: 200 }],
+  ['server_busy', { code: 'network', foreignStatus: 503 }],
+  ['server_failed', { code: 'internal', status: 500 }],
+  ['stalled', { code: 'network', isStall: true }],
+])('a download whose first call fails as %s can be resumed', async (error, failure) => {
+  const failing = jest.spyOn(server, 'manifest').mockRejectedValue(failure);
+  await download();
+  expect(state().error).toBe(error);
+  failing.mockRestore();
+  await pack.resume();
+  expect(state()).toMatchObject({ error: null, installed: { tileCount: 31 } });
+});
+
 test('a tile that fails once is tried again', async () => {
   server.answer = (url, count) => (count === 3 ? { status: 503 } : undefined);
   await download();

@@ -27,7 +27,8 @@ function createRoom({ zoom, bounds }) {
 
   function squaresOf({ label: { x, y, angle }, size, width }) {
     const [alongX, alongY] = [Math.cos(angle * RADIANS), Math.sin(angle * RADIANS)];
-    const reach = (width - PADDING) / 2 / SQUARE;
+    // With its padding, or two numbers would read as one.
+    const reach = Math.ceil(width / SQUARE) / 2;
     const side = size / 2 / SQUARE;
     const squares = [];
     for (let along = -reach; along <= reach; along++) {
