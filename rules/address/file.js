@@ -8,6 +8,7 @@
 import Pbf from 'pbf';
 import { remember } from '../collections.js';
 import { NAME_KINDS } from './kinds.js';
+import { foldText } from './text.js';
 
 const FORMAT = 1;
 // About a metre.
@@ -58,9 +59,13 @@ function writeRecord({ heads, bodies, idOf }, record) {
 /** Collects rows, each with its `{ area, isOutside }`. A place's `lines` hold `[lon, lat]`. */
 export function createHousesWriter(districtNames = []) {
   const records = new Map();
+  const spellings = new Map();
+  // "переулок Плотников" joins "Плотников переулок", so that a street is always written one way.
+  const keyOf = (label) =>
+    remember(spellings, label, () => foldText(label).split(' ').sort().join(' '));
   const positionOf = (lat, lon) => ({ y: toUnits(lat), x: toUnits(lon) });
   const recordFor = (kind, label, { area = '', isOutside = false } = {}) =>
-    remember(records, `${kind}|${area}|${isOutside}|${label}`, () => {
+    remember(records, `${kind}|${area}|${isOutside}|${keyOf(label)}`, () => {
       return { kind, label, area, isOutside, points: [], lines: [], houses: [] };
     });
 

@@ -28,6 +28,14 @@ test('every house is read back as it was written, inside the box of its street',
   await fc.assert(roundTrip, { seed: 15, numRuns: 200 });
 });
 
+test('a street keeps its first spelling', async () => {
+  const streets = ['Берёзовый переулок', 'переулок Березовый'];
+  const bytes = await writeHouses(({ addHouse }) =>
+    streets.forEach((street) => addHouse({ street, house: '1', lat: 55.7, lon: 37.5 })),
+  );
+  expect(openHousesFile(bytes).records).toMatchObject([{ label: streets[0], houseCount: 2 }]);
+});
+
 const addStreet = ({ addHouse }) => {
   for (let number = 1; number <= 120; number++) {
     const across = (number % 2) * 0.001;

@@ -92,12 +92,18 @@ function searchPastLocality(text, names, searchFor) {
 
 /**
  * Searches for `query` as typed and, unless that finds its house, as reworded. The wording with the
- * best result comes first. A rewording counts only if it names something for sure.
+ * best result comes first, and results may repeat. A rewording counts only if it is sure.
  */
 export function searchEachWay(query, names, searchFor) {
   const search = (text) => searchPastLocality(text, names, searchFor);
   const asTyped = search(query);
   if (rankOf(asTyped) === RANKS.house) return asTyped;
   const sure = [asTyped, ...rewordings(query, names).map(search)].filter(isSure);
-  return sure.length > 0 ? sure.sort((one, other) => rankOf(one) - rankOf(other)).flat() : asTyped;
+  if (sure.length === 0) return asTyped;
+  sure.sort((one, other) => rankOf(one) - rankOf(other));
+  // "Ленинградка" is two roads, and both come before whatever else either wording finds.
+  const best = sure.filter(
+    (results) => rankOf(results) <= Math.max(rankOf(sure[0]), RANKS.building),
+  );
+  return [...best.map(([first]) => first), ...sure.flat()];
 }

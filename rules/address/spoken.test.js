@@ -13,6 +13,7 @@ const HOUSES = {
   'улица Большая Дмитровка': ['9'],
   'Ленинградский проспект': ['14'],
   'Ленинградское шоссе': ['16'],
+  'Ленинградский тоннель': ['1'],
   'Ярославское шоссе': ['12'],
   'улица Петровка': ['38'],
   'Петровское шоссе': ['99'],
@@ -176,6 +177,13 @@ test.each([
   ['корпус 1145', 'к1144'],
 ])('"%s" is not taken for %s', (query, other) => {
   expect(found(query).join()).not.toContain(other);
+});
+
+test('a nickname of two roads gives both first', () => {
+  expect(found('Ленинградка').slice(0, 2)).toEqual([
+    'street: Ленинградский проспект',
+    'street: Ленинградское шоссе',
+  ]);
 });
 
 test('a house that is not found is named on whatever is offered in its place', () => {
