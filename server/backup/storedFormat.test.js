@@ -64,6 +64,13 @@ describe.each(readdirSync(FIXTURES))('data stored in %s', (name) => {
     await api.get('/reverse').query({ lat: spot.lat, lon: spot.lon }).expect(200, place);
   });
 
+  test('knows each account’s mailbox', async () => {
+    const { db, accounts } = server.services;
+    const { id } = await accounts.mailboxes.open(db, 'driver+again@example.org');
+    const sql = 'SELECT email FROM profiles WHERE mailbox_id = $1';
+    expect(await db.query(sql, [id])).toEqual([{ email: 'driver@example.org' }]);
+  });
+
   test('takes new writes under the old limits', async () => {
     await postCheck({ api }, spot).expect(429);
     await addComment({ api }, spot);

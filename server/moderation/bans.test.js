@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { assessTrust } from '../../rules/index.js';
 import {
@@ -13,6 +14,7 @@ import {
   signInMany,
 } from '../testing/actions.js';
 import { dailyLimitsAt, MODERATOR_EMAIL, newEmail, newSpot } from '../testing/client.js';
+import { publishMany } from '../testing/manySpots.js';
 import { startTestServer } from '../testing/testServer.js';
 import { DISPUTE, setBan, vandalise, visibleSpots, withTag } from '../testing/vandalism.js';
 import { setBan as setBanWith } from './bans.js';
@@ -189,3 +191,17 @@ test('after any history, a ban and then an unban change nothing', async () => {
   });
   await fc.assert(property, { seed: 19, numRuns: 8, endOnFailure: true });
 }, 120_000);
+
+test('other writes go on while a large ban is under way', async () => {
+  const [vandal, driver] = await signInMany(server, 2);
+  const spot = await addSpot(driver);
+  await publishMany(server.services, vandal, 1000);
+  const hasWorkLeft = async () =>
+    (await server.db.query('SELECT FROM stale_spots LIMIT 1')).length > 0;
+  const banning = Promise.resolve(setBan(moderator, vandal, 'ban'));
+  while (!(await hasWorkLeft())) await nextTurn();
+  await addComment(driver, spot);
+  expect(await hasWorkLeft()).toBe(true);
+  await banning;
+  expect(JSON.stringify(await visibleSpots(server.guest))).not.toContain(vandal.id);
+});
