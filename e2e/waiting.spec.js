@@ -36,7 +36,10 @@ test('Waiting shows each change, and discarding a deletion brings them back', as
   await form.save();
   await phone.button('More actions').click();
   await phone.button('Delete spot').click();
-  await phone.page.getByRole('dialog').getByRole('button', { name: /^Delete/ }).click();
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
   await expect(phone.text('Беговая улица, 3')).toBeHidden();
 
   await phone.open('/waiting');

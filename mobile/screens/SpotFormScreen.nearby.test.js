@@ -1,5 +1,5 @@
 // Where a new spot starts, how its address follows the pin, and what a kept edit holds.
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { engine } from '../stores/engine';
 import { fileSystem } from '../testing/doubles/fileSystem';
 import { picker } from '../testing/doubles/imagePicker';
@@ -69,6 +69,19 @@ test('choosing a match for the typed address moves the pin', async () => {
   await expectField('Coordinates', /55.76912/);
   await expectField('Address', 'Беговая улица, 3');
   expect(screen.queryByRole('button', { name: /^Беговая/ })).toBeNull();
+});
+
+test('an address that is found while the driver is about to type is only offered', async () => {
+  fakeServer.routes['GET /reverse'] = () => ({ address: 'Found, 1' });
+  await renderApp({ driver });
+  await setOnline(false);
+  await navigate('SpotForm', HERE);
+  fireEvent(await fieldOf('Address'), 'focus');
+  await setOnline(true);
+  await see('Use “Found, 1”');
+  await expectField('Address', '');
+  fireEvent(await fieldOf('Address'), 'blur');
+  await expectField('Address', 'Found, 1');
 });
 
 test('"Add another nearby" keeps the kind and the conditions, and not the words', async () => {

@@ -1,3 +1,4 @@
+import { Refusal } from '@free-parking-map/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -77,6 +78,46 @@ test('a duplicate that only the server finds asks "Same place?"', async () => {
   await press('It is a different place');
   await sync();
   expect(fakeServer.db.spots).toHaveLength(2);
+});
+
+test('a rate limit says until when, and "Retry all" asks again', async () => {
+  const route = 'POST /spots/:id/comments';
+  const accept = fakeServer.routes[route];
+  fakeServer.routes[route] = () => {
+    throw new Refusal('rate_limited', 'Too many.', { retryAfterSeconds: 3600 });
+  };
+  await act(() => writes.comment(spot.id, 'One').then(() => writes.comment(spot.id, 'Two')));
+  await setOnline(true);
+  await press('Show');
+  expect(await screen.findAllByText(/reached the limit.*after .*\d\d:\d\d/)).toHaveLength(2);
+  fakeServer.routes[route] = accept;
+  await press('Retry all');
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+test("a refusal is given in the server's own terms", async () => {
+  const details = [{ problem: 'tooManyPhotos', limit: 50 }, {}];
+  fakeServer.routes['POST /spots/:id/comments'] = () => {
+    throw new Refusal('invalid', 'text: too odd', details.shift());
+  };
+  await act(() => writes.comment(spot.id, 'One').then(() => writes.comment(spot.id, 'Two')));
+  await navigate('Waiting');
+  await setOnline(true);
+  expect(await screen.findByText(/already has 50 photos/)).toBeOnTheScreen();
+  expect(await screen.findByText(/could not accept it: text: too odd/)).toBeOnTheScreen();
+});
+
+test('Discard says when an edit may have arrived', async () => {
+  const own = addSpot({}, driver);
+  await setOnline(true);
+  await sync();
+  fakeServer.routes['PATCH /spots/:id'] = () => {
+    throw new Error('The answer is lost');
+  };
+  await act(() => writes.editSpot(own.id, { description: 'Perhaps public' }));
+  await navigate('Waiting');
+  await press('Discard');
+  expect(await screen.findByText(/may already have reached the server/)).toBeOnTheScreen();
 });
 
 test('an expired token opens Sign-in', async () => {

@@ -18,7 +18,9 @@ export function AddressField({ draft, editor, lookupStatus, isChecked, placeAt }
   const { t } = useTranslation();
   const [hasTyped, setHasTyped] = useState(false);
   const { typedAddress, typedAt, givenAddress } = draft;
-  const address = addressOf(draft);
+  // An address that is found under the driver's cursor would run into what they type.
+  const [isAboutToType, setAboutToType] = useState(false);
+  const address = isAboutToType ? '' : addressOf(draft);
   const found = foundAddress(draft);
   const isEmpty = address.trim() === '';
   const isLeftBehind = typedAddress !== null && typedAt && isFarFrom(typedAt, draft.position);
@@ -27,18 +29,28 @@ export function AddressField({ draft, editor, lookupStatus, isChecked, placeAt }
     ? isChecked && t('adding.address.required')
     : describeProblem(spotFieldsSchema.shape.address, address);
 
-  const keepText = (text) =>
+  function keepText(text) {
+    setAboutToType(false);
     editor.change({ typedAddress: text, typedAt: draft.isPlaced ? draft.position : null });
+  }
 
   function type(text) {
     setHasTyped(true);
     keepText(text);
   }
 
-  function choose(place) {
+  function takeAddress(place) {
     Keyboard.dismiss();
-    const given = { ...positionOf(place), address: place.address };
-    editor.change({ typedAddress: null, typedCoordinates: null, givenAddress: given });
+    setAboutToType(false);
+    editor.change({
+      typedAddress: null,
+      givenAddress: { ...positionOf(place), address: place.address },
+    });
+  }
+
+  function choose(place) {
+    takeAddress(place);
+    editor.change({ typedCoordinates: null });
     placeAt(place);
   }
 
@@ -53,15 +65,14 @@ export function AddressField({ draft, editor, lookupStatus, isChecked, placeAt }
         limit={countCharacters(address) > COUNTER_FROM ? LIMIT : undefined}
         returnKeyType="done"
         onChangeText={type}
+        onFocus={() => setAboutToType(address === '')}
+        onBlur={() => setAboutToType(false)}
       />
       {hasTyped && typedAddress?.trim().length >= MATCHES_FROM && !error && (
         <AddressMatches text={typedAddress} onChoose={choose} />
       )}
       {Boolean(found) && found !== address.trim() && (
-        <Suggestion
-          value={found}
-          onPress={() => editor.change({ typedAddress: null, givenAddress: draft.lookup })}
-        />
+        <Suggestion value={found} onPress={() => takeAddress(draft.lookup)} />
       )}
       {isEmpty && !found && givenAddress && (
         <Suggestion value={givenAddress.address} onPress={() => keepText(givenAddress.address)} />

@@ -49,7 +49,8 @@ function announce(state, before) {
   if (state.error?.code === 'storage_full' && before.error?.code !== 'storage_full') {
     showToast(i18n.t('sync.storageFull'), { isError: true });
   }
-  if (state.strandedCount > 0 && before.strandedCount === 0) offerStrandedWork(state.strandedCount);
+  if (state.strandedCount > 0 && before.strandedCount === 0 && !isOpen('Waiting'))
+    offerStrandedWork(state.strandedCount);
   if (state.pendingOps === before.pendingOps || isOpen('Waiting')) return;
   const wasPending = ({ id }) => before.pendingOps.find((op) => op.id === id)?.state === 'pending';
   const stopped = state.pendingOps.filter((op) => op.state !== 'pending' && wasPending(op));

@@ -74,10 +74,11 @@ export function WaitingCard({ op, spot, situation }) {
           </Text>
         )}
         <View style={styles.row}>
-          {canRetry(op, spot) && !situation.pause && (
+          {canRetry(op, spot) && !situation.pause && op.progress === undefined && (
             <Button
               compact
               title={t('sync.waiting.retry')}
+              style={styles.action}
               onPress={() => writes.retry(op.id).catch(showError)}
             />
           )}
@@ -86,6 +87,7 @@ export function WaitingCard({ op, spot, situation }) {
               compact
               variant="outline"
               title={t('sync.waiting.edit')}
+              style={styles.action}
               onPress={() => navigationRef.navigate('SpotForm', { spotId: spot.id })}
             />
           )}
@@ -113,5 +115,6 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   spot: { minHeight: sizes.touch, paddingVertical: 0 },
+  action: { paddingHorizontal: space.gutter },
   foot: { justifyContent: 'flex-end' },
 });
