@@ -95,5 +95,5 @@ export function changedFields(spot, input) {
 export const isAuthorOf = (spot, accountId) => Boolean(accountId) && spot?.authorId === accountId;
 
 /** A spot from a list has no author, so moderators look after it. */
-export const canChangeSpot = ({ authorId }, { id, role }) =>
-  authorId === null ? role === 'moderator' : authorId === id;
+export const canChangeSpot = ({ authorId }, { accountId, isModerator }) =>
+  authorId === null ? isModerator : authorId === accountId;

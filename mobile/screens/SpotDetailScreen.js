@@ -65,7 +65,10 @@ function Detail({ spot }) {
   const { t } = useTranslation();
   const hasPhotos = spot.photos.length > 0;
   const pullToSync = usePullToSync();
-  const addedBy = t('spot.addedBy', { name: useAuthorName(spot) });
+  const author = useAuthorName(spot);
+  const addedBy = t(spot.source ? 'spot.fromList' : 'spot.addedBy', {
+    name: spot.source ?? author,
+  });
   useNewsIsRead(spot.id);
   return (
     <Screen

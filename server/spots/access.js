@@ -20,7 +20,8 @@ export function requireVisible(row, account, noun) {
 }
 
 // Only a spot can lack an author, so its rule serves comments and photos too.
-const canChange = (row, account) => canChangeSpot({ authorId: row.author_id }, account);
+const canChange = (row, { id, role }) =>
+  canChangeSpot({ authorId: row.author_id }, { accountId: id, isModerator: role === 'moderator' });
 
 export function requireAuthor(row, account, noun) {
   requireVisible(row, account, noun);
