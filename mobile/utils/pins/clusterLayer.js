@@ -1,5 +1,5 @@
 import { MOSCOW_BOX } from '@free-parking-map/rules';
-import { cellCode, cellsOfBox, UNITS_PER_LAT, UNITS_PER_LON } from './pinGrid.js';
+import { cellCode, cellsOfBox, GRID_BITS, UNITS_PER_LAT, UNITS_PER_LON } from './pinGrid.js';
 
 /** `group` with `other`'s pins added, or taken out if its counts are negative. */
 export function mergeGroups(group, other) {
@@ -19,63 +19,70 @@ export function mergeGroups(group, other) {
 /**
  * The groups of pins at one zoom. A cell is grouped when it first comes into view, so a pan pays
  * only for new ground. It joins a neighbour's group if their markers would be closer than `gap`.
+ * Cells smaller than that are taken a block at a time, so that empty ones cost nothing.
  */
 export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons }, cellBits, gap) {
-  // By row and column: the cell's group, null if it has no pins, or undefined until it is seen.
+  const blockBits = Math.min(GRID_BITS, Math.max(cellBits, Math.ceil(Math.log2(gap))));
+  // By row and column: the block's chain of cells, null if it has no pins, undefined until seen.
   const rows = [];
-  const columns = cellsOfBox(MOSCOW_BOX, cellBits).right + 1;
-  const span = 4 ** cellBits;
+  const columns = cellsOfBox(MOSCOW_BOX, blockBits).right + 1;
+  const [cellSpan, blockSpan] = [4 ** cellBits, 4 ** blockBits];
   const [lonGap, latGap] = [gap / UNITS_PER_LON, gap / UNITS_PER_LAT];
-  // How many cells away a marker can still be closer than `gap`.
-  const reach = Math.ceil(gap / 2 ** cellBits);
 
   function findCovered(column, row, lat, lon) {
-    for (let near = row - reach; near <= row + reach; near++) {
-      const groups = rows[near];
-      for (let at = column - reach; groups && at <= column + reach; at++) {
-        const other = groups[at];
-        if (!other) continue;
-        const across = (other.lon - lon) / lonGap;
-        const down = (other.lat - lat) / latGap;
-        if (across * across + down * down < 1) return other;
+    for (let near = row - 1; near <= row + 1; near++) {
+      const blocks = rows[near];
+      if (blocks === undefined) continue;
+      for (let at = column > 0 ? column - 1 : 0; at <= column + 1; at++) {
+        for (let cell = blocks[at]; cell; cell = cell.next) {
+          const across = (cell.group.lon - lon) / lonGap;
+          const down = (cell.group.lat - lat) / latGap;
+          if (across * across + down * down < 1) return cell.group;
+        }
       }
     }
     return null;
   }
 
   function explore(column, row, found) {
-    const code = cellCode(column, row, cellBits);
-    const from = rankOf(code);
-    if (!(codes[from] < code + span)) return null;
-    const to = rankOf(code + span);
-    const count = counts[to] - counts[from];
-    if (count === 0) return null;
-    const lat = (lats[to] - lats[from]) / count;
-    const lon = (lons[to] - lons[from]) / count;
-    const disputed = disputes[to] - disputes[from];
-    const cells = [{ column, row, from, to }];
-    // No cell of another size has its middle at this code.
-    const group = { id: 2 * code + span, lat, lon, count, disputed, cells, slot: 0 };
-    const other = findCovered(column, row, lat, lon);
-    if (!other) return group;
-    const joined = mergeGroups(other, group);
-    other.cells.forEach((cell) => (rows[cell.row][cell.column] = joined));
-    if (found[other.slot] === other) found[other.slot] = joined;
-    return joined;
+    const blocks = rows[row];
+    const start = cellCode(column, row, blockBits);
+    blocks[column] = null;
+    for (let from = rankOf(start), to; codes[from] < start + blockSpan; from = to) {
+      const code = codes[from] - (codes[from] % cellSpan);
+      // A pin that is alone in its cell needs no search.
+      to = codes[from + 1] < code + cellSpan ? rankOf(code + cellSpan) : from + 1;
+      const count = counts[to] - counts[from];
+      if (count === 0) continue;
+      const lat = (lats[to] - lats[from]) / count;
+      const lon = (lons[to] - lons[from]) / count;
+      const disputed = disputes[to] - disputes[from];
+      const other = findCovered(column, row, lat, lon);
+      const cell = (blocks[column] = { from, to, group: null, next: blocks[column] });
+      // No cell of another size has its middle at this code.
+      cell.group = { id: 2 * code + cellSpan, lat, lon, count, disputed, cells: [cell], slot: 0 };
+      if (other === null) continue;
+      const joined = mergeGroups(other, cell.group);
+      for (let at = 0; at < joined.cells.length; at++) joined.cells[at].group = joined;
+      if (found[other.slot] === other) found[other.slot] = joined;
+    }
+    return blocks[column];
   }
 
   return function groupsIn(box) {
-    // The cells just beyond each side have the markers that reach over the edge.
-    const { left, right, top, bottom } = cellsOfBox(box, cellBits, reach);
+    // The blocks just beyond each side have the markers that reach over the edge.
+    const { left, right, top, bottom } = cellsOfBox(box, blockBits, 1);
     const found = [];
     for (let row = top; row <= bottom; row++) {
-      const groups = (rows[row] ??= new Array(columns));
+      const blocks = (rows[row] ??= new Array(columns));
       for (let column = left; column <= right; column++) {
-        let group = groups[column];
-        if (group === undefined) group = groups[column] = explore(column, row, found);
-        // A group of several cells is met several times, and its `slot` says if it is listed.
-        if (group !== null && found[group.slot] !== group)
-          found[(group.slot = found.length)] = group;
+        let cell = blocks[column];
+        if (cell === undefined) cell = explore(column, row, found);
+        for (; cell !== null; cell = cell.next) {
+          // A group of several cells is met several times, and its `slot` says if it is listed.
+          const { group } = cell;
+          if (found[group.slot] !== group) found[(group.slot = found.length)] = group;
+        }
       }
     }
     return found;

@@ -70,15 +70,22 @@ export function createClusters(pins, filters) {
     });
   }
 
-  function markerOf(group) {
-    if (group.count > 1) return group;
+  function pinMarkerOf(group) {
     if (group.judgedFor !== judgedFor) {
-      const pin = pinsIn(group)[0];
+      const { from, to } = group.cells[0];
+      const pin = to - from === 1 && group.apart === undefined ? sorted[from] : pinsIn(group)[0];
       const state = trustState(pin.facts, judgedFor);
       if (state !== group.marker?.state) group.marker = pinMarker(pin, state, false);
       group.judgedFor = judgedFor;
     }
     return group.marker;
+  }
+
+  function asMarkers(groups) {
+    for (let at = 0; at < groups.length; at++) {
+      if (groups[at].count === 1) groups[at] = pinMarkerOf(groups[at]);
+    }
+    return groups;
   }
 
   return {
@@ -102,10 +109,10 @@ export function createClusters(pins, filters) {
       // One place is kept for the selected pin, so that a tap never regroups the others.
       const groups = groupsIn(box, zoom, MAX_MARKERS - 1);
       const { rank } = selection;
-      if (rank < 0) return groups.map(markerOf);
+      if (rank < 0) return asMarkers(groups);
       const others = passes(rank) ? setApart(groups, rank) : groups;
       const pin = sorted[rank];
-      return [...others.map(markerOf), pinMarker(pin, trustState(pin.facts, stay), true)];
+      return [...asMarkers(others), pinMarker(pin, trustState(pin.facts, stay), true)];
     },
   };
 }

@@ -1,4 +1,4 @@
-import { FRESH_MS, isSolidGreen, warningOf } from '@free-parking-map/rules';
+import { FOREVER, FRESH_MS, isSolidGreen, warningOf } from '@free-parking-map/rules';
 import { hasFilters, passesFilters } from './pinFilters.js';
 
 export const isDisputed = ({ facts }, now) => warningOf(facts, now) !== null;
@@ -38,7 +38,7 @@ export function totalPins(sorted, filters, stay) {
     const { votes, disputedUntil } = facts;
     const stands = now <= disputedUntil;
     if (stands && disputedUntil < holdsUntil) holdsUntil = disputedUntil;
-    if (votes || (confirmedOnly && facts.limits)) watched.push(pin);
+    if (disputedUntil !== FOREVER && (votes || (confirmedOnly && facts.limits))) watched.push(pin);
     if (passesAll || passesFilters(filters, pin, stay)) {
       count++;
       lat += pin.lat;
