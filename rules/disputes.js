@@ -62,13 +62,13 @@ function leftWithoutAnswer(disputes, answers) {
   });
 }
 
-/** The last time (ms) at which some dispute stands, if no more checks come. 0 if none does. */
+/** The last time (ms) at which some dispute stands, if no more checks come. Null if none does. */
 export function disputedUntil({ disputes, answers }) {
-  if (disputes.length === 0) return 0;
+  if (disputes.length === 0) return null;
   if (!disputes.every((dispute) => findAnswer(dispute, answers))) return FOREVER;
   const needingOwn = disputes.filter(({ check }) => !check.repeat);
   const [unanswered] = leftWithoutAnswer(needingOwn, answers);
-  return unanswered ? unanswered.time + RECENT_CHECKS_MS : 0;
+  return unanswered ? unanswered.time + RECENT_CHECKS_MS : null;
 }
 
 /** The checks of the disputes that stand at `now`, newest first. The oldest are answered first. */

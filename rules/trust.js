@@ -1,5 +1,5 @@
 // How far to trust a spot for a stay. docs/trust.md gives the rules and their reasons.
-import { minuteOfWeek, periodOf, periodsBetween, vouches } from './calendar.js';
+import { minuteOfWeek, periodOf, periodsBetween, startOfDay, vouches } from './calendar.js';
 import { isConfirmation, isIndependentConfirmation, latestCheck, timeOfCheck } from './checks.js';
 import { freeMinutesFrom } from './conditions.js';
 import { findAnswer, RECENT_CHECKS_MS, sortChecks, standingDisputes } from './disputes.js';
@@ -32,7 +32,11 @@ export const isOffered = (state) => !UNFIT_STATES.includes(state);
 /** What the driver asks at `now` (ms), worked out once for any number of spots. */
 export function stayAt(now, parkAt = now, minutes = 0) {
   const periods = periodsBetween(parkAt, parkAt + minutes * MINUTE_MS);
-  return { now, parkAt, minutes, periods, weekMinute: minuteOfWeek(parkAt) };
+  const freshFrom = now - FRESH_MS;
+  // Unless a day is surely off, no night or day off before it vouches for its daytime.
+  const daytime = periods.find(({ isNight, isOff }) => !isNight && !isOff);
+  const partlyFrom = Math.max(freshFrom, daytime ? startOfDay(daytime.day) : 0);
+  return { now, parkAt, minutes, periods, freshFrom, partlyFrom, weekMinute: minuteOfWeek(parkAt) };
 }
 
 function countRecent(times, now) {
@@ -51,7 +55,7 @@ export function warningOf({ votes, disputedUntil }, now) {
       return isLifted ? 'disputed' : 'reportedPaid';
     }
   }
-  return now <= disputedUntil ? 'disputed' : null;
+  return disputedUntil !== null && now <= disputedUntil ? 'disputed' : null;
 }
 
 /** 'outsideHours' or 'tooShort' if the spot's conditions do not cover the stay, else null. */
@@ -61,31 +65,35 @@ function misfitOf({ hours, maxStayMinutes }, { weekMinute, minutes }) {
   return maxStayMinutes && maxStayMinutes < minutes ? 'tooShort' : null;
 }
 
-// Plain loops, since a filter asks this of every pin on an engine with no JIT.
-function isPartlyVouched(times, { now, periods }) {
-  let vouched = 0;
-  for (let at = 0; at < times.length && now - times[at] <= FRESH_MS; at++) {
-    if (!vouches(periodOf(times[at]), periods[vouched])) continue;
-    if (++vouched === periods.length) return true;
-    // The next period starts again from the newest confirmation.
-    at = -1;
+// Plain loops and few calls, since a filter asks this of every pin on an engine with no JIT.
+function oldestPartlyVouching(times, { freshFrom, periods }) {
+  let oldest = 0;
+  for (let wanted = 0; wanted < periods.length; wanted++) {
+    for (let at = 0; ; at++) {
+      if (at === times.length || times[at] < freshFrom) return null;
+      if (!vouches(periodOf(times[at]), periods[wanted])) continue;
+      if (at > oldest) oldest = at;
+      break;
+    }
   }
-  return false;
+  return times[oldest];
 }
 
-export function isSolidGreen(facts, stay) {
-  const { now } = stay;
-  const isVouched =
-    now - facts.vouchedAt <= FRESH_MS ||
-    (facts.partlyVouchedAt !== null && isPartlyVouched(facts.partlyVouchedAt, stay));
-  return (
-    isVouched &&
-    now > facts.disputedUntil &&
-    !facts.fixedState &&
-    !(facts.votes && warningOf(facts, now)) &&
-    !(facts.limits && misfitOf(facts.limits, stay))
-  );
+/** The time of the oldest confirmation that a solid green rests on, or null if it is not one. */
+export function solidGreenSupport(facts, stay) {
+  let support = facts.vouchedAt;
+  if (support === null || support < stay.freshFrom) {
+    const times = facts.partlyVouchedAt;
+    if (times === null || times[0] < stay.partlyFrom) return null;
+    support = oldestPartlyVouching(times, stay);
+    if (support === null) return null;
+  }
+  const { votes, disputedUntil, limits } = facts;
+  if ((votes !== null || disputedUntil !== null) && warningOf(facts, stay.now)) return null;
+  return facts.fixedState !== null || (limits !== null && misfitOf(limits, stay)) ? null : support;
 }
+
+export const isSolidGreen = (facts, stay) => solidGreenSupport(facts, stay) !== null;
 
 function freshnessOf({ since }, now) {
   if (now - since <= FRESH_MS) return 'fresh';
@@ -105,7 +113,7 @@ function shortfallOf(facts, { now, periods }) {
 
 /** One of TRUST_STATES, from a spot's `trustFacts` and a `stayAt`. */
 export function trustState(facts, stay) {
-  if (isSolidGreen(facts, stay)) return 'fresh';
+  if (solidGreenSupport(facts, stay) !== null) return 'fresh';
   const { fixedState, limits } = facts;
   const warning = warningOf(facts, stay.now);
   if (warning || fixedState === 'underReview') return warning ?? fixedState;

@@ -22,7 +22,7 @@ function vouchingTimes({ answers, excused }) {
     if (vouchesAlways(answer)) return { always: answer.time, partly: kept };
     if (!isNeedless(answer)) kept.push(answer);
   }
-  return { always: 0, partly: kept };
+  return { always: null, partly: kept };
 }
 
 function votesOf(checks) {

@@ -26,7 +26,7 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
   // By row and column: the block's chain of cells, null if it has no pins, undefined until seen.
   const rows = [];
   const columns = cellsOfBox(MOSCOW_BOX, blockBits).right + 1;
-  const [cellSpan, blockSpan] = [4 ** cellBits, 4 ** blockBits];
+  const [cellSpan, blockSpan] = [1 << (2 * cellBits), 1 << (2 * blockBits)];
   const [lonGap, latGap] = [gap / UNITS_PER_LON, gap / UNITS_PER_LAT];
 
   function findCovered(column, row, lat, lon) {
@@ -35,9 +35,10 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
       if (blocks === undefined) continue;
       for (let at = column > 0 ? column - 1 : 0; at <= column + 1; at++) {
         for (let cell = blocks[at]; cell; cell = cell.next) {
-          const across = (cell.group.lon - lon) / lonGap;
-          const down = (cell.group.lat - lat) / latGap;
-          if (across * across + down * down < 1) return cell.group;
+          const { group } = cell;
+          const across = (group.lon - lon) / lonGap;
+          const down = (group.lat - lat) / latGap;
+          if (across * across + down * down < 1) return group;
         }
       }
     }
@@ -47,9 +48,10 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
   function explore(column, row, found) {
     const blocks = rows[row];
     const start = cellCode(column, row, blockBits);
+    const end = start + blockSpan;
     blocks[column] = null;
-    for (let from = rankOf(start), to; codes[from] < start + blockSpan; from = to) {
-      const code = codes[from] - (codes[from] % cellSpan);
+    for (let from = rankOf(start), to; codes[from] < end; from = to) {
+      const code = codes[from] & -cellSpan;
       // A pin that is alone in its cell needs no search.
       to = codes[from + 1] < code + cellSpan ? rankOf(code + cellSpan) : from + 1;
       const count = counts[to] - counts[from];

@@ -27,7 +27,7 @@ export function createClusters(pins, filters) {
   let selection = { id: undefined, rank: -1 };
 
   function layerAt(step, cellBits, unitsPerPoint) {
-    const name = `${step}/${cellBits}`;
+    const name = step * LAYERS_PER_ZOOM * (GRID_BITS + 1) + cellBits;
     if (!layers.has(name)) {
       layers.set(name, createLayer(grid, totals, cellBits, MARKER_GAP_POINTS * unitsPerPoint));
     }

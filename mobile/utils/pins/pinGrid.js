@@ -26,7 +26,7 @@ export const cellCode = (column, row, cellBits) =>
 
 /** The columns and rows of the cells that touch `box`, with `margin` more on each side. */
 export function cellsOfBox(box, cellBits, margin = 0) {
-  const side = 2 ** cellBits;
+  const side = 1 << cellBits;
   const first = (units) => Math.max(0, Math.floor(units / side) - margin);
   const last = (units) => Math.min(SPREAD.length / side - 1, Math.floor(units / side) + margin);
   return {

@@ -1,15 +1,13 @@
-import { FOREVER, FRESH_MS, isSolidGreen, warningOf } from '@free-parking-map/rules';
+import {
+  FOREVER,
+  FRESH_MS,
+  isSolidGreen,
+  solidGreenSupport,
+  warningOf,
+} from '@free-parking-map/rules';
 import { hasFilters, passesFilters } from './pinFilters.js';
 
 export const isDisputed = ({ facts }, now) => warningOf(facts, now) !== null;
-
-/** The time of the oldest confirmation that a solid green pin may be resting on. */
-function oldestSupport({ vouchedAt, partlyVouchedAt }, now) {
-  if (now - vouchedAt <= FRESH_MS) return vouchedAt;
-  let at = partlyVouchedAt.length - 1;
-  while (now - partlyVouchedAt[at] > FRESH_MS) at--;
-  return partlyVouchedAt[at];
-}
 
 const isSameList = (one, other) =>
   one.length === other.length && one.every((item, at) => item === other[at]);
@@ -22,7 +20,8 @@ export function totalPins(sorted, filters, stay) {
   const total = sorted.length;
   const { now } = stay;
   const { confirmedOnly } = filters;
-  const passesAll = !hasFilters(filters);
+  const others = { ...filters, confirmedOnly: false };
+  const hasOthers = hasFilters(others);
   const counts = new Int32Array(total + 1);
   const disputes = new Int32Array(total + 1);
   const lats = new Float64Array(total + 1);
@@ -30,23 +29,29 @@ export function totalPins(sorted, filters, stay) {
   // Few pins can change the totals by themselves. The others do so only when a dispute or a
   // confirmation lapses, or when the stay enters another day or night.
   const watched = [];
-  let holdsUntil = Infinity;
+  let [firstLapse, oldestSupport] = [Infinity, Infinity];
   let [count, disputed, lat, lon] = [0, 0, 0, 0];
   for (let rank = 0; rank < total;) {
     const pin = sorted[rank++];
     const { facts } = pin;
-    const { votes, disputedUntil } = facts;
-    const stands = now <= disputedUntil;
-    if (stands && disputedUntil < holdsUntil) holdsUntil = disputedUntil;
-    if (disputedUntil !== FOREVER && (votes || (confirmedOnly && facts.limits))) watched.push(pin);
-    if (passesAll || passesFilters(filters, pin, stay)) {
+    let passes = !hasOthers || passesFilters(others, pin, stay);
+    const { disputedUntil } = facts;
+    if (passes && disputedUntil !== FOREVER) {
+      if (disputedUntil !== null && now <= disputedUntil)
+        firstLapse = Math.min(firstLapse, disputedUntil);
+      if (facts.votes !== null || (confirmedOnly && facts.limits !== null)) watched.push(pin);
+    }
+    if (passes && confirmedOnly) {
+      const support = solidGreenSupport(facts, stay);
+      passes = support !== null;
+      if (passes && support < oldestSupport) oldestSupport = support;
+    }
+    if (passes) {
       count++;
       lat += pin.lat;
       lon += pin.lon;
-      if (confirmedOnly) {
-        const lapse = oldestSupport(facts, now) + FRESH_MS;
-        if (lapse < holdsUntil) holdsUntil = lapse;
-      } else if (stands || (votes && isDisputed(pin, now))) disputed++;
+      if (disputedUntil === FOREVER) disputed++;
+      else if ((disputedUntil !== null || facts.votes !== null) && isDisputed(pin, now)) disputed++;
     }
     counts[rank] = count;
     disputes[rank] = disputed;
@@ -58,7 +63,7 @@ export function totalPins(sorted, filters, stay) {
     confirmedOnly ? isSolidGreen(pin.facts, at) : isDisputed(pin, at.now);
   const holdFor = (later) =>
     later.now >= now &&
-    later.now <= holdsUntil &&
+    later.now <= Math.min(firstLapse, oldestSupport + FRESH_MS) &&
     (!confirmedOnly || isSameList(later.periods, stay.periods)) &&
     watched.every((pin) => markOf(pin, later) === markOf(pin, stay));
   return { counts, disputes, lats, lons, holdFor };
