@@ -64,8 +64,10 @@ function withOp(activity, op, author) {
 }
 
 export function overlayActivity(snapshot, ops, author) {
-  // An older server, or an older snapshot, lacks some of the lists.
-  const stored = { ...NO_ACTIVITY, ...snapshot?.activity };
+  // Release 1.0.0 lacks some of the lists. Otherwise no copy is made, so that comparing is quick.
+  const stored = snapshot?.activity.goneFavorites
+    ? snapshot.activity
+    : { ...NO_ACTIVITY, ...snapshot?.activity };
   return ops.reduce((activity, op) => withOp(activity, op, author), stored);
 }
 
