@@ -7,6 +7,7 @@ import { openSpot } from '../../stores/navigation/openSpot';
 import { space } from '../../theme';
 import { formatDateWithWeekday } from '../../utils/wording/format';
 import { RowWithStatus } from '../spot/RowWithStatus';
+import { FIRST_ROWS } from '../spot/SpotList';
 import { Screen, useContentStyle } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { NoContributions } from './NoContributions';
@@ -47,6 +48,8 @@ function ActivityList({ list, profile, renderDetail }) {
   return (
     <FlatList
       data={items}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={7}
       renderItem={({ item }) => <ActivityRow item={item}>{renderDetail(item)}</ActivityRow>}
       ListEmptyComponent={<NoContributions list={list} icon={LISTS[list].icon} />}
       ListFooterComponent={total > items.length ? footer : null}

@@ -5,7 +5,7 @@ import { useMyLocation } from '../../hooks/useMyLocation';
 import { showSpotsOnMap, useMapStore } from '../../stores/map/view';
 import { space } from '../../theme';
 import { idsByDistance } from '../../utils/pins/ownSpots';
-import { SpotList } from '../spot/SpotList';
+import { FIRST_ROWS, SpotList } from '../spot/SpotList';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { SavedRow } from './SavedRow';
@@ -59,6 +59,7 @@ export function SortedSpots({ pins, ids, lostIds = NONE, canName, heading, empty
   return (
     <SpotList
       ids={sorted}
+      initialNumToRender={FIRST_ROWS}
       header={header}
       empty={empty}
       renderItem={({ item }) => <SavedRow spotId={item} from={origin} canName={canName} />}

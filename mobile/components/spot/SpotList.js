@@ -14,6 +14,9 @@ export const ListedSpot = memo(function ListedSpot({ spotId, ...row }) {
   return loading ? <View style={styles.loading} /> : null;
 });
 
+/** Each row may read its spot from another part of the disk, so a long list starts with a few. */
+export const FIRST_ROWS = 5;
+
 /** Fills a `<Screen scroll={false}>`. `header` and `empty` are elements. */
 export function SpotList({ ids, from, header, empty, ...listProps }) {
   return (
