@@ -9,12 +9,12 @@ test('the demo shows every state, at whatever hour and date of a year it starts'
     now < moscow('2027-01-01 00:00');
     now += 17 * HOUR_MS
   ) {
-    const spots = demoSpotsAt(now).map(({ fields, checks, time, driver: author }) =>
+    const spots = demoSpotsAt(now).map(({ fields, checks, time, source, driver: author }) =>
       spotWith(
         checks.map(({ time: made, driver, ...more }) =>
           free(made, { ...more, byAuthor: driver === author }),
         ),
-        { ...fields, createdAt: new Date(time).toISOString() },
+        { ...fields, source, createdAt: new Date(time).toISOString() },
       ),
     );
     expect(statesOnAWorkingDay(spots, now)).toEqual(DEMO_STATES);

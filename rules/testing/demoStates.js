@@ -1,10 +1,8 @@
 import { HOUR_MS, moscowDay, periodOf, startOfDay } from '../index.js';
 import { assessTrust, TRUST_STATES } from '../trust.js';
 
-/** All but those that only a spot's author sees, or that only an imported list gives. */
-export const DEMO_STATES = new Set(
-  TRUST_STATES.filter((state) => !['underReview', 'listed'].includes(state)),
-);
+/** All but the one that only a spot's author sees. */
+export const DEMO_STATES = new Set(TRUST_STATES.filter((state) => state !== 'underReview'));
 
 /** The states of `spots` for three hours from the next noon that is not surely a day off. */
 export function statesOnAWorkingDay(spots, now) {
