@@ -12,7 +12,7 @@ export function ItemToReport({ spot, targetType, targetId }) {
   if (!item) return null;
   return (
     <Card testID="item-to-report">
-      <ReportedTarget targetType={targetType} target={item} />
+      <ReportedTarget targetType={targetType} target={item} isFromCopy />
       {targetType === 'comment' && <Text variant="muted">{driverName(item.authorName)}</Text>}
     </Card>
   );

@@ -7,12 +7,19 @@ import { describeConditions } from '../../utils/wording/conditionWords';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Text } from '../ui/Text';
 
-function Photo({ target }) {
+// The cache drops a spot's hidden photos at each sync, so a moderator's are kept apart from it.
+const apartFromSpot = ({ id, url }) => ({ id, url: `${url}?for=moderation` });
+
+function Photo({ target, isFromCopy }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.photo}>
-      <PhotoImage photo={target} label={t('moderation.queue.reportedPhoto')} resizeMode="contain" />
+      <PhotoImage
+        photo={isFromCopy ? target : apartFromSpot(target)}
+        label={t('moderation.queue.reportedPhoto')}
+        resizeMode="contain"
+      />
     </View>
   );
 }
@@ -35,10 +42,10 @@ function Spot({ target }) {
 
 const VIEWS = { spot: Spot, comment: Comment, photo: Photo };
 
-/** The content of a spot, a comment or a photo. */
-export function ReportedTarget({ targetType, target }) {
+/** The content of a spot, a comment or a photo: the server's, unless it `isFromCopy`. */
+export function ReportedTarget({ targetType, ...props }) {
   const Target = VIEWS[targetType];
-  return <Target target={target} />;
+  return <Target {...props} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
