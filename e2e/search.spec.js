@@ -57,7 +57,8 @@ withAddresses(
     await expect(phone.row(/Берёзовый переулок, 4А Nearest number/)).toBeVisible();
     await phone.expectAccessible();
     await phone.row(/Nearest number/).click();
-    await expect(pin(phone, spot)).toBeInViewport();
+    await expect(phone.page.getByTestId('searched-place')).toBeInViewport();
+    await expect(phone.row(`${spot.address} 0 m from the destination`)).toBeVisible();
 
     await search(phone, 'м. кленовая');
     await expect(phone.row(/Кленовая Metro station/)).toBeVisible();
