@@ -65,7 +65,7 @@ test('a crowded view keeps to its budget, and gives up paths and sheds before dr
 test('labels neither overlap nor repeat, and wait for the zoom that has room', () => {
   const labels = [
     label('house', '1', 2048, 2048),
-    label('house', '3', 2056, 2048),
+    label('house', '3', 2062, 2048),
     label('street', 'Кленовая ул.', 2048, 1900),
     label('street', 'Кленовая ул.', 2048, 1780),
     label('street', 'Короткий туп.', 2048, 2100, { zoom: 18 }),
