@@ -139,7 +139,7 @@ export function MapScreen({ navigation }) {
       {isUnavailable && <ListInPlaceOfMap />}
       {!isUnavailable && !isCramped && (
         <>
-          <MapControls onHeight={(height) => height > 0 && setControlsHeight(height)} />
+          <MapControls onHeight={setControlsHeight} />
           <MapCards
             {...lane}
             isOverPreview={Boolean(selected)}

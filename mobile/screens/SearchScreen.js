@@ -1,6 +1,6 @@
 import { TEXT_LIMITS, textSchema } from '@free-parking-map/rules';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AddressResults } from '../components/search/AddressResults';
@@ -26,6 +26,8 @@ export function SearchScreen({ navigation }) {
   const field = useRef(null);
   const isBackFromResult = useRef(false);
   const { destination, recent } = useDestinations();
+  // The results start by reading every address, which can wait until the field is on screen.
+  const isFieldShown = useDeferredValue(true, false);
   const pasted = readPastedPosition(text);
   const problem = pasted ? null : describeProblem(querySchema, text);
   const query = problem ? '' : text.trim();
@@ -58,7 +60,7 @@ export function SearchScreen({ navigation }) {
         {showsRecent && <RecentDestinations places={recent} />}
         {/* Mounted all along, so that its index is ready by the first letter. */}
         <View style={showsRecent ? styles.hidden : styles.results}>
-          <AddressResults text={query} />
+          {isFieldShown && <AddressResults text={query} />}
         </View>
       </>
     );

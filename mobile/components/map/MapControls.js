@@ -1,5 +1,5 @@
 import { isInMoscow } from '@free-parking-map/rules';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
@@ -40,13 +40,15 @@ function EmptyMapHint() {
 }
 
 /** What floats over the top of the map. */
-export function MapControls({ onHeight }) {
+export const MapControls = memo(function MapControls({ onHeight }) {
   const { top } = useScreenInsets();
   return (
     <TextScaleLimit value={TEXT_SCALES.overlay}>
       <View
         style={[styles.controls, { top }]}
-        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.height > 0 && onHeight(nativeEvent.layout.height)
+        }
       >
         <FilterChips />
         <View style={styles.notices}>
@@ -56,7 +58,7 @@ export function MapControls({ onHeight }) {
       </View>
     </TextScaleLimit>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },

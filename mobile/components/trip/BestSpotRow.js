@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSpot } from '../../hooks/useSpot';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { selectSpot } from '../../stores/map/view';
-import { openTab } from '../../stores/navigation/navigationRef';
+import { navigationRef, openTab } from '../../stores/navigation/navigationRef';
 import { foldDestination } from '../../stores/trip/destination';
 import { startTrip } from '../../stores/trip/trip';
 import { sizes, space } from '../../theme';
@@ -15,7 +15,7 @@ import { Touchable } from '../ui/Touchable';
 
 function showMapWith(spotId) {
   selectSpot(spotId);
-  openTab('Map');
+  if (navigationRef.getCurrentRoute().name !== 'Map') openTab('Map');
 }
 
 /** The driver comes back to the map, where the question about the spot needs the room. */
