@@ -125,6 +125,7 @@ test('nothing that the author does alone gives a solid green that others did not
       if (assessTrust(end, ...asking).state !== 'fresh') return;
       // Narrower hours may excuse a dispute, but only for drivers who confirmed after it.
       expect(stateOf(checks, end.conditions, asking)).toBe('fresh');
+      // Looser conditions earn nothing: the ones that drivers saw cover this stay too.
       expect(stateOf([], conditions, asking)).not.toMatch(/outsideHours|tooShort/);
     },
   );
