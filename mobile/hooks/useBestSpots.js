@@ -21,13 +21,19 @@ export function useBestSpots(origin, exceptId) {
 
 /**
  * Where to go when `spot` is of no use, and `from` where that is measured. A destination stays until
- * it is cleared, so one that is far from the spot belongs to another trip.
+ * it is cleared, so a spot that could not have been suggested for it belongs to another trip.
  */
 export function useNextBestSpot({ id, lat, lon }) {
   const destination = useDestination();
-  const from = useMemo(() => {
-    const here = { lat, lon, kind: 'tried' };
-    return destination && distanceMetres(destination, here) <= 2 * WALK_METRES ? destination : here;
-  }, [destination, lat, lon]);
-  return { next: useBestSpots(from, id)[0], from };
+  const tried = useMemo(() => ({ lat, lon, kind: 'tried' }), [lat, lon]);
+  const forDestination = useBestSpots(destination, id);
+  const reach = Math.max(
+    2 * WALK_METRES,
+    ...forDestination.map((pin) => distanceMetres(destination, pin)),
+  );
+  const isSameTrip = destination && distanceMetres(destination, tried) <= reach;
+  const nearTried = useBestSpots(isSameTrip ? null : tried, id);
+  return isSameTrip
+    ? { next: forDestination[0], from: destination }
+    : { next: nearTried[0], from: tried };
 }

@@ -158,3 +158,25 @@ test('a map that Android would detach is unmounted, and comes back where it was'
   expect(mapView()).toMatchObject({ lat: expect.closeTo(HOUSE.lat), zoom: expect.closeTo(15) });
   expect(pinOf(spot)).toBeOnTheScreen();
 });
+
+describe('after a dispute, the next best spot', () => {
+  async function dispute(spot) {
+    await navigate('SpotDetail', { spotId: spot.id });
+    await press('Now paid or forbidden');
+    return within(await screen.findByTestId('next-best'));
+  }
+
+  test('is for the same destination, however far its spots are', async () => {
+    const [first] = [5000, 6500, -6000].map((metres) => addSpot(northOfHouse(metres)));
+    await renderApp({ driver: addDriver() });
+    act(() => showOnMap(HOUSE));
+    expect(await (await dispute(first)).findByText(/^6.km from the destination/)).toBeTruthy();
+  });
+
+  test('is near the disputed one when the destination is from another trip', async () => {
+    const [elsewhere] = [9000, 9200, 100, 200, 300].map((metres) => addSpot(northOfHouse(metres)));
+    await renderApp({ driver: addDriver() });
+    act(() => showOnMap(HOUSE));
+    expect(await (await dispute(elsewhere)).findByText(/^200.m from the spot you/)).toBeTruthy();
+  });
+});

@@ -113,8 +113,8 @@ export function CheckButtons({ spot }) {
       {!allowed.canConfirm && (
         <DailyLimit allowed={allowed} lastCheck={lastCheck} isPending={isPending} />
       )}
-      {isJustDisputed && <DisputeOffer spot={spot} reason={lastCheck.reason} />}
       {isJustDisputed && <NextBestSpot spot={spot} />}
+      {isJustDisputed && <DisputeOffer spot={spot} reason={lastCheck.reason} />}
     </View>
   );
 }
