@@ -1,4 +1,5 @@
 import { isConfirmation } from '@free-parking-map/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
@@ -57,9 +58,14 @@ function DailyLimit({ allowed, lastCheck, isPending }) {
   const styles = useStyles();
   const now = useNow();
   const { canDispute, nextCheckAt, nextDisputeAt } = allowed;
+  // It keeps its height when Undo and the tag go, so that nothing jumps under the thumb.
+  const [minHeight, setMinHeight] = useState(sizes.touch);
   const nextAt = canDispute ? nextCheckAt : nextDisputeAt;
   return (
-    <View style={styles.limit}>
+    <View
+      style={[styles.limit, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
       {/* At the left, away from the finger that has just disputed. */}
       {lastCheck?.canUndo && (
         <Button
@@ -122,8 +128,7 @@ export function CheckButtons({ spot }) {
 const useStyles = themedStyles(({ colors }) => ({
   block: { gap: space.sm },
   hollow: { backgroundColor: colors.surface },
-  // As high with Undo as without, so that nothing jumps under the thumb when it goes.
-  limit: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  limit: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
   smallPrint: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   undo: { maxWidth: '60%' },
