@@ -42,7 +42,7 @@ function findNewPause(ops, before) {
   return [...pausesAmong(ops, Date.now()).values()].find((op) => !isKnown(op));
 }
 
-function announce(state, before) {
+function announce(state, before, { isLaunch } = {}) {
   if (state.session.expired && !before.session.expired && !isOpen('SignIn')) {
     navigationRef.navigate('SignIn');
   }
@@ -59,7 +59,7 @@ function announce(state, before) {
   const pause = findNewPause(state.pendingOps, before.pendingOps);
   if (stopped.some((op) => op.state === 'failed')) {
     showToast(i18n.t('sync.failed'), { isError: true, action });
-  } else if (pause) {
+  } else if (pause && !isLaunch) {
     showToast(i18n.t('sync.paused', { time: describeEndOfWait(pause) }), { action });
   }
 }
@@ -69,7 +69,7 @@ export function SyncNotices() {
   useEffect(() => {
     // The launch sync may have met trouble before the navigator was ready.
     const catchUp = setTimeout(() =>
-      announce(engine.store.getState(), engine.store.getInitialState()),
+      announce(engine.store.getState(), engine.store.getInitialState(), { isLaunch: true }),
     );
     const unsubscribe = engine.store.subscribe(announce);
     return () => {
