@@ -8,7 +8,9 @@ export default defineConfig({
   outputDir: path.join(os.tmpdir(), `free-parking-e2e-${process.ppid}`),
   globalSetup: '../server/testing/prepareTemplate.js',
   projects: [
-    { name: 'app', testIgnore: 'production/**' },
+    { name: 'app', testIgnore: ['production/**', 'mapPage/**'] },
+    // Needs what `npm run test:bundles` exports.
+    { name: 'mapPage', testDir: 'mapPage' },
     // Needs Caddy and PostgreSQL, which `npm test` does not.
     { name: 'production', testDir: 'production' },
   ],

@@ -1,6 +1,7 @@
-// Exports the iOS and Android release bundles, which catches imports that only the web accepts.
+// Makes the iOS and Android release bundles as Xcode and Gradle do, which catches
+// imports that only the web accepts.
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
+import { mkdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { ROOT, runExpo } from './expo.js';
 
@@ -8,25 +9,21 @@ const PLATFORMS = ['ios', 'android'];
 const NOT_FOR_RELEASE = /fakeServer|demoSpots|\/testing\/|\.web\.js$|\/leaflet\//;
 const output = path.join(ROOT, 'dist/phones');
 
-// Hermes' compiler is missing on some machines, and a store build runs it anyway. Minifying
-// changes no import.
-await runExpo(
-  [
-    'export',
-    '--no-bytecode',
-    '--no-minify',
-    '--source-maps',
-    '--output-dir',
-    output,
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-  ],
-  { EXPO_PUBLIC_FAKE_SERVER: '1' },
-);
-
+await rm(output, { recursive: true, force: true });
 for (const platform of PLATFORMS) {
-  const directory = path.join(output, '_expo/static/js', platform);
-  const map = (await readdir(directory)).find((file) => file.endsWith('.map'));
-  const { sources } = JSON.parse(await readFile(path.join(directory, map), 'utf8'));
+  const directory = path.join(output, platform);
+  const map = path.join(directory, 'index.map');
+  await mkdir(directory, { recursive: true });
+  // Minifying changes no import.
+  await runExpo(
+    [
+      ...['export:embed', '--platform', platform, '--dev', 'false', '--minify', 'false'],
+      ...['--entry-file', path.join(ROOT, 'mobile/index.js'), '--assets-dest', directory],
+      ...['--bundle-output', path.join(directory, 'index.js'), '--sourcemap-output', map],
+    ],
+    { EXPO_PUBLIC_FAKE_SERVER: '1' },
+  );
+  const { sources } = JSON.parse(await readFile(map, 'utf8'));
   assert.ok(sources.some((source) => source.includes('react-native-maps')));
   assert.deepEqual(
     sources.filter((source) => NOT_FOR_RELEASE.test(source)),

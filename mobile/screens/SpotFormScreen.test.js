@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import * as mapSurface from '../components/map/MapSurface';
 import * as jpeg from '../device/jpeg';
 import * as deviceLocation from '../device/location';
 import { navigationRef } from '../stores/navigation/navigationRef';
@@ -8,7 +7,8 @@ import { api, engine } from '../stores/engine';
 import { fileSystem } from '../testing/doubles/fileSystem';
 import { picker } from '../testing/doubles/imagePicker';
 import { gps, resetGps } from '../testing/doubles/location';
-import { dragMapTo, mapView } from '../testing/doubles/maps';
+import { webViews } from '../testing/doubles/domWebView';
+import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
 import {
   addDriver,
   addSpot,
@@ -228,8 +228,12 @@ describe('the pin', () => {
 
   test('must be given by hand when the map cannot load', async () => {
     await start();
-    jest.spyOn(mapSurface, 'canDrawMap').mockReturnValue(false);
+    jest.replaceProperty(maps, 'becomesReady', false);
+    jest.replaceProperty(webViews, 'loads', false);
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
     await openForm();
+    await act(() => jest.advanceTimersByTimeAsync(12_000));
+    jest.useRealTimers();
     await screen.findByText(/The map cannot be shown\. Use your location/);
     fireEvent.changeText(field('Address'), 'Тверская, 7');
     await press('Next');

@@ -26,6 +26,11 @@ jest.mock('expo-image-picker', () => require('./doubles/imagePicker'));
 jest.mock('expo-image-manipulator', () => require('./doubles/imageManipulator'));
 jest.mock('expo-location', () => require('./doubles/location'));
 jest.mock('react-native-maps', () => require('./doubles/maps'));
+jest.mock('@expo/dom-webview', () => require('./doubles/domWebView'));
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://localhost:8081/', bundleLoadedFromServer: false }),
+}));
 jest.mock('zustand', () => require('./doubles/zustand'));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

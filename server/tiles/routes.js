@@ -116,6 +116,8 @@ export function tileRoutes({ tiles }) {
           ETag: `"${version}"`,
           'X-Tiles-Version': version,
           'Access-Control-Expose-Headers': 'X-Tiles-Version',
+          // The map page on Android comes from the phone's own disk.
+          'Cross-Origin-Resource-Policy': 'cross-origin',
         });
         sendRange(req, res.type('png'), png);
       },

@@ -22,7 +22,7 @@ import {
 } from '../../utils/map/mapView';
 import { NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Attribution } from './Attribution';
-import { canDrawMap, MapSurface } from './MapSurface';
+import { MapSurface } from './MapSurface';
 import { createMarkerDrawer, drawFix, drawPlace } from './markerDrawings';
 
 const READY_TIMEOUT_MS = 12 * 1000;
@@ -95,7 +95,7 @@ export function MapCanvas({
   useEffect(() => {
     if (isReady || !isMounted) return undefined;
     const giveUp = () => latest.current.onUnavailable?.();
-    const timer = setTimeout(giveUp, canDrawMap() ? READY_TIMEOUT_MS : 0);
+    const timer = setTimeout(giveUp, READY_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isReady, isMounted]);
 
@@ -179,7 +179,7 @@ export function MapCanvas({
       setSize({ width: layout.width, height: layout.height });
   }
 
-  if (!canDrawMap() || !isMounted) return <View style={[styles.map, style]} />;
+  if (!isMounted) return <View style={[styles.map, style]} />;
   return (
     <View style={[styles.map, style]} onLayout={measure}>
       <MapSurface

@@ -17,8 +17,6 @@ const TILED_AREA = [
 // Turns the tiles' light to dark and keeps their hues.
 const NIGHT_FILTER = 'invert(1) hue-rotate(180deg) brightness(2) saturate(0.5)';
 
-export const canDrawMap = () => true;
-
 function Camera({ ref, label, size, isNight, onReady, onSettle, onPress, onLongPress }) {
   const isCommanded = useRef(false);
   const [announceReady] = useState(() => onReady);
