@@ -1,5 +1,5 @@
 import { isSamePlace } from './geo.js';
-import { DAY_MS } from './limits.js';
+import { DAY_MS, MINUTE_MS } from './limits.js';
 
 export const isConfirmation = (check) => check.verdict === 'free';
 export const isIndependentConfirmation = (check) => isConfirmation(check) && !check.byAuthor;
@@ -13,8 +13,20 @@ export function latestCheck(checks, matches) {
   return found;
 }
 
-/** A check's `nextCheckAt`, given when the server accepted it (ms). */
-export const nextCheckAfter = (acceptedAt) => new Date(acceptedAt + DAY_MS).toISOString();
+// How far apart two good clocks may be.
+export const CLOCK_SLACK_MS = 10 * MINUTE_MS;
+
+/** A confirmation dated after `now` was taken by a server with a wrong clock, and counts for nothing. */
+export const isConfirmedAhead = (check, now) =>
+  isConfirmation(check) && timeOfCheck(check) > now + CLOCK_SLACK_MS;
+
+/**
+ * A check's `nextCheckAt`, given when the server accepted it (ms). One accepted while the server's
+ * clock was far ahead of `now` holds nothing back.
+ */
+export function nextCheckAfter(acceptedAt, now = acceptedAt) {
+  return new Date(acceptedAt > now + DAY_MS ? 0 : acceptedAt + DAY_MS).toISOString();
+}
 
 /**
  * From when (ms) a driver may give `verdict`, or 0, given their checks of that spot, each with its

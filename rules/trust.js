@@ -1,6 +1,13 @@
 // How far to trust a spot for a stay. docs/trust.md gives the rules and their reasons.
 import { minuteOfWeek, periodOf, periodsBetween, startOfDay, vouches } from './calendar.js';
-import { isConfirmation, isIndependentConfirmation, latestCheck, timeOfCheck } from './checks.js';
+import {
+  CLOCK_SLACK_MS,
+  isConfirmation,
+  isConfirmedAhead,
+  isIndependentConfirmation,
+  latestCheck,
+  timeOfCheck,
+} from './checks.js';
 import { freeMinutesFrom } from './conditions.js';
 import { findAnswer, RECENT_CHECKS_MS, sortChecks, standingDisputes } from './disputes.js';
 import { DAY_MS, MINUTE_MS } from './limits.js';
@@ -36,7 +43,17 @@ export function stayAt(now, parkAt = now, minutes = 0) {
   // Unless a day is surely off, no night or day off before it vouches for its daytime.
   const daytime = periods.find(({ isNight, isOff }) => !isNight && !isOff);
   const partlyFrom = Math.max(freshFrom, daytime ? startOfDay(daytime.day) : 0);
-  return { now, parkAt, minutes, periods, freshFrom, partlyFrom, weekMinute: minuteOfWeek(parkAt) };
+  const latest = now + CLOCK_SLACK_MS;
+  return {
+    now,
+    latest,
+    parkAt,
+    minutes,
+    periods,
+    freshFrom,
+    partlyFrom,
+    weekMinute: minuteOfWeek(parkAt),
+  };
 }
 
 function countRecent(times, now) {
@@ -88,6 +105,8 @@ export function solidGreenSupport(facts, stay) {
     support = oldestPartlyVouching(times, stay);
     if (support === null) return null;
   }
+  // A pin's facts cannot do without such a confirmation. The server soon republishes its spot.
+  if (facts.since > stay.latest) return null;
   const { votes, disputedUntil, limits } = facts;
   if ((votes !== null || disputedUntil !== null) && warningOf(facts, stay.now)) return null;
   return facts.fixedState !== null || (limits !== null && misfitOf(limits, stay)) ? null : support;
@@ -96,6 +115,7 @@ export function solidGreenSupport(facts, stay) {
 export const isSolidGreen = (facts, stay) => solidGreenSupport(facts, stay) !== null;
 
 function freshnessOf({ since }, now) {
+  if (since > now + CLOCK_SLACK_MS) return 'stale';
   if (now - since <= FRESH_MS) return 'fresh';
   return now - since <= AGEING_MS ? 'ageing' : 'stale';
 }
@@ -124,11 +144,18 @@ export function trustState(facts, stay) {
   return freshness === 'fresh' ? shortfallOf(facts, stay) : freshness;
 }
 
+function withoutFuture(spot, now) {
+  const checks = spot.checks.filter((check) => !isConfirmedAhead(check, now));
+  if (checks.length === spot.checks.length) return spot;
+  return { ...spot, checks, lastConfirmedAt: latestCheck(checks, isConfirmation)?.createdAt };
+}
+
 /**
  * How far to trust a spot, at `now` (ms), for parking at `parkAt`. Every pin, badge and list shows
  * this one answer. `dispute` is the check behind a warning, and `standing` has every dispute that stands.
  */
-export function assessTrust(spot, now, parkAt = now, stayMinutes = 0) {
+export function assessTrust(given, now, parkAt = now, stayMinutes = 0) {
+  const spot = withoutFuture(given, now);
   const sorted = sortChecks(spot.checks, spot.conditions ?? {});
   const facts = trustFacts(spot, sorted);
   const standing = standingDisputes(sorted, now);

@@ -49,7 +49,7 @@ export async function readActivity(db, account, now) {
       spotId: row.spot_id,
       verdict: row.verdict,
       createdAt: new Date(row.created_at),
-      nextCheckAt: nextCheckAfter(Date.parse(row.accepted_at)),
+      nextCheckAt: nextCheckAfter(Date.parse(row.accepted_at), now),
     })),
     comments,
     reports: lists.reports,

@@ -1,4 +1,10 @@
-import { applyChecks, checksForTrust, RECENT_CHECKS_MS } from '../../rules/index.js';
+import {
+  applyChecks,
+  checksForTrust,
+  DAY_MS,
+  isConfirmedAhead,
+  RECENT_CHECKS_MS,
+} from '../../rules/index.js';
 import { isBanned, mailboxIdOf } from '../accounts/accountSql.js';
 import { RECENT_CHECKS_SHOWN } from './limits.js';
 
@@ -43,7 +49,11 @@ export function withChecks(spot, rows, now) {
     ...row,
     createdAt: new Date(time).toISOString(),
   }));
-  const checked = applyChecks(spot, checks);
+  // A clock that has only stepped back a little must not take confirmations out of the feed.
+  const checked = applyChecks(
+    spot,
+    checks.filter((check) => !isConfirmedAhead(check, now + DAY_MS)),
+  );
   const needed = checksForTrust(checked, now);
   const decisive = needed.length > RECENT_CHECKS_SHOWN ? checksForTrust(checked, Infinity) : [];
   const listed = new Set([...needed.slice(0, RECENT_CHECKS_SHOWN), ...decisive]);

@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   isConfirmation,
   nextCheckAfter,
   nextCheckTime,
@@ -12,16 +13,16 @@ import { findReplay } from './replay.js';
 import { loadSpotForReplay } from './spotView.js';
 
 /** When the driver may give `verdict` on this spot. */
-async function readNextCheck({ tx, account }, spotId, verdict) {
+async function readNextCheck({ tx, account, now }, spotId, verdict) {
   const rows = await tx.query(
     `SELECT DISTINCT ON (verdict) verdict, created_at, accepted_at FROM checks
-     WHERE user_id = $1 AND spot_id = $2 ORDER BY verdict, accepted_at DESC`,
-    [account.id, spotId],
+     WHERE user_id = $1 AND spot_id = $2 ORDER BY verdict, accepted_at > $3, accepted_at DESC`,
+    [account.id, spotId, new Date(now + DAY_MS)],
   );
   const ownChecks = rows.map((row) => ({
     verdict: row.verdict,
     createdAt: row.created_at.toISOString(),
-    nextCheckAt: nextCheckAfter(row.accepted_at.getTime()),
+    nextCheckAt: nextCheckAfter(row.accepted_at.getTime(), now),
   }));
   return new Date(nextCheckTime(ownChecks, verdict));
 }

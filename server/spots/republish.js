@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { MINUTE_MS } from '../../rules/index.js';
+import { DAY_MS, MINUTE_MS } from '../../rules/index.js';
 import { reviewSpots } from '../moderation/targets.js';
 import { lockSpots } from './access.js';
 import { claimFeedShape, hasOurShape, markOtherShapes } from './feedShape.js';
@@ -30,6 +30,16 @@ export function markSpotsNaming(tx, accountId) {
      SELECT id FROM spots WHERE author_id = $1 AND status <> 'deleted'
      UNION SELECT spot_id FROM comments WHERE author_id = $1 AND status <> 'deleted'`,
     [accountId],
+  );
+}
+
+/** Marks the spots that still show a confirmation taken while the clock was far ahead. */
+function markConfirmedAhead(db, now) {
+  return db.query(
+    `INSERT INTO stale_spots (spot_id) SELECT id FROM spots
+     WHERE updated_at > $1 AND (feed_entry::json ->> 'lastConfirmedAt')::timestamptz > $1
+       AND id IN (SELECT spot_id FROM checks WHERE created_at > $1)`,
+    [new Date(now + 2 * DAY_MS)],
   );
 }
 
@@ -76,10 +86,11 @@ export async function createRepublisher({ db, log, now }) {
     }
   }
 
-  /** Finishes what a killed process or another release has left. */
+  /** Finishes what a killed process, another release or a wrong clock has left. */
   async function repair() {
     const spots = await markOtherShapes(db);
     if (spots > 0) log.info({ spots }, 'bringing the feed up to date');
+    await markConfirmedAhead(db, now());
     await catchUp();
   }
 
