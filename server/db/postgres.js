@@ -78,13 +78,15 @@ export async function connectPostgres(connectionString, log) {
 
   /** A caller joins only a read that has not been sent yet, so it never gets an older answer. */
   const unsent = new Map();
-  const readShared = (sql) =>
-    remember(unsent, sql, () =>
+  function readShared(sql, values) {
+    const key = values ? sql + JSON.stringify(values) : sql;
+    return remember(unsent, key, () =>
       withClient(
-        (client) => rowsOf(client)(sql),
-        pool.connect().finally(() => unsent.delete(sql)),
+        (client) => rowsOf(client)(sql, values),
+        pool.connect().finally(() => unsent.delete(key)),
       ),
     );
+  }
 
   return {
     query: rowsOf(pool),

@@ -4,7 +4,10 @@ import sharp from 'sharp';
 import { PHOTO_LIMITS, Refusal } from '../../rules/index.js';
 
 export const MAX_MEGAPIXELS = 30;
-const MAX_UNPACKED_BYTES = 80e6;
+const MAX_SIDE_PX = 16_000;
+const MAX_UNPACKED_BYTES = 56e6;
+// About how many rows of a plain PNG are in memory at once.
+const PNG_ROWS_HELD = 2000;
 const HEAVY_BYTES = 12e6;
 const THUMBNAIL_PX = 400;
 const AVATAR_PX = 512;
@@ -34,7 +37,9 @@ function unpackedBytes({
   isProgressive,
   chromaSubsampling,
 }) {
-  if (format === 'png') return width * height * channels * (depth === 'ushort' ? 2 : 1);
+  const rows = isProgressive ? height : Math.min(height, PNG_ROWS_HELD);
+  // A 16-bit sample is worked on in 32.
+  if (format === 'png') return width * rows * channels * (depth === 'ushort' ? 4 : 1);
   if (!isProgressive) return width * height;
   return width * height * channels * (chromaSubsampling === '4:2:0' ? 1 : 2);
 }
@@ -53,7 +58,7 @@ async function withImage(file, draw) {
     throw new Refusal('too_large', `An image may have at most ${MAX_MEGAPIXELS} megapixels.`);
   }
   const bytes = unpackedBytes(header);
-  if (bytes > MAX_UNPACKED_BYTES) {
+  if (bytes > MAX_UNPACKED_BYTES || Math.max(header.width, header.height) > MAX_SIDE_PX) {
     throw new Refusal('too_large', 'This image takes too much to unpack. Send a plain JPEG.');
   }
   image.flatten({ background: 'white' });

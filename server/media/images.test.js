@@ -101,9 +101,12 @@ test('refuses too many pixels from the header alone', async () => {
 });
 
 test('refuses a small file that would unpack to too much, and takes a modest 16-bit one', async () => {
-  const deep = (side) => plainImage(side, side, '#8888').toColourspace('rgb16').png().toBuffer();
-  await expect(renderPhoto(await deep(3200))).rejects.toMatchObject({ code: 'too_large' });
-  expect(await renderPhoto(await deep(300))).toMatchObject({ width: 300 });
+  const deep = (width, height) =>
+    plainImage(width, height, '#8888').toColourspace('rgb16').png().toBuffer();
+  for (const file of [await deep(3600, 2000), await deep(20_000, 2)]) {
+    await expect(renderPhoto(file)).rejects.toMatchObject({ code: 'too_large' });
+  }
+  expect(await renderPhoto(await deep(300, 300))).toMatchObject({ width: 300 });
 });
 
 test('a burst of uploads leaves threads for other calls', async () => {

@@ -57,8 +57,6 @@ export function createUploads({ config, log }) {
       await mkdir(directory, { recursive: true, mode: 0o700 });
       readMultipart(req, res, (error) => {
         if (error) return next(explain(error));
-        // replaceAvatar still reads the file under this name.
-        if (req.file) req.file.buffer = req.file.path;
         if (req.file) return next();
         next(new Refusal('invalid', 'file: must be sent as multipart', { field: 'file' }));
       });

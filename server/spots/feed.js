@@ -44,7 +44,8 @@ const SELECT_PAGE = `
  * the time of the change before them.
  */
 async function readAfter(db, position, head, limit) {
-  const [page] = position < head.position ? await db.query(SELECT_PAGE, [position, limit]) : [];
+  const [page] =
+    position < head.position ? await db.shared.query(SELECT_PAGE, [position, limit]) : [];
   if (!page?.entries) return { entries: Buffer.alloc(0), end: head, previousTime: head.time };
   return {
     entries: Buffer.from(page.entries, 'base64'),
