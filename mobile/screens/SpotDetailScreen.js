@@ -21,8 +21,8 @@ import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useAuthorName } from '../hooks/useAuthorName';
 import { useNewsIsRead } from '../hooks/useNews';
+import { useOpenSpot } from '../hooks/useOpenSpot';
 import { usePullToSync } from '../hooks/usePullToSync';
-import { useSpot } from '../hooks/useSpot';
 import { useSyncState } from '../hooks/useSyncState';
 import { useSession } from '../stores/account/session';
 import { closeComposer, useComposer } from '../stores/drafts/commentDrafts';
@@ -102,7 +102,7 @@ function Detail({ spot }) {
 
 export function SpotDetailScreen({ route }) {
   const { spotId } = route.params;
-  const { spot, loading } = useSpot(spotId);
+  const { spot, loading } = useOpenSpot(spotId);
   const isModerator = useSession((session) => session.isModerator);
   if (spot) return <Detail key={spot.id} spot={spot} />;
   return isModerator && !loading ? (

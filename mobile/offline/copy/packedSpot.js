@@ -1,35 +1,9 @@
-// A spot's details as one stored line, less than half the size of its JSON. The commonest fields
+// A spot's details as one stored line, about half the size of its JSON. The commonest fields
 // are cells of an array, what can be worked out is left out, and any other field keeps its name.
 // So a new field needs no change here, and the cells below must stay as they are.
 import { isSameValue, SPOT_DEFAULTS } from '@free-parking-map/rules';
 
-const DIGITS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_'];
-// Three hexadecimal digits are two of these.
-const PAIRS = DIGITS.flatMap((high) => DIGITS.map((low) => high + low));
-const hexOf = (value) => value.toString(16).padStart(3, '0');
-const PAIR_OF_HEX = new Map(PAIRS.map((pair, value) => [hexOf(value), pair]));
-const HEX_OF_PAIR = new Map(PAIRS.map((pair, value) => [pair, hexOf(value)]));
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
-function translate(text, step, table) {
-  let result = '';
-  for (let at = 0; at < text.length; at += step) result += table.get(text.slice(at, at + step));
-  return result;
-}
-
 const plain = { pack: (value) => value, unpack: (cell) => cell };
-
-const id = {
-  pack: (value) =>
-    UUID.test(value) ? translate(`${value.replaceAll('-', '')}0`, 3, PAIR_OF_HEX) : [value],
-  unpack: (cell) =>
-    Array.isArray(cell)
-      ? cell[0]
-      : translate(cell, 2, HEX_OF_PAIR).replace(
-          /(.{8})(.{4})(.{4})(.{4})(.{12})0/,
-          '$1-$2-$3-$4-$5',
-        ),
-};
 
 // Counted from 2027 and not from 1970, a time has two digits fewer.
 const START = Date.UTC(2027, 0);
@@ -45,14 +19,17 @@ const oneOf = (...values) => ({
 
 /** `implied(item, spot)` gives the fields that are not stored unless they differ from it. */
 function record(fields, implied = () => ({})) {
-  const names = Object.keys(fields);
+  const [names, codecs] = [Object.keys(fields), Object.values(fields)];
   return {
     pack(item, spot) {
-      const cells = names.map((name) => fields[name].pack(item[name], spot));
+      const cells = [];
+      for (let at = 0; at < names.length; at += 1)
+        cells.push(codecs[at].pack(item[names[at]], spot));
       const known = implied(item, spot);
       let others;
       for (const name in item) {
-        if (name in fields || isSameValue(item[name], known[name])) continue;
+        if (name in fields || item[name] === known[name] || isSameValue(item[name], known[name]))
+          continue;
         (others ??= {})[name] = item[name];
       }
       if (others) cells.push(others);
@@ -60,7 +37,7 @@ function record(fields, implied = () => ({})) {
     },
     unpack(cells, spot) {
       const item = {};
-      names.forEach((name, at) => (item[name] = fields[name].unpack(cells[at], spot)));
+      names.forEach((name, at) => (item[name] = codecs[at].unpack(cells[at], spot)));
       return { ...implied(item, spot), ...item, ...cells[names.length] };
     },
   };
@@ -78,12 +55,12 @@ const check = record({
 });
 
 const comment = record(
-  { id, authorId: id, authorName: plain, text: plain, createdAt: time },
+  { id: plain, authorId: plain, authorName: plain, text: plain, createdAt: time },
   (item, spot) => ({ spotId: spot.id, status: 'visible', editedAt: null }),
 );
 
 const photo = record(
-  { id, authorId: id, storageKey: id, width: plain, height: plain, createdAt: time },
+  { id: plain, authorId: plain, storageKey: plain, width: plain, height: plain, createdAt: time },
   (item, spot) => ({
     spotId: spot.id,
     status: 'ready',

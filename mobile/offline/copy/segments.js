@@ -1,4 +1,4 @@
-import { trustFacts, withSpotDefaults } from '@free-parking-map/rules';
+import { trustFacts } from '@free-parking-map/rules';
 import { fromRecord, versionOf } from '../formats';
 import { parseOrNull, readEach } from '../records';
 import { packFacts, unpackFacts } from './packedFacts';
@@ -29,7 +29,7 @@ export function pinOf(spot) {
 export const rowOf = (spot) => ({
   pin: pinOf(spot),
   address: spot.address,
-  details: packSpot(withSpotDefaults(spot)),
+  details: packSpot(spot),
 });
 
 // The first six cells are also part of the details, so every format must keep them.
