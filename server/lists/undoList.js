@@ -1,6 +1,6 @@
 import { lockSpots } from '../spots/access.js';
 import { publishSpots } from '../spots/publish.js';
-import { eraseSpot } from '../spots/spots.js';
+import { eraseSpots } from '../spots/spots.js';
 
 const BATCH_SPOTS = 100;
 
@@ -20,9 +20,8 @@ async function undoBatch(write, spotIds, isDryRun) {
   const { tx, now } = write;
   await lockSpots(tx, spotIds);
   const untouched = await tx.query(SELECT_UNTOUCHED, [spotIds]);
-  const storageKeys = [];
-  if (isDryRun) return { count: untouched.length, storageKeys };
-  for (const { id } of untouched) storageKeys.push(...(await eraseSpot(write, id)));
+  if (isDryRun) return { count: untouched.length, storageKeys: [] };
+  const storageKeys = await eraseSpots(write, idsOf(untouched));
   // A list may bring these again. The place of a hidden one stays taken.
   await tx.query('DELETE FROM listed_places WHERE spot_id = ANY($1::uuid[])', [
     idsOf(untouched.filter(({ status }) => status === 'active')),

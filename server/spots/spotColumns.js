@@ -36,7 +36,12 @@ export function insertSpots(tx, spots) {
 
 export const insertSpot = (tx, fields) => insertSpots(tx, [fields]);
 
-export function updateSpot(tx, spotId, fields) {
+export function updateSpots(tx, spotIds, fields) {
   const { columns, select, json } = asRecords([fields]);
-  return tx.query(`UPDATE spots SET (${columns}) = (${select}) WHERE id = $2`, [json, spotId]);
+  return tx.query(`UPDATE spots SET (${columns}) = (${select}) WHERE id = ANY($2::uuid[])`, [
+    json,
+    spotIds,
+  ]);
 }
+
+export const updateSpot = (tx, spotId, fields) => updateSpots(tx, [spotId], fields);

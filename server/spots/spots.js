@@ -13,7 +13,7 @@ import { changePlace, inheritDisputes } from './placeDisputes.js';
 import { approvePlace, lockPlacement } from './placement.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
-import { insertSpot, updateSpot } from './spotColumns.js';
+import { insertSpot, updateSpot, updateSpots } from './spotColumns.js';
 import { loadSpot, loadSpotForReplay } from './spotView.js';
 
 export async function readSpot(db, spotId, account, now) {
@@ -58,12 +58,22 @@ export async function editSpot(write, spotId, changes) {
   return publishLockedSpot(tx, spotId, now);
 }
 
-/** Empties a locked spot. Gives its photos' storage keys, whose files go after the commit. */
-export async function eraseSpot({ tx, media }, spotId) {
-  await updateSpot(tx, spotId, { ...OPTIONAL_SPOT_FIELDS, address: '', status: 'deleted' });
-  await eraseReportedContent(tx, 'spot', 'id', spotId);
-  await eraseComments(tx, 'spot_id', spotId);
-  return (await media.eraseBySpot(tx, spotId)).storageKeys;
+/** Empties locked spots. Gives their photos' storage keys, whose files go after the commit. */
+export async function eraseSpots({ tx, media }, spotIds) {
+  await updateSpots(tx, spotIds, { ...OPTIONAL_SPOT_FIELDS, address: '', status: 'deleted' });
+  const withMore = await tx.query(
+    `SELECT spot_id FROM comments WHERE spot_id = ANY($1::uuid[])
+     UNION SELECT spot_id FROM photos WHERE spot_id = ANY($1::uuid[])
+     UNION SELECT spot_id FROM reports WHERE spot_id = ANY($1::uuid[])`,
+    [spotIds],
+  );
+  const storageKeys = [];
+  for (const { spot_id: spotId } of withMore) {
+    await eraseReportedContent(tx, 'spot', 'id', spotId);
+    await eraseComments(tx, 'spot_id', spotId);
+    storageKeys.push(...(await media.eraseBySpot(tx, spotId)).storageKeys);
+  }
+  return storageKeys;
 }
 
 export async function deleteSpot(write, spotId) {
@@ -73,7 +83,7 @@ export async function deleteSpot(write, spotId) {
   requireAuthor(spot, account, 'spot');
   // Other drivers keep theirs, as a line that says what became of it.
   await removeFavorite(write, spotId);
-  const storageKeys = await eraseSpot(write, spotId);
+  const storageKeys = await eraseSpots(write, [spotId]);
   await publishLockedSpot(tx, spotId, now);
   return storageKeys;
 }
