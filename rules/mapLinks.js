@@ -6,6 +6,9 @@ const LINK =
 const DECIMAL_PAIR = /(-?\d+\.\d+) ?, ?(-?\d+\.\d+)/;
 
 const lastOf = (list, separator) => list?.split(separator).at(-1);
+/** A route with one stop has only a start. */
+const routeEnd = (stops, separator) =>
+  stops && (stops.includes(separator) ? lastOf(stops, separator) : NO_POSITION);
 const joined = (lat, lon) => lat && lon && `${lat},${lon}`;
 const ifPair = (text) => (/^[ns]?[-\d .,°'"nsew]+$/.test(text ?? '') ? text : undefined);
 const noPositionIf = (namesTarget) => (namesTarget ? NO_POSITION : undefined);
@@ -21,7 +24,7 @@ const viewInHash = (hash) => joined(...(hash.match(/\d\/(-?[\d.]+)\/(-?[\d.]+)/)
 
 const yandex = ({ path, params }) => [
   joined(params.lat_to, params.lon_to),
-  lastOf(params.rtext, '~'),
+  routeEnd(params.rtext, '~'),
   noPositionIf(params.lat_from),
   lonFirst(params['whatshere[point]'] ?? params['poi[point]'] ?? params['panorama[point]']),
   noPositionIf(params.pt?.includes('~')),
@@ -29,18 +32,20 @@ const yandex = ({ path, params }) => [
   joined(params.lat, params.lon),
   params.text,
   path.match(/\/search\/([^/]*)/)?.[1],
-  noPositionIf(/\/(org|house|geo|stops|-)\//.test(path) || params.oid || params.ouri),
+  noPositionIf(/\/(org|house|geo|stops|-)\//.test(path)),
+  noPositionIf(params.oid ?? params.ouri ?? params['poi[uri]'] ?? params.um),
   lonFirst(params.ll),
 ];
 
 function twoGis({ path, params }) {
-  const stops = path.match(/\/points\/([^/]*)/)?.[1];
   return [
-    stops?.includes('|') ? lonFirst(lastOf(stops, '|')) : undefined,
+    lonFirst(routeEnd(path.match(/\/points\/([^/]*)/)?.[1], '|')),
     lonFirst(path.match(/\/to\/([^/]*)/)?.[1]),
     noPositionIf(/\/(directions|routesearch)\b/.test(path)),
     lonFirst(path.match(/\/(?:geo|firm|inside|station|stop)\/(.*?)(?:\/center\/|$)/)?.[1]),
     path.match(/\/search\/([^/]*)/)?.[1],
+    // Any other thing that is named by its number.
+    noPositionIf(/\/\d{6,}(\/|$)/.test(path)),
     lonFirst(params.m ?? path.match(DECIMAL_PAIR)?.[0]),
   ];
 }
@@ -52,7 +57,8 @@ function googleRouteEnd(path) {
   const named = lonFirst(
     path.match(/!2m2!1d([\d.-]+!2d[\d.-]+)(?!.*!1m)/)?.[1].replace('!2d', ','),
   );
-  return stops.includes('/') ? (ifPair(lastOf(stops, '/')) ?? named ?? NO_POSITION) : NO_POSITION;
+  const end = lastOf(stops, '/').replace(/^'(.*)'$/, '$1');
+  return stops.includes('/') ? (ifPair(end) ?? named ?? NO_POSITION) : NO_POSITION;
 }
 
 const google = ({ path, params }) => [
@@ -77,7 +83,7 @@ const apple = ({ params }) => [
 ];
 
 const openStreetMap = ({ path, params, hash }) => [
-  lastOf(params.route, ';'),
+  routeEnd(params.route, ';'),
   params.to,
   joined(params.mlat, params.mlon),
   params.marker ?? params.query,

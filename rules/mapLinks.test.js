@@ -19,6 +19,7 @@ const WITH_POSITION = lines(`
   https://2gis.ru/moscow?m=37.61%2C55.75%2F16
   dgis://2gis.ru/routeSearch/rsType/car/from/37.5,55.7/to/37.61,55.75
   https://www.google.com/maps/dir/55.7,37.5/55.75,37.61/@55.72,37.55,13z
+  https://www.google.com/maps/dir/'55.7,37.5'/'55.75,37.61'/@55.72,37.55,13z
   https://www.google.com/maps/dir//55.75,+37.61/
   https://www.google.com/maps/dir/A/B/@55.7,37.5,9z/data=!4m9!1m5!1m1!1s0x1!2m2!1d37.5!2d55.7!1m5!1m1!1s0x2!2m2!1d37.61!2d55.75!3e0
   https://www.google.com/maps/dir/?api=1&origin=55.7,37.5&destination=55.75%2C37.61
@@ -57,11 +58,15 @@ test.each(
     https://osm.org/go/0t2bs--
     https://yandex.ru/maps/?ll=37.5,55.7&rtext=Арбат~Тверская
     https://yandex.ru/maps/?ll=37.5,55.7&rtext=55.7,37.5~
+    https://yandex.ru/maps/?ll=37.5,55.7&rtext=55.7,37.5
+    https://yandex.ru/maps/?ll=37.5,55.7&mode=poi&poi%5Buri%5D=ymapsbm1
+    https://yandex.ru/maps/?ll=37.5,55.7&um=constructor%3Aabc
     https://yandex.ru/maps/org/kafe/1234/?ll=37.5,55.7&z=11
     https://yandex.ru/maps/?ll=37.5,55.7&text=Тверская%207
     https://yandex.ru/maps/?pt=37.5,55.7~37.61,55.75
     https://2gis.ru/moscow/firm/4504127908?m=37.5%2C55.7%2F11
     https://2gis.ru/moscow/directions/points/37.5%2C55.7%7C?m=37.5%2C55.7%2F11
+    https://2gis.ru/moscow/branches/4504136?m=37.5%2C55.7%2F11
     https://2gis.ru/routeSearch/rsType/car/from/37.5,55.7
     https://www.google.com/maps/dir/55.7,37.5/Kremlin/@55.7,37.5,14z
     https://www.google.com/maps/dir/55.7,37.5//@55.7,37.5,14z
@@ -71,6 +76,7 @@ test.each(
     https://maps.google.com/?q=12+5
     https://maps.apple.com/?saddr=55.7,37.5&daddr=Kremlin
     https://www.openstreetmap.org/way/123#map=12/55.7/37.5
+    https://www.openstreetmap.org/directions?route=55.7%2C37.5#map=12/55.7/37.5
     https://osmand.net/map?start=55.7,37.5#12/55.7/37.5
     https://example.org/?from=google.com&q=55.7000,37.5000
     https://yandex.ru/maps/?text=%E0%A4%A
