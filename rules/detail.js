@@ -1,6 +1,7 @@
 // Close-zoom detail as it travels and is stored. A cell holds what lies on one tile of zoom 14, and
 // a block, which is one file of the pack, holds the cells of one tile of zoom 10.
 import Pbf from 'pbf';
+import { readList, writeList } from './packedLists.js';
 
 export const CELL_ZOOM = 14;
 /** Along a cell's side. One is about 0.3 m. */
@@ -21,17 +22,6 @@ export const LABEL_KINDS = [
 /** A new format takes a new name, so that an older app neither fetches nor misreads it. */
 export const blockNameOf = ({ x, y }) => `detail-${x >> BLOCK_STEPS}-${y >> BLOCK_STEPS}`;
 export const hasDetail = (files = {}) => Object.keys(files).some((name) => /^detail-/.test(name));
-
-function writeList(pbf, items, writeItem) {
-  pbf.writeVarint(items.length);
-  for (const item of items) writeItem(item);
-}
-
-function readList(pbf, readItem) {
-  const items = [];
-  for (let left = pbf.readVarint(); left > 0; left--) items.push(readItem());
-  return items;
-}
 
 /**
  * `shapes` are `{ kind, parts }`: one line, or an outline and its holes, as lists of `[x, y]`.

@@ -9,6 +9,7 @@ import Pbf from 'pbf';
 import { remember } from '../collections.js';
 import { NAME_KINDS } from './kinds.js';
 import { foldText } from './text.js';
+import { readList, writeList } from '../packedLists.js';
 
 const FORMAT = 1;
 // About a metre.
@@ -16,17 +17,6 @@ const UNITS_PER_DEGREE = 1e5;
 
 const toUnits = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
 const numberOf = (house) => Number(/\d+/.exec(house)?.[0] ?? 0);
-
-function writeList(pbf, items, writeItem) {
-  pbf.writeVarint(items.length);
-  for (const item of items) writeItem(item);
-}
-
-function readList(pbf, readItem) {
-  const items = [];
-  for (let left = pbf.readVarint(); left > 0; left--) items.push(readItem());
-  return items;
-}
 
 function writeRecord({ heads, bodies, idOf }, record) {
   const { kind, label, area, isOutside, points, lines, houses } = record;
