@@ -2,6 +2,8 @@ import { MINUTE_MS } from '@free-parking-map/rules';
 import { codedError } from '../device/errors';
 
 const TIMEOUT_MS = 15_000;
+// A timer that comes this late shows that the system had suspended the app.
+const SUSPENDED_MS = 3000;
 // How long after a stall the link is taken for one that freezes each connection after a few kB.
 const WARY_MS = 30 * MINUTE_MS;
 
@@ -58,18 +60,21 @@ export function createClient({ http, timers, signal: lifetime, onAnswer, onStall
     const abort = () => controller.abort();
     let isStall = false;
     let timer;
+    let dueAt;
 
     // The timeout of axios would cover a whole photo or page, however well it was going.
     function allow(ms) {
       timers.clearTimeout(timer);
+      dueAt = timers.now() + ms;
       if (open.has(abort)) timer = timers.setTimeout(onSilence, ms);
     }
     async function onSilence() {
       const expired = timer;
+      const wasAwake = timers.now() - dueAt < SUSPENDED_MS;
       const patience = isUpload ? await uploadPatience(call) : 0;
       if (timer !== expired || !open.has(abort)) return;
       if (patience > 0) return allow(patience);
-      [isStall, stalledAt] = [true, timers.now()];
+      if (wasAwake) [isStall, stalledAt] = [true, timers.now()];
       abort();
       onStall();
     }

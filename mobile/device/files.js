@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { downloadError, rejectAsFull } from './errors';
 import { newId } from './ids';
 import { visitInSlices } from '../utils/slices';
@@ -9,6 +10,9 @@ const directoryAt = (path) => new Directory(Paths.document, path);
 
 // A download reports a full disk and a broken connection alike, so the room left decides.
 const NEARLY_FULL_BYTES = 10 * 1024 * 1024;
+
+// Android's client gives up on a silent link after 10 s, before the app does.
+const ANDROID_TIMEOUT = /timeout|timed out|after \d+ms/i;
 
 async function moveInto(source, path) {
   try {
@@ -35,7 +39,8 @@ function rejectDownload(cause) {
   if (cause.name === 'AbortError') throw cause;
   const status = Number(/response has status:? (\d+)/.exec(cause.message)?.[1]) || undefined;
   if (!status && Paths.availableDiskSpace < NEARLY_FULL_BYTES) rejectAsFull(cause);
-  throw downloadError(status, cause);
+  const isStall = Platform.OS === 'android' && ANDROID_TIMEOUT.test(cause.message);
+  throw Object.assign(downloadError(status, cause), { isStall });
 }
 
 /** Each call to the file system blocks the thread, and a pack has thousands of files. */

@@ -2,6 +2,8 @@ import { codedError } from '../device/errors';
 
 /** With no new byte for this long, a download has stalled. One that moves is never cut. */
 export const STALL_MS = 12_000;
+// A silence that outlasts the timer was the app's own: the system had suspended it.
+const SUSPENDED_MS = STALL_MS + 3000;
 const BUSY_STATUSES = [429, 502, 503, 504];
 // Our files need no sign-in, so these come from something on the way.
 const GATEKEEPER_STATUSES = [401, 403, 407, 511];
@@ -27,7 +29,9 @@ export async function fetchWhileMoving(files, url, { signal, headers }) {
   const attempt = new AbortController();
   const abort = () => attempt.abort();
   let timer = setTimeout(abort, STALL_MS);
+  let movedAt = Date.now();
   function onProgress() {
+    movedAt = Date.now();
     clearTimeout(timer);
     timer = setTimeout(abort, STALL_MS);
   }
@@ -36,8 +40,9 @@ export async function fetchWhileMoving(files, url, { signal, headers }) {
     if (signal.aborted) throw codedError('network', 'Stopped');
     return await files.fetch(url, { headers, signal: attempt.signal, onProgress });
   } catch (cause) {
-    const stop = signal.aborted ? 'network' : 'stalled';
-    const code = attempt.signal.aborted ? stop : causeOf(cause);
+    const seen = attempt.signal.aborted ? 'stalled' : causeOf(cause);
+    const isOurSilence = seen === 'stalled' && Date.now() - movedAt > SUSPENDED_MS;
+    const code = signal.aborted || isOurSilence ? 'network' : seen;
     throw codedError(code, `Download failed: ${code}`, { cause });
   } finally {
     clearTimeout(timer);

@@ -18,6 +18,7 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { goThrough } from '../testing/system';
 import { createTileServer } from '../testing/tileServer';
 
 let tiles;
@@ -108,6 +109,43 @@ test('a download begun on Wi-Fi waits on mobile data, and resumes by itself', as
   await setOnline(true, 'wifi');
   await packIsReady();
   expect(tiles.downloads).toHaveLength(21);
+});
+
+describe('in the middle of a download', () => {
+  let open;
+
+  beforeEach(async () => {
+    open = [];
+    tiles.answer = (url, count, { signal }) =>
+      count > 10
+        ? new Promise((resolve, reject) => {
+            open.push({ signal, reject });
+            signal.addEventListener('abort', () => resolve());
+          })
+        : undefined;
+    await renderApp();
+    await press('Download');
+    await navigate('OfflineData');
+    await waitFor(() => expect(open).toHaveLength(6));
+    Object.assign(tiles, { answer: () => undefined, downloads: [] });
+  });
+
+  test('a change to mobile data stops it at once, and Wi-Fi brings only the rest', async () => {
+    await setOnline(true, 'cellular');
+    await screen.findByText(/^Paused.* resumes on Wi-Fi/);
+    expect([open.every(({ signal }) => signal.aborted), tiles.downloads]).toEqual([true, []]);
+    await setOnline(true, 'wifi');
+    await packIsReady();
+    expect(tiles.downloads).toHaveLength(21);
+  });
+
+  test('a suspension that cuts its connections costs no tap and no tile', async () => {
+    await goThrough('background');
+    open.forEach(({ reject }) => reject(new Error('The network connection was lost.')));
+    await goThrough('active');
+    await packIsReady();
+    expect(tiles.downloads).toHaveLength(21);
+  });
 });
 
 test('a pack with no streets says so, and an import offers an update', async () => {

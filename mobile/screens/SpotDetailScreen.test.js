@@ -3,10 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { randomUUID } from 'node:crypto';
-import { AppState } from 'react-native';
 import { signOut } from '../stores/account/session';
 import { addDriver, addSpot, fakeServer, restartApp, setOnline, sync } from '../testing/renderApp';
 import { ago, button, check, open, openAsDriver, pass, press, sleep } from '../testing/spotDetail';
+import { goThrough } from '../testing/system';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -17,13 +17,6 @@ jest.mock('expo-linking', () => ({
 const FREE = 'Still free';
 const PAID = 'Now paid or forbidden';
 const QUESTION = 'Was it still free?';
-
-async function goThrough(...appStates) {
-  for (const appState of appStates) {
-    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-    await act(async () => listeners.forEach(([, listener]) => listener(appState)));
-  }
-}
 
 async function setOut() {
   await press('Navigate');

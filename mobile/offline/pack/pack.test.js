@@ -322,7 +322,7 @@ describe('on a bad link', () => {
     server.downloads = [];
     server.answer = async (url, count, { onProgress }) => {
       for (let step = 0; count === 1 && step < 10; step++) {
-        await new Promise((resolve) => setTimeout(resolve, STALL_MS - 1000));
+        await new Promise((resolve) => setTimeout(resolve, 9000));
         onProgress();
       }
     };
@@ -339,6 +339,22 @@ describe('on a bad link', () => {
     expect(state()).toMatchObject({ error: null, installed: { tileCount: 31 } });
     await expectStored('houses');
     expect(Buffer.from(await files.read('tiles/first/10/618/320'))).toEqual(png);
+  });
+
+  test('a download that the system suspended goes on at full size, and blames no link', async () => {
+    const errors = new Set();
+    pack.store.subscribe(({ error }) => errors.add(error));
+    const ranges = new Set();
+    server.answer = (url, count, { signal, headers }) => {
+      ranges.add(headers?.Range);
+      return count === 1 ? hang(signal) : undefined;
+    };
+    download();
+    await jest.advanceTimersByTimeAsync(1000);
+    // The clock goes on while no timer runs.
+    jest.setSystemTime(Date.now() + 600_000);
+    await waitedForDownload();
+    expect([...errors, ...ranges, state().installed.tileCount]).toEqual([null, undefined, 31]);
   });
 
   test('ranges grow again once the link is good', async () => {

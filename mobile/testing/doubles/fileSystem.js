@@ -108,9 +108,30 @@ export class Directory extends Entry {
   }
 }
 
+const OKHTTP_TIMEOUT_MS = 10_000;
+
+/** Android's client gives up on a silent link by itself. */
+function answerOf(url, { onProgress, ...options }) {
+  let timer;
+  return new Promise((resolve, reject) => {
+    function wait() {
+      clearTimeout(timer);
+      if (Platform.OS !== 'android') return;
+      timer = setTimeout(reject, OKHTTP_TIMEOUT_MS, new Error('SocketTimeoutException: timeout'));
+    }
+    function noteProgress() {
+      wait();
+      onProgress?.();
+    }
+    wait();
+    const answer = fileSystem.serve(url, { ...options, onProgress: noteProgress });
+    Promise.resolve(answer).then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
+
 export class File extends Entry {
   static async downloadFileAsync(url, target, { headers, signal, onProgress } = {}) {
-    const { status, bytes, cutOff } = await fileSystem.serve(url, { headers, signal, onProgress });
+    const { status, bytes, cutOff } = await answerOf(url, { headers, signal, onProgress });
     if (signal?.aborted) throw Object.assign(new Error('Aborted'), { name: 'AbortError' });
     if (status >= 300) {
       throw new Error(`response has status${Platform.OS === 'android' ? ':' : ''} ${status}`);
