@@ -46,7 +46,13 @@ export function createSession({ storage, newId, tokenStore, onChange }) {
     await removeSnapshotsBut(claims.sub);
   }
 
-  const store = (token) => tokenStore.write(token).then(() => adopt(token));
+  /** A token that the device will not store still serves until the app is closed. */
+  async function store(token) {
+    // The last driver's token must not come back at the next launch.
+    const isNewcomer = claimsOf(token)?.sub !== current.accountId;
+    await tokenStore.write(token).catch(() => isNewcomer && tokenStore.clear());
+    await adopt(token);
+  }
 
   return {
     current: () => current,

@@ -1,9 +1,20 @@
-import { Refusal } from '@free-parking-map/rules';
+import { DAY_MS, Refusal } from '@free-parking-map/rules';
 import { screen, waitFor } from '@testing-library/react-native';
 import { tokenStore } from '../device/token';
+import { currentSession } from '../stores/account/session';
+import { engine, writes } from '../stores/engine';
 import { keychain } from '../testing/doubles/secureStore';
 import { fieldOf, fill, press, see } from '../testing/forms';
-import { addDriver, fakeServer, navigate, renderApp, restartApp } from '../testing/renderApp';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+  sync,
+} from '../testing/renderApp';
 
 const CODE = 'Code from the e-mail';
 const EMAIL = 'driver@example.org';
@@ -111,4 +122,54 @@ test('a new driver is asked for a name once, when back on the map', async () => 
   await navigate('Tabs', { screen: 'Profile' });
   await see(/^Driver \d+$/);
   expect(screen.queryByLabelText('Display name')).toBeNull();
+});
+
+describe('with a keychain that fails', () => {
+  afterEach(() => Object.assign(keychain, { isUnreadable: false, isUnwritable: false }));
+
+  test('a sign-in lasts until the app is closed, says so, and never brings back the last driver', async () => {
+    await renderApp({ driver: addDriver() });
+    keychain.isUnwritable = true;
+    fakeServer.db.tokens.clear();
+    await sync();
+    await navigate('SignIn');
+    await fill('E-mail', EMAIL);
+    await press('Send me a code');
+    await fill(CODE, fakeServer.codeFor(EMAIL));
+    await see(/until the app is closed/);
+    await waitFor(() => expect(engine.store.getState().profile?.email).toBe(EMAIL));
+    await restartApp();
+    expect(currentSession().accountId).toBeNull();
+  });
+
+  test('a token that cannot be renewed fails no sync, and the old one serves the next launch', async () => {
+    const driver = addDriver();
+    await renderApp({ driver });
+    keychain.isUnwritable = true;
+    const renewals = watch('POST /auth/refresh');
+    const later = Date.now() + 2 * DAY_MS;
+    jest.spyOn(Date, 'now').mockReturnValue(later);
+    fakeServer.db.now = () => later;
+    await sync();
+    expect([renewals().length, engine.store.getState().error]).toEqual([1, null]);
+    await restartApp();
+    expect(currentSession()).toMatchObject({ accountId: driver.id, expired: false });
+  });
+
+  test('a launch that cannot read the token loses no unsent work', async () => {
+    const spot = addSpot();
+    await renderApp({ driver: addDriver() });
+    await setOnline(false);
+    await writes.comment(spot.id, 'Mind the barrier');
+    keychain.isUnreadable = true;
+    await restartApp();
+    await setOnline(true);
+    await navigate('Tabs', { screen: 'Profile' });
+    await screen.findByRole('button', { name: 'Sign in' });
+    keychain.isUnreadable = false;
+    await restartApp();
+    await waitFor(() =>
+      expect(fakeServer.db.comments).toMatchObject([{ text: 'Mind the barrier' }]),
+    );
+  });
 });

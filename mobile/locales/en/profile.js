@@ -87,6 +87,7 @@ export default {
     strayDot: 'The address has an extra dot: at the start, before the @ or after another dot',
     noMailbox: 'There is no such mailbox. Check the address.',
     notSent: 'The code could not be sent. Try again in a few minutes.',
+    notKept: 'The phone could not save your sign-in. It lasts until the app is closed.',
     wrongPassword: 'The address or the password is wrong',
     tooMany: 'Too many tries. Try again in {{minutes}} min.',
   },

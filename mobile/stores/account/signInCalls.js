@@ -1,6 +1,8 @@
 import { CODE_LIMITS } from '@free-parking-map/rules';
 import { newId } from '../../device/ids';
+import { tokenStore } from '../../device/token';
 import { i18n } from '../../utils/wording/i18n';
+import { showToast } from '../messages/toast';
 import { persistedStore } from '../persistedStore';
 import { api } from '../engine';
 import { signIn } from './session';
@@ -37,6 +39,9 @@ async function signInThrough(path, email, proof) {
   const { token } = await api.post(path, { ...callerFor(email), ...proof });
   forgetSentCode();
   await signIn(token);
+  if (!(await tokenStore.read())) {
+    showToast(i18n.t('profile.signIn.notKept'), { durationMs: 7000, isError: true });
+  }
 }
 
 export const signInWithCode = (email, code) => signInThrough('/auth/verify', email, { code });
