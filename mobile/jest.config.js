@@ -27,7 +27,7 @@ function phoneProject(platform) {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
     },
     setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
-    testPathIgnorePatterns: ['/node_modules/', '\\.node\\.test\\.js$'],
+    testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(node|android)\\.test\\.js$`],
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNCOMPILED.join('|')})/)`,
       '/node_modules/@react-native/babel-preset/',

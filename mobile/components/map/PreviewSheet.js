@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { radius, shadows, sizes, space } from '../../theme';
@@ -27,16 +27,7 @@ export function PreviewSheet({ spotId, onClose, onHeight }) {
   const { top, bottom } = useScreenInsets();
   const maxHeight = useWindowDimensions().height - top - 2 * sizes.touch;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => listener.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose, useIsFocused());
 
   return (
     <BottomSheet

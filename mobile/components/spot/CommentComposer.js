@@ -1,7 +1,9 @@
 import { commentEditSchema, countCharacters, TEXT_LIMITS } from '@free-parking-map/rules';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { withAccount } from '../../stores/account/withAccount';
 import { closeComposer, setDraft, useCommentDrafts } from '../../stores/drafts/commentDrafts';
@@ -22,6 +24,7 @@ export function CommentComposer({ spotId, comment }) {
   const text = useCommentDrafts(({ drafts }) => drafts[draftId]) ?? savedText;
   const [wasRefused, setWasRefused] = useState(false);
   const problem = describeProblem(commentEditSchema.shape.text, text);
+  useBackButton(closeComposer, useIsFocused());
 
   function closeForGood() {
     closeComposer();

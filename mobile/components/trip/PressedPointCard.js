@@ -1,8 +1,9 @@
 import { formatCoordinates, isInMoscow } from '@free-parking-map/rules';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddressAt } from '../../hooks/useAddressLookup';
+import { useBackButton } from '../../hooks/useBackButton';
 import { withAccount } from '../../stores/account/withAccount';
 import { markPoint, showOnMap } from '../../stores/map/view';
 import { space } from '../../theme';
@@ -18,6 +19,7 @@ export function PressedPointCard({ point }) {
   const navigation = useNavigation();
   const address = useAddressAt(point);
   const label = address ? t('trip.near', { address }) : formatCoordinates(point);
+  useBackButton(() => markPoint(null), useIsFocused());
 
   const addSpot = () =>
     withAccount(() => {

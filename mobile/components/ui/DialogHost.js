@@ -1,14 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { answerDialog, useDialogs } from '../../stores/messages/dialog';
 import { guardTap } from '../../stores/tapGuard';
@@ -23,14 +16,9 @@ function Dialog({ dialog }) {
   const { title, message, options, cancelTitle = t('common.cancel') } = dialog;
   const cancel = () => answerDialog(dialog, undefined);
 
+  useBackButton(cancel);
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      answerDialog(dialog, undefined);
-      return true;
-    });
-    return () => back.remove();
   }, [dialog]);
 
   return (
