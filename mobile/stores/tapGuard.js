@@ -11,7 +11,7 @@ let touch = null;
 let timer;
 
 export function noteTouch({ nativeEvent }) {
-  const { pageX, pageY } = nativeEvent.touches?.[0] ?? nativeEvent;
+  const { pageX, pageY } = nativeEvent.changedTouches?.[0] ?? nativeEvent;
   touch = { x: pageX, y: pageY };
 }
 

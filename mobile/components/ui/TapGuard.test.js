@@ -50,3 +50,11 @@ test('a tap elsewhere, a key press and a repeatable control work at once', () =>
   tap('zoom', 300);
   expect(pressed).toEqual(['dispute', 'undo', 'undo', 'zoom', 'zoom']);
 });
+
+test('a thumb that rests on the screen is not taken for the tap', () => {
+  const [thumb, finger] = [5, 100].map((pageX) => ({ pageX, pageY: 300 }));
+  const nativeEvent = { touches: [thumb, finger], changedTouches: [finger] };
+  fireEvent(screen.getByTestId('tap-guard'), 'touchStart', { nativeEvent });
+  fireEvent.press(screen.getByTestId('dispute'));
+  expect(screen.getByTestId('tap-shield')).toHaveStyle({ left: 100 - GUARD_RADIUS });
+});
