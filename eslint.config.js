@@ -28,6 +28,12 @@ const importZones = [
   { target: './server', from: './mobile' },
 ];
 
+// Node and browsers have these, so no test would miss them.
+const NOT_ON_PHONES = [
+  ...['toSorted', 'throwIfAborted', 'AbortSignal.abort', 'crypto.randomUUID', 'crypto.subtle'],
+  ...['Intl.DisplayNames', 'Intl.ListFormat', 'Intl.RelativeTimeFormat', 'Intl.Segmenter'],
+];
+
 const TESTS = ['**/*.test.js', '**/testing/**', 'e2e/**'];
 
 export default [
@@ -69,6 +75,19 @@ export default [
       'react/prop-types': 'off',
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['{mobile,rules}/**/*.js'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_ON_PHONES.map((name) => {
+          const [property, object] = name.split('.').reverse();
+          return { object, property, message: 'A phone may not have it.' };
+        }),
+      ],
     },
   },
   {

@@ -7,6 +7,8 @@ const babelJest = require('babel-jest');
 const esbuild = require('esbuild');
 
 const FLOW = /@flow\b/;
+// Android's picker reads a `const` too early, which works only because Babel makes it a `var`.
+const NEEDS_BABEL = /PickerAndroid/;
 const TOOLS = [
   readFileSync(__filename, 'utf8'),
   readFileSync(require.resolve('../babel.config.js'), 'utf8'),
@@ -27,7 +29,7 @@ exports.createTransformer = (babelOptions) => {
         .digest('hex'),
 
     process(source, file, options) {
-      if (FLOW.test(source)) return babel.process(source, file, options);
+      if (FLOW.test(source) || NEEDS_BABEL.test(file)) return babel.process(source, file, options);
       const { code } = esbuild.transformSync(source, {
         loader: path.extname(file).slice(1).replace(/^js$/, 'jsx'),
         format: 'cjs',

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { navigationRef } from '../../stores/navigation/navigationRef';
 import { showOnMap } from '../../stores/map/view';
 import { writes } from '../../stores/engine';
@@ -127,6 +127,43 @@ describe('adding to a spot', () => {
     await waitFor(() =>
       expect([fakeServer.db.photos.length, fileSystem.urisIn('outbox').length]).toEqual([1, 0]),
     );
+  });
+});
+
+describe('a picker that gives no photo', () => {
+  const CAMERA = 'Take a photo';
+  const GALLERY = 'Choose from gallery';
+
+  async function pickWith(source, state, button = 'Add photo') {
+    Object.assign(picker, { images: [IMAGE], allowsCamera: true, failure: null }, state);
+    await press(button);
+    await press(source);
+  }
+
+  test('says why in Spot detail, and the next try works', async () => {
+    await renderApp({ driver });
+    await openSpot();
+    for (const state of [{ allowsCamera: false }, { failure: 'ERR_USER_REJECTED_PERMISSIONS' }]) {
+      await pickWith(CAMERA, state);
+      await see('No access to the camera');
+      await press('Cancel');
+    }
+    await pickWith(CAMERA, { failure: 'ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT' });
+    await see(/The camera did not give a photo/);
+    await pickWith(GALLERY, { failure: 'ERR_FAILED_TO_READ_IMAGE' });
+    await see(/That could not be opened/);
+    await pickWith(GALLERY, { allowsCamera: false });
+    await waitFor(() => expect(fakeServer.db.photos).toHaveLength(1));
+  });
+
+  test('leads from the avatar to the settings, and says so if they do not open', async () => {
+    jest.spyOn(Linking, 'openSettings').mockRejectedValue(new Error('No such activity'));
+    await renderApp({ driver });
+    await navigate('Tabs', { screen: 'Profile' });
+    await pickWith(GALLERY, { failure: 'ERR_USER_REJECTED_PERMISSIONS' }, 'Add an avatar');
+    await see('No access to your photos');
+    await press('Open settings');
+    expect(await see(/Settings did not open/)).toBeOnTheScreen();
   });
 });
 

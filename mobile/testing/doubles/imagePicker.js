@@ -10,12 +10,16 @@ export const picker = {
   allowsCamera: true,
   /** What Android holds after it closed the app behind the picker. */
   interrupted: null,
-  reset: () => Object.assign(picker, { images: [], allowsCamera: true, interrupted: null }),
+  /** The code that a launch rejects with, as when Android 9 is refused its storage. */
+  failure: null,
+  reset: () =>
+    Object.assign(picker, { images: [], allowsCamera: true, interrupted: null, failure: null }),
 };
 
 let picked = 0;
 
 function resultOf(images) {
+  if (picker.failure) throw Object.assign(new Error('Rejected'), { code: picker.failure });
   if (images.length === 0) return { canceled: true, assets: null };
   const assets = images.map((image) => {
     const content = Buffer.from(JSON.stringify({ ...image, exif: 'GPS' }));
