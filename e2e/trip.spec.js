@@ -68,8 +68,10 @@ test('the list follows the car', async ({ server, openPhone }) => {
 test('a long press starts a spot at that point', async ({ openPhone }) => {
   const phone = await openPhone({ email: newEmail() });
   const { page } = phone;
-  await page.mouse.click(100, 250, { button: 'right' });
+  await page.mouse.move(100, 250);
+  await page.mouse.down();
   const label = await page.getByTestId('pressed-point').getByText(/^55\./).textContent();
+  await page.mouse.up();
   await expect(phone.button('Park near here')).toBeVisible();
   await phone.button('Add a spot here').click();
   await expect(page.getByRole('textbox', { name: 'Coordinates' })).toHaveValue(label);

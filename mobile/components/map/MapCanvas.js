@@ -1,6 +1,14 @@
 import { isInBox } from '@free-parking-map/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { files } from '../../device/files';
@@ -91,6 +99,8 @@ export function MapCanvas({
       ),
     [markers, drawMarker, fix, place, t],
   );
+  // A screenful of new markers takes long to draw, and must not hold up the card that a tap opened.
+  const deferredDrawings = useDeferredValue(drawings);
 
   useEffect(() => {
     if (isReady || !isMounted) return undefined;
@@ -189,7 +199,7 @@ export function MapCanvas({
         size={size}
         sources={sources}
         detail={detail}
-        drawings={drawings}
+        drawings={deferredDrawings}
         isNight={isNight}
         uriOfFile={files.uri}
         onReady={becomeReady}

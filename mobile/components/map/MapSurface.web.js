@@ -1,11 +1,12 @@
 import 'leaflet/dist/leaflet.css';
 import { MOSCOW_BOX } from '@free-parking-map/rules';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { MapContainer, TileLayer, useMapEvents } from 'react-leaflet';
 import { MAP_ZOOMS } from '../../utils/map/mapView';
 import { LeafletDetail } from './LeafletDetail.web';
 import { LeafletMarker } from './LeafletMarker.web';
 import { PackLayer } from './PackLayer.web';
+import { watchLongPress } from './watchLongPress.web';
 
 const MOVE_SECONDS = 0.35;
 // The stacking context keeps Leaflet's panes under the app's own controls.
@@ -32,6 +33,11 @@ function Camera({ ref, label, size, isNight, onReady, onSettle, onPress, onLongP
       onSettle({ lat, lon: lng, zoom: map.getZoom(), byGesture });
     },
   });
+
+  const hold = useEffectEvent((event) =>
+    map.fire('contextmenu', { latlng: map.mouseEventToLatLng(event) }),
+  );
+  useEffect(() => watchLongPress(map.getContainer(), (event) => hold(event)), [map]);
 
   useEffect(() => {
     announceReady();
