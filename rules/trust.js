@@ -166,6 +166,7 @@ export function assessTrust(given, now, parkAt = now, stayMinutes = 0) {
     since: facts.since,
     confirmed: facts.confirmed,
     confirmedByAuthor: facts.byAuthor,
+    confirmedByOthersAt: sorted.answers[0]?.time ?? null,
     confirmedOnWorkingNight: partlyVouchedPeriods(facts, now).some(({ isWorking }) => isWorking),
     dispute: warningOf(facts, now) && (standing[0] ?? latestCheck(spot.checks, isDispute)),
     standing,

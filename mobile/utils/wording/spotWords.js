@@ -34,7 +34,9 @@ export function trustTags(trust, now) {
   const { state, freshness, dispute } = trust;
   const badge = state.endsWith('Unconfirmed') ? 'unconfirmed' : state;
   const [icon, tone = FRESHNESS_TONES[freshness]] = BADGES[badge];
-  const ago = formatAgo(dispute?.createdAt ?? trust.since, now);
+  // The author's word must not make a solid green look newer than it is.
+  const since = state === 'fresh' ? trust.confirmedByOthersAt : trust.since;
+  const ago = formatAgo(dispute?.createdAt ?? since, now);
   const title = i18n.t(badgeKey(badge, trust), { ago });
   const tags = [{ title, icon, tone, hollow: tone === 'good' && state !== 'fresh' }];
   if (trust.confirmedByAuthor && ['ageing', 'stale'].includes(state)) {

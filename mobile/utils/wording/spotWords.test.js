@@ -20,6 +20,7 @@ beforeEach(() => applyLanguage('en'));
 
 test.each([
   [[free(30)], ['good: Confirmed free 30 days ago']],
+  [[free(1, true), free(29)], ['good: Confirmed free 29 days ago']],
   [[free(32)], ['caution: Needs a check: confirmed 32 days ago']],
   [[free(181)], ['neutral: Out of date: confirmed 6 months ago']],
   [[free(1, true)], ["good: Only the author's word, 1 day ago"]],
