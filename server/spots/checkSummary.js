@@ -30,18 +30,19 @@ export const CHECKS_OF_SPOT = `
 
 /**
  * The checks that count for `spots.id`, without a history of any length: the newest one by one,
- * and the rest counted by kind, each kind with its latest time.
+ * and the rest counted by kind, each kind with its latest time. The author's have a share of their
+ * own, so that no number of them can push other drivers' disputes into one.
  */
 export const SELECT_CHECKS = `
   SELECT verdict, lat, lon, reason, repeat, "byAuthor",
     (extract(epoch FROM max(created_at)) * 1000)::bigint AS time, count(*)
   FROM (
-    SELECT *, row_number() OVER (ORDER BY created_at DESC, id) AS place
+    SELECT *, row_number() OVER (PARTITION BY "byAuthor" ORDER BY created_at DESC, id) AS place
     FROM (${CHECKS_OF_SPOT}) every_check WHERE NOT is_withdrawn
   ) checks
   GROUP BY 1, 2, 3, 4, 5, 6, created_at > spots.loosened_at,
     CASE WHEN place <= ${RECENT_CHECKS_SHOWN} THEN place END
-  ORDER BY min(place)`;
+  ORDER BY "byAuthor", min(place)`;
 
 /** The spot with the rows of SELECT_CHECKS counted in. */
 export function withChecks(spot, rows, now) {
@@ -55,7 +56,10 @@ export function withChecks(spot, rows, now) {
     checks.filter((check) => !isConfirmedAhead(check, now + DAY_MS)),
   );
   const needed = checksForTrust(checked, now);
-  const decisive = needed.length > RECENT_CHECKS_SHOWN ? checksForTrust(checked, Infinity) : [];
-  const listed = new Set([...needed.slice(0, RECENT_CHECKS_SHOWN), ...decisive]);
-  return { ...checked, checks: [...listed] };
+  if (needed.length <= RECENT_CHECKS_SHOWN) return { ...checked, checks: needed };
+  const newest = [false, true].flatMap((byAuthor) =>
+    needed.filter((check) => check.byAuthor === byAuthor).slice(0, RECENT_CHECKS_SHOWN),
+  );
+  const listed = new Set([...newest, ...checksForTrust(checked, Infinity)]);
+  return { ...checked, checks: checked.checks.filter((check) => listed.has(check)) };
 }

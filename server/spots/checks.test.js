@@ -157,16 +157,26 @@ describe('moving a spot', () => {
   });
 });
 
-test('a flood of checks is listed up to a limit, with the dispute that it cannot clear', async () => {
-  await check(driver, { createdAt: inDays(-5), ...DISPUTE });
+async function floodWithAuthorsWord() {
   await server.db.query(
     `INSERT INTO checks (id, spot_id, user_id, verdict, lat, lon, created_at, accepted_at)
      SELECT gen_random_uuid(), id, author_id, 'free', lat, lon, created_at, created_at
      FROM spots, generate_series(0, $2::int) WHERE id = $1`,
     [spot.id, RECENT_CHECKS_SHOWN],
   );
+}
+
+test('a flood of checks is listed up to a limit, with the dispute that it cannot clear', async () => {
+  await check(driver, { createdAt: inDays(-5), ...DISPUTE });
+  await floodWithAuthorsWord();
   const flooded = await readSpot(server.guest, spot);
   expect(flooded.confirmFree).toBe(RECENT_CHECKS_SHOWN + 1);
   expect(flooded.checks).toHaveLength(RECENT_CHECKS_SHOWN + 1);
   expect(stateOf(flooded)).toBe('disputed');
+});
+
+test('the author cannot bury three disputes under checks, for one confirmation to clear', async () => {
+  for (const who of drivers.slice(1, 4)) await check(who, { createdAt: inDays(-5), ...DISPUTE });
+  await floodWithAuthorsWord();
+  expect(stateOf(await check(driver))).toBe('disputed');
 });
