@@ -1,6 +1,7 @@
 import { addComment, addSpot, addPhoto, postReport, signInMany } from '../testing/actions.js';
 import { MODERATOR_EMAIL } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
+import { withTag } from '../testing/vandalism.js';
 
 const COLLEAGUE = 'colleague@example.org';
 
@@ -107,4 +108,14 @@ test('a reported photo names its author', async () => {
   const photo = await addPhoto(author, spot);
   await report(reporters[0], 'photo', photo);
   expect(await queued(photo)).toMatchObject([{ target: { authorName: 'Фотограф' } }]);
+});
+
+test('reporters cannot hide a restored spot again through new accounts, but others can', async () => {
+  const reports = [];
+  for (const driver of reporters) reports.push(await report(driver));
+  await decide(moderator, reports[0], 'restore');
+  for (const { email } of reporters) await report(await server.signIn(withTag(email)));
+  expect(await isPublic()).toBe(true);
+  for (const driver of await signInMany(server, 3)) await report(driver);
+  expect(await isPublic()).toBe(false);
 });

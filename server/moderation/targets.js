@@ -1,5 +1,5 @@
 import { REPORTS_TO_HIDE } from '../../rules/index.js';
-import { isBanned } from '../accounts/accountSql.js';
+import { isBanned, mailboxIdOf } from '../accounts/accountSql.js';
 
 /** Where each type of target lives, and its status while everyone may see it. */
 export const TARGETS = {
@@ -16,7 +16,8 @@ export async function findTarget(tx, type, id) {
 
 /**
  * An item is hidden while its author is banned, or while a moderator's decision or enough open
- * reports stand against it. Brings in line the items whose `column` is one of `ids`.
+ * reports stand against it. A mailbox whose report was dismissed gets no new say through another
+ * account. Brings in line the items whose `column` is one of `ids`.
  */
 function review(tx, type, column, ids) {
   const { table, shown } = TARGETS[type];
@@ -27,7 +28,10 @@ function review(tx, type, column, ids) {
        ${isBanned('item.author_id')}
        OR EXISTS (SELECT FROM moderator_hides ${onItem})
        OR (SELECT count(*) FROM reports ${onItem}
-           AND state = 'open' AND NOT ${isBanned('reporter_id')}) >= ${REPORTS_TO_HIDE})
+           AND state = 'open' AND NOT ${isBanned('reporter_id')}
+           AND ${mailboxIdOf('reporter_id')} NOT IN (
+             SELECT ${mailboxIdOf('reporter_id')} FROM reports ${onItem} AND state = 'dismissed'
+           )) >= ${REPORTS_TO_HIDE})
      RETURNING id`,
     [ids],
   );
