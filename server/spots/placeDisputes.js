@@ -10,7 +10,10 @@ import {
 } from '../../rules/index.js';
 import { remember } from '../../rules/collections.js';
 import { mailboxIdOf } from '../accounts/accountSql.js';
+import { findSpot, lockSpots } from './access.js';
 import { CHECKS_OF_SPOT } from './checkSummary.js';
+import { lockPlacement } from './placement.js';
+import { publishChangedSpots } from './publish.js';
 import { markStale } from './republish.js';
 
 // The spots that stand or stood near each arrival, and have a dispute to pass on.
@@ -28,7 +31,7 @@ const SELECT_SOURCES = `
         AND ${mailboxIdOf('author_id')} = ${mailboxIdOf('"authorId"')}
       UNION ALL SELECT spot_id, lat, lon, left_at FROM former_places WHERE point(lon, lat) <@ area
     ) stood JOIN spots ON spots.id = stood.id
-  WHERE spots.id <> arrival.id AND (
+  WHERE spots.id <> arrival.id AND ($2::uuid IS NULL OR spots.id = $2) AND (
     EXISTS (SELECT FROM checks WHERE spot_id = spots.id AND verdict <> 'free')
     OR EXISTS (SELECT FROM inherited_disputes WHERE spot_id = spots.id))`;
 
@@ -79,15 +82,15 @@ function carrierOf(dispute, source, arrival) {
 
 /**
  * For spots, as `{ id, authorId, lat, lon }`, that have just been added or moved. Call it under
- * the placement lock, before they are published.
+ * the placement lock, before they are published. `fromId` narrows it to one spot's disputes.
  */
-export async function inheritDisputes(tx, spots, now) {
+export async function inheritDisputes(tx, spots, now, fromId = null) {
   const areas = spots.map(({ id, authorId, lat, lon }) => ({
     id,
     authorId,
     ...boxAround({ lat, lon }, SAME_PLACE_METRES),
   }));
-  const sources = await tx.query(SELECT_SOURCES, [JSON.stringify(areas)]);
+  const sources = await tx.query(SELECT_SOURCES, [JSON.stringify(areas), fromId]);
   if (sources.length === 0) return;
   const arrivals = new Map(spots.map((spot) => [spot.id, spot]));
   const checks = await loadChecks(
@@ -115,14 +118,48 @@ export async function inheritDisputes(tx, spots, now) {
   );
 }
 
+/**
+ * Takes the locks for a spot that may be about to leave its place. Gives its twins, locked too:
+ * the same mailbox's other spots there.
+ */
+export async function lockForLeaving(tx, spotId) {
+  await lockPlacement(tx);
+  const spot = await findSpot(tx, spotId);
+  if (!spot) return [];
+  const { south, west, north, east } = boxAround(spot, SAME_PLACE_METRES);
+  const nearby = await tx.query(
+    `SELECT spots.id, author_id AS "authorId", lat, lon
+     FROM spots JOIN profiles authors ON authors.id = author_id
+     WHERE mailbox_id = ${mailboxIdOf('$1')} AND status <> 'deleted'
+       AND point(lon, lat) <@ box(point($2, $3), point($4, $5))`,
+    [spot.author_id, west, south, east, north],
+  );
+  const twins = nearby.filter((one) => one.id !== spotId && isSamePlace(one, spot));
+  await lockSpots(tx, [spotId, ...twins.map(({ id }) => id)]);
+  return twins;
+}
+
+/** Otherwise an author could add a twin beforehand, and delete whichever is disputed. */
+export async function leaveDisputesTo(tx, twins, spotId, now) {
+  if (twins.length === 0) return;
+  await inheritDisputes(tx, twins, now, spotId);
+  await publishChangedSpots(
+    tx,
+    twins.map(({ id }) => id),
+    now,
+  );
+}
+
 /** Remembers where a moved spot stood, and gives it the disputes of its new place. */
-export async function changePlace(tx, before, after, now) {
+export async function changePlace(tx, before, after, twins, now) {
   await tx.query(
     `INSERT INTO former_places VALUES ($1, $2, $3, $4)
      ON CONFLICT (spot_id, lat, lon) DO UPDATE SET left_at = $4`,
     [before.id, before.lat, before.lon, new Date(now)],
   );
   await inheritDisputes(tx, [after], now);
+  const leftBehind = twins.filter((twin) => !isSamePlace(twin, after));
+  await leaveDisputesTo(tx, leftBehind, after.id, now);
 }
 
 /** Marks as stale the spots that took on this dispute. */

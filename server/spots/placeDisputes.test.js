@@ -67,6 +67,19 @@ test('an active spot passes it on only within its author’s mailbox', async () 
   });
 });
 
+test.each([
+  ['deleted', () => remove(spot)],
+  ['moved away in small steps', () => move(spot, -15).then(() => move(spot, -30))],
+])('a disputed spot that is %s leaves its dispute to its mailbox’s twin', async (_, leave) => {
+  const twin = await addNear(await server.signIn(withTag(author.email)), 10);
+  const neighbour = await addNear(stranger, 10);
+  await check(disputer, spot, DISPUTE);
+  await move(spot, 1);
+  expect(await disputesOf(twin)).toBe(0);
+  await leave();
+  expect([await stateOf(twin), await disputesOf(neighbour)]).toEqual(['disputed', 0]);
+});
+
 test('it passes on again and again, counts once, and another driver can answer it', async () => {
   await check(disputer, spot, DISPUTE);
   await remove(spot);

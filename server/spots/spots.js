@@ -9,7 +9,7 @@ import { eraseReportedContent } from '../moderation/reportedContent.js';
 import { lockSpot, requireAuthor, requireVisible, wasDeletedBy } from './access.js';
 import { eraseComments } from './comments.js';
 import { removeFavorite } from './favorites.js';
-import { changePlace, inheritDisputes } from './placeDisputes.js';
+import { changePlace, inheritDisputes, leaveDisputesTo, lockForLeaving } from './placeDisputes.js';
 import { approvePlace, lockPlacement } from './placement.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
@@ -46,7 +46,7 @@ export async function createSpot(write, fields) {
 
 export async function editSpot(write, spotId, changes) {
   const { tx, account, now } = write;
-  if ('lat' in changes || 'lon' in changes) await lockPlacement(tx);
+  const twins = 'lat' in changes || 'lon' in changes ? await lockForLeaving(tx, spotId) : [];
   requireAuthor(await lockSpot(tx, spotId), account, 'spot');
   const before = await loadSpot(tx, spotId, now);
   const after = applyEdit(before, changes, now);
@@ -54,7 +54,7 @@ export async function editSpot(write, spotId, changes) {
   const isMoved = !isSamePoint(before, after);
   const districtId = isMoved ? await approvePlace(write, after, changes) : before.districtId;
   await updateSpot(tx, spotId, { ...after, districtId });
-  if (isMoved) await changePlace(tx, before, after, now);
+  if (isMoved) await changePlace(tx, before, after, twins, now);
   return publishLockedSpot(tx, spotId, now);
 }
 
@@ -78,12 +78,14 @@ export async function eraseSpots({ tx, media }, spotIds) {
 
 export async function deleteSpot(write, spotId) {
   const { tx, account, now } = write;
+  const twins = await lockForLeaving(tx, spotId);
   const spot = await lockSpot(tx, spotId);
   if (wasDeletedBy(spot, account)) return [];
   requireAuthor(spot, account, 'spot');
   // Other drivers keep theirs, as a line that says what became of it.
   await removeFavorite(write, spotId);
   const storageKeys = await eraseSpots(write, [spotId]);
+  await leaveDisputesTo(tx, twins, spotId, now);
   await publishLockedSpot(tx, spotId, now);
   return storageKeys;
 }
