@@ -58,12 +58,12 @@ async function findFix(ask, onLate) {
       const fix = keep(judge(late));
       onLate?.(fix);
     };
-    const position = await readPosition({ ask, onLate: takeLate });
+    const position = await readPosition({ ask, onLate: takeLate }).finally(() =>
+      useLocationStore.setState({ isLocating: false }),
+    );
     return { fix: position && keep(judge(position)) };
   } catch {
     return {};
-  } finally {
-    useLocationStore.setState({ isLocating: false });
   }
 }
 
