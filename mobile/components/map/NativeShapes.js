@@ -1,10 +1,10 @@
 import { MOSCOW_BOX } from '@free-parking-map/rules';
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import { Polygon, Polyline } from 'react-native-maps';
 
-// Above the tile layers. Only Android heeds it.
-const FIRST_Z_INDEX = 3;
+// Only Android heeds it, and only for lines, which all lie over the areas.
+const FIRST_Z_INDEX = 1;
 // A native map cannot recolour tiles. Any darker, and their names would be hard to read.
 const NIGHT_SHADE = 'rgba(10, 8, 28, 0.38)';
 const { south, west, north, east } = MOSCOW_BOX;
@@ -38,33 +38,32 @@ const Shape = memo(function Shape({ shape, fill, stroke = 'transparent', width =
 });
 
 /**
- * The layers of `chooseDetail`, above the tiles. Apple Maps stacks whatever it is given in the order
- * of arrival, so there all is mounted anew when something beneath it changes, as the keys tell.
+ * The layers of `chooseDetail`, above the tiles. Apple Maps stacks all shapes in the order of
+ * arrival, and Android its polygons, so those are mounted anew when something beneath them changes.
  */
 export const NativeShapes = memo(function NativeShapes({ layers, layersKey, tilesKey, isNight }) {
-  const keyOf = (name, ...beneath) => (Platform.OS === 'ios' ? `${name}/${beneath}` : name);
+  const isApple = Platform.OS === 'ios';
+  const underShade = isApple ? tilesKey : '';
+  const underLayers = `${underShade}/${isNight}/${layersKey}`;
   return [
     isNight && (
       <Shape
-        key={keyOf('shade', tilesKey)}
+        key={`shade/${underShade}`}
         testID="night-shade"
         shape={WHOLE_MAP}
         fill={NIGHT_SHADE}
-        zIndex={FIRST_Z_INDEX}
       />
     ),
-    <Fragment key={keyOf('layers', tilesKey, isNight, layersKey)}>
-      {layers.flatMap(({ id, shapes, ...look }, index) =>
-        shapes.map((shape) => (
-          <Shape
-            key={`${id}/${shape.id}`}
-            testID={`shape-${id}`}
-            shape={shape}
-            zIndex={FIRST_Z_INDEX + 1 + index}
-            {...look}
-          />
-        )),
-      )}
-    </Fragment>,
+    ...layers.flatMap(({ id, shapes, ...look }, index) =>
+      shapes.map((shape) => (
+        <Shape
+          key={`${id}/${shape.id}/${isApple || look.fill ? underLayers : ''}`}
+          testID={`shape-${id}`}
+          shape={shape}
+          zIndex={FIRST_Z_INDEX + index}
+          {...look}
+        />
+      )),
+    ),
   ];
 });

@@ -6,6 +6,8 @@ import { MAP_ZOOMS } from '../../utils/map/mapView';
 
 // The pack's layer must have a URL, and never fetches it.
 const NO_URL = 'https://pack.invalid/{z}/{x}/{y}';
+// Android leaves every polygon at 0, whatever it is given.
+const TOP_Z_INDEX = -1;
 
 /** Android crashes on a relative URL, which is what a development build with no server set has. */
 export const drawableOnline = (online) => (/^https?:\/\//.test(online?.url) ? online : null);
@@ -29,7 +31,7 @@ export function NativeTiles({ pack, online, zoom }) {
         urlTemplate={`${NO_URL}?${pack.revision}`}
         tileCachePath={files.plainPath(pack.dir)}
         offlineMode
-        zIndex={1}
+        zIndex={TOP_Z_INDEX - 1}
       />
     ),
     online && (
@@ -39,7 +41,7 @@ export function NativeTiles({ pack, online, zoom }) {
         tileSize={TILE_SIZE_PX}
         maximumNativeZ={online.maxZoom}
         urlTemplate={online.url}
-        zIndex={2}
+        zIndex={TOP_Z_INDEX}
       />
     ),
   ];

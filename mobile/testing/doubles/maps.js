@@ -132,12 +132,15 @@ function useBudget(kind) {
   }, [counts, kind]);
 }
 
-/** Where an overlay lies. Apple Maps ignores zIndex, and puts one on top whenever its `look` is new. */
+/**
+ * Where an overlay lies. Apple Maps ignores zIndex, and puts one on top whenever its `look` is new.
+ * Android goes by arrival among those of one zIndex.
+ */
 function useLevel(zIndex, look) {
   const { tally } = useContext(MapContext);
   const arrival = useRef({});
   if (arrival.current.look !== look) arrival.current = { look, level: ++tally.arrivals };
-  return Platform.OS === 'ios' ? arrival.current.level : zIndex;
+  return Platform.OS === 'ios' ? arrival.current.level : zIndex + arrival.current.level / 1e6;
 }
 
 function Shape(props) {
@@ -152,7 +155,8 @@ export function Polygon(props) {
     'a ring needs three corners',
   );
   refuse(!props.strokeColor, 'a polygon has a black edge by default');
-  return <Shape {...props} />;
+  // Android's PolygonManager does not pass zIndex on.
+  return <Shape {...props} zIndex={0} />;
 }
 
 export function Polyline(props) {
