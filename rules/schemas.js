@@ -35,9 +35,11 @@ function withLength(schema, { min, max }) {
 const BLANK = /^[\p{Cf}\p{Z}\p{M}\x01-\x1F\x7F-\x9F\u115F\u1160\u2800\u3164\uFFA0]*$/u;
 const LINE_BREAK = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
 
+export const isBlank = (text) => BLANK.test(text);
+
 /** Lines that show nothing go from both ends, and fold into one between the others. */
 function withoutBlankRuns(text) {
-  const lines = text.split(LINE_BREAK).map((line) => (BLANK.test(line) ? '' : line));
+  const lines = text.split(LINE_BREAK).map((line) => (isBlank(line) ? '' : line));
   return lines.join('\n').replace(/\n{3,}/g, '\n\n');
 }
 

@@ -5,7 +5,7 @@ import { findColumns, readColumns } from './columns.js';
 
 function pointsIn(geometry) {
   if (geometry?.type === 'Point') return [geometry.coordinates];
-  if (geometry?.type === 'MultiPoint') return [...geometry.coordinates];
+  if (geometry?.type === 'MultiPoint') return [...(geometry.coordinates ?? [])];
   return geometry?.geometries?.flatMap(pointsIn) ?? [];
 }
 

@@ -1,4 +1,5 @@
 import { compile } from 'html-to-text';
+import { isBlank } from '../../rules/index.js';
 
 const withoutMarkup = compile({
   wordwrap: false,
@@ -30,6 +31,6 @@ export function plainText(text = '') {
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim(),
     )
-    .filter(Boolean)
+    .filter((line) => !isBlank(line))
     .join('\n');
 }

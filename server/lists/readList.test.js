@@ -132,11 +132,13 @@ test.each([
 
 test('a line has no position, and keeps its number', async () => {
   const line = { type: 'Feature', geometry: { type: 'LineString', coordinates: [[37.6, 55.7]] } };
-  const points = await read('line.geojson', collection([line, null, feature(SPOTS[0])]));
+  const empty = { type: 'Feature', geometry: { type: 'MultiPoint' } };
+  const points = await read('line.geojson', collection([line, null, feature(SPOTS[0]), empty]));
   expect(points.map((point) => [point.row, placeOf(point).reason])).toEqual([
     [1, 'no position'],
     [2, 'no position'],
     [3, undefined],
+    [4, 'no position'],
   ]);
 });
 
@@ -147,7 +149,9 @@ test('a missing address comes from the geocoder, else the name, else the coordin
     description: 'За аркой',
   });
   expect((await spotOf(point)).fields).toMatchObject({ address: 'За аркой', description: '' });
-  expect((await spotOf({ ...point, name: ' ' })).fields.address).toBe('55.74000, 37.60000');
+  expect((await spotOf({ ...point, name: ' \u200d\u3164' })).fields.address).toBe(
+    '55.74000, 37.60000',
+  );
 });
 
 test('kinds and sizes are read in both languages, and long text is shortened openly', async () => {
