@@ -1,4 +1,4 @@
-import { distanceMetres, isInMoscow } from '@free-parking-map/rules';
+import { isInMoscow } from '@free-parking-map/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +6,10 @@ import { locate, NOTICE_MS } from '../stores/map/location';
 import { useMapStore } from '../stores/map/view';
 import { showToast } from '../stores/messages/toast';
 import { boxToShow, MAP_ZOOMS } from '../utils/map/mapView';
-import { WALK_METRES } from '../utils/pins/bestPins';
 import { describeFixTrouble } from '../utils/wording/tripWords';
 
-// Further out, a destination's own street cannot be made out.
-const WIDEST_DESTINATION_ZOOM = MAP_ZOOMS.street - 3;
+// How far out the map goes to show a destination with its best spot, and with the other ones.
+const WIDEST_ZOOMS = { best: MAP_ZOOMS.street - 3, others: MAP_ZOOMS.street - 1 };
 
 const closeUp = ({ lat, lon }) => ({
   lat,
@@ -32,9 +31,12 @@ export function useMapCamera(best) {
     useMapStore.setState({ request: null });
     if (request.box) return canvas.current.fitBox(request.box);
     if (!request.label) return canvas.current.moveTo({ ...closeUp(request), ...request });
-    const near = best.filter((pin) => distanceMetres(request, pin) <= WALK_METRES);
-    const widest = { lat: request.lat, lon: request.lon, zoom: WIDEST_DESTINATION_ZOOM };
-    canvas.current.fitBox(boxToShow([request, ...near]), widest);
+    const shown = [request];
+    for (const pin of best) {
+      const widest = pin === best[0] ? WIDEST_ZOOMS.best : WIDEST_ZOOMS.others;
+      if (canvas.current.zoomToFit(boxToShow([...shown, pin])) >= widest) shown.push(pin);
+    }
+    canvas.current.fitBox(boxToShow(shown));
   });
   useEffect(() => {
     if (request && isFocused) carryOut();

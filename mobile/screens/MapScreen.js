@@ -86,7 +86,9 @@ export function MapScreen({ navigation }) {
   const [isUnavailable, setUnavailable] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(2 * sizes.touch);
-  const { canvas, rememberView, goToMyLocation } = useMapCamera(useBestSpots(destination));
+  const best = useBestSpots(destination);
+  const suggestedIds = useMemo(() => best.map(({ id }) => id), [best]);
+  const { canvas, rememberView, goToMyLocation } = useMapCamera(best);
   const selected = useMemo(
     () => selectedId && pins.find(({ id }) => id === selectedId),
     [pins, selectedId],
@@ -125,6 +127,7 @@ export function MapScreen({ navigation }) {
         pins={pins}
         filters={filters}
         selectedId={selectedId}
+        suggestedIds={suggestedIds}
         fix={fix}
         place={flag}
         outline={outline}
@@ -143,7 +146,7 @@ export function MapScreen({ navigation }) {
           <MapCards
             {...lane}
             isOverPreview={Boolean(selected)}
-            onZoom={(steps) => canvas.current.zoomBy(steps)}
+            onZoom={(steps) => canvas.current.zoomBy(steps, selected || flag)}
             onLocate={goToMyLocation}
           />
         </>

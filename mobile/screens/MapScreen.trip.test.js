@@ -134,6 +134,28 @@ test('the buttons zoom by one step, and open the legend', async () => {
   expect(screen.getByRole('heading', { name: 'What the pins mean' })).toBeOnTheScreen();
 });
 
+test('a destination shows its best spots as pins, and a far one does not take the map out', async () => {
+  const [best] = [250, 290, 1900].map((metres) => addSpot(northOfHouse(metres)));
+  await renderApp();
+  act(() => showOnMap(HOUSE));
+  await card().findByText(/^250.m from the destination/);
+  expect(Math.round(mapView().zoom)).toBeGreaterThanOrEqual(15);
+  expect(pinOf(best)).toBeOnTheScreen();
+});
+
+test('the buttons zoom about a destination that is in view, and otherwise about the middle', async () => {
+  await renderApp();
+  act(() => showOnMap(HOUSE));
+  dragMapTo({ ...HOUSE, lon: HOUSE.lon + 0.004, zoom: 15 });
+  await press('Zoom in');
+  await press('Zoom in');
+  expect(mapView().lon).toBeCloseTo(HOUSE.lon + 0.001, 5);
+
+  dragMapTo({ ...HOUSE, lon: 37.7, zoom: 15 });
+  await press('Zoom in');
+  expect(mapView().lon).toBeCloseTo(37.7, 5);
+});
+
 test('a long press offers to park near the point, or to add a spot there', async () => {
   fakeServer.routes['GET /reverse'] = () => ({ address: 'улица Ефремова, 2', districtId: null });
   await renderApp({ driver: addDriver() });

@@ -27,6 +27,7 @@ import {
   MAP_ZOOMS,
   shiftViewUp,
   viewOfBox,
+  zoomViewAbout,
 } from '../../utils/map/mapView';
 import { NO_FILTERS } from '../../utils/pins/pinFilters';
 import { Attribution } from './Attribution';
@@ -56,6 +57,7 @@ export function MapCanvas({
   pins = NO_PINS,
   filters = NO_FILTERS,
   selectedId,
+  suggestedIds,
   fix,
   place,
   outline,
@@ -88,8 +90,8 @@ export function MapCanvas({
 
   const clusters = useMemo(() => createClusters(pins, filters), [pins, filters]);
   const markers = useMemo(
-    () => clusters.markersIn(boxOfView(view, size), view.zoom, { stay, selectedId }),
-    [clusters, view, size, stay, selectedId],
+    () => clusters.markersIn(boxOfView(view, size), view.zoom, { stay, selectedId, suggestedIds }),
+    [clusters, view, size, stay, selectedId, suggestedIds],
   );
   const drawMarker = useMemo(() => createMarkerDrawer(t), [t]);
   const drawings = useMemo(
@@ -132,28 +134,29 @@ export function MapCanvas({
     moveTo(shiftViewUp({ ...target, zoom: clampZoom(Math.floor(zoom)) }, rise));
   }
 
+  function isInClearView(point, from) {
+    const width = size.width - 2 * sizes.touch;
+    const height = Math.max(0, size.height - top - bottom - sizes.touch);
+    return isInBox(point, boxOfView(shiftViewUp(from, -rise), { width, height }));
+  }
+
   useImperativeHandle(ref, () => ({
     moveTo,
-    /** Shows the view `widest` instead, if `box` would take the map further out than that. */
-    fitBox(box, widest) {
-      const fitted = viewToFit(box);
-      const target = fitted.zoom < widest?.zoom ? widest : fitted;
+    zoomToFit: (box) => viewToFit(box).zoom,
+    fitBox(box) {
+      const target = viewToFit(box);
       moveClearOfInsets(target, target.zoom);
     },
-    /** About the middle of what is not covered. */
-    zoomBy(steps) {
+    /** About `point` if that is in view, and otherwise about the middle of what is not covered. */
+    zoomBy(steps, point) {
       const from = heading.current ?? view;
-      moveClearOfInsets(shiftViewUp(from, -rise), Math.round(from.zoom) + steps);
+      const anchor = point && isInClearView(point, from) ? point : shiftViewUp(from, -rise);
+      moveTo(zoomViewAbout(from, anchor, clampZoom(Math.round(from.zoom) + steps)));
     },
     /** Moves the map only if `point` is at its edge, or a header or a card covers it. */
     keepInView(point) {
       const from = heading.current ?? view;
-      const height = Math.max(0, size.height - top - bottom - sizes.touch);
-      const clear = boxOfView(shiftViewUp(from, -rise), {
-        width: size.width - 2 * sizes.touch,
-        height,
-      });
-      if (!isInBox(point, clear)) moveTo(shiftViewUp({ ...point, zoom: from.zoom }, rise));
+      if (!isInClearView(point, from)) moveTo(shiftViewUp({ ...point, zoom: from.zoom }, rise));
     },
   }));
 

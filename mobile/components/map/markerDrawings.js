@@ -20,7 +20,7 @@ function drawCluster(marker, t) {
   };
 }
 
-function drawPin({ id, kind, state, selected, unsent }, t) {
+function drawPin({ id, kind, state, selected, suggested, unsent }, t) {
   const words = [t(`common.kinds.${kind}`), t(`trust.states.${state}`)];
   if (unsent) words.push(t('map.unsent'));
   return {
@@ -30,7 +30,7 @@ function drawPin({ id, kind, state, selected, unsent }, t) {
     look: `${state}/${selected}`,
     label: words.join(', '),
     testID: `pin-${id}`,
-    zIndex: selected ? 3 : 2,
+    zIndex: selected ? 4 : suggested ? 3 : 2,
     plainState: selected ? undefined : state,
     picture: { type: 'pin', state, selected },
   };

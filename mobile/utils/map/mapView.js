@@ -43,6 +43,17 @@ export function shiftViewUp(view, points) {
   return { ...view, lat: latOfY(yOfLat(view.lat) + points / worldPoints(view.zoom)) };
 }
 
+/** `view` at another `zoom`, with `anchor` where it was on the screen. */
+export function zoomViewAbout(view, anchor, zoom) {
+  const share = 2 ** (view.zoom - zoom);
+  const towards = (from, to) => from + (to - from) * share;
+  return {
+    lat: latOfY(towards(yOfLat(anchor.lat), yOfLat(view.lat))),
+    lon: towards(anchor.lon, view.lon),
+    zoom,
+  };
+}
+
 export const boxOfPoints = (points) => boxOfPositions(points.map(({ lat, lon }) => [lon, lat]));
 
 const SURROUNDINGS_METRES = 100;

@@ -1,4 +1,5 @@
 import { trustState } from '@free-parking-map/rules';
+import { remember } from '@free-parking-map/rules/collections';
 import { mergeGroups, createLayer } from './clusterLayer.js';
 import { MAP_ZOOMS, worldPoints } from '../map/mapView.js';
 import { GRID_BITS, gridOf, UNITS_PER_WORLD } from './pinGrid.js';
@@ -13,6 +14,11 @@ const MARKER_GAP_POINTS = 44;
 // A phone reports a slightly different zoom after each pan, and those must share a layer.
 const LAYERS_PER_ZOOM = 4;
 
+// Further out, the suggested spots would only cover the clusters. Closer, they are pins already.
+const FIRST_SUGGESTING_ZOOM = MAP_ZOOMS.street - 3.5;
+const FIRST_STREET_ZOOM = MAP_ZOOMS.street - 0.5;
+const NONE = [];
+
 function pinMarker({ id, lat, lon, kind, delivery }, state, selected) {
   return { id, lat, lon, kind, state, unsent: Boolean(delivery), selected };
 }
@@ -24,7 +30,9 @@ export function createClusters(pins, filters) {
   const layers = new Map();
   let totals;
   let judgedFor;
-  let selection = { id: undefined, rank: -1 };
+  const ranks = new Map();
+
+  const rankOfId = (id) => remember(ranks, id, () => sorted.findIndex((pin) => pin.id === id));
 
   function layerAt(step, cellBits, unitsPerPoint) {
     const name = step * LAYERS_PER_ZOOM * (GRID_BITS + 1) + cellBits;
@@ -38,7 +46,7 @@ export function createClusters(pins, filters) {
     const step = Math.round(zoom * LAYERS_PER_ZOOM) / LAYERS_PER_ZOOM;
     const unitsPerPoint = UNITS_PER_WORLD / worldPoints(step);
     const idealBits =
-      step >= MAP_ZOOMS.street - 0.5
+      step >= FIRST_STREET_ZOOM
         ? Math.floor(Math.log2(STREET_CELL_POINTS * unitsPerPoint))
         : Math.round(Math.log2(CELL_POINTS * unitsPerPoint));
     // A large screen has room for more cells than the map can draw, so its cells grow.
@@ -50,11 +58,11 @@ export function createClusters(pins, filters) {
 
   const passes = (rank) => totals.counts[rank + 1] > totals.counts[rank];
 
-  function pinsIn({ cells, apart }) {
+  function pinsIn({ cells, apart = NONE }) {
     const found = [];
     for (let at = 0; at < cells.length; at++) {
       for (let rank = cells[at].from; rank < cells[at].to; rank++) {
-        if (rank !== apart && passes(rank)) found.push(sorted[rank]);
+        if (!apart.includes(rank) && passes(rank)) found.push(sorted[rank]);
       }
     }
     return found;
@@ -66,7 +74,8 @@ export function createClusters(pins, filters) {
     const removal = { lat: pin.lat, lon: pin.lon, count: -1, disputed, cells: [] };
     return groups.flatMap((group) => {
       if (!group.cells.some(({ from, to }) => rank >= from && rank < to)) return group;
-      return group.count === 1 ? [] : { ...mergeGroups(group, removal), apart: rank };
+      const apart = [...(group.apart ?? NONE), rank];
+      return group.count === 1 ? [] : { ...mergeGroups(group, removal), apart };
     });
   }
 
@@ -93,26 +102,29 @@ export function createClusters(pins, filters) {
 
     /**
      * Never more than MAX_MARKERS. A pin has its trust `state` for `stay`. A cluster has a `count`,
-     * and `disputed` says how many of those are disputed. The selected pin is in no cluster.
+     * and `disputed` says how many of those are disputed. The selected pin is in no cluster,
+     * and nor are the `suggestedIds` while the map shows their neighbourhood.
      * A marker that has not changed is the same object as before, so it need not be drawn again.
      */
-    markersIn(box, zoom, { stay, selectedId }) {
+    markersIn(box, zoom, { stay, selectedId, suggestedIds = NONE }) {
       if (stay !== judgedFor && !totals?.holdFor(stay)) {
         totals = totalPins(sorted, filters, stay);
         layers.clear();
       }
       judgedFor = stay;
-      if (selectedId !== selection.id) {
-        const rank = selectedId ? sorted.findIndex(({ id }) => id === selectedId) : -1;
-        selection = { id: selectedId, rank };
+      // Places are kept for the pins that stand apart, so that a tap never regroups the others.
+      let groups = groupsIn(box, zoom, MAX_MARKERS - 1 - suggestedIds.length);
+      const isSuggesting = zoom >= FIRST_SUGGESTING_ZOOM && zoom < FIRST_STREET_ZOOM;
+      const apart = [];
+      for (const id of new Set([...(isSuggesting ? suggestedIds : NONE), selectedId])) {
+        const rank = id ? rankOfId(id) : -1;
+        if (rank < 0) continue;
+        if (passes(rank)) groups = setApart(groups, rank);
+        const pin = sorted[rank];
+        const marker = pinMarker(pin, trustState(pin.facts, stay), id === selectedId);
+        apart.push({ ...marker, suggested: suggestedIds.includes(id) });
       }
-      // One place is kept for the selected pin, so that a tap never regroups the others.
-      const groups = groupsIn(box, zoom, MAX_MARKERS - 1);
-      const { rank } = selection;
-      if (rank < 0) return asMarkers(groups);
-      const others = passes(rank) ? setApart(groups, rank) : groups;
-      const pin = sorted[rank];
-      return [...asMarkers(others), pinMarker(pin, trustState(pin.facts, stay), true)];
+      return asMarkers(groups).concat(apart);
     },
   };
 }

@@ -39,12 +39,12 @@ const pinsAt = (points) =>
     ...point,
   }));
 
-function draw(pins, view, { size = PHONE, filters = NO_FILTERS, selectedId, now = NOW } = {}) {
+function draw(pins, view, { size = PHONE, filters = NO_FILTERS, now = NOW, ...ids } = {}) {
   const clusters = createClusters(pins, filters);
   return {
     markers: clusters.markersIn(boxOfView(view, size), view.zoom, {
       stay: stayAt(now),
-      selectedId,
+      ...ids,
     }),
   };
 }
@@ -90,7 +90,11 @@ const anyMoves = fc.array(
 
 function expectTrueMarkers(pins, filters, clusters, { view, stay, selectedId }) {
   const box = boxOfView(view, PHONE);
-  const markers = clusters.markersIn(box, view.zoom, { stay, selectedId });
+  const suggestedIds = pins
+    .filter((pin) => passesFilters(filters, pin, stay))
+    .slice(0, 3)
+    .map(({ id }) => id);
+  const markers = clusters.markersIn(box, view.zoom, { stay, selectedId, suggestedIds });
   const stateOf = ({ facts }) => trustState(facts, stay);
   const passing = pins.filter((pin) => pin.id === selectedId || passesFilters(filters, pin, stay));
   const membersOf = (marker) =>
@@ -196,6 +200,14 @@ test('the selected spot leaves its cluster', () => {
     { selectedId: 'spot-1' },
   );
   expect(markers).toMatchObject([{ count: 2 }, { id: 'spot-1', selected: true }]);
+});
+
+test('suggested spots leave their cluster, except on a view of the city', () => {
+  const pins = pinsAt([{}, {}, {}, {}]);
+  const at = (zoom) =>
+    draw(pins, { ...MOSCOW_CENTRE, zoom }, { suggestedIds: ['spot-1', 'spot-2'] }).markers;
+  expect(at(14)).toMatchObject([{ count: 2 }, { id: 'spot-1' }, { id: 'spot-2' }]);
+  expect(at(11)).toMatchObject([{ count: 4 }]);
 });
 
 test('"confirmed only" hides disputed and unconfirmed spots, and one that ages', () => {
