@@ -1,6 +1,8 @@
 // The profile shows a new state at once, whatever the signal does.
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { noAnswer } from '../api/client';
+import { saveExport } from '../stores/account/ownData';
 import { engine, writes } from '../stores/engine';
 import { useSettings } from '../stores/settings';
 import { fileSystem } from '../testing/doubles/fileSystem';
@@ -120,6 +122,15 @@ test('an avatar stays although its file cannot be fetched back', async () => {
   await openProfile();
   const avatar = await screen.findByTestId('avatar', { includeHiddenElements: true });
   expect(avatar.props.source.uri).toMatch('avatars');
+});
+
+test('an export that stalls is asked for in parts', async () => {
+  fileSystem.pickedFolder = 'file:///picked/';
+  const get = jest.spyOn(engine.api, 'get').mockRejectedValueOnce(noAnswer({ isStall: true }));
+  await act(saveExport);
+  await see(/^Saved as .*json$/);
+  expect(get.mock.calls).toEqual([['/me/export'], ['/me/export', { mayBeLarge: true }]]);
+  get.mockRestore();
 });
 
 test('Delete account offers the export, and GPX needs no signal', async () => {

@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { wantsPart } from '../http/frozenLinks.js';
 import { photoView } from '../media/photoView.js';
 import { roleOf } from './profiles.js';
 
@@ -105,10 +107,11 @@ export const exportRoutes = (services) => [
     summary: 'Download all that the server holds about you',
     access: 'driver',
     answers: { 200: 'The profile, and a list for each kind of record' },
-    async handle({ account }, res) {
-      const profile = await readProfile(services, account.id);
+    async handle(req, res) {
+      const document = documentText(services, await readProfile(services, req.account.id));
       res.set('Cache-Control', 'no-store').type('json');
-      await pipeline(Readable.from(documentText(services, profile)), res).catch((error) => {
+      if (wantsPart(req)) return res.send(await text(document));
+      await pipeline(Readable.from(document), res).catch((error) => {
         if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
       });
     },

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 // Some networks pass the first 16 kB of a connection and then nothing. This leaves room for TLS.
 export const PART_BYTES = 10_000;
 // The only thing that differs between two makings of one answer. Its length is fixed.
-const SERVER_TIME = /"serverTime":"[^"]*"/;
+const SERVER_TIME = /"(serverTime|exportedAt)":"[^"]*"/;
 
 const continuesCharacter = (byte) => (byte & 0xc0) === 0x80;
 
@@ -17,6 +17,9 @@ function partOf(body, from) {
     digest: createHash('sha1').update(String(body).replace(SERVER_TIME, '')).digest('base64url'),
   };
 }
+
+/** A route that streams its answer must give it to `res.send` instead. */
+export const wantsPart = (req) => req.method === 'GET' && /^\d{1,9}$/.test(req.get('X-Part-From'));
 
 function answerInPart(req, res, from) {
   // The route must give plain text, and only the part is compressed.
@@ -36,8 +39,7 @@ function answerInPart(req, res, from) {
  * from that byte on, as `{ part, next, digest }`.
  */
 export function serveFrozenLinks(req, res, next) {
-  const { 'x-close-connection': wantsClose, 'x-part-from': from } = req.headers;
-  if (wantsClose) res.set('Connection', 'close');
-  if (req.method === 'GET' && /^\d{1,9}$/.test(from)) answerInPart(req, res, Number(from));
+  if (req.get('X-Close-Connection')) res.set('Connection', 'close');
+  if (wantsPart(req)) answerInPart(req, res, Number(req.get('X-Part-From')));
   next();
 }

@@ -10,7 +10,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const readPart = (path, from) => server.guest.get(path).set('X-Part-From', from);
+const readPart = (path, from, api = server.guest) => api.get(path).set('X-Part-From', from);
 
 test('a client can have its connection closed', async () => {
   const ask = () => server.guest.get('/health').set('Connection', 'keep-alive');
@@ -18,17 +18,21 @@ test('a client can have its connection closed', async () => {
   await ask().set('X-Close-Connection', '1').expect('Connection', 'close');
 });
 
-test.each(['/spots', '/districts'])('the parts of %s add up to its answer', async (path) => {
-  const parts = [];
-  for (let from = 0; from !== null; from = parts.at(-1).next) {
-    parts.push((await readPart(path, from).expect(200)).body);
-  }
-  expect(parts.length).toBeGreaterThan(1);
-  expect(parts.filter(({ part }) => Buffer.byteLength(part) > PART_BYTES)).toEqual([]);
-  expect(new Set(parts.map(({ digest }) => digest)).size).toBe(1);
-  const { serverTime, ...whole } = (await server.guest.get(path)).body;
-  expect(JSON.parse(parts.map(({ part }) => part).join(''))).toMatchObject(whole);
-});
+test.each(['/spots', '/districts', '/me/export'])(
+  'the parts of %s add up to its answer',
+  async (path) => {
+    const parts = [];
+    for (let from = 0; from !== null; from = parts.at(-1).next) {
+      parts.push((await readPart(path, from, driver.api).expect(200)).body);
+      server.clock.advance(1);
+    }
+    expect(parts.length).toBeGreaterThan(1);
+    expect(parts.filter(({ part }) => Buffer.byteLength(part) > PART_BYTES)).toEqual([]);
+    expect(new Set(parts.map(({ digest }) => digest)).size).toBe(1);
+    const { serverTime, exportedAt, ...whole } = (await driver.api.get(path)).body;
+    expect(JSON.parse(parts.map(({ part }) => part).join(''))).toMatchObject(whole);
+  },
+);
 
 test('the digest tells that the answer has changed, and a refusal comes whole', async () => {
   const { digest } = (await readPart('/spots', 0)).body;

@@ -18,7 +18,11 @@ async function save(extension, type, text) {
 }
 
 export async function saveExport() {
-  const data = await api.get('/me/export', { mayBeLarge: true });
+  // The server makes the whole export anew for each part, so parts are the last resort.
+  const data = await api.get('/me/export').catch((error) => {
+    if (!error.isStall) throw error;
+    return api.get('/me/export', { mayBeLarge: true });
+  });
   await save('json', 'application/json', JSON.stringify(data, null, 2));
 }
 
