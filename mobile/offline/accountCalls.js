@@ -11,13 +11,15 @@ export function createAccountCalls({ send, session, reachability, onAccountDelet
 
   const request = (call) =>
     send(call).catch(async (error) => {
+      // A late 401 may find another driver signed in, and is nothing to them.
+      const endsSession = () => call.token && call.token === session.current().token;
       // The server ends the old token before the answer with the new one gets here.
       if (error.status === 401 && !call.replacesToken) {
-        if (call.token && call.token === unanswered?.token)
+        if (endsSession() && call.token === unanswered?.token)
           savePassword(unanswered.body, { isRepeat: true }).catch(() => {});
         await tokenReplacement;
       }
-      if (error.status === 401 && call.token && call.token === session.current().token) {
+      if (error.status === 401 && endsSession()) {
         await (error.details.accountDeleted ? onAccountDeleted() : session.expire(call.token));
       }
       throw error;

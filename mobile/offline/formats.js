@@ -22,6 +22,10 @@ function dropNeighboursNames(op) {
   return { ...op, duplicates: op.duplicates?.map((spot) => ({ ...spot, authorName: null })) };
 }
 
+function addActivityLists({ activity, ...snapshot }) {
+  return { ...snapshot, activity: { goneFavorites: [], spotIdsUnderReview: [], ...activity } };
+}
+
 function addPackFiles({ installed, unfinished }) {
   const { places, firstTile, ...pack } = installed ?? {};
   return {
@@ -39,7 +43,7 @@ export const MIGRATIONS = {
   // Of one spot in a segment's details. The pin and the address are then made from that anew.
   segment: [markUnlistedDisputes],
   photoLists: [],
-  snapshot: [],
+  snapshot: [addActivityLists],
   districts: [],
   clock: [],
   // Also covers the street names and the layout of the tiles, which only this record points to.

@@ -39,7 +39,7 @@ export function createSession({ storage, newId, tokenStore, onChange }) {
 
   async function adopt(token) {
     const claims = claimsOf(token);
-    if (!claims?.sub) return change(GUEST);
+    if (!claims?.sub) return change(GUEST).then(() => removeSnapshotsBut(null));
     const snapshot = await snapshotOf(claims.sub).read();
     const expired = current.expired && token === current.token;
     await change({ token, accountId: claims.sub, role: claims.role, expired, snapshot });
@@ -61,12 +61,7 @@ export function createSession({ storage, newId, tokenStore, onChange }) {
     load: () => inTurn(async () => adopt(await tokenStore.read())),
     signIn: (token) => inTurn(() => store(token)),
 
-    signOut: () =>
-      inTurn(async () => {
-        await tokenStore.clear();
-        await change(GUEST);
-        await removeSnapshotsBut(null);
-      }),
+    signOut: () => inTurn(() => tokenStore.clear().then(() => adopt(null))),
 
     /** A 401 for a token that has since been replaced says nothing about the present one. */
     expire: (token) =>

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS, stayAt, trustState } from '@free-parking-map/rules';
+import { NO_ACTIVITY } from './overlay/account';
 import { startFakeBackend } from './testing/backends';
 import { createDevice, LINKS, onCalls } from './testing/device';
 import storedFormat1 from './testing/storedFormat1.json';
@@ -264,11 +265,12 @@ test('Clear removes the copy and its cursor, and keeps unsent work and the sign-
 });
 
 test('data stored in format 1 opens', async () => {
-  const old = createDevice(backend, { link: LINKS.down });
+  const old = createDevice(backend, { link: LINKS.down, token: storedFormat1.token });
   old.disk.values = new Map(Object.entries(storedFormat1.values));
-  await (await old.launch()).signIn(storedFormat1);
+  await old.launch();
   const { pins, favoriteIds, pendingOps, profile } = old.state();
   expect(pins).toHaveLength(2);
+  expect(Object.keys(old.state().activity).sort()).toEqual(Object.keys(NO_ACTIVITY).sort());
   expect(profile.counts).toEqual({ spots: 2, confirmations: 1, comments: 2 });
   expect(pendingOps.map(({ kind }) => kind)).toEqual(['createSpot', 'photo', 'comment', 'check']);
   expect((await old.spot(favoriteIds[0])).comments.map(({ text }) => text)).toEqual([

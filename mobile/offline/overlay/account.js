@@ -64,10 +64,7 @@ function withOp(activity, op, author) {
 }
 
 export function overlayActivity(snapshot, ops, author) {
-  // Release 1.0.0 lacks some of the lists. Otherwise no copy is made, so that comparing is quick.
-  const stored = snapshot?.activity.goneFavorites
-    ? snapshot.activity
-    : { ...NO_ACTIVITY, ...snapshot?.activity };
+  const stored = snapshot?.activity ?? NO_ACTIVITY;
   return ops.reduce((activity, op) => withOp(activity, op, author), stored);
 }
 

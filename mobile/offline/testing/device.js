@@ -28,11 +28,13 @@ export const onCalls = (pattern, fault) => (config, forward) =>
     : forward(config);
 
 /** A phone that runs the real engine against `backend`, and can be killed at any moment. */
-export function createDevice(backend, { platform = 'ios', link = LINKS.working } = {}) {
+export function createDevice(
+  backend,
+  { platform = 'ios', link = LINKS.working, token = null } = {},
+) {
   const asyncStorage = createAsyncStorage(platform);
   const photos = new Map();
   const atServer = new Set();
-  let token = null;
   let life;
 
   function forward(config) {
