@@ -1,5 +1,6 @@
+import { DAY_MS } from '@free-parking-map/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { signIn, signOut } from '../stores/account/session';
 import { useNewsStore } from '../stores/account/news';
@@ -147,6 +148,18 @@ test('a hidden favourite leaves a line, and a check of it says why, with none of
   await see('This spot is under review');
   expect(screen.queryByText(/Двор у работы/, { includeHiddenElements: true })).toBeNull();
   expect(AsyncStorage.disk.values.get(`store:news/${driver.id}`)).not.toContain('Двор');
+});
+
+test("a deleted favourite's address leaves the disk a day after it was seen", async () => {
+  const stored = () => AsyncStorage.disk.values.get(`store:news/${driver.id}`);
+  await open();
+  author.call('DELETE', `/spots/${spot.id}`);
+  await sync();
+  openTab('Profile');
+  await within(await screen.findByTestId('what-changed')).findByText('Двор у работы');
+  expect(stored()).toContain('Двор');
+  act(() => engine.store.setState({ now: engine.now() + DAY_MS }));
+  await waitFor(() => expect(stored()).not.toContain('Двор'));
 });
 
 test('a favourite is named offline, sorted by distance, and shown alone on the map', async () => {

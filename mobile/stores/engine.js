@@ -8,7 +8,7 @@ import { network } from '../device/network';
 import { storage } from '../device/storage';
 import { tokenStore } from '../device/token';
 import { createEngine } from '../offline/engine';
-import { noteNews } from './account/news';
+import { forgetOldNews, noteNews } from './account/news';
 
 export const engine = createEngine({
   storage,
@@ -27,6 +27,8 @@ export const engine = createEngine({
     clearTimeout: (timer) => clearTimeout(timer),
   },
 });
+
+engine.store.subscribe(({ now }, before) => now !== before.now && forgetOldNews(now));
 
 export const { writes, api, syncNow, clearSpotCopy, readSpotAddresses } = engine;
 export const startEngine = engine.start;

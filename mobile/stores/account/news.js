@@ -1,5 +1,5 @@
 import { isSameJson } from '../../offline/records';
-import { withNews } from '../../utils/news/items';
+import { isCurrent, withNews } from '../../utils/news/items';
 import { persistedStore, whenStoresOpen } from '../persistedStore';
 
 /** What others did to the driver's favourites and own spots. See utils/news/items.js. */
@@ -18,6 +18,10 @@ export async function noteNews(accountId, found, now) {
 
 export const markNewsSeen = (now) =>
   change((items) => items.map((item) => ({ ...item, seenAt: item.seenAt ?? now })));
+
+/** An item may hold the address of a deleted spot, which must not stay on the disk. */
+export const forgetOldNews = (now) =>
+  change((items) => items.filter((item) => isCurrent(item, now)));
 
 export const forgetNewsOf = (spotId) =>
   change((items) => items.filter((item) => item.spotId !== spotId));
