@@ -1,5 +1,5 @@
 import { pick } from '@free-parking-map/rules';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useReducer, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import LeafletPage from './LeafletPage';
 
@@ -55,7 +55,9 @@ export function PageSurface({
     latestView.current = view;
   });
 
-  // Android may kill the page, which then starts again from its first props.
+  // Android may kill the page. Expo would reload the same web view, which Android cannot use again.
+  const [kills, countKill] = useReducer((count) => count + 1, 0);
+
   function becomeReady() {
     show(latestView.current);
     onReady();
@@ -69,7 +71,8 @@ export function PageSurface({
   const plainDrawings = useMemo(() => drawings.map(asPlainData), [drawings]);
   return (
     <LeafletPage
-      dom={WEB_VIEW}
+      key={kills}
+      dom={{ ...WEB_VIEW, onRenderProcessGone: countKill }}
       {...{ label, move, sources, isNight, uriOfFile, onSettle, onPress, onLongPress }}
       layersText={useText(detail.layers)}
       labelsText={useText(detail.labels)}

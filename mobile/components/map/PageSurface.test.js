@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { pack } from '../../stores/map/pack';
-import { callFromPage, pageProps } from '../../testing/doubles/domWebView';
+import { callFromPage, killPage, pageProps } from '../../testing/doubles/domWebView';
 import { fileSystem } from '../../testing/doubles/fileSystem';
 import { maps } from '../../testing/doubles/maps';
 import { press } from '../../testing/forms';
@@ -55,8 +55,8 @@ if (Platform.OS === 'ios') {
     expect(await callFromPage('uriOfFile', pageProps().sources.pack.dir + tile)).toMatch(/^file:/);
 
     await callFromPage('onSettle', { ...PLACE, zoom: 15, byGesture: true });
-    await callFromPage('onReady');
-    expect(pageProps().move.target).toEqual({ ...PLACE, zoom: 15 });
+    await killPage();
+    await waitFor(() => expect(pageProps().move.target).toEqual({ ...PLACE, zoom: 15 }));
   });
 
   test('a native map that does not become ready gives way to the page, in the form too', async () => {

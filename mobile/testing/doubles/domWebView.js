@@ -9,13 +9,16 @@ export const webViews = { loads: true };
 const messageOf = (type, data) => ({ nativeEvent: { data: JSON.stringify({ type, data }) } });
 const callOf = (actionId, args) => messageOf('$$native_action', { uid: 'call', actionId, args });
 
-export function WebView({ ref, injectedJavaScriptObject, onMessage }) {
+export function WebView({ ref, injectedJavaScriptObject, onMessage, onRenderProcessGone }) {
   const [page] = useState(() => JSON.parse(JSON.stringify(injectedJavaScriptObject.initialProps)));
   const send = useRef(onMessage);
   send.current = onMessage;
 
   useImperativeHandle(ref, () => ({
+    // Android cannot use a web view again once its process is gone.
+    reload() {},
     injectJavaScript(script) {
+      if (page.isDead) return;
       const { type, data } = JSON.parse(script.match(/CustomEvent\("[^"]+",(.*)\)\);/)[1]).detail;
       Object.assign(page, type === '$$props' ? data : { result: data.result });
     },
@@ -25,7 +28,7 @@ export function WebView({ ref, injectedJavaScriptObject, onMessage }) {
       Promise.resolve().then(() => act(() => send.current(callOf('onReady', []))));
   }, []);
 
-  return <View testID="map-page" page={page} onMessage={onMessage} />;
+  return <View testID="map-page" {...{ page, onMessage, onRenderProcessGone }} />;
 }
 
 const topPage = () => screen.getAllByTestId('map-page').at(-1).props;
@@ -38,4 +41,11 @@ export async function callFromPage(name, ...args) {
   const { page, onMessage } = topPage();
   await act(async () => onMessage(callOf(name, args)));
   return page.result;
+}
+
+/** What Android does when it is short of memory, as behind a navigator. */
+export function killPage() {
+  const { page, onRenderProcessGone } = topPage();
+  page.isDead = true;
+  return act(async () => onRenderProcessGone({ nativeEvent: { didCrash: false } }));
 }
