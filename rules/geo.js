@@ -26,6 +26,24 @@ export function boxAround({ lat, lon }, metres) {
   return { south: lat - latSpan, west: lon - lonSpan, north: lat + latSpan, east: lon + lonSpan };
 }
 
+/** To the nearest point of `line`, a list of positions. */
+export function metresToLine(point, line) {
+  const squeeze = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  let least = Infinity;
+  for (let at = 1; at < line.length; at++) {
+    const from = line[at - 1];
+    const north = line[at].lat - from.lat;
+    const east = line[at].lon - from.lon;
+    const along =
+      ((point.lat - from.lat) * north + (point.lon - from.lon) * east * squeeze) /
+      (north * north + east * east * squeeze || 1);
+    const share = Math.max(0, Math.min(1, along));
+    const foot = { lat: from.lat + north * share, lon: from.lon + east * share };
+    least = Math.min(least, distanceMetres(point, foot));
+  }
+  return least;
+}
+
 export const isSamePoint = (one, other) => one.lat === other.lat && one.lon === other.lon;
 
 export function isSamePlace(one, other) {

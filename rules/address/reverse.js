@@ -1,5 +1,5 @@
 import { isInRings } from '../districts.js';
-import { boxAround, distanceMetres } from '../geo.js';
+import { boxAround, distanceMetres, metresToLine } from '../geo.js';
 import { writeAddress } from './file.js';
 
 const HOUSE_METRES = 150;
@@ -12,23 +12,6 @@ const meets = (one, other) =>
   one.north >= other.south &&
   one.west <= other.east &&
   one.east >= other.west;
-
-function metresToLine(point, line) {
-  const squeeze = Math.cos((point.lat * Math.PI) / 180) ** 2;
-  let least = Infinity;
-  for (let at = 1; at < line.length; at++) {
-    const from = line[at - 1];
-    const north = line[at].lat - from.lat;
-    const east = line[at].lon - from.lon;
-    const along =
-      ((point.lat - from.lat) * north + (point.lon - from.lon) * east * squeeze) /
-      (north * north + east * east * squeeze || 1);
-    const share = Math.max(0, Math.min(1, along));
-    const foot = { lat: from.lat + north * share, lon: from.lon + east * share };
-    least = Math.min(least, distanceMetres(point, foot));
-  }
-  return least;
-}
 
 /** A street is also where its houses are, and a place is all the ground in its outline. */
 function metresToName(point, { kind }, { points, lines, houses }) {

@@ -1,5 +1,5 @@
 // Satellite signals are often jammed or spoofed in central Moscow, typically to an airport.
-import { distanceMetres } from '@free-parking-map/rules';
+import { distanceMetres, metresToLine } from '@free-parking-map/rules';
 
 const POOR_ACCURACY_METRES = 100;
 const FASTEST_CAR_METRES_PER_MS = 0.05;
@@ -20,14 +20,11 @@ const RUNWAYS = {
 };
 
 function isBesideRunway(position, [lat, lon, endLat, endLon]) {
-  const [north, east] = [endLat - lat, endLon - lon];
-  const eastWeight = Math.cos((lat * Math.PI) / 180) ** 2;
-  const along =
-    ((position.lat - lat) * north + (position.lon - lon) * east * eastWeight) /
-    (north ** 2 + east ** 2 * eastWeight);
-  const share = Math.min(1, Math.max(0, along));
-  const nearest = { lat: lat + north * share, lon: lon + east * share };
-  return distanceMetres(position, nearest) < BESIDE_RUNWAY_METRES;
+  const runway = [
+    { lat, lon },
+    { lat: endLat, lon: endLon },
+  ];
+  return metresToLine(position, runway) < BESIDE_RUNWAY_METRES;
 }
 
 function isJump(position, previous) {
