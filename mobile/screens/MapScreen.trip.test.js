@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Platform, TextInput } from 'react-native';
+import { Dimensions, Platform, TextInput } from 'react-native';
 import { showOnMap, showSpotsOnMap } from '../stores/map/view';
 import { dragMapTo, longPressMapAt, mapView } from '../testing/doubles/maps';
 import { openTab, press, see } from '../testing/forms';
@@ -49,6 +49,18 @@ test('a row and its preview give the same distance, and the preview has the hear
   expect(preview.getByText(/^100.m from the destination/)).toBeOnTheScreen();
   expect(preview.getByText('Через арку. После семи пусто.')).toBeOnTheScreen();
   expect(preview.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
+});
+
+test('on a small phone the preview sets the address smaller, so that its number fits', async () => {
+  const spot = addSpot(northOfHouse(0));
+  await renderApp();
+  await tapPin(spot);
+  const address = () => within(screen.getByTestId('spot-preview')).getByText(spot.address);
+  expect(address()).toHaveStyle({ fontSize: 20 });
+  const window = Dimensions.get('window');
+  act(() => Dimensions.set({ window: { ...window, width: 320, height: 568 } }));
+  expect(address()).toHaveStyle({ fontSize: 16 });
+  act(() => Dimensions.set({ window }));
 });
 
 test('Search opens with the keyboard up, but not on the way back from a spot', async () => {

@@ -22,7 +22,8 @@ import { NavigateButton } from './NavigateButton';
 import { StatusTags } from './StatusTags';
 import { TrustBadge } from './TrustBadge';
 
-// On a lower screen, a longer description would push the check buttons out of sight.
+// On a smaller screen, a longer description would push the check buttons out of sight, and larger
+// type would cut the house number off the address.
 const TALL_SCREEN = 640;
 
 /** What the map's sheet holds. The sheet gives it its padding. */
@@ -33,7 +34,7 @@ export function SpotPreview({ spotId }) {
   const { spot, loading } = useOpenSpot(spotId);
   const destination = useDestination();
   const { driver } = useMyLocation();
-  const descriptionLines = useWindowDimensions().height < TALL_SCREEN ? 1 : 3;
+  const isSmall = useWindowDimensions().height < TALL_SCREEN;
   const isAsking = useReturnQuestion(spotId);
   // What follows a check needs room on a small phone, so the small print makes way for it.
   const lastCheck = useLastCheck(spotId);
@@ -43,7 +44,7 @@ export function SpotPreview({ spotId }) {
   return (
     <View testID="spot-preview" style={styles.preview}>
       <Touchable onPress={open} style={styles.summary}>
-        <Text variant="heading" numberOfLines={2} style={styles.address}>
+        <Text variant={isSmall ? 'strong' : 'heading'} numberOfLines={2} style={styles.address}>
           {spot.address}
         </Text>
         <Text variant="muted">{describeSpot(spot, driver)}</Text>
@@ -51,7 +52,7 @@ export function SpotPreview({ spotId }) {
         <TrustBadge spot={spot} />
         {!lastCheck && <LastConfirmed spot={spot} />}
         {!lastCheck && Boolean(description) && (
-          <Text variant="muted" color={colors.text} numberOfLines={descriptionLines}>
+          <Text variant="muted" color={colors.text} numberOfLines={isSmall ? 1 : 3}>
             {description}
           </Text>
         )}
