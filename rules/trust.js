@@ -123,12 +123,16 @@ function freshnessOf({ since }, now) {
 const partlyVouchedPeriods = ({ partlyVouchedAt }, now) =>
   (partlyVouchedAt ?? []).filter((time) => now - time <= FRESH_MS).map(periodOf);
 
+const isNight = (period) => period.isNight;
+
 /** Why a spot that was confirmed within 30 days is not solid green. */
 function shortfallOf(facts, { now, periods }) {
-  const seen = partlyVouchedPeriods(facts, now);
-  if (seen.length === 0) return facts.byAuthor ? 'freshAuthor' : 'freshRecheck';
-  const isNight = (period) => period.isNight;
-  return seen.every(isNight) && !periods.every(isNight) ? 'freshNights' : 'freshDaysOff';
+  const times = facts.partlyVouchedAt;
+  if (times === null || now - times[0] > FRESH_MS) {
+    return facts.byAuthor ? 'freshAuthor' : 'freshRecheck';
+  }
+  const isNights = !periods.every(isNight) && partlyVouchedPeriods(facts, now).every(isNight);
+  return isNights ? 'freshNights' : 'freshDaysOff';
 }
 
 /** One of TRUST_STATES, from a spot's `trustFacts` and a `stayAt`. */
