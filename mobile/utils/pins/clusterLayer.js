@@ -1,6 +1,8 @@
 import { MOSCOW_BOX } from '@free-parking-map/rules';
 import { cellCode, cellsOfBox, GRID_BITS, UNITS_PER_LAT, UNITS_PER_LON } from './pinGrid.js';
 
+// Every group has the same fields, even those that only a lone pin uses: one shape is read faster.
+
 /** `group` with `other`'s pins added, or taken out if its counts are negative. */
 export function mergeGroups(group, other) {
   const count = group.count + other.count;
@@ -13,6 +15,8 @@ export function mergeGroups(group, other) {
     disputed: group.disputed + other.disputed,
     cells: group.cells.concat(other.cells),
     slot: group.slot,
+    marker: null,
+    judgedFor: null,
   };
 }
 
@@ -30,7 +34,7 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
   const [lonGap, latGap] = [gap / UNITS_PER_LON, gap / UNITS_PER_LAT];
 
   function findCovered(column, row, lat, lon) {
-    for (let near = row - 1; near <= row + 1; near++) {
+    for (let near = row > 0 ? row - 1 : 0; near <= row + 1; near++) {
       const blocks = rows[near];
       if (blocks === undefined) continue;
       for (let at = column > 0 ? column - 1 : 0; at <= column + 1; at++) {
@@ -62,7 +66,17 @@ export function createLayer({ codes, rankOf }, { counts, disputes, lats, lons },
       const other = findCovered(column, row, lat, lon);
       const cell = (blocks[column] = { from, to, group: null, next: blocks[column] });
       // No cell of another size has its middle at this code.
-      cell.group = { id: 2 * code + cellSpan, lat, lon, count, disputed, cells: [cell], slot: 0 };
+      cell.group = {
+        id: 2 * code + cellSpan,
+        lat,
+        lon,
+        count,
+        disputed,
+        cells: [cell],
+        slot: 0,
+        marker: null,
+        judgedFor: null,
+      };
       if (other === null) continue;
       const joined = mergeGroups(other, cell.group);
       for (let at = 0; at < joined.cells.length; at++) joined.cells[at].group = joined;

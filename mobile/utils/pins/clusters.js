@@ -108,7 +108,7 @@ export function createClusters(pins, filters) {
      */
     markersIn(box, zoom, { stay, selectedId, suggestedIds = NONE }) {
       if (stay !== judgedFor && !totals?.holdFor(stay)) {
-        totals = totalPins(sorted, filters, stay);
+        totals = totalPins(pins, filters, stay);
         layers.clear();
       }
       judgedFor = stay;

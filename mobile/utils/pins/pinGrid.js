@@ -49,13 +49,16 @@ function buildGrid(unsorted) {
   keys.sort();
 
   const sorted = new Array(count);
+  const ranks = new Int32Array(count);
   const codes = new Int32Array(count);
   const starts = new Int32Array(2 ** (2 * GRID_BITS - BLOCK_BITS) + 1);
   let blocks = 0;
   for (let rank = 0; rank < count; rank++) {
     const key = keys[rank];
     const code = (codes[rank] = (key / POSITIONS) | 0);
-    sorted[rank] = unsorted[key - code * POSITIONS];
+    const at = (key - code * POSITIONS) | 0;
+    sorted[rank] = unsorted[at];
+    ranks[at] = rank;
     const block = code >> BLOCK_BITS;
     if (block < blocks) continue;
     starts.fill(rank, blocks, block + 1);
@@ -76,12 +79,15 @@ function buildGrid(unsorted) {
     return low;
   }
 
-  return { sorted, codes, rankOf };
+  return { sorted, ranks, codes, rankOf };
 }
 
 const grids = new WeakMap();
 
-/** `{ sorted, codes, rankOf }`, built once for an array of pins, however many screens ask. */
+/**
+ * `{ sorted, ranks, codes, rankOf }`, built once for an array of pins, however many screens ask.
+ * `ranks` has the place in `sorted` of each of `pins`.
+ */
 export function gridOf(pins) {
   if (!grids.has(pins)) grids.set(pins, buildGrid(pins));
   return grids.get(pins);

@@ -6,18 +6,25 @@ import {
   warningOf,
 } from '@free-parking-map/rules';
 import { hasFilters, passesFilters } from './pinFilters.js';
+import { gridOf } from './pinGrid.js';
 
 export const isDisputed = ({ facts }, now) => warningOf(facts, now) !== null;
 
 const isSameList = (one, other) =>
   one.length === other.length && one.every((item, at) => item === other[at]);
 
+function accumulate(values) {
+  const { length } = values;
+  for (let at = 1, sum = 0; at < length; at++) values[at] = sum += values[at];
+}
+
 /**
- * Running totals over those of the `sorted` pins that pass `filters` for `stay`. The difference of
- * two entries gives a run's count, centre and disputes without visiting its pins.
+ * Running totals, in the grid's order, over the pins that pass `filters` for `stay`. The difference
+ * of two entries gives a run's count, centre and disputes without visiting its pins.
  */
-export function totalPins(sorted, filters, stay) {
-  const total = sorted.length;
+export function totalPins(pins, filters, stay) {
+  const { ranks } = gridOf(pins);
+  const total = pins.length;
   const { now } = stay;
   const { confirmedOnly } = filters;
   const others = { ...filters, confirmedOnly: false };
@@ -30,9 +37,9 @@ export function totalPins(sorted, filters, stay) {
   // confirmation lapses, or when the stay enters another day or night.
   const watched = [];
   let [firstLapse, oldestSupport] = [Infinity, Infinity];
-  let [count, disputed, lat, lon] = [0, 0, 0, 0];
-  for (let rank = 0; rank < total;) {
-    const pin = sorted[rank++];
+  // The pins are read in the order that they lie in memory, which is far quicker than the grid's.
+  for (let at = 0; at < total; at++) {
+    const pin = pins[at];
     const { facts } = pin;
     let passes = !hasOthers || passesFilters(others, pin, stay);
     const { disputedUntil } = facts;
@@ -46,18 +53,15 @@ export function totalPins(sorted, filters, stay) {
       passes = support !== null;
       if (passes && support < oldestSupport) oldestSupport = support;
     }
-    if (passes) {
-      count++;
-      lat += pin.lat;
-      lon += pin.lon;
-      if (disputedUntil === FOREVER) disputed++;
-      else if ((disputedUntil !== null || facts.votes !== null) && isDisputed(pin, now)) disputed++;
-    }
-    counts[rank] = count;
-    disputes[rank] = disputed;
-    lats[rank] = lat;
-    lons[rank] = lon;
+    if (!passes) continue;
+    const entry = ranks[at] + 1;
+    counts[entry] = 1;
+    lats[entry] = pin.lat;
+    lons[entry] = pin.lon;
+    const mayBeDisputed = disputedUntil !== null || facts.votes !== null;
+    if (mayBeDisputed && isDisputed(pin, now)) disputes[entry] = 1;
   }
+  [counts, disputes, lats, lons].forEach(accumulate);
 
   const markOf = (pin, at) =>
     confirmedOnly ? isSolidGreen(pin.facts, at) : isDisputed(pin, at.now);
