@@ -4,6 +4,7 @@ import { createGeo } from './geo/index.js';
 import { createLog } from './log.js';
 import { createMedia } from './media/index.js';
 import { createSearch } from './search/index.js';
+import { createFeed } from './spots/feed.js';
 import { createRepublisher } from './spots/republish.js';
 import { createTiles } from './tiles/index.js';
 
@@ -12,6 +13,7 @@ const FACTORIES = {
   db: ({ config, log }) => openDatabase(config, log),
   republisher: createRepublisher,
   geo: createGeo,
+  feed: createFeed,
   search: createSearch,
   tiles: createTiles,
   media: createMedia,

@@ -18,6 +18,7 @@ export const storage = {
   set: (key, text) => write([[key, text]]),
   setMany: write,
   async remove(unwanted) {
+    if (unwanted.length === 0) return;
     await delMany(unwanted, values);
     otherTabs.postMessage(unwanted);
   },

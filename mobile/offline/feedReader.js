@@ -20,7 +20,9 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
       const page = await request({ method: 'GET', path: '/spots', params, signal, mayBeLarge });
       if (!isPage(page)) throw noAnswer();
       size.notePage(page);
-      await clock.correct(Date.parse(page.serverTime));
+      const savingClock = clock.correct(Date.parse(page.serverTime));
+      // The call for the next page does not wait for the disk.
+      if (!page.hasMore) await savingClock;
       return cursor && (page.reset || page.epoch !== epoch) ? null : page;
     } catch (error) {
       if (cursor && error.code === 'invalid') return null;
@@ -41,13 +43,13 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
   return async function readFeed(signal, beforeStoring) {
     let ahead;
     for (let count = 1; ; count += 1) {
-      const position = await copy.position();
-      const isAhead = ahead?.cursor === position.cursor;
-      const page = await (isAhead ? ahead.page : fetchPage(position, signal));
+      const position = ahead ?? (await copy.position());
+      const page = await (ahead?.page ?? fetchPage(position, signal));
       ahead = page?.hasMore ? fetchAhead(page, signal) : undefined;
       if (page) await beforeStoring(page);
       if (!page) await copy.restart();
-      else if ((await copy.addPage(position.cursor, page)) && !page.hasMore) return page;
+      else if (!(await copy.addPage(position.cursor, page))) ahead = undefined;
+      else if (!page.hasMore) return page;
       // Even a sync that nobody asked for is shown once it takes more than a page.
       if (count === 1) onStatus({ syncing: true });
       // Pins appear as they come, but redrawing all of them for each page would be quadratic.

@@ -1,5 +1,6 @@
 import { epochTag, writeCursor } from './cursor.js';
 import { FEED_PAGE_BYTES, FEED_PAGE_SPOTS } from './limits.js';
+import { withReadAhead } from './readAhead.js';
 
 /** All that an empty delta needs, in one query, since that is by far the commonest call. */
 async function readHead(db) {
@@ -59,28 +60,44 @@ async function readAfter(db, position, head, limit) {
  * copy with its old epoch is either behind the cursor, or has since filled its positions at later
  * times.
  */
-async function readAfterCursor(db, cursor, head, limit) {
-  if (!cursor) return readAfter(db, 0, head, limit);
-  if (!cursor.tag) return readAfter(db, await positionAt(db, cursor.time, head), head, limit);
+async function readAfterCursor(db, read, cursor, head) {
+  if (!cursor) return read(0);
+  if (!cursor.tag) return read(await positionAt(db, cursor.time, head));
   if (cursor.tag !== head.tag || cursor.position > head.position) return undefined;
   if (cursor.position === head.position && cursor.time !== head.time) return undefined;
-  const page = await readAfter(db, cursor.position, head, limit);
+  const page = await read(cursor.position);
   return page.previousTime <= cursor.time ? page : undefined;
 }
 
-/** One page of changes as the bytes of its JSON, made without parsing the stored entries. */
-export async function readFeedPage({ db, geo, now }, { updatedAfter: cursor, limit: wanted }) {
-  const limit = Math.min(wanted ?? Infinity, FEED_PAGE_SPOTS);
-  const head = await readHead(db.shared);
-  const page = await readAfterCursor(db, cursor, head, limit);
-  const { entries, end } = page ?? (await readAfter(db, 0, head, limit));
-  const rest = JSON.stringify({
-    syncedAt: writeCursor(end),
-    hasMore: end.position < head.position,
-    reset: !page,
-    serverTime: new Date(now()),
-    epoch: head.epoch,
-    districtsVersion: head.importVersion ?? geo.bundledVersion,
-  });
-  return Buffer.concat([Buffer.from('{"spots":['), entries, Buffer.from(`],${rest.slice(1)}`)]);
+export function createFeed({ db, geo, now }) {
+  // Every change moves the head, so a page that was read ahead is never served out of date.
+  const pages = withReadAhead((...args) => readAfter(db, ...args), now);
+
+  /**
+   * One page of changes, as the `body` of its JSON, made without parsing the stored entries.
+   * `prepareNext()` reads the page after it while the client is busy with this one.
+   */
+  async function readPage({ updatedAfter: cursor, limit: wanted }) {
+    const limit = Math.min(wanted ?? Infinity, FEED_PAGE_SPOTS);
+    const head = await readHead(db.shared);
+    const read = (position) => pages.read(position, head, limit);
+    const page = await readAfterCursor(db, read, cursor, head);
+    const { entries, end } = page ?? (await read(0));
+    const hasMore = end.position < head.position;
+    const rest = JSON.stringify({
+      syncedAt: writeCursor(end),
+      hasMore,
+      reset: !page,
+      serverTime: new Date(now()),
+      epoch: head.epoch,
+      districtsVersion: head.importVersion ?? geo.bundledVersion,
+    });
+    return {
+      body: Buffer.concat([Buffer.from('{"spots":['), entries, Buffer.from(`],${rest.slice(1)}`)]),
+      // A client that names a limit is on a bad link, and often changes it.
+      prepareNext: () => hasMore && !wanted && pages.readAhead(end.position, head, limit),
+    };
+  }
+
+  return { readPage, close: pages.settled };
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { DAY_MS, HOUR_MS } from '../../rules/index.js';
 import { addComment, addPhoto, addSpot, postCheck, syncFrom } from '../testing/actions.js';
 import { publishMany } from '../testing/manySpots.js';
 import { importInto } from '../testing/neighbourhood.js';
 import { startTestServer } from '../testing/testServer.js';
+import { cursorSchema } from './cursor.js';
 import { FEED_PAGE_BYTES, FEED_PAGE_SPOTS } from './limits.js';
 
 let server, driver;
@@ -152,6 +154,35 @@ describe('pages', () => {
     const rest = await sync(first.syncedAt);
     expect(rest.spots[0].updatedAt).toBe(first.spots.at(-1).updatedAt);
     expect(idsOf([...first.spots.slice(1), ...rest.spots])).toEqual([...ids, ids[0]]);
+  });
+
+  test('are read ahead, but never served out of date', async () => {
+    const cursor = await cursorNow();
+    const ids = await publishMany(server.services, driver, FEED_PAGE_SPOTS + 2);
+    const { feed, db } = server.services;
+    const afterFirst = async () => {
+      const { body, prepareNext } = await feed.readPage({
+        updatedAfter: cursorSchema.parse(cursor),
+      });
+      prepareNext();
+      return JSON.parse(body).syncedAt;
+    };
+
+    // Past any page that an earlier test left waiting.
+    server.clock.advance(HOUR_MS);
+    const next = await afterFirst();
+    const queries = jest.spyOn(db.shared, 'query');
+    expect(idsOf((await readPage(next)).body.spots)).toEqual(ids.slice(-2));
+    const pageQueries = queries.mock.calls.filter(([sql]) => sql.includes('feed_entry'));
+    queries.mockRestore();
+    expect(pageQueries).toEqual([]);
+
+    await afterFirst();
+    await driver.api.delete(`/spots/${ids.at(-2)}`).expect(204);
+    expect((await readPage(next)).body.spots).toMatchObject([
+      { id: ids.at(-1), status: 'active' },
+      { id: ids.at(-2), status: 'deleted' },
+    ]);
   });
 
   test('hold no more than `limit` asks for, nor than the most', async () => {

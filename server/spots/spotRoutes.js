@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { newSpotSchema, spotEditSchema } from '../../rules/index.js';
 import { cursorSchema } from './cursor.js';
-import { readFeedPage } from './feed.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
 import { createSpot, deleteSpot, editSpot, readSpot } from './spots.js';
 import { loadSpotForReplay } from './spotView.js';
@@ -22,7 +21,10 @@ export const spotRecordRoutes = (services) => [
     query: z.object({ updatedAfter: cursorSchema.optional(), limit: pageLimit.optional() }),
     answers: { 200: 'Changed spots in commit order' },
     async handle(req, res) {
-      res.type('json').send(await readFeedPage(services, req.input.query));
+      const { body, prepareNext } = await services.feed.readPage(req.input.query);
+      // No sooner, since the embedded database would hold up this answer.
+      res.once('finish', prepareNext);
+      res.type('json').send(body);
     },
   },
   {
