@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
@@ -11,6 +12,14 @@ import { logRequests } from './log.js';
 import { listRoutes } from './routes.js';
 
 const MAPBOX = 'https://api.mapbox.com';
+
+// A whole page of the feed, since each chunk is a trip to a background thread and back.
+const chunkSize = 256 * 1024;
+// At 3, Brotli makes such a page as small as gzip does, in half the time of the default 4.
+const COMPRESSION = {
+  chunkSize,
+  brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 3 } },
+};
 
 function securityHeaders({ isProduction }) {
   return helmet({
@@ -41,7 +50,7 @@ export function createApp(services) {
   app.set('etag', false);
   app.use(logRequests(log), securityHeaders(config));
   if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins }));
-  app.use(compression(), forbidCaching, serveFrozenLinks, guardEmbeddedDatabase(config));
+  app.use(compression(COMPRESSION), forbidCaching, serveFrozenLinks, guardEmbeddedDatabase(config));
   app.use(createRouter(listRoutes(services), services.accounts));
   app.use(serveWebBuild(config.webDir), answerNotFound, answerErrors(log));
   return app;
