@@ -114,6 +114,7 @@ export function createClusters(pins, filters) {
       judgedFor = stay;
       // Places are kept for the pins that stand apart, so that a tap never regroups the others.
       let groups = groupsIn(box, zoom, MAX_MARKERS - 1 - suggestedIds.length);
+      if (!selectedId && suggestedIds.length === 0) return asMarkers(groups);
       const isSuggesting = zoom >= FIRST_SUGGESTING_ZOOM && zoom < FIRST_STREET_ZOOM;
       const apart = [];
       for (const id of new Set([...(isSuggesting ? suggestedIds : NONE), selectedId])) {
