@@ -17,8 +17,9 @@ import { button, check, open, openAsDriver, pass, press, sleep } from '../testin
 const PAID = 'Now paid or forbidden';
 const NIGHTS = freeFrom('20:00', '08:00');
 
+// Read from what the marker is given, since Android's can carry no name.
 const pinName = (spot) =>
-  screen.getByTestId(`pin-${spot.id}`).findByProps({ role: 'button' }).props['aria-label'];
+  screen.UNSAFE_root.find(({ props }) => props.drawing?.id === spot.id).props.drawing.label;
 
 function confirmedSpot(conditions, author = addDriver()) {
   const spot = addSpot({ conditions }, author);
