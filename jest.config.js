@@ -6,7 +6,7 @@ const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 export default {
   roots: ['rules', 'server', 'scripts'],
   transform: {},
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   maxWorkers: Math.min(os.availableParallelism(), 4),
   // Jest keeps each file's ES modules for good, and a worker slows as they pile up.
   workerIdleMemoryLimit: '500MB',

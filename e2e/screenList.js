@@ -25,10 +25,7 @@ export function listScreens({ role, language, isOnline, spot, own, comment }) {
   const app = t('common.appName');
   const isGuest = role === 'guest';
   const mine = (text) => (isGuest ? t('profile.guest.title') : text);
-  const form = (title) =>
-    isGuest
-      ? [t('adding.addTitle', { step: 1 }), t('adding.signInTitle')]
-      : [t(title, { step: 1 }), t('adding.next')];
+  const form = (title, forGuest) => [t(title, { step: 1 }), t(isGuest ? forGuest : 'adding.next')];
   const work = isOnline ? spot.description : t('common.errors.network');
   const reports = isOnline ? comment.text : t('common.errors.network');
   return {
@@ -36,8 +33,8 @@ export function listScreens({ role, language, isOnline, spot, own, comment }) {
     search: ['/search', app, t('search.prompt')],
     favourites: ['/favourites', app, isGuest ? t('search.favourites.empty') : spot.address],
     profile: ['/profile', app, mine(t('profile.counts.spots'))],
-    add: ['/spot-form', ...form('adding.addTitle')],
-    edit: [`/spot-form?spotId=${own.id}`, ...form('adding.editTitle')],
+    add: ['/spot-form', ...form('adding.addTitle', 'adding.signInTitle')],
+    edit: [`/spot-form?spotId=${own.id}`, ...form('adding.editTitle', 'adding.signInToEdit')],
     spot: [`/spot/${spot.id}`, t('spot.title'), spot.description],
     nearby: ['/nearby', t('map.nearby.title'), spot.address],
     parkingTime: ['/parking-time', t('trust.when.title'), t('trust.when.hint')],
