@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  '@noble',
   'p-limit',
   'yocto-queue',
 ];
@@ -39,7 +40,7 @@ function phoneProject(platform) {
 const nodeProject = {
   displayName: 'node',
   testMatch: ['**/*.node.test.js'],
-  transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|p-limit|yocto-queue)/)'],
   transform: {
     '\\.js$': [
       'babel-jest',

@@ -1,6 +1,6 @@
 // Restoring a backup takes from the server what it accepted since, whole accounts included.
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createdId, isStopped, neededIds } from './kinds';
 import { asUntried } from './outcomes';
 
