@@ -46,4 +46,19 @@ export function readKml(text) {
   return places.map(readFeature);
 }
 
-export const readGpx = (text) => gpx(parseXml(text)).features.map(readFeature);
+export function readGpx(text) {
+  const document = parseXml(text);
+  // togeojson drops a waypoint whose position it cannot read, so ours are read here, and it gets zeros.
+  const positions = Array.from(document.getElementsByTagName('wpt'), (waypoint) => {
+    const position = `${waypoint.getAttribute('lat')}; ${waypoint.getAttribute('lon')}`;
+    for (const axis of ['lat', 'lon']) waypoint.setAttribute(axis, '0');
+    return position;
+  });
+  const { features } = gpx(document);
+  // Tracks and routes come first.
+  const first = features.length - positions.length;
+  return features.map((feature, at) => ({
+    ...readFeature(feature, at),
+    position: positions[at - first] ?? '',
+  }));
+}

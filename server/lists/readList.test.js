@@ -142,6 +142,16 @@ test('a line has no position, and keeps its number', async () => {
   ]);
 });
 
+test('a track, and a waypoint with no position, are reported too', async () => {
+  const points = await read(
+    'gaps.gpx',
+    `<gpx><wpt><name>Нигде</name></wpt><wpt lat="55,74" lon="37,6"/>
+     <trk><trkseg><trkpt lat="55.7" lon="37.6"/><trkpt lat="55.8" lon="37.6"/></trkseg></trk></gpx>`,
+  );
+  const none = { reason: 'no position' };
+  expect(points.map(placeOf)).toEqual([none, none, { lat: 55.74, lon: 37.6 }]);
+});
+
 test('a missing address comes from the geocoder, else the name, else the coordinates', async () => {
   const point = { position: '55.74; 37.6', name: 'За аркой' };
   expect((await spotOf(point, 'Ёлочная, 7')).fields).toMatchObject({
