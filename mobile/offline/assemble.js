@@ -100,7 +100,7 @@ export function assemble(device, store, signal) {
   function onConnection(online, previous) {
     store.setState({ online });
     if (online && isLoaded) sender.wake();
-    if (online && previous === false) syncNow();
+    if (online && previous === false && isLoaded) sync.syncOnReconnection();
   }
 
   async function onChange() {

@@ -169,3 +169,13 @@ test("the phone's time recovers from a server's clock that jumps a year ahead an
   }
   expect(Math.abs(Date.parse(backend.db.checks[0].createdAt) - madeAt)).toBeLessThan(5000);
 });
+
+test('a link that passes only the feed does not make the phone sync without a pause', async () => {
+  const passesFeed = (config, forward) =>
+    (config.url === '/spots' && calls.length < 100 ? LINKS.working : LINKS.down)(config, forward);
+  await goOffline();
+  phone.link = noting(passesFeed);
+  await phone.sync();
+  await phone.advance(1000);
+  expect(calls.length).toBeLessThan(10);
+});

@@ -16,6 +16,7 @@ export function createSync(parts) {
   let running;
   let following;
   let tidying;
+  let reconnecting;
   let cancel = () => {};
   let cancelPoll = () => {};
 
@@ -109,6 +110,11 @@ export function createSync(parts) {
     }));
   }
 
+  /** On a link that passes only some calls, each sync's own answer would start the next at once. */
+  function syncOnReconnection() {
+    reconnecting ??= syncNow().then(() => (reconnecting = undefined));
+  }
+
   async function interrupt() {
     while (running || following) {
       cancel();
@@ -117,5 +123,5 @@ export function createSync(parts) {
     await tidying;
   }
 
-  return { syncNow, interrupt };
+  return { syncNow, syncOnReconnection, interrupt };
 }
