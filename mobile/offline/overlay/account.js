@@ -70,9 +70,10 @@ export function overlayActivity(snapshot, ops, author) {
 
 /** Newest first. */
 export function overlayFavoriteIds(snapshot, ops) {
-  const stored = [...(snapshot?.favorites ?? [])].sort((one, other) =>
-    one.createdAt < other.createdAt ? -1 : 1,
-  );
+  // The server lists them newest first, and its order settles a tie.
+  const stored = [...(snapshot?.favorites ?? [])]
+    .reverse()
+    .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
   const ids = new Set(stored.map(({ spotId }) => spotId));
   for (const { spotId, payload } of standing(ops, 'favorite')) {
     if (payload.isFavorite) ids.add(spotId);
