@@ -15,8 +15,8 @@ const withoutSettings = (store) => ({
 
 module.exports = {
   ...config,
-  // Other Expo projects on the machine use the same cache directory.
-  cacheVersion: expo.slug,
+  // Every checkout on the machine uses one cache, and a compiled DOM component holds its full path.
+  cacheVersion: __dirname,
   cacheStores: config.cacheStores.map(withoutSettings),
   // Metro leaves a core spare, which is half of a small machine.
   maxWorkers: Math.min(os.availableParallelism(), 8),
