@@ -11,7 +11,7 @@ services:
   caddy:
     <<: *service
     image: caddy:2
-    ports: ['80:80', '443:443', '443:443/udp']
+    ports: ['80:80', '443:443']
     environment:
       DOMAIN: ${DOMAIN:?Set DOMAIN}
     volumes:
