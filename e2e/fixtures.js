@@ -1,8 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { mkdir, symlink, writeFile } from 'node:fs/promises';
+import { mkdir, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { createNeighbourhood } from '../server/testing/neighbourhood.js';
+import { importNeighbourhood } from '../server/testing/runCommand.js';
 import { startServerProcess } from '../server/testing/serverProcess.js';
 import { createTestStorage } from '../server/testing/storage.js';
 import { Phone } from './phone.js';
@@ -46,12 +45,7 @@ export const test = base.extend({
 /** A test whose server has imported the made-up neighbourhood. */
 export const withAddresses = test.extend({
   async storage({ storage }, use) {
-    const extract = path.join(storage.DATA_DIR, 'neighbourhood.osm.pbf');
-    await writeFile(extract, createNeighbourhood().toBuffer());
-    execFileSync(process.execPath, ['server/index.js', 'import', extract], {
-      env: { ...process.env, ...storage },
-      stdio: 'pipe',
-    });
+    await importNeighbourhood(storage);
     await use(storage);
   },
 });

@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { runCommand } from '../server/testing/runCommand.js';
 import { readSpot, syncFrom } from '../server/testing/actions.js';
 import { MODERATOR_EMAIL } from '../server/testing/client.js';
 import { expect, test as base } from './fixtures.js';
@@ -10,8 +10,7 @@ const test = base.extend({
   async storage({ storage: env }, use) {
     const file = path.join(env.DATA_DIR, 'list.csv');
     await writeFile(file, 'Адрес;Широта;Долгота\nКленовая улица, 3;55,7522;37,6156');
-    const command = ['server/index.js', 'import:spots', file, '--source', '<b>Клуб</b>'];
-    execFileSync(process.execPath, command, { env });
+    await runCommand(env, 'import:spots', file, '--source', '<b>Клуб</b>');
     await use(env);
   },
 });

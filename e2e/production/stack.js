@@ -1,15 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
 import https from 'node:https';
-import path from 'node:path';
 import { expect } from '@playwright/test';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import supertest from 'supertest';
 import { newEmail } from '../../server/testing/client.js';
-import { createNeighbourhood } from '../../server/testing/neighbourhood.js';
 import { startCluster } from '../../server/testing/postgresCluster.js';
+import { importNeighbourhood } from '../../server/testing/runCommand.js';
 import { startServerProcess } from '../../server/testing/serverProcess.js';
 import { createTestStorage } from '../../server/testing/storage.js';
 import { startCaddy } from './caddy.js';
@@ -57,9 +54,7 @@ export async function startStack(endings) {
     TRUSTED_PROXIES: '1',
     LOG_LEVEL: 'info',
   };
-  const extract = path.join(env.DATA_DIR, 'near.osm.pbf');
-  await writeFile(extract, createNeighbourhood().toBuffer());
-  execFileSync(process.execPath, ['server/index.js', 'import', extract], { env, stdio: 'pipe' });
+  await importNeighbourhood(env);
 
   const servers = [await startServerProcess(env), await startServerProcess(env)];
   endings.push(...servers.map((server) => () => server.stop('SIGKILL')));
