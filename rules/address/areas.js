@@ -8,6 +8,13 @@ const NEW_MOSCOW = /^(?:новомосковск|троицк)/i;
 const ESTATE = /микрорайон|квартал/i;
 
 /**
+ * The names of the districts that a search may pass over before a street. One of New Moscow is
+ * its streets' area, and tells them from their namesakes.
+ */
+export const localityNames = (districts) =>
+  districts.filter(({ okrug }) => !NEW_MOSCOW.test(okrug)).map(({ name }) => name);
+
+/**
  * Gives the `{ area, isOutside }` of a row. Street names are unique in old Moscow only:
  * Zelenograd, the settlements of New Moscow and neighbouring towns each have their own.
  */

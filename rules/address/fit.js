@@ -119,12 +119,15 @@ function readNeighbours(typed, fit) {
   return near;
 }
 
+/** "кв. 5" is a flat, but "Капотня, 2 кв. 5" is house 5 of the second quarter. */
+const isFlat = (name, typed, at) => typed[at - 1].text === 'кв' && !name.types.includes('квартал');
+
 /** The house that follows the name, unless another street stands between; else one before it. */
-function findTypedHouse(typed, fit, near) {
+function findTypedHouse(name, typed, fit, near) {
   let isAdjacent = true;
   for (let at = fit.first + 1; at < typed.length; at += 1) {
     const { house, role } = typed[at];
-    if (fit.paired[at]) continue;
+    if (fit.paired[at] || (house && isFlat(name, typed, at))) continue;
     if (house) return { house, isAdjacent };
     if (at <= near.end) continue;
     if (role === 'type') return null;
@@ -146,15 +149,16 @@ function compareTypes(name, typeWords) {
 }
 
 /**
- * `{ score, house, spareHouse, isSure, isWhole, start }`, or null if the query names something
- * else. A name that is not sure may be another street than the one meant, so it is offered without
- * a house. `spareHouse` is a typed number that is no part of the name, on this street or not.
+ * `{ score, house, spareHouse, isSure, isWhole, isInArea, start }`, or null if the query names
+ * something else. A name that is not sure may be another street than the one meant, so it is
+ * offered without a house. `spareHouse` is a typed number that is no part of the name, on this
+ * street or not.
  */
 export function fitName(name, typed) {
   const fit = pairWords(name, typed);
   if (fit.last < 0) return null;
   const near = readNeighbours(typed, fit);
-  const found = name.kind === 'street' ? findTypedHouse(typed, fit, near) : null;
+  const found = name.kind === 'street' ? findTypedHouse(name, typed, fit, near) : null;
   const lacksKey = fit.missing.some(({ role }) => role === 'key');
   const lacksLastKey = fit.missing.includes(name.lastKey);
   const spareWords = typed.filter((word, at) => !fit.paired[at] && isStranger(word));
@@ -202,6 +206,7 @@ export function fitName(name, typed) {
     spareHouse,
     isSure: doubts === 0,
     isWhole,
+    isInArea,
     start: fit.first,
   };
 }

@@ -8,6 +8,7 @@ export const LIKENESS = { same: 1, inflected: 0.8, unfinished: 0.7, misspelt: 0.
 
 // Shorter words are one slip away from too many real names.
 const SHORTEST_MISSPELT = 7;
+const SHORTEST_CLIPPED = 5;
 
 const fileUnder = (map, key, value) => remember(map, key, () => []).push(value);
 
@@ -40,6 +41,9 @@ export function createLexicon() {
       .filter((word) => isOneSlipApart(typed, word));
   }
 
+  const startingWith = (start) =>
+    byStart.get(startKey(start))?.filter((word) => word.startsWith(start));
+
   /** A Map from each known word that `typed` may stand for to its likeness. */
   function readingsOf(typed, { isUnfinished, mayBeCut, isFirstHalf }) {
     const readings = new Map();
@@ -48,12 +52,13 @@ export function createLexicon() {
     const isKnown = namesByWord.has(typed);
     if (!isKnown && typed.length >= SHORTEST_MISSPELT)
       note(misspellingsOf(typed), LIKENESS.misspelt);
-    if (isUnfinished || (mayBeCut && !isKnown)) {
-      const longer = byStart.get(startKey(typed))?.filter((word) => word.startsWith(typed));
-      note(longer, LIKENESS.unfinished);
-    }
+    // "Комсомола" may be "Комсомольский" clipped and declined, which is as unsure as a slip.
+    const stem = stemOf(typed);
+    if (mayBeCut && !isKnown && stem.length >= SHORTEST_CLIPPED)
+      note(startingWith(stem), LIKENESS.misspelt);
+    if (isUnfinished || (mayBeCut && !isKnown)) note(startingWith(typed), LIKENESS.unfinished);
     // "Кедровой" is a form of "Кедровая", but "Кедрова" for it is at best a slip.
-    for (const word of byStem.get(stemOf(typed)) ?? []) {
+    for (const word of byStem.get(stem) ?? []) {
       const isSlip =
         isSignForm(typed) && isSignForm(word) && !(isUnfinished && word.startsWith(typed));
       readings.set(word, isSlip ? LIKENESS.misspelt : LIKENESS.inflected);
@@ -61,8 +66,8 @@ export function createLexicon() {
     // "Садово-Кудринская" and "Садовая-Кудринская" are one street.
     if (isFirstHalf && typed.endsWith('о'))
       note(byStem.get(typed.slice(0, -1))?.filter(isAdjective), LIKENESS.inflected);
-    else if (isFirstHalf && namesByWord.has(`${stemOf(typed)}о`) && isAdjective(typed))
-      note([`${stemOf(typed)}о`], LIKENESS.inflected);
+    else if (isFirstHalf && namesByWord.has(`${stem}о`) && isAdjective(typed))
+      note([`${stem}о`], LIKENESS.inflected);
     if (isKnown) readings.set(typed, LIKENESS.same);
     return readings;
   }

@@ -14,9 +14,19 @@ export function localitySpellings(label) {
 }
 
 /**
- * "метро ВДНХ Королёва 12" as `{ street, isMarked }`: the rest of it, and whether a word or a comma said that
- * a station or a district was meant. Null if it names neither, or no street besides. `localities`
- * holds their `localitySpellings`.
+ * "Тверская, 9, у аптеки" and "Арбат, 10 у театра" are houses on the streets of those names.
+ * In "Сокол, 8 Марта 2" and "метро Сокол 8 Марта" the number belongs to what follows it.
+ */
+function startsWithOwnHouse([first, ...others], isCalledLocality) {
+  if (!first.house) return false;
+  const leadsOn = isCalledLocality || others.some(({ house, role }) => house || role === 'type');
+  return others[0].phrase > first.phrase || !leadsOn;
+}
+
+/**
+ * "метро ВДНХ Королёва 12" as `{ street, isMarked }`: the rest of it, and whether a word or a
+ * comma said that a station or a district was meant. Null if it names neither, or no street
+ * besides. `localities` holds their `localitySpellings`.
  */
 export function withoutLocality(query, localities) {
   const text = foldText(query).trim();
@@ -33,13 +43,9 @@ export function withoutLocality(query, localities) {
     if (!isMarked && !lead[1] && isAdjective(name)) continue;
     const street = rest.slice(name.length + closing[0].length);
     const words = readWords(street);
-    // "Тверская, 9, у аптеки" is an address on the street of that name.
-    if (
-      words.some(({ role }) => role === 'key') &&
-      !(words[0].house && words[1].phrase > words[0].phrase)
-    ) {
-      return { street: `${text.slice(0, lead.index)}, ${street}`, isMarked };
-    }
+    if (!words.some(({ role }) => role === 'key')) continue;
+    if (startsWithOwnHouse(words, lead === marker || lead[1])) continue;
+    return { street: `${text.slice(0, lead.index)}, ${street}`, isMarked };
   }
   return null;
 }

@@ -172,11 +172,17 @@ export function createNameIndex() {
     );
   }
 
+  /** Whether the query names a town, and a street or a place in it. */
+  function isInNamedArea(query) {
+    const [best] = find(query);
+    return Boolean(best?.isSure && best.isInArea);
+  }
+
   /** Notes a district or a station, which people name before a street. */
   const addLocality = (label) => localitySpellings(label).forEach((name) => localities.add(name));
 
   const { isKnown, respell } = lexicon;
-  return { nameFor, find, addLocality, localities, isKnown, respell };
+  return { nameFor, find, isInNamedArea, addLocality, localities, isKnown, respell };
 }
 
 /** A bare "Тверская" is the station, and "Ленинский проспект" the street. */

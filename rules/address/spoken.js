@@ -2,6 +2,7 @@
 import { PLACE_WORDS } from './kinds.js';
 import { hasLatinWord, inRussianLayout, transliterated } from './latin.js';
 import { withoutLocality } from './locality.js';
+import { numeralsAsDigits } from './numerals.js';
 import { foldText } from './text.js';
 
 // Those that the rule for "-ка" below cannot guess, or that are also a street's or a mall's name.
@@ -10,6 +11,10 @@ const NICKNAMES = Object.entries({
   'каширк[аеиу]': ['каширское шоссе'],
   'дмитровк[аеиу]': ['дмитровское шоссе'],
   'ленинградк[аеиу]': ['ленинградский проспект', 'ленинградское шоссе'],
+  'кутузк?[аеиуы]': ['кутузовский проспект'],
+  'ленинк[аеиу]': ['ленинский проспект', 'библиотека имени ленина'],
+  'рязанк[аеиу]': ['рязанский проспект'],
+  'люблинк[аеиу]': ['люблинская улица'],
   'рублевк[аеиу]': ['рублевское шоссе', 'рублево-успенское шоссе'],
   'профсоюзк[аеиу]': ['профсоюзная улица'],
   'таганк[аеиу]': ['таганская'],
@@ -26,9 +31,16 @@ const NICKNAMES = Object.entries({
   'московская кольцевая(?: автодорога| автомобильная дорога)?': ['мкад'],
   'москв[аеу][- ]сити': ['деловой центр'],
   'стар(?:ый|ом) арбате?': ['улица арбат'],
+  '(?<!сот )пятого года': ['1905 года'],
 }).map(([said, roads]) => [new RegExp(`(?<![а-я])(?:${said})(?![а-я])`), roads]);
 
-const SHORT_YEAR = /(?<!\d)(1[89]\d\d) ?г(?![а-я])\.?/;
+const SHORT_YEAR = /(?<!\d)1?([89]\d\d)(?:-я|-?го)? ?г(?:ода)?(?![а-я])\.?/;
+
+/** "1905г" and "девятьсот пятого года" are "1905 года". */
+function byWholeYear(text) {
+  const inDigits = numeralsAsDigits(text);
+  return SHORT_YEAR.test(inDigits) ? [inDigits.replace(SHORT_YEAR, '1$1 года')] : [];
+}
 
 function byNickname(text, { isKnown }) {
   const listed = NICKNAMES.find(([said]) => said.test(text));
@@ -60,7 +72,7 @@ function rewordings(query, names) {
     text,
     ...byNickname(text, names),
     ...byJoining(text, names),
-    text.replace(SHORT_YEAR, '$1 года'),
+    ...byWholeYear(text),
   ]);
   return [...new Set(all)].slice(1);
 }
@@ -82,8 +94,10 @@ const isSure = (results) => rankOf(results) < DOUBTFUL;
 
 function searchPastLocality(text, names, searchFor) {
   const lead = withoutLocality(text, names.localities);
-  const past = lead ? searchFor(lead.street) : [];
-  // "метро Сокол, выход 2" names no other street, though "выход" may find one.
+  // "Котельники" is a station, but also a town with streets of its own.
+  if (!lead || names.isInNamedArea(text)) return searchFor(text);
+  const past = searchFor(lead.street);
+  // "метро Сокол, киоск 2" names no other street, though "киоск" may find one.
   if (!isSure(past) || !(past[0].match in RANKS || !past[0].missingHouse)) return searchFor(text);
   // "район Тёплый Стан, …" is no address on the street of that name.
   if (lead.isMarked) return past;

@@ -76,6 +76,16 @@ const PIECE = new RegExp(
   'g',
 );
 const POSTCODE = /^\d{6}$/;
+// Numbers that are neither a house nor part of a name: "подъезд 4", "2-й этаж", "в 50 м от".
+const NUMBERED_THING = '(?:подъезд|этаж|эт|квартира|офис|оф|помещение|пом|выход)';
+const OTHER_NUMBER = new RegExp(
+  [
+    `(?<![а-я])${NUMBERED_THING}[. ]*\\d+`,
+    `\\d+${ORDINAL_ENDING}? ${NUMBERED_THING}(?![а-я]|[. ]*\\d)`,
+    `\\d+ ?(?:м|метр[а-я]*)\\.? от(?![а-я])`,
+  ].join('|'),
+  'g',
+);
 
 /**
  * The words of a folded address, each `{ text, role, types, number, house, phrase, isCut }`.
@@ -84,7 +94,7 @@ const POSTCODE = /^\d{6}$/;
  * Commas and brackets start a new `phrase`. A word `isCut` if a full stop follows it.
  */
 export function readWords(folded) {
-  const text = numeralsAsDigits(folded);
+  const text = numeralsAsDigits(folded).replace(OTHER_NUMBER, '');
   const letterEnds = [...text.matchAll(LETTERED)].map((name) => name.index + name[0].length);
   const words = [];
   let phrase = 0;

@@ -4,6 +4,7 @@ import {
   createHousesWriter,
   createWhereabouts,
   findAddressAt,
+  localityNames,
   openHousesFile,
 } from '../../rules/index.js';
 import { readAddressPages, readPlacePages } from './queries.js';
@@ -32,7 +33,7 @@ export function createSearch({ db, geo, log }) {
   /** Null if the server is closing, or an import landed between two pages. */
   async function writeFile(version) {
     const { districts } = await geo.currentDistricts();
-    const writer = createHousesWriter(districts.map(({ name }) => name));
+    const writer = createHousesWriter(localityNames(districts));
     const whereabouts = createWhereabouts(districts);
     for (const [pages, add] of [
       [readPlacePages(db), writer.addPlace],

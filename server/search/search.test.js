@@ -73,6 +73,19 @@ test('streets of one name are told apart by their town, with old Moscow first', 
   expect(await addressesFor('пос. Коммунарка, ул. Лесная, 3')).toHaveLength(1);
 });
 
+test("a district of New Moscow before a street never gives old Moscow's house", async () => {
+  await replaceData({
+    addresses: [
+      inKhamovniki('Лесная улица', '3'),
+      inKhamovniki('улица Усачёва', '9'),
+      { street: 'Лесная улица', house: '3', district_id: 'troick', lat: 55.48 },
+    ],
+  });
+  expect(await addressesFor('Троицк, Лесная 3')).toEqual(['Троицк, Лесная улица, 3']);
+  expect(await geocode('Троицк, Усачёва 9')).toMatchObject([{ match: 'street', isSimilar: true }]);
+  expect(await addressesFor('Хамовники, Усачёва 9')).toEqual(['улица Усачёва, 9']);
+});
+
 describe('while the index is being built', () => {
   const longStreet = (street) =>
     Array.from({ length: 4500 }, (_, at) => inKhamovniki(street, String(at + 1)));

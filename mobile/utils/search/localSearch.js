@@ -4,12 +4,13 @@ import {
   createHousesWriter,
   createSpotAddressIndex,
   createWhereabouts,
+  localityNames,
 } from '@free-parking-map/rules';
 import { visitInSlices } from '../slices.js';
 
 /** A pack from release 1.0.0 has no houses file, so one is made of its street and metro names. */
 export async function writeNamesFile(names, districts) {
-  const writer = createHousesWriter(districts.map(({ name }) => name));
+  const writer = createHousesWriter(localityNames(districts));
   const locate = createDistrictLocator(districts);
   const whereabouts = createWhereabouts(districts);
   await visitInSlices(names, (place) =>
