@@ -85,16 +85,21 @@ function readTyped(text) {
  * Reads coordinates as people paste them: "55.75, 37.61", "55,75 37,61", degrees and minutes, or
  * a map's link, alone or among words.
  * Gives `{ position }`, which may lie outside Moscow, or `{ problem }`: 'unreadable',
- * 'link' (it holds no position), 'ambiguous', 'outOfRange', or 'swapped' with a `suggestion`.
+ * 'link' (it holds no position), 'ambiguous', 'outOfRange', or with a `suggestion`, 'swapped' or
+ * 'searchCentre' (the link searches for a name around that point).
  */
 export function parseCoordinates(input) {
   if (input.length > MAX_LENGTH) return { problem: 'unreadable' };
   const text = input.trim().toLowerCase();
-  const { targets, rest } = readMapLinks(text);
+  const { targets, geoPoints, rest } = readMapLinks(text);
   // Two whole numbers in a link are a search for a house.
   const inLinks = targets.map((target) => (/[.°]/.test(target) ? readPairs(tidy(target)) : []));
   const readings = inLinks.find((found) => found.length > 0) ?? readTyped(rest);
-  if (readings.length === 0) return { problem: targets.length > 0 ? 'link' : 'unreadable' };
+  if (readings.length === 0) {
+    const [suggestion] = geoPoints.flatMap(readPairs);
+    if (suggestion) return { problem: 'searchCentre', suggestion };
+    return { problem: targets.length > 0 ? 'link' : 'unreadable' };
+  }
   // "55,75" is more likely half a position than a whole one.
   if (readings.length > 1 || /^\d+,\d+$/.test(text)) return { problem: 'ambiguous' };
   const [position] = readings;

@@ -32,7 +32,7 @@ const yandex = ({ path, params }) => [
   joined(params.lat, params.lon),
   params.text,
   path.match(/\/search\/([^/]*)/)?.[1],
-  noPositionIf(/\/(org|house|geo|stops|-)\//.test(path)),
+  noPositionIf(/\/(org|house|geo|stops|routes|streets|category|-)\//.test(path)),
   noPositionIf(params.oid ?? params.ouri ?? params['poi[uri]'] ?? params.um),
   lonFirst(params.ll),
 ];
@@ -68,7 +68,7 @@ const google = ({ path, params }) => [
   joined(...(path.match(/.*!3d([\d.-]+)!4d([\d.-]+)/)?.slice(1) ?? [])),
   params.query ?? params.q,
   path.match(/\/(?:place|search)\/([^/]*)/)?.[1],
-  noPositionIf(params.cid ?? params.ftid),
+  noPositionIf(params.cid ?? params.ftid ?? params.mid ?? path.includes('!1s0x')),
   params.viewpoint ?? params.ll ?? params.center ?? path.match(/\/@([\d.-]+,[\d.-]+)/)?.[1],
 ];
 
@@ -101,9 +101,13 @@ const osmAnd = ({ params, hash }) => [
 ];
 
 // "geo:0,0" stands for no position.
+const geoPoint = (path) => path.match(DECIMAL_PAIR)?.[0].replace(/^0\.0+,0\.0+$/, NO_POSITION);
+
+// A name in `q` is searched for around the point, unless brackets make it the point's label.
 const geoUri = ({ path, params }) => [
-  params.q?.match(DECIMAL_PAIR)?.[0],
-  path.match(DECIMAL_PAIR)?.[0].replace(/^0\.0+,0\.0+$/, NO_POSITION),
+  params.q?.match(DECIMAL_PAIR)?.[0] ?? ifPair(params.q),
+  noPositionIf(/^[^(]/.test(params.q ?? '')),
+  geoPoint(path),
 ];
 
 const READERS = [
@@ -143,14 +147,18 @@ function targetOf(link) {
 
 /**
  * Takes lower-case text. `targets` has, for each link in it, what that points at: a position with
- * latitude first, a name, or ''. `rest` is the text around the links.
+ * latitude first, a name, or ''. `geoPoints` has the point of each "geo:" link, target or not, and
+ * `rest` is the text around the links.
  */
 export function readMapLinks(text) {
   // A link that was decoded on its way here has a space after a comma.
-  const whole = text.replace(/([=/@]-?\d+\.\d+,) (?=-?\d)/g, '$1');
+  const whole = text.replace(/([=/@:]-?\d+\.\d+,) (?=-?\d)/g, '$1');
   const links = whole.match(LINK) ?? [];
   return {
     targets: links.map((link) => targetOf(link.replace(/[.,;:!?)\]]+$/, ''))),
+    geoPoints: links.flatMap(
+      (link) => (link.startsWith('geo:') && geoPoint(partsOf(link).path)) || [],
+    ),
     rest: whole.replace(LINK, ' '),
   };
 }

@@ -42,6 +42,10 @@ const WITH_POSITION = lines(`
   https://osmand.net/go?lat=55.75&lon=37.61&z=16
   geo:55.7,37.5?q=55.75,37.61(Двор)
   geo:55.75,37.61;u=35
+  geo:55.75, 37.61
+  geo:55.75,37.61(Двор)
+  geo:55.75,37.61?z=17&q=(Двор)
+  geo:55.7,37.5?q=55.75+37.61
 `);
 
 test.each(WITH_POSITION)('reads %s, alone and in a message', (link) => {
@@ -81,10 +85,24 @@ test.each(
     https://example.org/?from=google.com&q=55.7000,37.5000
     https://yandex.ru/maps/?text=%E0%A4%A
     geo:0,0?q=Kremlin
+    geo:0.0,0.0?q=Kremlin
+    https://yandex.ru/maps/213/moscow/streets/arbat/?ll=37.5,55.7
+    https://www.google.com/maps/@55.7,37.5,12z/data=!4m2!3m1!1s0x46b5:0x12
+    https://www.google.com/maps/d/viewer?mid=abc&ll=55.7,37.5&z=11
   `),
 )('finds no position for the target of %s', (link) => {
   expect(parseCoordinates(link)).toEqual({ problem: 'link' });
 });
+
+test.each(['geo:55.75,37.61?q=Кафе', 'geo:55.75,37.61?z=11&q=Тверская+7', 'geo:55.75,37.61?q=12'])(
+  'only offers the point of %s, which searches around it',
+  (link) => {
+    expect(parseCoordinates(link)).toEqual({
+      problem: 'searchCentre',
+      suggestion: TARGET.position,
+    });
+  },
+);
 
 test('a short link gives way to a position beside it', () => {
   expect(parseCoordinates('55.750000, 37.610000 https://yandex.ru/maps/-/CDabc')).toEqual(TARGET);

@@ -86,6 +86,8 @@ test('Search takes a pasted position, and says what is wrong with one that it ca
   await see('This point is outside Moscow.');
   await searchFor('37.5874, 55.7312');
   await see(/wrong way round/);
+  await searchFor('geo:55.7312,37.5874?q=Кафе');
+  await see(/searches near this point/);
   await searchFor('7 с 1');
   await see('Nothing found – try a street name');
 

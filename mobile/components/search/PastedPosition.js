@@ -24,7 +24,7 @@ export function PastedPosition({ position, problem }) {
     <Row
       icon="locate-outline"
       title={item.label}
-      detail={t(problem ? 'trip.swapped' : 'trip.pasted')}
+      detail={t(`trip.${problem ?? 'pasted'}`)}
       onPress={() => showOnMap(item)}
     />
   );

@@ -21,6 +21,7 @@ export default {
     ambiguous: 'Put a space between latitude and longitude, such as 55,75 37,61',
     outOfRange: 'Latitude goes up to 90 and longitude up to 180. Is a decimal point missing?',
     swapped: 'Latitude and longitude seem to be swapped',
+    searchCentre: 'This link searches near a point, which may not be the place itself',
     link: 'This link holds no coordinates. Open it and copy them from the map.',
   },
   address: {

@@ -24,5 +24,6 @@ export default {
   recent: 'Recent destinations',
   forgetRecent: 'Forget recent destinations',
   pasted: 'Park near this position',
+  searchCentre: 'The link searches near this point: the place may be elsewhere',
   swapped: 'Latitude and longitude were the wrong way round',
 };
