@@ -96,6 +96,13 @@ test('neither command overwrites anything', async () => {
   await expect(command(source, 'restore', backup)).rejects.toMatchObject(refusal('has accounts'));
 });
 
+test('a restore leaves alone a database that has only the spots of a list', async () => {
+  const [target, list] = [await newStorage(), path.join(workDir, 'list.csv')];
+  await writeFile(list, 'lat,lon\n55.75,37.61\n');
+  await command(target, 'import:spots', list, '--source', 'A list');
+  await expect(command(target, 'restore', backup)).rejects.toMatchObject(refusal('has accounts'));
+});
+
 test('a database that was never used is not taken for a good backup', async () => {
   const failing = command(await newStorage(), 'backup', path.join(workDir, 'blank'));
   await expect(failing).rejects.toMatchObject(refusal('never been used'));

@@ -10,7 +10,7 @@ const damaged = (what) =>
 
 async function refuseUsedDatabase(tx, tables) {
   // All else that is worth keeping hangs on one of these.
-  for (const table of tables.filter((name) => ['profiles', 'geo_import'].includes(name))) {
+  for (const table of tables.filter((name) => ['profiles', 'spots', 'geo_import'].includes(name))) {
     if ((await tx.query(`SELECT FROM ${table} LIMIT 1`)).length === 0) continue;
     throw new SetupError(
       'This database has accounts or imported data, and a restore overwrites nothing. ' +
