@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../rules/index.js';
-import { lockSpot } from '../spots/access.js';
-import { publishLockedSpot } from '../spots/publish.js';
-import { findReport, insertReport, lockTarget, noSuch } from './reports.js';
-import { reviewVisibility } from './targets.js';
+import { findReport, hideOrShow, insertReport, lockTarget, noSuch } from './reports.js';
 
 const ON_TARGET = 'WHERE target_type = $1 AND target_id = $2';
 
@@ -21,26 +18,26 @@ export const DECISIONS = {
   },
 };
 
-const keyOf = (report) => [report.target_type, report.target_id];
+const keyOf = (target) => [target.target_type, target.target_id];
 
-async function setHide({ tx, now }, report, hides) {
-  await tx.query(
+async function setHide(write, target, hides) {
+  await write.tx.query(
     hides
       ? 'INSERT INTO moderator_hides VALUES ($1, $2) ON CONFLICT DO NOTHING'
       : `DELETE FROM moderator_hides ${ON_TARGET}`,
-    keyOf(report),
+    keyOf(target),
   );
-  if (await reviewVisibility(tx, report)) await publishLockedSpot(tx, report.spot_id, now);
+  await hideOrShow(write, target);
 }
 
 /** Settles every report on a locked target. `madeReportId` is a report made for this decision. */
-async function settle(write, report, { state, hides }, madeReportId) {
+async function settle(write, target, { state, hides }, madeReportId) {
   const { tx, account } = write;
-  const target = keyOf(report);
-  const reports = await tx.query(`SELECT id, state, handled_by FROM reports ${ON_TARGET}`, target);
+  const key = keyOf(target);
+  const reports = await tx.query(`SELECT id, state, handled_by FROM reports ${ON_TARGET}`, key);
   // Withdrawn meanwhile. A target hidden with no report left could never be restored.
   if (reports.length === 0) throw noSuch('report');
-  const hid = (await tx.query(`SELECT FROM moderator_hides ${ON_TARGET}`, target)).length > 0;
+  const hid = (await tx.query(`SELECT FROM moderator_hides ${ON_TARGET}`, key)).length > 0;
   const willHide = hides ?? hid;
   // A repeat must leave the first call's undo in place.
   const isSettled = (one) => one.state === state && one.handled_by === account.id;
@@ -49,40 +46,39 @@ async function settle(write, report, { state, hides }, madeReportId) {
   await tx.query(
     `INSERT INTO last_decisions VALUES ($1, $2, $3, $4::text::json)
      ON CONFLICT (target_type, target_id) DO UPDATE SET moderator_id = $3, before = excluded.before`,
-    [...target, account.id, JSON.stringify({ hid, reports, madeReportId })],
+    [...key, account.id, JSON.stringify({ hid, reports, madeReportId })],
   );
   await tx.query(`UPDATE reports SET state = $3, handled_by = $4 ${ON_TARGET}`, [
-    ...target,
+    ...key,
     state,
     account.id,
   ]);
-  await setHide(write, report, willHide);
+  await setHide(write, target, willHide);
 }
 
 /** Applies one of DECISIONS to a report's target. */
 export async function decide(write, reportId, decision) {
   const report = await findReport(write.tx, reportId);
   if (!report) throw noSuch('report');
-  await lockSpot(write.tx, report.spot_id);
-  await settle(write, report, decision);
+  const named = { targetType: report.target_type, targetId: report.target_id };
+  await settle(write, (await lockTarget(write, named)).target, decision);
 }
 
 /** Hides an item that nobody need have reported. The moderator's own report keeps it listed. */
 export async function hideTarget(write, named) {
   const { target, ownReport } = await lockTarget(write, named);
-  if (ownReport) return settle(write, ownReport, DECISIONS.hide);
+  if (ownReport) return settle(write, target, DECISIONS.hide);
   const made = await insertReport(write, target, { ...named, id: randomUUID(), reason: 'other' });
-  return settle(write, made, DECISIONS.hide, made.id);
+  return settle(write, target, DECISIONS.hide, made.id);
 }
 
 /** Puts a target and its reports back as they were before the caller's latest decision on it. */
 export async function undoDecision(write, named) {
   const { tx, account } = write;
   const { target } = await lockTarget(write, named);
-  const report = { ...target, target_type: named.targetType, target_id: named.targetId };
   const [last] = await tx.query(
     `DELETE FROM last_decisions ${ON_TARGET} RETURNING *`,
-    keyOf(report),
+    keyOf(target),
   );
   if (!last) return;
   if (last.moderator_id !== account.id) {
@@ -100,7 +96,7 @@ export async function undoDecision(write, named) {
   await tx.query(
     `DELETE FROM reports ${ON_TARGET} AND (id = $3 OR state = 'open'
        AND (SELECT deleted_at FROM profiles WHERE profiles.id = reporter_id) IS NOT NULL)`,
-    [...keyOf(report), madeReportId],
+    [...keyOf(target), madeReportId],
   );
-  await setHide(write, report, hid);
+  await setHide(write, target, hid);
 }

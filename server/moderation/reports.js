@@ -1,5 +1,6 @@
 import { Refusal } from '../../rules/index.js';
 import { lockSpot } from '../spots/access.js';
+import { leaveDisputesTo, lockForLeaving } from '../spots/placeDisputes.js';
 import { publishLockedSpot } from '../spots/publish.js';
 import { findReplay } from '../spots/replay.js';
 import { readContent } from './reportedContent.js';
@@ -27,16 +28,28 @@ export async function findReport(db, id) {
   return (await db.query('SELECT * FROM reports WHERE id = $1', [id]))[0];
 }
 
-/** Locks the target's spot. Gives the target, and the caller's report on it if there is one. */
+/**
+ * Locks the target's spot. Gives the target, named as in a row of `reports`, and the caller's
+ * report on it if there is one.
+ */
 export async function lockTarget({ tx, account }, { targetType, targetId }) {
   const spotId = (await findTarget(tx, targetType, targetId))?.spot_id;
   if (!spotId) throw noSuch(targetType);
+  const twins = targetType === 'spot' ? await lockForLeaving(tx, spotId) : [];
   await lockSpot(tx, spotId);
   const [ownReport] = await tx.query(
     'SELECT * FROM reports WHERE target_type = $1 AND target_id = $2 AND reporter_id = $3',
     [targetType, targetId, account.id],
   );
-  return { target: await findTarget(tx, targetType, targetId), ownReport };
+  const found = await findTarget(tx, targetType, targetId);
+  return { target: { ...found, target_type: targetType, target_id: targetId, twins }, ownReport };
+}
+
+/** Hides or shows a `target` from `lockTarget` if that is now due. It must be the last call. */
+export async function hideOrShow({ tx, now }, target) {
+  const status = await reviewVisibility(tx, target);
+  if (status === 'hidden') await leaveDisputesTo(tx, target.twins, target.spot_id, now);
+  if (status) await publishLockedSpot(tx, target.spot_id, now);
 }
 
 /** Stores an open report on a `target` from `lockTarget`. */
@@ -65,14 +78,13 @@ export async function insertReport(write, target, { id, targetType, targetId, re
 
 /** A hidden target still takes reports: the driver saw it before it left their phone. */
 export async function fileReport(write, report) {
-  const { tx, account, now } = write;
-  const replayed = await findReplay(tx, 'reports', report.id, account);
+  const replayed = await findReplay(write.tx, 'reports', report.id, write.account);
   if (replayed) return { created: false, item: reportView(replayed) };
   const { target, ownReport } = await lockTarget(write, report);
   if (ownReport) return { created: false, item: reportView(ownReport) };
   const row = await insertReport(write, target, report);
   await write.daily.spend(write, 'reports');
-  if (await reviewVisibility(tx, row)) await publishLockedSpot(tx, row.spot_id, now);
+  await hideOrShow(write, target);
   return { created: true, item: reportView(row) };
 }
 

@@ -32,14 +32,14 @@ function review(tx, type, column, ids) {
            AND ${mailboxIdOf('reporter_id')} NOT IN (
              SELECT ${mailboxIdOf('reporter_id')} FROM reports ${onItem} AND state = 'dismissed'
            )) >= ${REPORTS_TO_HIDE})
-     RETURNING id`,
+     RETURNING status`,
     [ids],
   );
 }
 
-/** Reviews a report's target under its spot's lock, and tells whether its status changed. */
+/** Reviews a report's target under its spot's lock, and gives its status if that changed. */
 export async function reviewVisibility(tx, { target_type: type, target_id: id }) {
-  return (await review(tx, type, 'id', [id])).length > 0;
+  return (await review(tx, type, 'id', [id]))[0]?.status;
 }
 
 /** Reviews these locked spots, and all that is on them. */

@@ -46,7 +46,6 @@ export const activityRoutes = (services) => [
     async handle(req, res) {
       const { params, body } = req.input;
       await editOnce(services, req, (write) => explainDispute(write, params.id, body.reason));
-      await services.republisher.catchUp();
       res.status(204).end();
     },
   },

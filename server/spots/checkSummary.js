@@ -17,7 +17,7 @@ const IS_REPEAT = `verdict <> 'free' AND abs(extract(epoch FROM created_at - lag
  * `is_withdrawn` counts for nothing until a ban is lifted.
  */
 export const CHECKS_OF_SPOT = `
-  SELECT held.*, is_banned OR ${isBanned('carrier_id')} AS is_withdrawn,
+  SELECT held.*, mailbox_id, is_banned OR ${isBanned('carrier_id')} AS is_withdrawn,
     coalesce(mailbox_id = ${mailboxIdOf('spots.author_id')}, false) AS "byAuthor",
     coalesce(${IS_REPEAT}, false) AS repeat
   FROM (

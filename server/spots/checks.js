@@ -6,8 +6,8 @@ import {
   recordedTime,
   Refusal,
 } from '../../rules/index.js';
-import { lockSpots, lockVisibleSpot } from './access.js';
-import { markHeirs } from './placeDisputes.js';
+import { lockVisibleSpot } from './access.js';
+import { lockHolders } from './placeDisputes.js';
 import { publishLockedSpot, publishSpots } from './publish.js';
 import { findReplay } from './replay.js';
 import { loadSpotForReplay } from './spotView.js';
@@ -55,20 +55,14 @@ export async function recordCheck(write, spotId, check) {
 /** The reason is asked after the dispute is saved, so it may follow the dispute here. */
 export async function explainDispute({ tx, account, now }, checkId, reason) {
   const [check] = await tx.query(
-    'SELECT spot_id, verdict FROM checks WHERE id = $1 AND user_id = $2',
+    'SELECT id, spot_id, verdict FROM checks WHERE id = $1 AND user_id = $2',
     [checkId, account.id],
   );
   if (!check || isConfirmation(check)) throw new Refusal('not_found', 'There is no such dispute.');
-  const heirs = await tx.query('SELECT spot_id FROM inherited_disputes WHERE check_id = $1', [
-    checkId,
-  ]);
-  const spotIds = [check, ...heirs].map((row) => row.spot_id);
-  await lockSpots(tx, spotIds);
+  const spotIds = await lockHolders(tx, check);
   const changed = await tx.query(
     'UPDATE checks SET reason = $2 WHERE id = $1 AND reason IS DISTINCT FROM $2 RETURNING id',
     [checkId, reason],
   );
-  if (changed.length === 0) return;
-  await markHeirs(tx, checkId);
-  await publishSpots(tx, spotIds, now);
+  if (changed.length > 0) await publishSpots(tx, spotIds, now);
 }

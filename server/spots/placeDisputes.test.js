@@ -1,6 +1,13 @@
 import { assessTrust, MINUTE_MS } from '../../rules/index.js';
-import { addSpot, feedEntryOf, northOf, postCheck, signInMany } from '../testing/actions.js';
-import { MODERATOR_EMAIL } from '../testing/client.js';
+import {
+  addSpot,
+  feedEntryOf,
+  northOf,
+  postCheck,
+  postReport,
+  signInMany,
+} from '../testing/actions.js';
+import { MODERATOR_EMAIL, newSpot } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { DISPUTE, setBan, withTag } from '../testing/vandalism.js';
 
@@ -10,7 +17,7 @@ const NOON = Date.parse('2026-10-14T09:00:00Z');
 let server, moderator, author, disputer, stranger, spot;
 let placesMade = 0;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ DAILY_DISPUTES: '3' });
   server.clock.freeze();
   server.clock.advance(NOON - server.clock.now());
   moderator = await server.signIn(MODERATOR_EMAIL);
@@ -34,6 +41,20 @@ const move = (target, metres, driver = author) =>
     .send({ ...northOf(spot, metres), allowDuplicate: true })
     .expect(200);
 const remove = (target, driver = author) => driver.api.delete(`/spots/${target.id}`).expect(204);
+const hide = (target) =>
+  moderator.api
+    .post('/moderation/hide')
+    .send({ targetType: 'spot', targetId: target.id })
+    .expect(204);
+const report = async (target, driver) =>
+  (await postReport(driver, 'spot', target).expect(201)).body;
+async function hideByReports(target) {
+  for (const driver of await signInMany(server, 3)) await report(target, driver);
+}
+async function hideFromQueue(target) {
+  const { id } = await report(target, stranger);
+  await moderator.api.post(`/moderation/reports/${id}/hide`).expect(204);
+}
 const disputesOf = async (target) => (await feedEntryOf(server.guest, target)).confirmPaid;
 const stateOf = async (target) =>
   assessTrust(await feedEntryOf(server.guest, target), server.clock.now()).state;
@@ -41,14 +62,7 @@ const stateOf = async (target) =>
 test.each([
   ['deleted', () => remove(spot)],
   ['moved away', () => move(spot, 500)],
-  [
-    'hidden',
-    () =>
-      moderator.api
-        .post('/moderation/hide')
-        .send({ targetType: 'spot', targetId: spot.id })
-        .expect(204),
-  ],
+  ['hidden', () => hide(spot)],
 ])('a spot added or moved to where one was %s takes on its dispute', async (_, leave) => {
   await check(disputer, spot, DISPUTE);
   await leave();
@@ -70,6 +84,9 @@ test('an active spot passes it on only within its author’s mailbox', async () 
 test.each([
   ['deleted', () => remove(spot)],
   ['moved away in small steps', () => move(spot, -15).then(() => move(spot, -30))],
+  ['hidden by a moderator', () => hide(spot)],
+  ['hidden from the queue', () => hideFromQueue(spot)],
+  ['hidden by reports', () => hideByReports(spot)],
 ])('a disputed spot that is %s leaves its dispute to its mailbox’s twin', async (_, leave) => {
   const twin = await addNear(await server.signIn(withTag(author.email)), 10);
   const neighbour = await addNear(stranger, 10);
@@ -78,6 +95,34 @@ test.each([
   expect(await disputesOf(twin)).toBe(0);
   await leave();
   expect([await stateOf(twin), await disputesOf(neighbour)]).toEqual(['disputed', 0]);
+});
+
+test('a spot that takes on its own mailbox’s dispute counts as a dispute of the day', async () => {
+  const far = await addNear(author, 200);
+  await check(await server.signIn(withTag(author.email)), spot, DISPUTE);
+  const heir = await addNear(author, 10);
+  expect(heir.confirmPaid).toBe(1);
+  await move(heir, 11);
+  await move(far, 12);
+
+  const beyond = { ...northOf(spot, 13), allowDuplicate: true };
+  const { body } = await author.api.post('/spots').send(newSpot(beyond)).expect(429);
+  expect(body.error.limit).toBe('disputes');
+});
+
+test('an author’s own dispute is not left to twins', async () => {
+  const twin = await addNear(author, 5);
+  await check(author, spot, DISPUTE);
+  await remove(spot);
+  expect(await disputesOf(twin)).toBe(0);
+});
+
+test('an author’s own dispute is left only where it was made', async () => {
+  await check(author, spot, DISPUTE);
+  await move(spot, 500);
+  await move(spot, 1000);
+  expect(await addNear(stranger, 500)).toMatchObject({ confirmPaid: 0 });
+  expect(await addNear(stranger, 0)).toMatchObject({ confirmPaid: 1 });
 });
 
 test('it passes on again and again, counts once, and another driver can answer it', async () => {

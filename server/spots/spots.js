@@ -9,7 +9,7 @@ import { eraseReportedContent } from '../moderation/reportedContent.js';
 import { lockSpot, requireAuthor, requireVisible, wasDeletedBy } from './access.js';
 import { eraseComments } from './comments.js';
 import { removeFavorite } from './favorites.js';
-import { changePlace, inheritDisputes, leaveDisputesTo, lockForLeaving } from './placeDisputes.js';
+import { arriveAtPlace, changePlace, leaveDisputesTo, lockForLeaving } from './placeDisputes.js';
 import { approvePlace, lockPlacement } from './placement.js';
 import { publishLockedSpot } from './publish.js';
 import { findReplay } from './replay.js';
@@ -40,7 +40,7 @@ export async function createSpot(write, fields) {
     createdAt,
     updatedAt: createdAt,
   });
-  await inheritDisputes(tx, [{ ...fields, authorId: account.id }], now);
+  await arriveAtPlace(write, { ...fields, authorId: account.id });
   return { created: true, item: await publishLockedSpot(tx, id, now) };
 }
 
@@ -54,7 +54,7 @@ export async function editSpot(write, spotId, changes) {
   const isMoved = !isSamePoint(before, after);
   const districtId = isMoved ? await approvePlace(write, after, changes) : before.districtId;
   await updateSpot(tx, spotId, { ...after, districtId });
-  if (isMoved) await changePlace(tx, before, after, twins, now);
+  if (isMoved) await changePlace(write, before, after, twins);
   return publishLockedSpot(tx, spotId, now);
 }
 
