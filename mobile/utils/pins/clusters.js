@@ -30,9 +30,11 @@ export function createClusters(pins, filters) {
   const layers = new Map();
   let totals;
   let judgedFor;
-  const ranks = new Map();
+  const ranksById = new Map();
 
-  const rankOfId = (id) => remember(ranks, id, () => sorted.findIndex((pin) => pin.id === id));
+  // Searched in the order that the pins lie in memory, which is far quicker than the grid's.
+  const rankOfId = (id) =>
+    remember(ranksById, id, () => grid.ranks[pins.findIndex((pin) => pin.id === id)] ?? -1);
 
   function layerAt(step, cellBits, unitsPerPoint) {
     const name = step * LAYERS_PER_ZOOM * (GRID_BITS + 1) + cellBits;
