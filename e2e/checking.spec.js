@@ -1,14 +1,15 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../rules/index.js';
+import { WORKING_NOON } from '../rules/testing/checks.js';
 import { addSpot, postCheck, readSpot, signInMany } from '../server/testing/actions.js';
 import { newEmail } from '../server/testing/client.js';
-import { expect, test } from './fixtures.js';
+import { atNoon, expect, test } from './fixtures.js';
 import { leaveAndReturn, openSpot } from './spotDetail.js';
 
 const FREE = 'Still free';
 const PAID = 'Now paid or forbidden';
 const TOMORROW = 'You can check again tomorrow';
 
-const ago = (ms) => new Date(Date.now() - ms).toISOString();
+const beforeNoon = (ms) => new Date(WORKING_NOON - ms).toISOString();
 const serverSpot = (server, spot) => expect.poll(() => readSpot(server.guest, spot));
 
 async function expectLimited(phone) {
@@ -22,12 +23,6 @@ async function openOffline(phone, spot) {
   await phone.page.clock.install();
   await openSpot(phone, spot);
   await phone.goOffline();
-}
-
-async function recordOpenedLinks(phone) {
-  const links = [];
-  await phone.context.exposeFunction('open', (url) => links.push(url));
-  return links;
 }
 
 test('acceptance check 5: Rating', async ({ server, openPhone }) => {
@@ -55,13 +50,13 @@ test('acceptance check 5: Rating', async ({ server, openPhone }) => {
   await expect(stars(b, 2)).toBeChecked();
 });
 
-test('acceptance check 6: Check limit', async ({ server, openPhone }) => {
+atNoon('acceptance check 6: Check limit', async ({ server, openPhone }) => {
   const spot = await addSpot(await server.signIn());
   const email = newEmail();
   const phone = await openPhone({ email });
   await openSpot(phone, spot);
   await phone.button(FREE).dblclick();
-  await expect(phone.text(/^Confirmed (free just now|only)/)).toBeVisible();
+  await expect(phone.text(/^Confirmed free just now/)).toBeVisible();
   await expectLimited(phone);
   await phone.expectAccessible();
 
@@ -101,29 +96,31 @@ test('a double tap does one thing, though another control takes its place', asyn
   const spot = await addSpot(await server.signIn());
   const phone = await openPhone({ email: newEmail(), width: 320, height: 568 });
   const { page } = phone;
-  const links = await recordOpenedLinks(phone);
+  const links = await phone.recordOpenedLinks();
   await page.clock.install();
 
-  /** The clock stands still between the taps, however slow the machine. */
   async function tapTwice(name, whenShown) {
     await phone.button(name).click({ trial: true });
     const { x, y, width, height } = await phone.button(name).boundingBox();
     const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+
     await tap();
     await expect(whenShown).toBeVisible();
     await tap();
-    await page.clock.resume();
+    await page.clock.runFor(1000);
   }
 
   await openSpot(phone, spot);
   await phone.button('Write a comment').click();
   await page.getByRole('textbox', { name: 'Your comment' }).fill('Знак 6.4');
+  // However slow the machine, the taps are a double tap, and the time to undo does not run out.
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await tapTwice('Send', phone.button('Navigate'));
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await tapTwice(PAID, phone.button('Undo'));
   await tapTwice('Undo', phone.button(FREE));
+  await page.clock.resume();
   await phone.button(PAID).click();
   await serverSpot(server, spot).toMatchObject({ confirmFree: 0, confirmPaid: 1, commentCount: 1 });
   expect(links).toEqual([]);
@@ -152,11 +149,11 @@ test('a guest disputes from the preview and is offered a comment', async ({
   await serverSpot(server, spot).toMatchObject({ confirmPaid: 1, commentCount: 1 });
 });
 
-test('"Reported paid" lapses offline, and the dispute stays', async ({ server, openPhone }) => {
+atNoon('"Reported paid" lapses offline, and the dispute stays', async ({ server, openPhone }) => {
   const [author, ...drivers] = await signInMany(server, 4);
-  const spot = await addSpot(author, { createdAt: ago(100 * DAY_MS) });
+  const spot = await addSpot(author, { createdAt: beforeNoon(100 * DAY_MS) });
   for (const driver of drivers) {
-    const dispute = { verdict: 'paid_or_forbidden', createdAt: ago(60 * DAY_MS - HOUR_MS) };
+    const dispute = { verdict: 'paid_or_forbidden', createdAt: beforeNoon(60 * DAY_MS - HOUR_MS) };
     await postCheck(driver, spot, dispute).expect(201);
   }
   const phone = await openPhone();
@@ -169,14 +166,13 @@ test('"Reported paid" lapses offline, and the dispute stays', async ({ server, o
   await expect(phone.text('Reported paid')).toBeHidden();
 });
 
-test('trust ages and the limit ends while the app stays open', async ({ server, openPhone }) => {
+atNoon('trust ages and the limit ends while the app stays open', async ({ server, openPhone }) => {
   const [author, driver] = await signInMany(server, 2);
-  const spot = await addSpot(author, { createdAt: ago(100 * DAY_MS) });
-  await postCheck(driver, spot, { createdAt: ago(29.5 * DAY_MS) }).expect(201);
+  const spot = await addSpot(author, { createdAt: beforeNoon(100 * DAY_MS) });
+  await postCheck(driver, spot, { createdAt: beforeNoon(29 * DAY_MS) }).expect(201);
   const phone = await openPhone({ email: driver.email });
   await openOffline(phone, spot);
-  // Which green it is depends on the day and the hour.
-  await expect(phone.text(/^Confirmed (free 29 days ago|only)/)).toBeVisible();
+  await expect(phone.text('Confirmed free 29 days ago')).toBeVisible();
   await expect(phone.button(FREE)).toBeDisabled();
 
   await phone.page.clock.fastForward(DAY_MS + HOUR_MS);
@@ -190,7 +186,7 @@ test('Navigate remembers the choice, and the return asks until it is answered', 
 }) => {
   const spot = await addSpot(await server.signIn(), { lat: 55.72412, lon: 37.56341 });
   const phone = await openPhone({ email: newEmail() });
-  const links = await recordOpenedLinks(phone);
+  const links = await phone.recordOpenedLinks();
   const card = phone.page.getByTestId('return-card').filter({ visible: true });
   await openSpot(phone, spot);
   await phone.button('Navigate').click();

@@ -21,8 +21,10 @@ export const test = base.extend({
     await storage.remove();
   },
 
-  async server({ storage }, use) {
-    const server = await startServerProcess(storage);
+  serverEntry: 'server/index.js',
+
+  async server({ storage, serverEntry }, use) {
+    const server = await startServerProcess(storage, serverEntry);
     await use(server);
     await server.stop('SIGKILL');
   },
@@ -49,3 +51,6 @@ export const withAddresses = test.extend({
     await use(storage);
   },
 });
+
+/** A test whose screens depend on the day or the hour. It starts at `WORKING_NOON`, as phones follow their server. */
+export const atNoon = test.extend({ serverEntry: 'server/testing/noonServer.js' });

@@ -153,6 +153,13 @@ export class Phone {
     return this.page.getByText(words, options).filter({ visible: true });
   }
 
+  /** Gives the list of the links that the app opens from now on, none of which is followed. */
+  async recordOpenedLinks() {
+    const links = [];
+    await this.context.exposeFunction('open', (url) => links.push(url));
+    return links;
+  }
+
   /** Fills in the Sign-in screen, which must be open. */
   async completeSignIn(email = newEmail()) {
     await this.page.getByTestId('sign-in-email').fill(email);

@@ -20,8 +20,7 @@ withAddresses(
     await postCheck(other, disputed, { verdict: 'paid_or_forbidden' }).expect(201);
     const phone = await openPhone({ width: 320, height: 568 });
     const { page } = phone;
-    const links = [];
-    await phone.context.exposeFunction('open', (url) => links.push(url));
+    const links = await phone.recordOpenedLinks();
     await downloadPack(phone);
     await phone.goOffline();
     await phone.open('/');

@@ -1,3 +1,5 @@
+import { DAY_MS } from '../rules/index.js';
+import { WORKING_NOON } from '../rules/testing/checks.js';
 import {
   addComment,
   addPhoto,
@@ -9,60 +11,60 @@ import {
 } from '../server/testing/actions.js';
 import { MODERATOR_EMAIL, newEmail } from '../server/testing/client.js';
 import { vandalise } from '../server/testing/vandalism.js';
-import { expect, test } from './fixtures.js';
+import { atNoon, expect, test } from './fixtures.js';
 
 const CENTRE = { lat: 55.7522, lon: 37.6156 };
 
-test('one ban leaves another phone with the spots, counts and states that it had', async ({
-  server,
-  openPhone,
-}) => {
-  test.slow();
-  const [author, checker] = await signInMany(server, 2);
-  const spots = [];
-  for (const step of [0, 1, 2, 3])
-    spots.push(await addSpot(author, { ...CENTRE, lon: CENTRE.lon + step / 500 }));
-  await postCheck(checker, spots[3]).expect(201);
+atNoon(
+  'one ban leaves another phone with the spots, counts and states that it had',
+  async ({ server, openPhone }) => {
+    test.slow();
+    const [author, checker] = await signInMany(server, 2);
+    // Days old, so that no age on the screen changes while the test runs.
+    const createdAt = new Date(WORKING_NOON - 2 * DAY_MS).toISOString();
+    const spots = [];
+    for (const step of [0, 1, 2, 3])
+      spots.push(await addSpot(author, { ...CENTRE, lon: CENTRE.lon + step / 500, createdAt }));
+    await postCheck(checker, spots[3], { createdAt }).expect(201);
 
-  const driver = await openPhone();
-  const rows = driver.page.getByRole('button', { name: /Тестовая улица|Нигде/ });
-  const readRows = async () =>
-    (await rows.allInnerTexts()).map((text) => text.replace(/just now|\d+\smin\S* ago/gi, ''));
-  async function look(rowCount) {
-    await driver.open(`/nearby?lat=${CENTRE.lat}&lon=${CENTRE.lon}`);
-    await expect(rows).toHaveCount(rowCount);
-    const shown = await readRows();
-    await driver.open(`/spot/${spots[3].id}`);
-    await expect(driver.page.getByTestId('check-history')).toBeVisible();
-    const trust = await driver.page.getByTestId('trust-card').innerText();
-    const checks = await driver.page.getByTestId('check-history').innerText();
-    return { shown, checks, trust };
-  }
-  const before = await look(4);
+    const driver = await openPhone();
+    const rows = driver.page.getByRole('button', { name: /Тестовая улица|Нигде/ });
+    async function look(rowCount) {
+      await driver.open(`/nearby?lat=${CENTRE.lat}&lon=${CENTRE.lon}`);
+      await expect(rows).toHaveCount(rowCount);
+      const shown = await rows.allInnerTexts();
+      await driver.open(`/spot/${spots[3].id}`);
+      await expect(driver.page.getByTestId('check-history')).toBeVisible();
+      const trust = await driver.page.getByTestId('trust-card').innerText();
+      const checks = await driver.page.getByTestId('check-history').innerText();
+      return { shown, checks, trust };
+    }
+    const before = await look(4);
 
-  await vandalise(server, newEmail(), spots);
-  await driver.restart();
-  await expect(driver.text('Купите шины')).toBeVisible();
-  await expect(driver.page.getByTestId('check-history')).toContainText('Now paid or forbidden');
+    await vandalise(server, newEmail(), spots);
+    await driver.restart();
+    await expect(driver.text('Купите шины')).toBeVisible();
+    await expect(driver.page.getByTestId('check-history')).toContainText('Now paid or forbidden');
 
-  const moderator = await openPhone({ email: MODERATOR_EMAIL });
-  await moderator.open('/moderation-queue');
-  await moderator.tab('Drivers').click();
-  const busiest = moderator.page.getByTestId('moderation-driver').first();
-  await expect(busiest).toContainText('6 accounts, one mailbox');
-  await moderator.expectAccessible();
-  await busiest.click();
-  await moderator.button('Ban').click();
-  await moderator.page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Ban', exact: true })
-    .click();
-  await expect(moderator.button('Unban')).toBeVisible();
+    const moderator = await openPhone({ email: MODERATOR_EMAIL });
+    await moderator.open('/moderation-queue');
+    await moderator.tab('Drivers').click();
+    const busiest = moderator.page.getByTestId('moderation-driver').first();
+    await expect(busiest).toContainText('6 accounts, one mailbox');
+    await moderator.expectAccessible();
+    await busiest.click();
+    await moderator.button('Ban').click();
+    await moderator.page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Ban', exact: true })
+      .click();
+    await expect(moderator.button('Unban')).toBeVisible();
 
-  await driver.restart();
-  await expect(driver.text('No comments yet')).toBeVisible();
-  expect(await look(4)).toEqual(before);
-});
+    await driver.restart();
+    await expect(driver.text('No comments yet')).toBeVisible();
+    expect(await look(4)).toEqual(before);
+  },
+);
 
 test('a double tap decides one case, and Undo brings it back', async ({ server, openPhone }) => {
   const [author, reporter] = await signInMany(server, 2);

@@ -3,6 +3,9 @@
 /** Takes '2025-06-18 12:00', or a time in ms. */
 export const moscow = (when) =>
   typeof when === 'number' ? when : Date.parse(`${when.replace(' ', 'T')}+03:00`);
+/** A Wednesday far from any holiday, when a confirmation vouches for any time. */
+export const WORKING_NOON = moscow('2025-09-17 12:00');
+
 const iso = (when) => new Date(moscow(when)).toISOString();
 
 export const free = (when, more) => ({
