@@ -5,6 +5,9 @@ export const isConfirmation = (check) => check.verdict === 'free';
 export const isIndependentConfirmation = (check) => isConfirmation(check) && !check.byAuthor;
 export const timeOfCheck = (check) => Date.parse(check.createdAt);
 
+/** Orders anything that has a `createdAt`. */
+export const newestFirst = (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt);
+
 export function latestCheck(checks, matches) {
   let found;
   for (const check of checks) {

@@ -26,3 +26,13 @@ export function firstOfEach(items, keyOf) {
   for (const item of items) remember(firsts, keyOf(item), () => item);
   return [...firsts.values()];
 }
+
+/** `items` in lists of `size`, of which the last may be shorter. */
+export const batchesOf = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );
+
+/** Of two in the middle, the greater. */
+export const median = (numbers) =>
+  [...numbers].sort((one, other) => one - other)[numbers.length >> 1];

@@ -14,7 +14,7 @@ export const SHAPE_KINDS = [
   ...['stream', 'river', 'runway', 'path', 'siding', 'railway', 'tunnel', 'pedestrian'],
   ...['driveway', 'street', 'tertiary', 'link', 'secondary', 'primary', 'motorway'],
 ];
-export const LABEL_KINDS = [
+const LABEL_KINDS = [
   ...['metro', 'entrance', 'station', 'street', 'house', 'oneWay', 'gate', 'parking'],
   ...['mall', 'parkName', 'waterName'],
 ];

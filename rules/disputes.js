@@ -10,7 +10,7 @@ const GRACE_MINUTES = 60;
 // No account of a spot's hours explains these.
 const REASONS_AT_ANY_HOUR = ['no_parking', 'barrier'];
 
-const newestFirst = (one, other) => other.time - one.time;
+export const isRecentCheck = (check, now) => now - timeOfCheck(check) <= RECENT_CHECKS_MS;
 
 function dated(check) {
   const time = timeOfCheck(check);
@@ -26,7 +26,8 @@ export function sortChecks(checks, conditions) {
   const isExcused = ({ check, time }) =>
     !REASONS_AT_ANY_HOUR.includes(check.reason) && minutesOutside(hours, time) > GRACE_MINUTES;
   const sorted = { answers: [], disputes: [], excused: [] };
-  for (const one of checks.map(dated).sort(newestFirst)) {
+  const newestFirst = checks.map(dated).sort((one, other) => other.time - one.time);
+  for (const one of newestFirst) {
     if (isIndependentConfirmation(one.check)) sorted.answers.push(one);
     else if (!isConfirmation(one.check)) sorted[isExcused(one) ? 'excused' : 'disputes'].push(one);
   }
@@ -73,7 +74,7 @@ export function disputedUntil({ disputes, answers }) {
 
 /** The checks of the disputes that stand at `now`, newest first. The oldest are answered first. */
 export function standingDisputes({ disputes, answers }, now) {
-  const needsOwn = ({ check, time }) => !check.repeat && now - time <= RECENT_CHECKS_MS;
+  const needsOwn = ({ check }) => !check.repeat && isRecentCheck(check, now);
   const left = new Set(leftWithoutAnswer(disputes.filter(needsOwn).reverse(), answers));
   return disputes
     .filter((dispute) => left.has(dispute) || !findAnswer(dispute, answers))

@@ -1,11 +1,18 @@
 import { MOSCOW_BOX, SAME_PLACE_METRES } from './limits.js';
 
 const EARTH_RADIUS_METRES = 6371008.8;
-const RADIANS = Math.PI / 180;
+/** In one degree. */
+export const RADIANS = Math.PI / 180;
 
 export function isInBox({ lat, lon }, box) {
   return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
 }
+
+export const boxesMeet = (one, other) =>
+  one.west <= other.east &&
+  other.west <= one.east &&
+  one.south <= other.north &&
+  other.south <= one.north;
 
 export function isInMoscow(point) {
   return isInBox(point, MOSCOW_BOX);
@@ -19,6 +26,12 @@ export function distanceMetres(from, to) {
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.sqrt(haversine));
 }
 
+/** The first of `points` that is nearest to `target`. */
+export function nearestOf(points, target) {
+  const distances = points.map((point) => distanceMetres(point, target));
+  return points[distances.indexOf(distances.reduce((one, other) => Math.min(one, other)))];
+}
+
 /** A box that holds every point within `metres`, to narrow a search before measuring. */
 export function boxAround({ lat, lon }, metres) {
   const latSpan = (metres * 1.001) / (EARTH_RADIUS_METRES * RADIANS);
@@ -28,7 +41,7 @@ export function boxAround({ lat, lon }, metres) {
 
 /** To the nearest point of `line`, a list of positions. */
 export function metresToLine(point, line) {
-  const squeeze = Math.cos((point.lat * Math.PI) / 180) ** 2;
+  const squeeze = Math.cos(point.lat * RADIANS) ** 2;
   let least = Infinity;
   for (let at = 1; at < line.length; at++) {
     const from = line[at - 1];

@@ -11,7 +11,7 @@ export * from './checks.js';
 export { isSameValue, mapValues, pick } from './collections.js';
 export * from './conditions.js';
 export * from './coordinates.js';
-export { FOREVER, RECENT_CHECKS_MS, unansweredDisputes } from './disputes.js';
+export { FOREVER, isRecentCheck, RECENT_CHECKS_MS, unansweredDisputes } from './disputes.js';
 export * from './email.js';
 export * from './errors.js';
 export * from './geo.js';

@@ -5,6 +5,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export const MOSCOW_BOX = { south: 55.1, west: 36.8, north: 56.1, east: 38.0 };
 export const MOSCOW_CENTRE = { lat: 55.7522, lon: 37.6156 };
 export const SAME_PLACE_METRES = 30;
+/** How far from a house its address still serves. */
+export const ADDRESS_METRES = 150;
 /** The most spots that one answer to "Same place?" may name. */
 export const DISTINCT_SPOTS_LIMIT = 500;
 

@@ -1,4 +1,5 @@
-// The look of the map, for the server's tiles and the app's detail. Sizes are in screen points, of which a tile has 256 a side.
+// The look of the map, for the server's tiles and the app's detail. Sizes are in screen points, of
+// which a tile has 256 a side.
 import { TILE_ZOOMS } from './tiles.js';
 
 // Raise this with any change to how stored cells are drawn: it renews caches and offline packs.

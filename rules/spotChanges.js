@@ -1,12 +1,11 @@
 // What a check, a rating and an edit do to a spot. The server, the fake server and the app's view
 // of unsent work all call these, so they cannot disagree.
-import { checkApplies, isConfirmation } from './checks.js';
+import { checkApplies, isConfirmation, newestFirst } from './checks.js';
 import { isLoosened } from './conditions.js';
 import { isSamePoint } from './geo.js';
 import { changedFields } from './spot.js';
 
 const total = (checks) => checks.reduce((sum, { count = 1 }) => sum + count, 0);
-const newestFirst = (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt);
 const lastConfirmation = (checks) => checks.find(isConfirmation)?.createdAt ?? null;
 
 /** With its position a phone can warn of the confirmations that a further move would drop. */

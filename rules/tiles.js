@@ -1,16 +1,20 @@
 // Standard XYZ tiles. A side is measured in points of the screen, and in pixels of the image.
+import { RADIANS } from './geo.js';
+
 export const TILE_POINTS = 256;
 export const TILE_SIZE_PX = 2 * TILE_POINTS;
 export const TILE_ZOOMS = { min: 8, max: 18 };
 export const TILES_PER_FINGERPRINT_PAGE = 50;
-
-const RADIANS = Math.PI / 180;
 
 // Web Mercator: the world is a square from 0 to 1, eastwards and southwards.
 export const xOfLon = (lon) => lon / 360 + 0.5;
 export const yOfLat = (lat) => 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI);
 export const lonOfX = (x) => (x - 0.5) * 360;
 export const latOfY = (y) => Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
+
+/** Whether two `[left, top, right, bottom]` of the map's plane share any ground. */
+export const overlap = (one, other) =>
+  one[0] < other[2] && other[0] < one[2] && one[1] < other[3] && other[1] < one[3];
 
 export function tileAt({ lat, lon }, z) {
   return { z, x: Math.floor(xOfLon(lon) * 2 ** z), y: Math.floor(yOfLat(lat) * 2 ** z) };

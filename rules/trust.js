@@ -6,10 +6,16 @@ import {
   isConfirmedAhead,
   isIndependentConfirmation,
   latestCheck,
-  timeOfCheck,
+  newestFirst,
 } from './checks.js';
 import { freeMinutesFrom } from './conditions.js';
-import { findAnswer, RECENT_CHECKS_MS, sortChecks, standingDisputes } from './disputes.js';
+import {
+  findAnswer,
+  isRecentCheck,
+  RECENT_CHECKS_MS,
+  sortChecks,
+  standingDisputes,
+} from './disputes.js';
 import { DAY_MS, MINUTE_MS } from './limits.js';
 import { DISPUTES_TO_REPORT_PAID, FRESH_MS, trustFacts } from './trustFacts.js';
 
@@ -156,7 +162,8 @@ function withoutFuture(spot, now) {
 
 /**
  * How far to trust a spot, at `now` (ms), for parking at `parkAt`. Every pin, badge and list shows
- * this one answer. `dispute` is the check behind a warning, and `standing` has every dispute that stands.
+ * this one answer. `dispute` is the check behind a warning, and `standing` has every dispute that
+ * stands.
  */
 export function assessTrust(given, now, parkAt = now, stayMinutes = 0) {
   const spot = withoutFuture(given, now);
@@ -180,7 +187,6 @@ export function assessTrust(given, now, parkAt = now, stayMinutes = 0) {
 /** The checks that trust depends on from `now` onwards, newest first. */
 export function checksForTrust({ checks, conditions }, now) {
   const { disputes, excused, answers } = sortChecks(checks, conditions);
-  const isRecent = (check) => now - timeOfCheck(check) <= RECENT_CHECKS_MS;
   const needed = new Set(
     [isConfirmation, isIndependentConfirmation].map((matches) => latestCheck(checks, matches)),
   );
@@ -190,12 +196,10 @@ export function checksForTrust({ checks, conditions }, now) {
     // What answers the newest of a kind answers the older ones too.
     const kinds = new Set();
     for (const { check, period } of list.filter((dispute) => !findAnswer(dispute, answers))) {
-      const kind = [period.isOff, period.isNight, isRecent(check)].join();
+      const kind = [period.isOff, period.isNight, isRecentCheck(check, now)].join();
       if (!kinds.has(kind)) needed.add(check);
       kinds.add(kind);
     }
   }
-  return checks
-    .filter((check) => isRecent(check) || needed.has(check))
-    .sort((one, other) => timeOfCheck(other) - timeOfCheck(one));
+  return checks.filter((check) => isRecentCheck(check, now) || needed.has(check)).sort(newestFirst);
 }

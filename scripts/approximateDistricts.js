@@ -3,12 +3,11 @@
 // several parts has a row for each.
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
-import { distanceMetres, MOSCOW_CENTRE, polygonParts } from '../rules/index.js';
+import { boxesMeet, distanceMetres, MOSCOW_CENTRE, polygonParts, RADIANS } from '../rules/index.js';
 import { BUNDLE_FILE, writeBundledDistricts } from '../server/geo/bundledDistricts.js';
 import { districtIdOf } from '../server/geo/districtNames.js';
 import { measureRing, pointOf } from '../server/geo/lines.js';
 import {
-  boxesMeet,
   intersect,
   polygonOfRegion,
   regionOfRings,
@@ -18,7 +17,7 @@ import {
   widen,
 } from '../server/geo/polygons.js';
 
-const LON_SCALE = Math.cos((MOSCOW_CENTRE.lat * Math.PI) / 180);
+const LON_SCALE = Math.cos(MOSCOW_CENTRE.lat * RADIANS);
 // The share of an extent's sides that its cut corners take, since no district fills its box.
 const CORNER = 0.15;
 // Longer than any district, in degrees.

@@ -1,17 +1,11 @@
 import { isInRings } from '../districts.js';
-import { boxAround, distanceMetres, metresToLine } from '../geo.js';
+import { boxAround, boxesMeet, distanceMetres, metresToLine } from '../geo.js';
+import { ADDRESS_METRES } from '../limits.js';
 import { writeAddress } from './file.js';
 
-const HOUSE_METRES = 150;
 const NAME_METRES = 500;
 // A car at the kerb is on the street, even where the street runs through a park.
 const KERB_METRES = 30;
-
-const meets = (one, other) =>
-  one.south <= other.north &&
-  one.north >= other.south &&
-  one.west <= other.east &&
-  one.east >= other.west;
 
 /** A street is also where its houses are, and a place is all the ground in its outline. */
 function metresToName(point, { kind }, { points, lines, houses }) {
@@ -26,10 +20,10 @@ function metresToName(point, { kind }, { points, lines, houses }) {
 }
 
 function nearestHouse(file, point) {
-  const box = boxAround(point, HOUSE_METRES);
-  let nearest = { metres: HOUSE_METRES, address: null };
+  const box = boxAround(point, ADDRESS_METRES);
+  let nearest = { metres: ADDRESS_METRES, address: null };
   for (const record of file.records) {
-    if (!meets(record, box)) continue;
+    if (!boxesMeet(record, box)) continue;
     for (const { house, lat, lon } of file.read(record).houses) {
       if (lat < box.south || lat > box.north || lon < box.west || lon > box.east) continue;
       const metres = distanceMetres(point, { lat, lon });
@@ -44,7 +38,7 @@ function nearestName(file, point) {
   const box = boxAround(point, NAME_METRES);
   let nearest = { metres: NAME_METRES, address: null };
   for (const record of file.records) {
-    if (!meets(record, box)) continue;
+    if (!boxesMeet(record, box)) continue;
     const metres = metresToName(point, record, file.read(record));
     if (metres >= nearest.metres) continue;
     const label = record.kind === 'metro' ? `метро ${record.label}` : record.label;

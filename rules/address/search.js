@@ -7,8 +7,8 @@ import { findAddressAt } from './reverse.js';
 import { searchEachWay } from './spoken.js';
 import { foldText } from './text.js';
 import { readWords } from './words.js';
-import { firstOfEach, remember } from '../collections.js';
-import { distanceMetres } from '../geo.js';
+import { firstOfEach, median, remember } from '../collections.js';
+import { distanceMetres, nearestOf } from '../geo.js';
 
 const MOST_RESULTS = 10;
 // A number further off than this says no more than the street does.
@@ -22,17 +22,13 @@ const areaLabel = ({ area, isOutside, kind }) =>
 
 const missing = (house) => house && { missingHouse: writeHouse(house) };
 
-const median = (values) => values.sort((one, other) => one - other)[values.length >> 1];
-
 /** Of `points`, the nearest to the middle of `crowd`. A stray house does not move a median. */
 function mostCentral(points, crowd) {
   if (points.length === 1 || crowd.length === 0) return points[0];
-  const middle = {
+  return nearestOf(points, {
     lat: median(crowd.map(({ lat }) => lat)),
     lon: median(crowd.map(({ lon }) => lon)),
-  };
-  const distances = points.map((point) => distanceMetres(point, middle));
-  return points[distances.indexOf(distances.reduce((one, other) => Math.min(one, other)))];
+  });
 }
 
 /**

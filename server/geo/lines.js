@@ -1,4 +1,6 @@
 // Lines and rings are lists of `[x, y]`, in degrees or in any other plane.
+import simplify from 'simplify-js';
+import { remember } from '../../rules/collections.js';
 
 export const isClosed = (line) => line.length > 3 && `${line[0]}` === `${line.at(-1)}`;
 
@@ -7,8 +9,7 @@ export function joinLines(lines) {
   const byEnd = new Map();
   for (const line of lines) {
     for (const end of [`${line[0]}`, `${line.at(-1)}`]) {
-      if (!byEnd.has(end)) byEnd.set(end, []);
-      byEnd.get(end).push(line);
+      remember(byEnd, end, () => []).push(line);
     }
   }
   const unused = new Set(lines);
@@ -31,6 +32,12 @@ export function joinLines(lines) {
     chains.push(extend(extend([...line]).reverse()).reverse());
   }
   return chains;
+}
+
+export function simplifyLine(line, tolerance) {
+  if (line.length < 3) return line;
+  const points = line.map(([x, y]) => ({ x, y }));
+  return simplify(points, tolerance, true).map(({ x, y }) => [x, y]);
 }
 
 /** The area of a ring and its centre of mass. */

@@ -1,6 +1,6 @@
 import ClipperLib from 'clipper-lib';
 import polylabel from 'polylabel';
-import { boxOfPositions, polygonParts } from '../../rules/index.js';
+import { boxesMeet, boxOfPositions, polygonParts } from '../../rules/index.js';
 
 // Clipper is exact because it works in integers. These are OpenStreetMap's own, about 1 cm.
 const UNITS_PER_DEGREE = 1e7;
@@ -81,15 +81,6 @@ export function innerPosition(rings) {
 }
 
 export const middleOfPolygon = (polygon) => innerPosition(polygonParts(polygon)[0]);
-
-export function boxesMeet(one, other) {
-  return (
-    one.west <= other.east &&
-    other.west <= one.east &&
-    one.south <= other.north &&
-    other.south <= one.north
-  );
-}
 
 /** Where regions overlap, the earlier one keeps the ground. */
 export function removeOverlaps(regions) {

@@ -1,3 +1,4 @@
+import { remember } from '../../rules/collections.js';
 import {
   distanceMetres,
   isInBox,
@@ -30,10 +31,10 @@ export function createAddressBook() {
   const rows = [];
 
   function add(address) {
-    if (!streets.has(address.street)) {
-      streets.set(address.street, { name: address.street, houses: new Map() });
-    }
-    const { name, houses } = streets.get(address.street);
+    const { name, houses } = remember(streets, address.street, () => ({
+      name: address.street,
+      houses: new Map(),
+    }));
     // A million rows then share a few thousand strings.
     address.street = name;
     const namesakes = houses.get(address.house) ?? [];

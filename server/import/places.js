@@ -1,6 +1,6 @@
-import simplify from 'simplify-js';
-import { distanceMetres, isInMoscow, NAME_KINDS } from '../../rules/index.js';
-import { joinLines, pointOf } from '../geo/lines.js';
+import { remember } from '../../rules/collections.js';
+import { isInMoscow, NAME_KINDS, nearestOf } from '../../rules/index.js';
+import { joinLines, pointOf, simplifyLine } from '../geo/lines.js';
 import { positionOf } from './addresses.js';
 import { otherNamesOf, placeKindOf } from './placeTags.js';
 import { isStreet, nameOf } from './tags.js';
@@ -46,20 +46,13 @@ function localitiesOf(squares) {
 /** The point nearest to the mean, which for a ring road is nowhere near the road. */
 function middleOf(points) {
   const meanOf = (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  const mean = { lat: meanOf('lat'), lon: meanOf('lon') };
-  return points.reduce((best, point) =>
-    distanceMetres(point, mean) < distanceMetres(best, mean) ? point : best,
-  );
+  return nearestOf(points, { lat: meanOf('lat'), lon: meanOf('lon') });
 }
 
-function roughly(line) {
-  const points = simplify(
-    line.map(([x, y]) => ({ x, y })),
-    ROUGHNESS_DEGREES,
-    true,
+const roughly = (line) =>
+  simplifyLine(line, ROUGHNESS_DEGREES).map((position) =>
+    position.map((degrees) => Number(degrees.toFixed(5))),
   );
-  return points.map(({ x, y }) => [x, y].map((degrees) => Number(degrees.toFixed(5))));
-}
 
 /** One point of each line carries it, so that the line goes to that point's locality. */
 function rowOf(kind, name, points) {
@@ -78,11 +71,8 @@ export function createPlaceList() {
 
   function add(kind, name, point) {
     if (!isInMoscow(point)) return;
-    if (!squaresByName[kind].has(name)) squaresByName[kind].set(name, new Map());
-    const squares = squaresByName[kind].get(name);
-    const square = squareOf(point);
-    if (!squares.has(square)) squares.set(square, []);
-    squares.get(square).push(point);
+    const squares = remember(squaresByName[kind], name, () => new Map());
+    remember(squares, squareOf(point), () => []).push(point);
   }
 
   return {

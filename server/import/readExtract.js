@@ -1,6 +1,5 @@
-import { boxOfPositions, isInBox, isInRings, MOSCOW_BOX } from '../../rules/index.js';
+import { boxesMeet, boxOfPositions, isInBox, isInRings, MOSCOW_BOX } from '../../rules/index.js';
 import { isClosed, joinLines, largestFirst, pointOf } from '../geo/lines.js';
-import { boxesMeet } from '../geo/polygons.js';
 import { createCutCheck } from './cutCheck.js';
 import { createNodeStore } from './nodeStore.js';
 import { areaKindOf, isGate } from './tags.js';

@@ -1,27 +1,22 @@
+import { batchesOf } from '../../rules/collections.js';
 import { createDistrictLocator, MINUTE_MS } from '../../rules/index.js';
 import { publishSpots } from '../spots/publish.js';
 
 const ROWS_PER_STATEMENT = 5000;
 
-function batchesOf(rows) {
-  const length = Math.ceil(rows.length / ROWS_PER_STATEMENT);
-  return Array.from({ length }, (_, index) => index * ROWS_PER_STATEMENT);
-}
-
 /** DELETE rather than TRUNCATE, so that running servers read the old rows until the commit. */
 async function replaceRows(tx, table, rows, progress) {
   await tx.query(`DELETE FROM ${table}`);
-  for (const first of progress.over(`Saving ${table}`, batchesOf(rows))) {
-    const batch = rows
-      .slice(first, first + ROWS_PER_STATEMENT)
-      .map(({ districtId, ...row }, index) => ({
-        id: first + index + 1,
-        district_id: districtId,
-        ...row,
-      }));
+  let id = 0;
+  for (const batch of progress.over(`Saving ${table}`, batchesOf(rows, ROWS_PER_STATEMENT))) {
+    const records = batch.map(({ districtId, ...row }) => ({
+      id: ++id,
+      district_id: districtId,
+      ...row,
+    }));
     await tx.query(
       `INSERT INTO ${table} SELECT * FROM json_populate_recordset(null::${table}, $1::text::json)`,
-      [JSON.stringify(batch)],
+      [JSON.stringify(records)],
     );
   }
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { batchesOf } from '../../rules/collections.js';
 import { writtenFields } from '../../rules/index.js';
 import { holdDistricts } from '../geo/queries.js';
 import { inheritDisputes } from '../spots/placeDisputes.js';
@@ -56,9 +57,9 @@ export async function importList(services, points, { source, isDryRun, report })
     if (added.length > 0 && !isDryRun) await addSpots(tx, services, source, added);
   }
 
-  for (let start = 0; start < points.length; start += BATCH_POINTS) {
+  for (const batch of batchesOf(points, BATCH_POINTS)) {
     const outcomes = [];
-    for (const point of points.slice(start, start + BATCH_POINTS)) {
+    for (const point of batch) {
       const place = placeOf(point);
       outcomes.push({
         row: point.row,

@@ -1,3 +1,4 @@
+import { batchesOf } from '../../rules/collections.js';
 import { lockSpots } from '../spots/access.js';
 import { publishSpots } from '../spots/publish.js';
 import { eraseSpots } from '../spots/spots.js';
@@ -36,8 +37,7 @@ export async function undoList({ db, media, now }, { source, isDryRun }) {
     await db.query("SELECT id FROM spots WHERE source = $1 AND status <> 'deleted'", [source]),
   );
   let removed = 0;
-  for (let start = 0; start < spotIds.length; start += BATCH_SPOTS) {
-    const batch = spotIds.slice(start, start + BATCH_SPOTS);
+  for (const batch of batchesOf(spotIds, BATCH_SPOTS)) {
     const { count, storageKeys } = await db.transaction((tx) =>
       undoBatch({ tx, media, now: now() }, batch, isDryRun),
     );

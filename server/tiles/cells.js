@@ -1,17 +1,18 @@
-// A cell holds all that is drawn on one tile, or on the tiles below it from DETAIL_ZOOM on.
+// A cell holds all that is drawn on one tile, or on the tiles below it from CELL_ZOOM on.
 // Its records are `{ kind, parts, text, zoom }`, where only a placed label has a zoom.
 import { clipPolygon, clipPolyline } from 'lineclip';
 import Pbf from 'pbf';
+import { remember } from '../../rules/collections.js';
 import { CELL_ZOOM } from '../../rules/detail.js';
-import { cornerTiles, MOSCOW_BOX } from '../../rules/index.js';
-import { boundsOf, overlap, pad, tileBounds, unitsPerTile } from './plane.js';
+import { cornerTiles, MOSCOW_BOX, overlap } from '../../rules/index.js';
+import { readList, writeList } from '../../rules/packedLists.js';
+import { boundsOf, pad, tileBounds, unitsPerTile } from './plane.js';
 
-export const DETAIL_ZOOM = CELL_ZOOM;
 /** How many points past its cell a shape is kept, which covers the widest stroke. */
 export const SHAPE_MARGIN = 6;
 
 export function cellOf({ z, x, y }) {
-  const steps = Math.max(0, z - DETAIL_ZOOM);
+  const steps = Math.max(0, z - CELL_ZOOM);
   return { z: z - steps, x: x >> steps, y: y >> steps };
 }
 
@@ -19,17 +20,14 @@ function writeRecord(pbf, { kind, text = '', zoom = 0 }, parts) {
   pbf.writeString(kind);
   pbf.writeString(text);
   pbf.writeVarint(zoom);
-  pbf.writeVarint(parts.length);
   let [lastX, lastY] = [0, 0];
-  for (const part of parts) {
-    pbf.writeVarint(part.length);
-    for (const point of part) {
-      const [x, y] = [Math.round(point[0]), Math.round(point[1])];
-      pbf.writeSVarint(x - lastX);
-      pbf.writeSVarint(y - lastY);
-      [lastX, lastY] = [x, y];
-    }
+  function writePoint(point) {
+    const [x, y] = [Math.round(point[0]), Math.round(point[1])];
+    pbf.writeSVarint(x - lastX);
+    pbf.writeSVarint(y - lastY);
+    [lastX, lastY] = [x, y];
   }
+  writeList(pbf, parts, (part) => writeList(pbf, part, writePoint));
 }
 
 export function* readRecords(data) {
@@ -37,14 +35,8 @@ export function* readRecords(data) {
   while (pbf.pos < pbf.length) {
     const record = { kind: pbf.readString(), text: pbf.readString(), zoom: pbf.readVarint() };
     let [x, y] = [0, 0];
-    record.parts = [];
-    for (let partsLeft = pbf.readVarint(); partsLeft > 0; partsLeft--) {
-      const part = [];
-      for (let pointsLeft = pbf.readVarint(); pointsLeft > 0; pointsLeft--) {
-        part.push([(x += pbf.readSVarint()), (y += pbf.readSVarint())]);
-      }
-      record.parts.push(part);
-    }
+    const readPoint = () => [(x += pbf.readSVarint()), (y += pbf.readSVarint())];
+    record.parts = readList(pbf, () => readList(pbf, readPoint));
     yield record;
   }
 }
@@ -55,13 +47,12 @@ export const cutLines = (lines, bounds) => lines.flatMap((line) => clipPolyline(
 
 export function createCellWriter() {
   const cells = new Map();
-  const corners = Array.from({ length: DETAIL_ZOOM + 1 }, (_, z) => cornerTiles(MOSCOW_BOX, z));
-  const keyOf = ({ z, x, y }) => (z * 2 ** DETAIL_ZOOM + x) * 2 ** DETAIL_ZOOM + y;
+  const corners = Array.from({ length: CELL_ZOOM + 1 }, (_, z) => cornerTiles(MOSCOW_BOX, z));
+  const keyOf = ({ z, x, y }) => (z * 2 ** CELL_ZOOM + x) * 2 ** CELL_ZOOM + y;
 
   function write(cell, record, parts) {
-    const key = keyOf(cell);
-    if (!cells.has(key)) cells.set(key, { ...cell, pbf: new Pbf() });
-    writeRecord(cells.get(key).pbf, record, parts);
+    const { pbf } = remember(cells, keyOf(cell), () => ({ ...cell, pbf: new Pbf() }));
+    writeRecord(pbf, record, parts);
   }
 
   return {

@@ -1,20 +1,12 @@
 // Turns a stored cell, which tiles are drawn from, into the detail that the app draws.
 import { CELL_UNITS, CELL_ZOOM, encodeCell, SHAPE_KINDS } from '../../rules/detail.js';
 import { remember } from '../../rules/collections.js';
+import { overlap, RADIANS } from '../../rules/index.js';
 import { AREAS, LABELS } from '../../rules/mapStyle.js';
-import { joinLines, measureRing } from '../geo/lines.js';
+import { joinLines, measureRing, simplifyLine } from '../geo/lines.js';
 import { innerPosition, outlinesWithHoles } from '../geo/polygons.js';
 import { cutLines, readRecords, SHAPE_MARGIN } from './cells.js';
-import {
-  boundsOf,
-  measureLine,
-  overlap,
-  pad,
-  simplifyLine,
-  tileBounds,
-  unitsPerPoint,
-  unitsPerTile,
-} from './plane.js';
+import { boundsOf, measureLine, pad, tileBounds, unitsPerPoint, unitsPerTile } from './plane.js';
 
 const FIRST_ZOOM = 16;
 const STORED_PER_UNIT = unitsPerTile(CELL_ZOOM) / CELL_UNITS;
@@ -31,8 +23,7 @@ const MARKS = ['house', 'gate', 'entrance'];
 const rounded = (point) => point.map(Math.round);
 const isInCell = ([x, y]) => x >= 0 && x < CELL_UNITS && y >= 0 && y < CELL_UNITS;
 const simplified = (kind, line) => simplifyLine(line, TOLERANCES[kind] ?? TOLERANCES.other);
-const angleOf = (from, to) =>
-  Math.round((Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI);
+const angleOf = (from, to) => Math.round(Math.atan2(to[1] - from[1], to[0] - from[0]) / RADIANS);
 
 function recordsOf(cell, data) {
   const [left, top] = tileBounds({ z: CELL_ZOOM, ...cell });

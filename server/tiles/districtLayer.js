@@ -1,7 +1,6 @@
+import { median } from '../../rules/collections.js';
 import { MOSCOW_CENTRE, polygonParts } from '../../rules/index.js';
 import { middleOfPolygon } from '../geo/polygons.js';
-
-const median = (values) => values.toSorted((one, other) => one - other)[values.length >> 1];
 
 /** Adds the city, its okrugs and its districts. Without streets, borders and names stay up close. */
 export function addDistricts(map, districts, { hasStreets }) {

@@ -1,9 +1,9 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { TILE_POINTS, TILE_SIZE_PX } from '../../rules/index.js';
+import { overlap, TILE_POINTS, TILE_SIZE_PX } from '../../rules/index.js';
 import { readRecords } from './cells.js';
 import { drawDot, drawLabels } from './drawLabels.js';
 import { encodePng } from './palette.js';
-import { boundsOf, overlap, pad, tileBounds, unitsPerPoint } from './plane.js';
+import { boundsOf, pad, tileBounds, unitsPerPoint } from './plane.js';
 import {
   AREAS,
   atZoom,

@@ -1,11 +1,10 @@
-import { tileAt } from '../../rules/index.js';
+import { overlap, tileAt } from '../../rules/index.js';
 import { ringOfBox } from '../demo/osmPbf.js';
 import { readTile } from '../testing/pixels.js';
 import { readRecords } from './cells.js';
 import { drawTile } from './drawTile.js';
 import { boxesOf } from './labelRoom.js';
 import { createMapBuilder } from './mapBuilder.js';
-import { overlap } from './plane.js';
 
 // A meridian between two tiles, and two cells, at every zoom from 12 on.
 const EDGE = (2476 / 2 ** 12) * 360 - 180;

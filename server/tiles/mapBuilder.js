@@ -1,9 +1,11 @@
+import { remember } from '../../rules/collections.js';
+import { CELL_ZOOM } from '../../rules/detail.js';
 import { TILE_ZOOMS } from '../../rules/index.js';
-import { joinLines, measureRing } from '../geo/lines.js';
+import { joinLines, measureRing, simplifyLine } from '../geo/lines.js';
 import { innerPosition } from '../geo/polygons.js';
-import { createCellWriter, cutLines, cutRings, DETAIL_ZOOM, SHAPE_MARGIN } from './cells.js';
+import { createCellWriter, cutLines, cutRings, SHAPE_MARGIN } from './cells.js';
 import { placeLabels } from './placeLabels.js';
-import { boundsOf, measureLine, project, simplifyLine, unitsPerPoint } from './plane.js';
+import { boundsOf, measureLine, project, unitsPerPoint } from './plane.js';
 import { AREAS, isShapeShown, LABELS } from '../../rules/mapStyle.js';
 import { abbreviate, wrap } from './text.js';
 
@@ -43,7 +45,7 @@ export function createMapBuilder() {
       boxes.map((box) => [box.slice(0, 2), box.slice(2)]),
     );
     const margin = Math.max(right - left, bottom - top) + LABEL_MARGIN * unitsPerPoint(label.zoom);
-    writer.add(label, Math.min(label.zoom, DETAIL_ZOOM), margin);
+    writer.add(label, Math.min(label.zoom, CELL_ZOOM), margin);
   }
 
   return {
@@ -60,8 +62,8 @@ export function createMapBuilder() {
           isArea ? cutRings : cutLines,
         );
       const parts = projectAll(positions);
-      if (isShapeShown(kind, TILE_ZOOMS.max)) add(parts, DETAIL_ZOOM);
-      for (let z = TILE_ZOOMS.min; z < DETAIL_ZOOM; z++) {
+      if (isShapeShown(kind, TILE_ZOOMS.max)) add(parts, CELL_ZOOM);
+      for (let z = TILE_ZOOMS.min; z < CELL_ZOOM; z++) {
         if (!isShapeShown(kind, z)) continue;
         const unit = unitsPerPoint(z);
         const visible = parts
@@ -73,8 +75,8 @@ export function createMapBuilder() {
 
     /** A gate, a metro entrance or a house number: too many to place ahead, so each tile sorts out its own. */
     addMark(kind, position, text) {
-      const margin = MARK_MARGIN * unitsPerPoint(DETAIL_ZOOM);
-      writer.add({ kind, text, parts: [[project(position)]] }, DETAIL_ZOOM, margin);
+      const margin = MARK_MARGIN * unitsPerPoint(CELL_ZOOM);
+      writer.add({ kind, text, parts: [[project(position)]] }, CELL_ZOOM, margin);
     },
 
     addPointName(kind, name, position) {
@@ -92,9 +94,12 @@ export function createMapBuilder() {
 
     addLineName(kind, name, positions) {
       if (!LABELS[kind]?.isAlongLine || name.length > LONGEST_NAME) return;
-      const key = `${kind} ${name}`;
-      if (!namedLines.has(key)) namedLines.set(key, { kind, text: abbreviate(name), lines: [] });
-      namedLines.get(key).lines.push(...projectAll(positions));
+      const named = remember(namedLines, `${kind} ${name}`, () => ({
+        kind,
+        text: abbreviate(name),
+        lines: [],
+      }));
+      named.lines.push(...projectAll(positions));
     },
 
     addOneWay(positions) {

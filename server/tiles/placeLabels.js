@@ -1,7 +1,9 @@
 // Labels are placed once for the whole map, so that neighbouring tiles draw the same ones.
-import { boxesOf, createRoom } from './labelRoom.js';
-import { distance, measureLine, simplifyLine, unitsPerPoint } from './plane.js';
+import { remember } from '../../rules/collections.js';
 import { LABELS, labelSize } from '../../rules/mapStyle.js';
+import { simplifyLine } from '../geo/lines.js';
+import { boxesOf, createRoom } from './labelRoom.js';
+import { distance, measureLine, unitsPerPoint } from './plane.js';
 import { textWidth } from './text.js';
 
 // In points.
@@ -34,8 +36,7 @@ export function placeLabels(wishes, zoom, onLabel) {
   /** Keeps a name from standing again close to itself, as on the two sides of a boulevard. */
   function namesakesOf(kind, text) {
     const key = `${LABELS[kind].colour} ${text}`;
-    if (!namesakeRooms.has(key)) namesakeRooms.set(key, createRoom(zoom, 4 * NAMESAKE_GAP));
-    const namesakes = namesakeRooms.get(key);
+    const namesakes = remember(namesakeRooms, key, () => createRoom(zoom, 4 * NAMESAKE_GAP));
     return {
       areNear: ([x, y]) => !namesakes.isFree([[x, y, x, y]], NAMESAKE_GAP),
       add: ([x, y]) => namesakes.take([[x, y, x, y]]),

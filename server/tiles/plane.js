@@ -1,5 +1,4 @@
 // The map's own plane: Web Mercator in whole units, eight to a pixel at the deepest zoom.
-import simplify from 'simplify-js';
 import { TILE_POINTS, xOfLon, yOfLat } from '../../rules/index.js';
 
 const WORLD_UNITS = 2 ** 30;
@@ -32,18 +31,9 @@ export const pad = ([left, top, right, bottom], by) => [
   bottom + by,
 ];
 
-export const overlap = (one, other) =>
-  one[0] < other[2] && other[0] < one[2] && one[1] < other[3] && other[1] < one[3];
-
 export function tileBounds({ z, x, y }) {
   const size = unitsPerTile(z);
   return [x * size, y * size, (x + 1) * size, (y + 1) * size];
-}
-
-export function simplifyLine(line, tolerance) {
-  if (line.length < 3) return line;
-  const points = line.map(([x, y]) => ({ x, y }));
-  return simplify(points, tolerance, true).map(({ x, y }) => [x, y]);
 }
 
 export const distance = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);

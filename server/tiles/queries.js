@@ -1,5 +1,5 @@
+import { CELL_ZOOM } from '../../rules/detail.js';
 import { asList } from '../db/sql.js';
-import { DETAIL_ZOOM } from './cells.js';
 
 // The first three give the import's version and its data in one statement, or nothing before an import.
 
@@ -32,13 +32,13 @@ export async function readNames(db) {
 }
 
 export const listDetailCells = (db) =>
-  db.query('SELECT x, y FROM map_cells WHERE z = $1 ORDER BY y, x', [DETAIL_ZOOM]);
+  db.query('SELECT x, y FROM map_cells WHERE z = $1 ORDER BY y, x', [CELL_ZOOM]);
 
 /** Each of `cells` with its `data` in base64. */
 export function readDetailCells(db, cells) {
   return db.query(
     `SELECT x, y, encode(data, 'base64') AS data FROM map_cells
      JOIN unnest($2::int[], $3::int[]) AS wanted (x, y) USING (x, y) WHERE z = $1 ORDER BY y, x`,
-    [DETAIL_ZOOM, cells.map(({ x }) => x), cells.map(({ y }) => y)],
+    [CELL_ZOOM, cells.map(({ x }) => x), cells.map(({ y }) => y)],
   );
 }

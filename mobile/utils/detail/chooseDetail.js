@@ -1,3 +1,4 @@
+import { overlap, RADIANS } from '@free-parking-map/rules';
 import { CELL_UNITS } from '@free-parking-map/rules/detail';
 import { chooseLabels } from './chooseLabels';
 import { positionOf, unitsPerPoint } from './frame';
@@ -6,10 +7,6 @@ import { coloursOf, gateReach, layerLooks } from './looks';
 const MAX_SHAPES = 400;
 // With too many shapes, those whose size times this is least give way. Other kinds count 10.
 const WORTH = { path: 0.1, siding: 0.1, grass: 0.2, building: 2, driveway: 3, land: Infinity };
-const RADIANS = Math.PI / 180;
-
-const meets = (one, other) =>
-  one[0] < other[2] && other[0] < one[2] && one[1] < other[3] && other[1] < one[3];
 
 /** Hides the enlarged tile. Neighbours overlap a little, or a seam would show. */
 function landOf({ x, y }, { bounds }) {
@@ -37,7 +34,7 @@ function shapesInFrame(frame, cells, kinds) {
   for (const { shapes, labels } of cells) {
     const bars = labels.filter(({ kind }) => kind === 'gate').map((at) => barOf(at, frame.zoom));
     for (const shape of shapes.concat(bars)) {
-      if (meets(shape.bounds, frame.bounds) && kinds.has(shape.kind)) found.push(shape);
+      if (overlap(shape.bounds, frame.bounds) && kinds.has(shape.kind)) found.push(shape);
     }
   }
   return found;

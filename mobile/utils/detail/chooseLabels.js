@@ -1,3 +1,4 @@
+import { RADIANS } from '@free-parking-map/rules';
 import { positionOf, unitsPerPoint } from './frame';
 import { LABEL_LOOKS } from './looks';
 
@@ -8,7 +9,6 @@ const ROW_HEIGHT = 1.3;
 const PADDING = 6;
 // Room is taken in squares of this many points.
 const SQUARE = 5;
-const RADIANS = Math.PI / 180;
 const RANKS = Object.fromEntries(Object.keys(LABEL_LOOKS).map((kind, rank) => [kind, rank]));
 
 function measure(label, zoom) {

@@ -1,10 +1,10 @@
 import {
+  COMMENTS_PER_PAGE,
   distanceMetres,
   isConfirmation,
+  isRecentCheck,
   isSameValue,
   MINUTE_MS,
-  RECENT_CHECKS_MS,
-  COMMENTS_PER_PAGE,
   timeOfCheck,
   trustFacts,
   warningOf,
@@ -26,9 +26,8 @@ const isAmong = (ownChecks, check) =>
 
 function othersNewChecks(before, after, { ownChecks, now }) {
   const known = new Set(before.checks.map(keyOf));
-  const isRecent = (check) => now - timeOfCheck(check) <= RECENT_CHECKS_MS;
   return after.checks.filter(
-    (check) => !known.has(keyOf(check)) && isRecent(check) && !isAmong(ownChecks, check),
+    (check) => !known.has(keyOf(check)) && isRecentCheck(check, now) && !isAmong(ownChecks, check),
   );
 }
 

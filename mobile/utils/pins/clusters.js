@@ -38,10 +38,8 @@ export function createClusters(pins, filters) {
 
   function layerAt(step, cellBits, unitsPerPoint) {
     const name = step * LAYERS_PER_ZOOM * (GRID_BITS + 1) + cellBits;
-    if (!layers.has(name)) {
-      layers.set(name, createLayer(grid, totals, cellBits, MARKER_GAP_POINTS * unitsPerPoint));
-    }
-    return layers.get(name);
+    const gap = MARKER_GAP_POINTS * unitsPerPoint;
+    return remember(layers, name, () => createLayer(grid, totals, cellBits, gap));
   }
 
   function groupsIn(box, zoom, limit) {

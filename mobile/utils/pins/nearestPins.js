@@ -6,11 +6,9 @@ import {
   SAME_PLACE_METRES,
 } from '@free-parking-map/rules';
 import { passesFilters } from './pinFilters.js';
-import { pinsAround } from './pinGrid.js';
+import { pinsAround, POSITIONS } from './pinGrid.js';
 
 const LISTED = 50;
-// A sort key holds the pin's position in the input below its distance, within a double's 53 bits.
-const POSITIONS = 2 ** 22;
 const STEPS_PER_METRE = 100;
 // Most searches end in the first rings, and so never measure the whole city.
 const RINGS_METRES = [500, 2000, Infinity];

@@ -1,16 +1,17 @@
 // Pins sorted along a Z-order curve. Every square cell of a grid, at every zoom, is then one run
 // of the sorted pins. A cell is 2 ** cellBits units wide, and is named by the code at its start.
-import { MOSCOW_BOX } from '@free-parking-map/rules';
+import { MOSCOW_BOX, RADIANS } from '@free-parking-map/rules';
+import { remember } from '@free-parking-map/rules/collections';
 
 const { north, south, west } = MOSCOW_BOX;
 export const GRID_BITS = 15;
 /** A unit is about five metres each way. Moscow is small enough to need no projection. */
 export const UNITS_PER_WORLD = 2 ** 22;
 export const UNITS_PER_LON = UNITS_PER_WORLD / 360;
-export const UNITS_PER_LAT = UNITS_PER_LON / Math.cos(((north + south) * Math.PI) / 360);
+export const UNITS_PER_LAT = UNITS_PER_LON / Math.cos(((north + south) / 2) * RADIANS);
 
-// A sort key holds the pin's position in the input below its code, within a double's 53 bits.
-const POSITIONS = 2 ** 22;
+/** A sort key holds a pin's position in the input below what it is sorted by, in a double's 53 bits. */
+export const POSITIONS = 2 ** 22;
 // A table says where each block of 128 by 128 units starts, which leaves little to search.
 const BLOCK_BITS = 14;
 
@@ -88,10 +89,7 @@ const grids = new WeakMap();
  * `{ sorted, ranks, codes, rankOf }`, built once for an array of pins, however many screens ask.
  * `ranks` has the place in `sorted` of each of `pins`.
  */
-export function gridOf(pins) {
-  if (!grids.has(pins)) grids.set(pins, buildGrid(pins));
-  return grids.get(pins);
-}
+export const gridOf = (pins) => remember(grids, pins, () => buildGrid(pins));
 
 /** The pins in a small `box`, and a few around it. */
 export function pinsAround(pins, box) {

@@ -1,5 +1,6 @@
 // A draft is what the Add / Edit form holds. It is plain JSON, so that it can outlive the app.
 import {
+  ADDRESS_METRES,
   applyEdit,
   changedFields,
   distanceMetres,
@@ -15,10 +16,7 @@ import {
   writtenFields,
 } from '@free-parking-map/rules';
 
-// As far as a lookup reaches for a house.
-const ADDRESS_REACH_METRES = 150;
-
-export const isFarFrom = (one, other) => distanceMetres(one, other) > ADDRESS_REACH_METRES;
+export const isFarFrom = (one, other) => distanceMetres(one, other) > ADDRESS_METRES;
 export const positionOf = ({ lat, lon }) => ({ lat, lon });
 
 export function newDraft(id, position) {
