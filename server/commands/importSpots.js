@@ -38,10 +38,10 @@ function readArguments(args) {
 async function add(services, points, { source, isDryRun }) {
   const [added, skipped] = isDryRun ? ['Would add', 'would skip'] : ['Added', 'skipped'];
   let count = 0;
-  function report({ row, reason, fields, shortened }) {
+  function report({ row, reason, fields, remarks }) {
     if (reason) return console.log(`Row ${row}: ${skipped}, ${reason}`);
     count += 1;
-    const remark = shortened.length > 0 ? ` (${shortened.join(' and ')} shortened)` : '';
+    const remark = remarks.length > 0 ? ` (${remarks.join('; ')})` : '';
     console.log(`Row ${row}: ${added.toLowerCase()} ${fields.address}${remark}`);
   }
   await importList(services, points, { source, isDryRun, report });

@@ -24,10 +24,12 @@ test.each([
 test('it prints what became of each row, and takes a source back', async () => {
   await writeFile(
     path.join(storage.env.DATA_DIR, 'list.csv'),
-    'name;lat;lon\nДвор;55,7;37,6\n\nНигде',
+    'name;lat;lon\nДвор;55,7312;37,5874\n\nНигде\nАрка;55,7;37,6',
   );
   expect(importSpots('list.csv', '--source', ' Клуб ').stdout).toBe(
-    'Row 2: added Двор\nRow 4: skipped, no position\nAdded 1 spot from "Клуб", and skipped 1.\n',
+    'Row 2: added Двор\nRow 4: skipped, no position\n' +
+      'Row 5: added Арка (its position looks rounded, and may be far off)\n' +
+      'Added 2 spots from "Клуб", and skipped 1.\n',
   );
-  expect(importSpots('--undo', '--source', 'Клуб').stdout).toMatch(/^Removed 1 spot from "Клуб"/);
+  expect(importSpots('--undo', '--source', 'Клуб').stdout).toMatch(/^Removed 2 spots from "Клуб"/);
 });

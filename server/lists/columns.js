@@ -3,22 +3,25 @@ const NAMES = {
   lat: ['lat', 'latitude', 'широта', 'y'],
   lon: ['lon', 'lng', 'long', 'longitude', 'долгота', 'x'],
   position: ['coordinates', 'coords', 'latlon', 'latlng', 'координаты', 'широтадолгота', 'wkt'],
-  address: ['address', 'адрес'],
+  address: ['address', 'адрес', 'адресныйориентир'],
   name: ['name', 'title', 'iconcaption', 'название', 'наименование', 'подпись', 'имя'],
   description: [
     ...['description', 'desc', 'comment', 'cmt', 'note', 'notes'],
     ...['описание', 'комментарий', 'примечание', 'заметка'],
   ],
   kind: ['kind', 'type', 'category', 'тип', 'вид', 'категория'],
-  size: ['size', 'spaces', 'spotsrange', 'мест', 'количествомест', 'вместимость'],
+  size: [
+    ...['size', 'spaces', 'spotsrange', 'capacity', 'carcapacity'],
+    ...['мест', 'количествомест', 'количествопарковочныхмест', 'вместимость'],
+  ],
 };
 
-/** Lower-case letters only, and no remark in brackets: "Широта (WGS 84)" is "широта". */
+/** Lower-case letters only, and no remark: "Широта (°)" and "Широта в WGS-84" are "широта". */
 export const lettersOf = (text) =>
   text
     .toLowerCase()
     .replaceAll('ё', 'е')
-    .replace(/\([^()]*\)|\P{L}/gu, '');
+    .replace(/\([^()]*\)|(?: в )?wgs|\P{L}/gu, '');
 
 /** The place among `headers` of each field that they name. */
 export function findColumns(headers) {

@@ -27,7 +27,8 @@ function readFeature(feature, index) {
 
 export function readGeoJson(text) {
   const json = JSON.parse(text);
-  const features = json?.type === 'Feature' ? [json] : json?.features;
+  const loose = [json].flat();
+  const features = loose[0]?.type === 'Feature' ? loose : json?.features;
   if (!Array.isArray(features)) throw new SetupError('It is JSON, but has no GeoJSON features.');
   return features.map(readFeature);
 }

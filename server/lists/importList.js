@@ -37,7 +37,7 @@ async function addSpots(tx, { geo, now }, source, spots) {
 
 /**
  * Adds a spot for each point that has room. Calls `report` for every point, in order, with its
- * `row` and either the spot's `fields` and which were `shortened`, or the `reason` for skipping it.
+ * `row` and either the spot's `fields` and `remarks`, or the `reason` for skipping it.
  */
 export async function importList(services, points, { source, isDryRun, report }) {
   const { db, search } = services;

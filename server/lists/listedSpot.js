@@ -20,10 +20,22 @@ const KIND_WORDS = {
 const kindOf = (text = '') =>
   Object.keys(KIND_WORDS).find((kind) => KIND_WORDS[kind].includes(lettersOf(text))) ?? 'other';
 
-function conditionsOf(text = '') {
-  const size = text.replace(/\p{Pd}/gu, '-').replace(/[\s\p{L}]/gu, '');
-  return SPOT_SIZES.includes(size) ? { size } : {};
+/** `[fewest, most]` cars in "12", "5–10 мест", "20+" or "более 20"; else nothing. */
+function carsIn(text) {
+  const bare = text.replace(/\p{Pd}/gu, '-').replace(/[\s\p{L}]/gu, '');
+  const [, fewest, most = fewest, plus] = /^(\d+)(?:-(\d+)|(\+))?$/.exec(bare) ?? [];
+  const isOpen = plus || /более|больше|свыше|over/i.test(text);
+  return fewest ? [Number(fewest), isOpen ? Infinity : Number(most)] : [];
 }
+
+function conditionsOf(text = '') {
+  const [fewest, most] = carsIn(text);
+  const size = SPOT_SIZES.find((one) => fewest >= carsIn(one)[0] && most <= carsIn(one)[1]);
+  return size ? { size } : {};
+}
+
+// A spreadsheet saves a number as its cell shows it, and two decimals are about a kilometre.
+const isRounded = (degrees) => Number(degrees.toFixed(2)) === degrees;
 
 const oneLine = (text) => plainText(text).replaceAll('\n', ' ');
 
@@ -37,7 +49,7 @@ export function placeOf(point) {
   return isInMoscow(position) ? position : { reason: 'outside Moscow' };
 }
 
-/** A point's spot, and the names of the `shortened` fields. */
+/** A point's spot, and `remarks` on it for the report. */
 export async function spotOfPoint(point, { lat, lon }, addressAt) {
   const name = oneLine(point.name);
   const address =
@@ -62,5 +74,7 @@ export async function spotOfPoint(point, { lat, lon }, addressAt) {
     kind: kindOf(point.kind),
     conditions: conditionsOf(point.size),
   };
-  return { fields, shortened };
+  const remarks = shortened.map((field) => `${field} shortened`);
+  if ([lat, lon].every(isRounded)) remarks.push('its position looks rounded, and may be far off');
+  return { fields, remarks };
 }

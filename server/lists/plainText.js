@@ -19,9 +19,12 @@ const withoutMarkup = compile({
   ],
 });
 
+// A whole tag or entity. A lone "<" would swallow the rest of the text.
+const MARKUP = /<[a-z/!][^<>]*>|&#?\w+;/i;
+
 /** Lines of words, with no markup, control characters, runs of spaces or empty lines. */
 export function plainText(text = '') {
-  return (/[<&]/.test(text) ? withoutMarkup(text) : text)
+  return (MARKUP.test(text) ? withoutMarkup(text) : text)
     .normalize()
     .toWellFormed()
     .split(/[\r\n]/)

@@ -53,6 +53,12 @@ test.each([
       'Кленовая, 3;55,7312;37,5874;"Арка; 5 мест"\n;;;\n\n Ёлочная,  7 ;55,74;37,6\n',
   ],
   [
+    'open-data.csv',
+    'ID;Адресный ориентир;Долгота в WGS-84;Latitude_WGS84;Примечание\n' +
+      '1;Кленовая, 3;37.5874;55.7312;"Арка; 5 мест"\n2;Ёлочная, 7;37.6;55.74;',
+  ],
+  ['features.json', JSON.stringify(SPOTS.map((one) => feature(one, one)))],
+  [
     'yandex.csv',
     '"Широта";"Долгота";"Описание";"Подпись";"Номер метки"\n' +
       '55.7312;37.5874;"Арка; 5 мест";"Кленовая, 3";1\n55.74;37.6;"";"Ёлочная, 7";2',
@@ -167,8 +173,45 @@ test('a missing address comes from the geocoder, else the name, else the coordin
 test('kinds and sizes are read in both languages, and long text is shortened openly', async () => {
   const description = `до <2 часов\0 & ${'🙂'.repeat(600)}`;
   const point = { position: '55.74; 37.6', kind: ' У МЕТРО', size: '5–10 мест', description };
-  const { fields, shortened } = await spotOf(point);
+  const { fields, remarks } = await spotOf(point);
   expect(fields).toMatchObject({ kind: 'metro', conditions: { size: '5-10' } });
   expect(fields.description).toMatch(/^до <2 часов & (🙂){485}…$/u);
-  expect(shortened).toEqual(['description']);
+  expect(remarks).toContain('description shortened');
+});
+
+test.each([
+  ['5', '1-5'],
+  ['около 12 машин', '10-20'],
+  ['6–8', '5-10'],
+  ['21', '20+'],
+  ['20+', '20+'],
+  ['более 20', '20+'],
+  ['0', undefined],
+  ['1,5', undefined],
+  ['3-30', undefined],
+  ['много', undefined],
+])('the size "%s" is %s', async (size, expected) => {
+  expect((await spotOf({ position: '55.74; 37.6', size })).fields.conditions.size).toBe(expected);
+});
+
+test.each(['Въезд A<B, платно до 20:00', 'За H&M &copy-центр'])(
+  '"%s" is no markup, and stays whole',
+  async (description) => {
+    expect((await spotOf({ position: '55.74; 37.6', description })).fields).toMatchObject({
+      description,
+    });
+  },
+);
+
+test('a position that a spreadsheet has rounded is remarked on', async () => {
+  const points = await read(
+    'rounded.csv',
+    'lat;lon\n5,57E+01;3,76E+01\n55,73;37,59\n55,73;37,5874',
+  );
+  const remarks = await Promise.all(points.map(async (point) => (await spotOf(point)).remarks));
+  expect(remarks).toEqual([
+    [expect.stringMatching(/rounded/)],
+    [expect.stringMatching(/rounded/)],
+    [],
+  ]);
 });
