@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createApp } from './app.js';
 import { SetupError } from './config.js';
 import { requireWritableDataDir } from './disk.js';
+import { createHttpServer } from './http/httpServer.js';
 import { openServices } from './services.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -9,16 +10,11 @@ const SHUTDOWN_GRACE_MS = 10_000;
 export async function serve(config, overrides) {
   await requireWritableDataDir(config);
   const services = await openServices(config, overrides);
-  const server = createApp(services).listen({
+  const server = createHttpServer(createApp(services)).listen({
     port: config.port,
     host: config.host,
     backlog: 4096,
   });
-  // Longer than a proxy keeps an idle connection, so that it never writes to a closing one.
-  server.keepAliveTimeout = 125_000;
-  // A request may take any time while bytes keep coming, as a photo does on a slow link.
-  server.requestTimeout = 0;
-  server.timeout = 120_000;
   try {
     await once(server, 'listening');
   } catch (error) {
