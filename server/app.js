@@ -5,7 +5,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { guardEmbeddedDatabase } from './disk.js';
 import { answerErrors, answerNotFound } from './http/errors.js';
-import { serveFrozenLinks } from './http/frozenLinks.js';
+import { closeIfAsked } from './http/frozenLinks.js';
 import { createRouter } from './http/router.js';
 import { serveWebBuild } from './http/webBuild.js';
 import { logRequests } from './log.js';
@@ -50,7 +50,7 @@ export function createApp(services) {
   app.set('etag', false);
   app.use(logRequests(log), securityHeaders(config));
   if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins }));
-  app.use(compression(COMPRESSION), forbidCaching, serveFrozenLinks, guardEmbeddedDatabase(config));
+  app.use(compression(COMPRESSION), forbidCaching, closeIfAsked, guardEmbeddedDatabase(config));
   app.use(createRouter(listRoutes(services), services.accounts));
   app.use(serveWebBuild(config.webDir), answerNotFound, answerErrors(log));
   return app;

@@ -79,7 +79,7 @@ async function* listText(db, accountId, list) {
   }
 }
 
-async function readProfile({ config, db, media }, accountId) {
+async function readWholeProfile({ config, db, media }, accountId) {
   const [row] = await db.query('SELECT * FROM profiles WHERE id = $1', [accountId]);
   return {
     ...itemOf(row, { omit: ['password_hash', 'avatar_key'] }),
@@ -108,8 +108,8 @@ export const exportRoutes = (services) => [
     access: 'driver',
     answers: { 200: 'The profile, and a list for each kind of record' },
     async handle(req, res) {
-      const document = documentText(services, await readProfile(services, req.account.id));
-      res.set('Cache-Control', 'no-store').type('json');
+      const document = documentText(services, await readWholeProfile(services, req.account.id));
+      res.type('json');
       if (wantsPart(req)) return res.send(await text(document));
       await pipeline(Readable.from(document), res).catch((error) => {
         if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;

@@ -1,27 +1,28 @@
+// Two headers for a client on a link that passes the first 16 kB of a connection and then nothing.
 import { createHash } from 'node:crypto';
+import { createKeptAnswers } from './keptAnswers.js';
 
-// Some networks pass the first 16 kB of a connection and then nothing. This leaves room for TLS.
+// This leaves room for TLS.
 export const PART_BYTES = 10_000;
+// A byte, and after the first part the digest of the answer that it is in.
+const PART_FROM = /^(\d{1,9})(?:\.([\w-]+))?$/;
 // The only thing that differs between two makings of one answer. Its length is fixed.
 const SERVER_TIME = /"(serverTime|exportedAt)":"[^"]*"/;
 
+const digestOf = (body) =>
+  createHash('sha1').update(String(body).replace(SERVER_TIME, '')).digest('base64url');
+
 const continuesCharacter = (byte) => (byte & 0xc0) === 0x80;
 
-function partOf(body, from) {
-  const bytes = Buffer.from(body);
+function partOf(bytes, digest, from) {
   let end = from + PART_BYTES;
   while (continuesCharacter(bytes[end])) end -= 1;
-  return {
-    part: bytes.toString('utf8', from, end),
-    next: end < bytes.length ? end : null,
-    digest: createHash('sha1').update(String(body).replace(SERVER_TIME, '')).digest('base64url'),
-  };
+  const next = end < bytes.length ? `${end}.${digest}` : null;
+  return { part: bytes.toString('utf8', from, end), next, digest };
 }
 
-/** A route that streams its answer must give it to `res.send` instead. */
-export const wantsPart = (req) => req.method === 'GET' && /^\d{1,9}$/.test(req.get('X-Part-From'));
-
-function answerInPart(req, res, from) {
+/** Has the route's JSON answer go to `take` in place of the client. */
+function divertAnswer(req, res, take) {
   // The route must give plain text, and only the part is compressed.
   const encodings = req.headers['accept-encoding'] ?? 'identity';
   req.headers['accept-encoding'] = 'identity';
@@ -29,17 +30,37 @@ function answerInPart(req, res, from) {
     delete res.send;
     req.headers['accept-encoding'] = encodings;
     const isJson = res.statusCode === 200 && res.get('Content-Type')?.includes('json');
-    return isJson ? res.json(partOf(body, from)) : res.send(body);
+    return isJson ? take(body) : res.send(body);
   };
 }
 
+/** A route that streams its answer must give it to `res.send` instead. */
+export const wantsPart = (req) => req.method === 'GET' && PART_FROM.test(req.get('X-Part-From'));
+
 /**
- * Two headers for a client on a link that freezes. `X-Close-Connection` stands for the
- * `Connection: close` that a browser may not send. `X-Part-From` asks for a JSON answer's text
- * from that byte on, as `{ part, next, digest }`.
+ * Middleware, for after the guard, that answers `X-Part-From` with `{ part, next, digest }`. Later
+ * parts come from the answer made for the first, or else from a new one, as on another process.
  */
-export function serveFrozenLinks(req, res, next) {
+export function answerInParts() {
+  const answers = createKeptAnswers();
+  return (req, res, next) => {
+    if (!wantsPart(req)) return next();
+    const [, from, begun] = req.get('X-Part-From').match(PART_FROM);
+    const keyOf = (digest) => `${req.account?.id} ${req.originalUrl} ${digest}`;
+    const kept = answers.find(keyOf(begun));
+    if (kept) return res.json(partOf(kept, begun, Number(from)));
+    divertAnswer(req, res, (body) => {
+      const [bytes, digest] = [Buffer.from(body), digestOf(body)];
+      const answer = partOf(bytes, digest, Number(from));
+      if (answer.next) answers.keep(keyOf(digest), bytes);
+      return res.json(answer);
+    });
+    next();
+  };
+}
+
+/** `X-Close-Connection` stands for the `Connection: close` that a browser may not send. */
+export function closeIfAsked(req, res, next) {
   if (req.get('X-Close-Connection')) res.set('Connection', 'close');
-  if (wantsPart(req)) answerInPart(req, res, Number(req.get('X-Part-From')));
   next();
 }

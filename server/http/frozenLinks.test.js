@@ -34,6 +34,19 @@ test.each(['/spots', '/districts', '/me/export'])(
   },
 );
 
+test('later parts come from the first one’s answer, for the same account alone', async () => {
+  const { next, digest } = (await readPart('/me/export', 0, driver.api)).body;
+  await publishMany(server.services, driver, 1);
+  expect((await readPart('/me/export', next, driver.api)).body.digest).toBe(digest);
+  const other = await server.signIn();
+  expect((await readPart('/me/export', next, other.api)).body.part).toBe('');
+  await readPart('/me/export', next).expect(401);
+  // As on a process that did not make it.
+  const remade = await readPart('/me/export', '10000.unknown', driver.api).expect(200);
+  expect(remade.body.part).not.toBe('');
+  expect(remade.body.digest).not.toBe(digest);
+});
+
 test('the digest tells that the answer has changed, and a refusal comes whole', async () => {
   const { digest } = (await readPart('/spots', 0)).body;
   await publishMany(server.services, driver, 1);

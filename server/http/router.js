@@ -1,5 +1,6 @@
 import express from 'express';
 import { parseInput } from '../../rules/index.js';
+import { answerInParts } from './frozenLinks.js';
 
 const readJson = express.json({ limit: '32kb' });
 
@@ -19,6 +20,7 @@ function parseInputs(route) {
  *   method, path, summary
  *   access               'public' (ignores the token), 'optional', 'driver' or 'moderator'
  *   evenIfBanned         a write that a banned driver may still make
+ *   takesLastToken       see accounts/guard.js
  *   params, query, body  zod schemas; the clean values are in `req.input`
  *   upload               middleware that reads a multipart body with a `file`, in place of JSON
  *   answers              { [status]: what it means }
@@ -26,11 +28,13 @@ function parseInputs(route) {
  */
 export function createRouter(routes, accounts) {
   const router = express.Router();
+  const inParts = answerInParts();
   for (const route of routes) {
     const readBody = route.upload ?? (route.body ? readJson : []);
     router[route.method](
       route.path,
       accounts.guard(route),
+      inParts,
       readBody,
       parseInputs(route),
       route.handle,
