@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../rules/index.js';
+import { accountChangesRoute } from './accountChanges.js';
 import { createCodes } from './codes.js';
 import { createDailyLimits } from './dailyLimits.js';
 import { createDevices } from './devices.js';
@@ -53,6 +54,7 @@ export async function createAccounts(services) {
 export const accountRoutes = (services) => [
   ...signInRoutes(services),
   ...profileRoutes(services),
+  accountChangesRoute(services),
   ...exportRoutes(services),
   ...operatorRoutes(services),
 ];

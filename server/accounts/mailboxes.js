@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../rules/index.js';
+import { takeLock } from '../db/sql.js';
 import { markStale } from '../spots/republish.js';
 import { mailboxOf } from './mailboxOf.js';
 
@@ -26,7 +27,7 @@ export function createMailboxes({ db, now, republisher }, digest) {
 
   /** Gives the last account's id, or nothing if none was left. */
   async function linkBatch(tx, afterId) {
-    await tx.query("SELECT pg_advisory_xact_lock(hashtextextended('mailbox linking', 0))");
+    await takeLock(tx, 'mailbox linking');
     const accounts = await tx.query(
       `SELECT id, email FROM profiles WHERE email IS NOT NULL AND ($2::uuid IS NULL OR id > $2)
          AND NOT EXISTS (SELECT FROM mailboxes WHERE id = mailbox_id AND key_tag = $1)

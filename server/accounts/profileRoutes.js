@@ -2,29 +2,12 @@ import { passwordChangeSchema, profileEditSchema } from '../../rules/index.js';
 import { deleteAccount } from './deletion.js';
 import { changePassword } from './passwordChange.js';
 import { renameDriver, replaceAvatar } from './profileChanges.js';
-import { accountDeleted, countContributions, findProfile } from './profiles.js';
+import { readProfile } from './profileView.js';
 
 const PROFILE = { 200: "The caller's profile, with `counts`" };
 
 export function profileRoutes(services) {
-  const { db, media } = services;
-
-  async function answerProfile({ account: { id, role } }, res) {
-    const profile = await findProfile(db, id);
-    if (profile.deletedAt) throw accountDeleted();
-    res.json({
-      id,
-      displayName: profile.displayName,
-      avatarUrl: media.avatarUrl(profile.avatarKey),
-      role,
-      createdAt: profile.createdAt,
-      deletedAt: null,
-      email: profile.email,
-      hasPassword: Boolean(profile.passwordHash),
-      hasDefaultName: profile.hasDefaultName,
-      counts: await countContributions(db, id),
-    });
-  }
+  const answerProfile = async ({ account }, res) => res.json(await readProfile(services, account));
 
   return [
     {
@@ -68,7 +51,7 @@ export function profileRoutes(services) {
       path: '/me/avatar',
       summary: 'Set your avatar',
       access: 'driver',
-      upload: media.upload,
+      upload: services.media.upload,
       answers: { ...PROFILE, 413: 'The file is over 5 MB' },
       async handle(req, res) {
         await replaceAvatar(services, req);

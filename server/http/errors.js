@@ -1,14 +1,16 @@
 import { Refusal } from '../../rules/index.js';
 import { storageCause } from '../disk.js';
 
+export const noSuch = (noun) => new Refusal('not_found', `There is no such ${noun}.`);
+
 export function answerNotFound() {
-  throw new Refusal('not_found', 'There is no such call.');
+  throw noSuch('call');
 }
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.status === 413) return new Refusal('too_large', 'The request is too large.');
-  if (error.status === 404) return new Refusal('not_found', 'There is no such file.');
+  if (error.status === 404) return noSuch('file');
   if (error.status >= 400 && error.status < 500) {
     return new Refusal('invalid', 'The request cannot be read.');
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, PHOTO_LIMITS, Refusal, timeSchema } from '../../rules/index.js';
+import { idSchema, PHOTO_LIMITS, timeSchema } from '../../rules/index.js';
+import { noSuch } from '../http/errors.js';
 import { canSee, requireAuthor, requireVisible, wasDeletedBy } from '../spots/access.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from '../spots/routeParts.js';
 import { MAX_MEGAPIXELS } from './images.js';
@@ -53,6 +54,17 @@ export function mediaRoutes(services) {
       },
     },
     {
+      method: 'get',
+      path: '/uploads/:id',
+      access: 'driver',
+      summary: 'Tell whether your upload with this Idempotency-Key is still arriving',
+      params: idParams,
+      answers: { 200: 'The time since its last byte, or null if there is no such upload' },
+      async handle({ account, input }, res) {
+        res.json({ idleMs: await media.uploadIdleMs(account, input.params.id) });
+      },
+    },
+    {
       method: 'delete',
       path: '/photos/:id',
       access: 'driver',
@@ -80,7 +92,7 @@ export function mediaRoutes(services) {
       async handle(req, res) {
         const storageKey = req.input.params.id;
         if (!(await isAvatarInUse(db, storageKey))) {
-          throw new Refusal('not_found', 'There is no such avatar.');
+          throw noSuch('avatar');
         }
         media.files.send(res, storageKey, 'full');
       },

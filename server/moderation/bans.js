@@ -1,9 +1,9 @@
 import { Refusal } from '../../rules/index.js';
 import { mailboxIdOf } from '../accounts/accountSql.js';
 import { roleOf } from '../accounts/profiles.js';
+import { noSuch } from '../http/errors.js';
 import { lockPlacement } from '../spots/placement.js';
 import { markStale } from '../spots/republish.js';
-import { noSuch } from './reports.js';
 
 const SPOTS_WORKED_ON = `
   SELECT id AS spot_id FROM spots WHERE author_id = ANY($1::uuid[]) AND status <> 'deleted'

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../rules/index.js';
-import { findReport, hideOrShow, insertReport, lockTarget, noSuch } from './reports.js';
+import { noSuch } from '../http/errors.js';
+import { findReport, hideOrShow, insertReport, lockTarget } from './reports.js';
 
 const ON_TARGET = 'WHERE target_type = $1 AND target_id = $2';
 

@@ -3,7 +3,7 @@ import { DAY_MS, mapValues } from '../../rules/index.js';
 import { mailboxIdOf } from '../accounts/accountSql.js';
 import { WRITE_KINDS } from '../accounts/dailyLimits.js';
 import { asList } from '../db/sql.js';
-import { noSuch } from './reports.js';
+import { noSuch } from '../http/errors.js';
 
 const LATELY_MS = 3 * DAY_MS;
 const DRIVERS_SHOWN = 500;

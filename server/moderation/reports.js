@@ -1,12 +1,10 @@
-import { Refusal } from '../../rules/index.js';
+import { noSuch } from '../http/errors.js';
 import { lockSpot } from '../spots/access.js';
 import { leaveDisputesTo, lockForLeaving } from '../spots/placeDisputes.js';
 import { publishLockedSpot } from '../spots/publish.js';
 import { findReplay } from '../spots/replay.js';
 import { readContent } from './reportedContent.js';
 import { findTarget, reviewVisibility } from './targets.js';
-
-export const noSuch = (noun) => new Refusal('not_found', `There is no such ${noun}.`);
 
 /** A report as its reporter sees it, who is not told which moderator decided. */
 export function reportView(row) {

@@ -1,4 +1,5 @@
 import { canChangeSpot, Refusal } from '../../rules/index.js';
+import { noSuch } from '../http/errors.js';
 
 // Enough to tell who may see or change a spot, and where it is.
 const SPOT_COLUMNS = 'id, author_id, lat, lon, status';
@@ -15,7 +16,7 @@ export function canSee(row, account) {
 
 /** Hidden and missing items get the same answer. */
 export function requireVisible(row, account, noun) {
-  if (!canSee(row, account)) throw new Refusal('not_found', `There is no such ${noun}.`);
+  if (!canSee(row, account)) throw noSuch(noun);
   return row;
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../../rules/index.js';
 import { readActivity } from './activity.js';
 import { explainDispute, recordCheck } from './checks.js';
-import { addFavorite, listFavorites, removeFavorite } from './favorites.js';
+import { addFavorite, readFavorites, removeFavorite } from './favorites.js';
 import { rateSpot } from './ratings.js';
 import { answerCreate, createAnswers, idParams, NO_SUCH_SPOT } from './routeParts.js';
 import { loadSpotForReplay } from './spotView.js';
@@ -70,7 +70,7 @@ export const activityRoutes = (services) => [
     summary: "List the caller's favourites",
     answers: { 200: 'The favourites, newest first' },
     async handle({ account }, res) {
-      res.json({ favorites: await listFavorites(services.db, account) });
+      res.json(await readFavorites(services.db, account));
     },
   },
   {

@@ -6,6 +6,7 @@ import {
   recordedTime,
   Refusal,
 } from '../../rules/index.js';
+import { noSuch } from '../http/errors.js';
 import { lockVisibleSpot } from './access.js';
 import { lockHolders } from './placeDisputes.js';
 import { publishLockedSpot, publishSpots } from './publish.js';
@@ -58,7 +59,7 @@ export async function explainDispute({ tx, account, now }, checkId, reason) {
     'SELECT id, spot_id, verdict FROM checks WHERE id = $1 AND user_id = $2',
     [checkId, account.id],
   );
-  if (!check || isConfirmation(check)) throw new Refusal('not_found', 'There is no such dispute.');
+  if (!check || isConfirmation(check)) throw noSuch('dispute');
   const spotIds = await lockHolders(tx, check);
   const changed = await tx.query(
     'UPDATE checks SET reason = $2 WHERE id = $1 AND reason IS DISTINCT FROM $2 RETURNING id',

@@ -3,7 +3,7 @@ import { lockVisibleSpot, seenByViewer, viewerValues } from './access.js';
 import { FAVORITES_PER_DRIVER } from './limits.js';
 
 /** A hidden spot stays saved, and is listed again once it is restored. */
-export async function listFavorites(db, account) {
+export async function readFavorites(db, account) {
   const rows = await db.query(
     `SELECT spot_id AS "spotId", favorites.created_at AS "createdAt", name
      FROM favorites JOIN spots ON spots.id = spot_id
@@ -11,7 +11,7 @@ export async function listFavorites(db, account) {
      ORDER BY favorites.created_at DESC, spot_id`,
     viewerValues(account),
   );
-  return rows.map(({ name, ...favorite }) => (name ? { ...favorite, name } : favorite));
+  return { favorites: rows.map(({ name, ...saved }) => (name ? { ...saved, name } : saved)) };
 }
 
 export async function addFavorite({ tx, account, now }, spotId, name) {

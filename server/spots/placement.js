@@ -5,6 +5,7 @@ import {
   Refusal,
   SAME_PLACE_METRES,
 } from '../../rules/index.js';
+import { takeLock } from '../db/sql.js';
 import { DUPLICATES_SHOWN } from './limits.js';
 import { loadSpots } from './spotView.js';
 
@@ -12,9 +13,7 @@ import { loadSpots } from './spotView.js';
  * Placements take turns, so that two drivers adding one place cannot both pass unasked.
  * This lock comes before any spot's.
  */
-export function lockPlacement(tx) {
-  return tx.query("SELECT pg_advisory_xact_lock(hashtextextended('spot placement', 0))");
-}
+export const lockPlacement = (tx) => takeLock(tx, 'spot placement');
 
 async function refuseDuplicates(tx, place, answer, now) {
   const { south, west, north, east } = boxAround(place, SAME_PLACE_METRES);

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Refusal } from '../../rules/index.js';
+import { takeLock } from '../db/sql.js';
 import { EDIT_MEMORY_MS } from './limits.js';
 
 const OWNER_COLUMNS = {
@@ -15,7 +16,7 @@ const OWNER_COLUMNS = {
  * turns, so that a retry which overtakes its first attempt is still seen as a replay.
  */
 export async function findReplay(tx, table, id, account) {
-  await tx.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`${table} ${id}`]);
+  await takeLock(tx, `${table} ${id}`);
   const [row] = await tx.query(`SELECT * FROM ${table} WHERE id = $1`, [id]);
   if (row && row[OWNER_COLUMNS[table]] !== account.id) {
     throw new Refusal('id_taken', 'Another account has used this id.');
