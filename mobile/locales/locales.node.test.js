@@ -21,13 +21,18 @@ test('both languages have the same texts, with the same values in them', () => {
   expect(outline(ru)).toEqual(outline(en));
 });
 
-test.each(Object.entries({ en, ru }))('every plural in %s has all its forms', (language, texts) => {
-  const keys = flatten(texts).map(([key]) => key);
-  const needed = keys
-    .filter((key) => PLURAL_SUFFIX.test(key))
-    .flatMap((key) => PLURAL_FORMS[language].map((form) => key.replace(PLURAL_SUFFIX, `_${form}`)));
-  expect(needed.filter((key) => !keys.includes(key))).toEqual([]);
-});
+test.each(Object.entries({ en, ru }))(
+  'every plural in %s has all its forms, and no other',
+  (language, texts) => {
+    const keys = flatten(texts)
+      .map(([key]) => key)
+      .filter((key) => PLURAL_SUFFIX.test(key));
+    const needed = keys.flatMap((key) =>
+      PLURAL_FORMS[language].map((form) => key.replace(PLURAL_SUFFIX, `_${form}`)),
+    );
+    expect(new Set(keys)).toEqual(new Set(needed));
+  },
+);
 
 test('Russian never says «свободно», which would mean vacant', () => {
   expect(flatten(ru).filter(([, text]) => /(^|[^а-я])свободн/i.test(text))).toEqual([]);

@@ -86,12 +86,6 @@ export default {
       renames: 'Name changes',
     },
     stars: '{{stars}} of 5',
-    disputeReasons: {
-      paid: 'Paid',
-      no_parking: 'No parking',
-      barrier: 'Barrier',
-      other_hours: 'Other hours',
-    },
     showMore: 'Show {{more}} more',
     ban: 'Ban',
     unban: 'Unban',

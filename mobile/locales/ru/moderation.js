@@ -94,12 +94,6 @@ export default {
       renames: 'Смены имени',
     },
     stars: '{{stars}} из 5',
-    disputeReasons: {
-      paid: 'Платно',
-      no_parking: 'Стоянка запрещена',
-      barrier: 'Шлагбаум',
-      other_hours: 'Другие часы',
-    },
     showMore: 'Показать ещё {{more}}',
     ban: 'Заблокировать',
     unban: 'Снять блокировку',

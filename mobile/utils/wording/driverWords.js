@@ -20,6 +20,6 @@ export function describeWork(kind, detail) {
   if (!detail) return '';
   if (kind === 'ratings') return i18n.t('moderation.driver.stars', { stars: detail });
   if (kind === 'reports') return i18n.t(`moderation.reasons.${detail}`);
-  if (kind === 'disputes') return i18n.t(`moderation.driver.disputeReasons.${detail}`);
+  if (kind === 'disputes') return i18n.t(`trust.reasons.${detail}`);
   return detail;
 }
