@@ -1,6 +1,7 @@
+import { newestFirst } from '@free-parking-map/rules';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { hasId, newestFirst } from '../offline/overlay/items';
+import { hasId } from '../offline/overlay/items';
 import { api } from '../stores/engine';
 import { useSession } from '../stores/account/session';
 import { useActivity } from './useActivity';

@@ -1,5 +1,6 @@
 // An op's effect may be in the data already, as when its answer was lost or a sync has just
 // brought it. So every function of the overlay gives the same result on data with or without it.
+import { newestFirst } from '@free-parking-map/rules';
 
 const deliveryOf = ({ state, id }) => (state === 'sent' ? undefined : { state, opId: id });
 
@@ -11,8 +12,6 @@ export function tagged(item, op) {
 }
 
 export const hasId = (items, id) => items.some((item) => item.id === id);
-
-export const newestFirst = (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt);
 
 function changeItem(items, id, change) {
   return items.map((item) => (item.id === id ? change(item) : item));

@@ -5,10 +5,11 @@ import {
   isConfirmation,
   isOutdatedRating,
   isSamePoint,
+  newestFirst,
   withSpotDefaults,
   writtenFields,
 } from '@free-parking-map/rules';
-import { hasId, newestFirst, overlayComments, ratingOf, tagged, withDeletion } from './items';
+import { hasId, overlayComments, ratingOf, tagged, withDeletion } from './items';
 
 function newSpot({ payload }, { author, districtIdAt }) {
   const { id, createdAt } = payload;

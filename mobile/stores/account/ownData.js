@@ -1,4 +1,5 @@
 import { assessTrust, moscowClock } from '@free-parking-map/rules';
+import { batchesOf } from '@free-parking-map/rules/collections';
 import { saveFile } from '../../device/saveFile';
 import { toGpx } from '../../utils/map/gpx';
 import { describeConditions } from '../../utils/wording/conditionWords';
@@ -56,8 +57,8 @@ export async function saveGpx() {
   const ids = [...new Set([...favoriteIds, ...mySpotIds])];
   const now = engine.now();
   const points = [];
-  for (let from = 0; from < ids.length; from += SPOTS_PER_READ) {
-    const spots = await engine.readSpots(ids.slice(from, from + SPOTS_PER_READ));
+  for (const batch of batchesOf(ids, SPOTS_PER_READ)) {
+    const spots = await engine.readSpots(batch);
     for (const spot of [...spots.values()].filter(Boolean)) {
       const group = i18n.t(saved.has(spot.id) ? 'common.tabs.Favourites' : 'profile.spots.title');
       points.push(pointOf(spot, { name: favoriteNames[spot.id], group, now }));
