@@ -25,7 +25,7 @@ async function visitInTurns(items, visit) {
 }
 
 /** Answers from the houses file, which is made again when any process imports new data. */
-export function createSearch({ db, geo, log }) {
+export function createSearch({ db, geo, log }, patienceMs = PATIENCE_MS) {
   let ready;
   let building;
   let isClosed = false;
@@ -65,7 +65,7 @@ export function createSearch({ db, geo, log }) {
 
   async function latest() {
     if ((await geo.version()) !== ready?.version) {
-      await (ready ? Promise.race([build(), after(PATIENCE_MS, null, { ref: false })]) : build());
+      await (ready ? Promise.race([build(), after(patienceMs, null, { ref: false })]) : build());
     }
     return ready;
   }
