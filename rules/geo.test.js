@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { boxAround, distanceMetres, findDuplicates, isInBox, isInMoscow } from './geo.js';
+import { northOf } from './testing/places.js';
 
 const CENTRE = { lat: 55.75, lon: 37.6 };
-// On the mean sphere a degree of latitude is 111,195 m, and one of longitude here 62,581 m.
-const north = (metres) => ({ ...CENTRE, lat: CENTRE.lat + metres / 111_195 });
+const north = (metres) => northOf(CENTRE, metres);
+// On the mean sphere a degree of longitude here is 62,581 m.
 const east = (metres) => ({ ...CENTRE, lon: CENTRE.lon + metres / 62_581 });
 
 test('the Moscow box includes its edges and nothing past them', () => {

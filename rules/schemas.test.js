@@ -38,7 +38,7 @@ describe('text', () => {
   });
 });
 
-test('ids and addresses ignore case, and passwords keep their spaces', () => {
+test('ids ignore case, and passwords keep their spaces', () => {
   expect(idSchema.parse(ID.toUpperCase())).toBe(ID);
   expect(passwordSchema.parse(' пароль ')).toBe(' пароль ');
 });

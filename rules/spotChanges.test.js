@@ -1,9 +1,10 @@
 import { averageRating } from './ratings.js';
 import { withSpotDefaults } from './spot.js';
 import { applyChecks, applyEdit, applyRating } from './spotChanges.js';
+import { northOf } from './testing/places.js';
 
 const here = { lat: 55.75, lon: 37.6 };
-const north = (metres) => ({ ...here, lat: here.lat + metres / 111_195 });
+const north = (metres) => northOf(here, metres);
 const spot = withSpotDefaults({ ...here, address: 'Арбат, 1', kind: 'street' });
 const check = (verdict, day, more) => ({
   verdict,

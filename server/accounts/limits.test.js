@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import { HOUR_MS, Refusal } from '../../rules/index.js';
+import { atOnce } from '../testing/actions.js';
 import { findCode, newEmail } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { HOURLY_LIMITS, networkOf } from './limits.js';
@@ -14,7 +15,6 @@ afterAll(() => server.close());
 beforeEach(() => server.db.query('DELETE FROM rate_limits'));
 
 const post = (path, ip, body) => server.guest.post(path).set('X-Forwarded-For', ip).send(body);
-const times = (count, call) => Promise.all(Array.from({ length: count }, call));
 const statusCount = (answers, status) => answers.filter((one) => one.status === status).length;
 const leaveOne = (name) =>
   server.db.query(`UPDATE rate_limits SET points = $2 WHERE key LIKE $1 || ':%'`, [
@@ -41,7 +41,7 @@ async function driverOnPhone() {
 
 test('codes for one address stop at the limit, and start again an hour later', async () => {
   const email = newEmail();
-  const answers = await times(HOURLY_LIMITS.emailFromNetwork + 2, () =>
+  const answers = await atOnce(HOURLY_LIMITS.emailFromNetwork + 2, () =>
     post('/auth/code', HOME, { email, deviceId: randomUUID() }),
   );
   expect(statusCount(answers, 204)).toBe(HOURLY_LIMITS.emailFromNetwork);
@@ -61,7 +61,7 @@ test('codes that the driver uses do not count', async () => {
 
 test("a stranger's flood of code requests leaves a new driver room", async () => {
   const email = newEmail();
-  await times(HOURLY_LIMITS.email + 5, () => post('/auth/code', STRANGERS[0], { email }));
+  await atOnce(HOURLY_LIMITS.email + 5, () => post('/auth/code', STRANGERS[0], { email }));
   expect(await signInByCode(HOME, { email, deviceId: randomUUID() })).toBeTruthy();
 });
 
@@ -70,7 +70,7 @@ test("a flood from many networks is stopped, but not the driver's own phone", as
   const { email } = phone;
   const answers = [];
   for (const ip of [...STRANGERS, HOME]) {
-    answers.push(...(await times(12, () => post('/auth/code', ip, { email }))));
+    answers.push(...(await atOnce(12, () => post('/auth/code', ip, { email }))));
   }
   expect(statusCount(answers, 204)).toBe(HOURLY_LIMITS.email);
   expect(await signInByCode(HOME, phone)).toBeTruthy();
@@ -79,7 +79,7 @@ test("a flood from many networks is stopped, but not the driver's own phone", as
 test('a phone that is known for one account has no budget of its own for another', async () => {
   const { deviceId } = await driverOnPhone();
   const { email } = await driverOnPhone();
-  await times(HOURLY_LIMITS.emailFromNetwork, () => post('/auth/code', HOME, { email }));
+  await atOnce(HOURLY_LIMITS.emailFromNetwork, () => post('/auth/code', HOME, { email }));
   await post('/auth/code', HOME, { email, deviceId }).expect(429);
 });
 
@@ -94,7 +94,7 @@ test('one network cannot mail endless addresses', async () => {
 test('password guesses sent at once stop at the limit, and every way in stays open', async () => {
   const phone = await driverOnPhone();
   const { email } = phone;
-  const answers = await times(HOURLY_LIMITS.emailFromNetwork + 5, () =>
+  const answers = await atOnce(HOURLY_LIMITS.emailFromNetwork + 5, () =>
     post('/auth/password', HOME, { email, password: 'a guess' }),
   );
   expect(statusCount(answers, 401)).toBe(HOURLY_LIMITS.emailFromNetwork);

@@ -1,12 +1,11 @@
-import { execFile } from 'node:child_process';
 import { cp, mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { readConfig } from '../config.js';
 import { serve } from '../serve.js';
 import { addComment, makeJpeg, postCheck, readSpot, syncFrom } from '../testing/actions.js';
 import { clientFor } from '../testing/client.js';
+import { runCommand } from '../testing/runCommand.js';
 import { makeScene } from '../testing/sampleCalls.js';
 import { startServerProcess } from '../testing/serverProcess.js';
 import { createTestStorage } from '../testing/storage.js';
@@ -20,10 +19,7 @@ async function newStorage(options) {
   return storages.at(-1);
 }
 
-const command = (storage, ...args) =>
-  promisify(execFile)(process.execPath, ['server/index.js', ...args], {
-    env: { NODE_ENV: '', JWT_SECRET: '', ...storage.env },
-  });
+const command = ({ env }, ...args) => runCommand(env, ...args);
 const refusal = (message) => ({ code: 1, stderr: expect.stringMatching(message) });
 
 async function copyOfBackup() {

@@ -1,8 +1,8 @@
-import { spawnSync } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { readDistrictCollection } from '../../rules/index.js';
 import { createNeighbourhood } from '../testing/neighbourhood.js';
+import { runScript } from '../testing/runCommand.js';
 import { createTestStorage } from '../testing/storage.js';
 
 let storage;
@@ -11,12 +11,7 @@ afterAll(() => storage.remove());
 
 const inDataDir = (name) => path.join(storage.env.DATA_DIR, name);
 
-/** As `npm run` starts it for a user who stands in the data directory. */
-const command = (name, ...args) =>
-  spawnSync(process.execPath, ['server/index.js', name, ...args], {
-    env: { ...storage.env, INIT_CWD: storage.env.DATA_DIR, npm_lifecycle_event: name },
-    encoding: 'utf8',
-  });
+const command = (...args) => runScript(storage.env, ...args);
 
 test.each([
   [['import'], 'Name one file'],

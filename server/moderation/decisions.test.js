@@ -1,4 +1,12 @@
-import { addComment, addSpot, addPhoto, postReport, signInMany } from '../testing/actions.js';
+import {
+  addComment,
+  addPhoto,
+  addSpot,
+  decide,
+  postReport,
+  queuedFor,
+  signInMany,
+} from '../testing/actions.js';
 import { MODERATOR_EMAIL } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { withTag } from '../testing/vandalism.js';
@@ -18,8 +26,6 @@ beforeEach(async () => {
 
 const onSpot = ({ api }, action) =>
   api.post(`/moderation/${action}`).send({ targetType: 'spot', targetId: spot.id });
-const decide = ({ api }, { id }, action) =>
-  api.post(`/moderation/reports/${id}/${action}`).expect(204);
 const report = async (driver, type = 'spot', target = spot) =>
   (await postReport(driver, type, target).expect(201)).body;
 const isPublic = async () => (await server.guest.get(`/spots/${spot.id}`)).ok;
@@ -27,10 +33,6 @@ const readCase = async () => [
   await isPublic(),
   await server.db.query('SELECT * FROM reports WHERE spot_id = $1 ORDER BY id', [spot.id]),
 ];
-async function queued(target, state) {
-  const { body } = await moderator.api.get('/moderation/reports').query({ state }).expect(200);
-  return body.reports.filter(({ targetId }) => targetId === target.id);
-}
 
 test.each([
   ['hide', 1],
@@ -53,7 +55,7 @@ test('an item that nobody reported is hidden, listed, and undone without a trace
   await onSpot(moderator, 'hide').expect(204);
   await onSpot(moderator, 'hide').expect(204);
   expect(await isPublic()).toBe(false);
-  expect(await queued(spot, 'hidden')).toMatchObject([
+  expect(await queuedFor(moderator, spot, 'hidden')).toMatchObject([
     { state: 'actioned', reporterId: moderator.id },
   ]);
   await onSpot(moderator, 'undo').expect(204);
@@ -73,7 +75,7 @@ test('undo keeps a later report, and does not reopen a deleted account’s', asy
   await reporters[0].api.delete('/me').expect(204);
   const later = await report(reporters[1]);
   await onSpot(moderator, 'undo').expect(204);
-  expect(await queued(spot)).toMatchObject([{ id: later.id }]);
+  expect(await queuedFor(moderator, spot)).toMatchObject([{ id: later.id }]);
 });
 
 describe('what was reported', () => {
@@ -90,8 +92,8 @@ describe('what was reported', () => {
     const both = (field) => [
       { reported: { [field]: 'Как было' }, target: { [field]: 'Как стало' } },
     ];
-    expect(await queued(spot)).toMatchObject(both('description'));
-    expect(await queued(comment)).toMatchObject(both('text'));
+    expect(await queuedFor(moderator, spot)).toMatchObject(both('description'));
+    expect(await queuedFor(moderator, comment)).toMatchObject(both('text'));
   });
 
   test.each([
@@ -107,7 +109,7 @@ test('a reported photo names its author', async () => {
   await author.api.patch('/me').send({ displayName: 'Фотограф' }).expect(200);
   const photo = await addPhoto(author, spot);
   await report(reporters[0], 'photo', photo);
-  expect(await queued(photo)).toMatchObject([{ target: { authorName: 'Фотограф' } }]);
+  expect(await queuedFor(moderator, photo)).toMatchObject([{ target: { authorName: 'Фотограф' } }]);
 });
 
 test('reporters cannot hide a restored spot again through new accounts, but others can', async () => {

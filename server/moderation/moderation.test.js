@@ -3,11 +3,13 @@ import {
   addComment,
   addPhoto,
   addSpot,
+  decide,
   feedEntryOf,
   northOf,
   postCheck,
   postComment,
   postReport,
+  queuedFor,
   readSpot,
   signInMany,
   syncFrom,
@@ -22,14 +24,6 @@ beforeAll(async () => {
   [owner, author, stranger, ...reporters] = await signInMany(server, 6);
 });
 afterAll(() => server.close());
-
-const decide = (report, decision) =>
-  moderator.api.post(`/moderation/reports/${report.id}/${decision}`).expect(204);
-
-async function queueFor(target, state) {
-  const { body } = await moderator.api.get('/moderation/reports').query({ state }).expect(200);
-  return body.reports.filter(({ targetId }) => targetId === target.id);
-}
 
 async function reportBy(drivers, type, target) {
   const reports = [];
@@ -69,7 +63,7 @@ describe.each(TYPES)('a reported %s', (type, plural, make) => {
     const hidden = expect.objectContaining({ id: target.id, status: 'hidden' });
     expect((await author.api.get('/me/activity')).body.hidden[plural]).toContainEqual(hidden);
     const open = { state: 'open', spotId: spot.id, target: hidden };
-    expect(await queueFor(target)).toMatchObject([open, open, open]);
+    expect(await queuedFor(moderator, target)).toMatchObject([open, open, open]);
   });
 
   test('counts one driver’s three reports once', async () => {
@@ -78,43 +72,47 @@ describe.each(TYPES)('a reported %s', (type, plural, make) => {
     await postReport(stranger, type, target, { id: first.id }).expect(200, first);
     await postReport(owner, type, target, { id: first.id }).expect(409);
     expect(await isPublic()).toBe(true);
-    expect(await queueFor(target)).toHaveLength(1);
+    expect(await queuedFor(moderator, target)).toHaveLength(1);
   });
 
   test.each(['dismiss', 'restore'])('%s lifts an automatic hide for good', async (decision) => {
     const [report] = await reportBy(reporters, type, target);
-    await decide(report, decision);
+    await decide(moderator, report, decision);
     for (const reporter of reporters) await postReport(reporter, type, target).expect(200);
     await reportBy([stranger], type, target);
     expect(await isPublic()).toBe(true);
     const settled = { state: 'dismissed', handledBy: moderator.id };
-    expect(await queueFor(target, 'dismissed')).toMatchObject([settled, settled, settled]);
-    expect(await queueFor(target)).toHaveLength(1);
+    expect(await queuedFor(moderator, target, 'dismissed')).toMatchObject([
+      settled,
+      settled,
+      settled,
+    ]);
+    expect(await queuedFor(moderator, target)).toHaveLength(1);
   });
 
   test('hidden by a moderator stays listed and hidden until it is restored', async () => {
     const [report] = await reportBy(reporters.slice(0, 2), type, target);
-    await decide(report, 'hide');
-    await decide(report, 'hide');
-    expect(await queueFor(target)).toEqual([]);
-    expect(await queueFor(target, 'actioned')).toHaveLength(2);
+    await decide(moderator, report, 'hide');
+    await decide(moderator, report, 'hide');
+    expect(await queuedFor(moderator, target)).toEqual([]);
+    expect(await queuedFor(moderator, target, 'actioned')).toHaveLength(2);
     await reportBy([stranger], type, target);
-    await decide(report, 'dismiss');
+    await decide(moderator, report, 'dismiss');
     expect(await isPublic()).toBe(false);
-    expect(await queueFor(target, 'hidden')).toHaveLength(3);
+    expect(await queuedFor(moderator, target, 'hidden')).toHaveLength(3);
 
-    await decide(report, 'restore');
+    await decide(moderator, report, 'restore');
     expect(await isPublic()).toBe(true);
-    expect(await queueFor(target, 'hidden')).toEqual([]);
+    expect(await queuedFor(moderator, target, 'hidden')).toEqual([]);
   });
 
   test('deleted by its author leaves the queue, and no decision brings it back', async () => {
     const [report] = await reportBy(reporters, type, target);
     await author.api.delete(`/${plural}/${target.id}`).expect(204);
-    expect(await queueFor(target)).toEqual([]);
+    expect(await queuedFor(moderator, target)).toEqual([]);
     await postReport(stranger, type, target).expect(404);
-    await decide(report, 'hide');
-    await decide(report, 'restore');
+    await decide(moderator, report, 'hide');
+    await decide(moderator, report, 'restore');
     expect(await isSeenBy(moderator.api)).toBe(false);
   });
 
@@ -122,17 +120,17 @@ describe.each(TYPES)('a reported %s', (type, plural, make) => {
     const leaver = await server.signIn();
     await reportBy([leaver, ...reporters.slice(1)], type, target);
     await leaver.api.delete('/me').expect(204);
-    expect(await queueFor(target)).toHaveLength(2);
+    expect(await queuedFor(moderator, target)).toHaveLength(2);
     expect(await isPublic()).toBe(true);
   });
 
   test('stays as a moderator left it when the reporter’s account goes', async () => {
     const leaver = await server.signIn();
     const { body } = await postReport(leaver, type, target, { text: 'Личное' }).expect(201);
-    await decide(body, 'hide');
+    await decide(moderator, body, 'hide');
     await leaver.api.delete('/me').expect(204);
     expect(await isPublic()).toBe(false);
-    expect(await queueFor(target, 'hidden')).toMatchObject([{ text: '' }]);
+    expect(await queuedFor(moderator, target, 'hidden')).toMatchObject([{ text: '' }]);
   });
 });
 
@@ -157,7 +155,7 @@ test('a hidden spot takes nothing from others and gives nothing away', async () 
   await stranger.api.get('/favorites').expect(200, { favorites: [] });
   await addSpot(stranger, northOf(spot, 5));
 
-  await decide(report, 'restore');
+  await decide(moderator, report, 'restore');
   expect((await stranger.api.get('/favorites')).body.favorites).toHaveLength(1);
 });
 
@@ -211,7 +209,7 @@ test('a page after a withdrawn report is refused, not taken for the end of the q
 test('a reporter never learns which moderator decided', async () => {
   const spot = await addSpot(owner);
   const [report] = await reportBy([stranger], 'spot', spot);
-  await decide(report, 'dismiss');
+  await decide(moderator, report, 'dismiss');
   for (const id of [report.id, randomUUID()]) {
     const { body } = await postReport(stranger, 'spot', spot, { id }).expect(200);
     expect(body).toMatchObject({ id: report.id, handledBy: null });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { assessTrust, DAY_MS } from '../../rules/index.js';
+import { WORKING_NOON } from '../../rules/testing/checks.js';
 import {
   addSpot,
   feedEntryOf,
@@ -9,23 +10,20 @@ import {
   signInMany,
 } from '../testing/actions.js';
 import { startTestServer } from '../testing/testServer.js';
+import { DISPUTE } from '../testing/vandalism.js';
 import { RECENT_CHECKS_SHOWN } from './limits.js';
-
-const DISPUTE = { verdict: 'paid_or_forbidden' };
 
 let server, author, drivers, driver, spot;
 beforeAll(async () => {
   server = await startTestServer();
-  server.clock.freeze();
-  // A Wednesday, at noon in Moscow, far from any holiday.
-  server.clock.advance(Date.parse('2025-09-17T09:00:00Z') - server.clock.now());
+  server.clock.freeze(WORKING_NOON);
   [author, ...drivers] = await signInMany(server, 7);
   [driver] = drivers;
 });
 beforeEach(async () => (spot = await addSpot(author)));
 afterAll(() => server.close());
 
-const inDays = (days) => new Date(server.clock.now() + days * DAY_MS).toISOString();
+const inDays = (days) => server.clock.iso(days * DAY_MS);
 const check = async (who, fields) => (await postCheck(who, spot, fields).expect(201)).body.spot;
 const stateOf = (checked) => assessTrust(checked, server.clock.now()).state;
 

@@ -12,7 +12,6 @@ beforeAll(async () => {
 beforeEach(async () => (spot = await addSpot(author)));
 afterAll(() => server.close());
 
-const isoNow = (offset = 0) => new Date(server.clock.now() + offset).toISOString();
 const list = (query) => server.guest.get(`/spots/${spot.id}/comments`).query(query);
 const edit = ({ api }, { id }, text) => api.patch(`/comments/${id}`).send({ text });
 
@@ -27,7 +26,7 @@ test('a comment shows its author’s present name', async () => {
       authorName: 'Водитель с юга',
       text: '<i>Шлагбаум</i> открыт',
       status: 'visible',
-      createdAt: isoNow(),
+      createdAt: server.clock.iso(),
       editedAt: null,
     },
   ]);
@@ -42,7 +41,7 @@ test('a comment has 1 to 1,000 characters', async () => {
 test('comments come newest first and page past tied times and a deleted marker', async () => {
   const newestFirst = [];
   while (newestFirst.length < 22) newestFirst.unshift(await addComment(driver, spot));
-  newestFirst.push(await addComment(driver, spot, { createdAt: isoNow(-DAY_MS) }));
+  newestFirst.push(await addComment(driver, spot, { createdAt: server.clock.iso(-DAY_MS) }));
   const comments = newestFirst.slice(0, 20);
   expect(await feedEntryOf(server.guest, spot)).toMatchObject({ comments, commentCount: 23 });
   await list().expect(200, { comments, hasMore: true });
@@ -63,7 +62,7 @@ test('only its author edits or deletes a comment, not the spot’s', async () =>
   await edit(author, comment, 'Чужое').expect(403);
   await author.api.delete(`/comments/${comment.id}`).expect(403);
   await edit(driver, comment, comment.text).expect(200, comment);
-  const edited = { ...comment, text: 'Уже платно', editedAt: isoNow() };
+  const edited = { ...comment, text: 'Уже платно', editedAt: server.clock.iso() };
   await edit(driver, comment, 'Уже платно').expect(200, edited);
   await list().expect(200, { comments: [edited], hasMore: false });
 });

@@ -1,4 +1,5 @@
 import { assessTrust, MINUTE_MS } from '../../rules/index.js';
+import { WORKING_NOON } from '../../rules/testing/checks.js';
 import {
   addSpot,
   feedEntryOf,
@@ -11,15 +12,11 @@ import { MODERATOR_EMAIL, newSpot } from '../testing/client.js';
 import { startTestServer } from '../testing/testServer.js';
 import { DISPUTE, setBan, withTag } from '../testing/vandalism.js';
 
-// A Wednesday's noon in Moscow, when a confirmation vouches for any time.
-const NOON = Date.parse('2026-10-14T09:00:00Z');
-
 let server, moderator, author, disputer, stranger, spot;
 let placesMade = 0;
 beforeAll(async () => {
   server = await startTestServer({ DAILY_DISPUTES: '3' });
-  server.clock.freeze();
-  server.clock.advance(NOON - server.clock.now());
+  server.clock.freeze(WORKING_NOON);
   moderator = await server.signIn(MODERATOR_EMAIL);
 });
 afterAll(() => server.close());

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { assessTrust, DAY_MS, HOUR_MS, VERDICTS } from '../../rules/index.js';
+import { WORKING_NOON } from '../../rules/testing/checks.js';
 import {
   addComment,
   addSpot,
@@ -13,7 +14,7 @@ import { startTestServer } from '../testing/testServer.js';
 let server, drivers;
 beforeAll(async () => {
   server = await startTestServer();
-  server.clock.freeze();
+  server.clock.freeze(WORKING_NOON);
   drivers = await signInMany(server, 4);
 });
 afterAll(() => server.close());

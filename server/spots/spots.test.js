@@ -25,7 +25,6 @@ afterAll(() => server.close());
 
 const post = (driver, body) => driver.api.post('/spots').send(body);
 const patch = (spot, changes) => author.api.patch(`/spots/${spot.id}`).send(changes);
-const isoNow = (offset = 0) => new Date(server.clock.now() + offset).toISOString();
 
 describe('adding', () => {
   test('a new spot is the same in the answer, by id and in the feed', async () => {
@@ -40,7 +39,7 @@ describe('adding', () => {
       address: 'Усачёва улица, 3',
       districtId: khamovniki.id,
       kind: 'park',
-      createdAt: isoNow(),
+      createdAt: server.clock.iso(),
       updatedAt: expect.any(String),
     });
     expect(await readSpot(server.guest, spot)).toEqual(spot);
@@ -48,9 +47,11 @@ describe('adding', () => {
   });
 
   test('a past date is kept and a future one becomes now', async () => {
-    const past = isoNow(-10 * DAY_MS);
+    const past = server.clock.iso(-10 * DAY_MS);
     expect((await addSpot(author, { createdAt: past })).createdAt).toBe(past);
-    expect((await addSpot(author, { createdAt: isoNow(DAY_MS) })).createdAt).toBe(isoNow());
+    expect((await addSpot(author, { createdAt: server.clock.iso(DAY_MS) })).createdAt).toBe(
+      server.clock.iso(),
+    );
   });
 
   test('markup, SQL and escapes stay text', async () => {

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { newSpot } from './client.js';
 
-const METRES_PER_DEGREE = 111_195.08;
+export { northOf } from '../../rules/testing/places.js';
 
-export const northOf = ({ lat, lon }, metres) => ({ lat: lat + metres / METRES_PER_DEGREE, lon });
+export const atOnce = (count, call) =>
+  Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
 
-export const signInMany = (server, count) =>
-  Promise.all(Array.from({ length: count }, () => server.signIn()));
+export const signInMany = (server, count) => atOnce(count, () => server.signIn());
 
 export const statusesOf = (answers) => answers.map(({ status }) => status).sort();
 
@@ -19,6 +19,16 @@ export const postComment = ({ api }, spot, fields) =>
 
 export const postReport = ({ api }, targetType, { id: targetId }, fields) =>
   api.post('/reports').send({ id: randomUUID(), targetType, targetId, reason: 'spam', ...fields });
+
+/** `decision` is 'hide', 'dismiss' or 'restore'. */
+export const decide = ({ api }, report, decision) =>
+  api.post(`/moderation/reports/${report.id}/${decision}`).expect(204);
+
+/** The reports on `target` in one of a moderator's queues. */
+export async function queuedFor({ api }, target, state) {
+  const { body } = await api.get('/moderation/reports').query({ state }).expect(200);
+  return body.reports.filter(({ targetId }) => targetId === target.id);
+}
 
 export const makeJpeg = () =>
   sharp({ create: { width: 64, height: 48, channels: 3, background: 'grey' } })

@@ -21,7 +21,8 @@ export async function startTestServer(env = {}) {
   const clock = {
     now: () => (frozenAt ?? Date.now()) + offset,
     advance: (ms) => (offset += ms),
-    freeze: () => (frozenAt = Date.now()),
+    freeze: (time = Date.now()) => (frozenAt = time),
+    iso: (aheadMs = 0) => new Date(clock.now() + aheadMs).toISOString(),
   };
   const { url, services, close } = await serve(config, {
     now: clock.now,
