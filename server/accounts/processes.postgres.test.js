@@ -1,26 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { connectPostgres } from '../db/postgres.js';
 import { sendPhoto, storedFiles } from '../media/testing/photos.js';
 import { addComment, addSpot, postComment } from '../testing/actions.js';
-import { clientFor, newEmail } from '../testing/client.js';
-import { startServerProcess } from '../testing/serverProcess.js';
-import { createTestStorage } from '../testing/storage.js';
+import { newEmail } from '../testing/client.js';
+import { startServerPair } from '../testing/serverPair.js';
 import { HOURLY_LIMITS } from './limits.js';
 import { sendAvatar } from './testing/avatars.js';
 import { readTables } from './testing/readTables.js';
 
-let storage;
-let servers;
-let db;
-beforeAll(async () => {
-  storage = await createTestStorage();
-  servers = await Promise.all([1, 2].map(() => startServerProcess(storage.env)));
-  db = await connectPostgres(storage.env.DATABASE_URL, console);
-});
-afterAll(async () => {
-  await Promise.all([db.close(), ...servers.map((server) => server.stop())]);
-  await storage.remove();
-});
+let servers, db, dataDir, via, close;
+beforeAll(async () => ({ servers, db, dataDir, via, close } = await startServerPair()));
+afterAll(() => close());
 
 /** Sends `count` calls at once, to the two processes in turn, and gives their statuses. */
 async function spread(count, path, body) {
@@ -63,7 +52,7 @@ test('no write that races a deletion outlives it', async () => {
   for (let round = 0; round < 8; round++) {
     const words = `words ${randomUUID().slice(0, 18)}`;
     const driver = await servers[0].signIn();
-    const otherPhone = { api: clientFor(servers[1].url, driver.token) };
+    const otherPhone = via(driver, 1);
     await addComment(driver, spots[0], { text: words });
     const writes = spots.flatMap((spot) => [
       postComment(otherPhone, spot, { text: words }),
@@ -78,6 +67,6 @@ test('no write that races a deletion outlives it', async () => {
 
     expect(answers.filter(({ status }) => ![200, 201, 401].includes(status))).toEqual([]);
     expect(await readTables(db)).not.toContain(words);
-    expect(await storedFiles(storage.env.DATA_DIR)).toEqual([]);
+    expect(await storedFiles(dataDir)).toEqual([]);
   }
 });

@@ -1,17 +1,13 @@
-import { spawnSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { runScript } from '../testing/runCommand.js';
 import { createTestStorage } from '../testing/storage.js';
 
 let storage;
 beforeAll(async () => (storage = await createTestStorage()));
 afterAll(() => storage.remove());
 
-const importSpots = (...args) =>
-  spawnSync(process.execPath, ['server/index.js', 'import:spots', ...args], {
-    env: { ...storage.env, INIT_CWD: storage.env.DATA_DIR, npm_lifecycle_event: 'import:spots' },
-    encoding: 'utf8',
-  });
+const importSpots = (...args) => runScript(storage.env, 'import:spots', ...args);
 
 test.each([
   [['list.csv'], '--source must not be empty'],

@@ -1,5 +1,5 @@
 import { SetupError } from '../config.js';
-import { addSpot, syncFrom } from '../testing/actions.js';
+import { addSpot, atOnce, syncFrom } from '../testing/actions.js';
 import { newSpot } from '../testing/client.js';
 import { untilSomeoneWaits } from '../testing/locks.js';
 import { startServerProcess } from '../testing/serverProcess.js';
@@ -12,7 +12,6 @@ afterEach(() => frozen?.stop('SIGKILL'));
 afterAll(() => server.close());
 
 const IDLE_LIMIT = "SELECT current_setting('idle_in_transaction_session_timeout') AS value";
-const times = (count, call) => Promise.all(Array.from({ length: count }, call));
 
 test('a server that freezes in the middle of a write holds up no other for long', async () => {
   const { dataDir, databaseUrl } = server.services.config;
@@ -51,10 +50,10 @@ test('a long job may pause, and the next transaction on its connection may not',
 test('a column that another process adds fails at most one call on each connection', async () => {
   const read = () => db.transaction((tx) => tx.query('SELECT * FROM grown WHERE id = $1', [1]));
   await db.query('CREATE TABLE grown AS SELECT 1 AS id');
-  await times(POOL_SIZE, read);
+  await atOnce(POOL_SIZE, read);
   await db.query('ALTER TABLE grown ADD added integer');
-  await times(POOL_SIZE, () => read().catch(() => {}));
-  expect((await times(POOL_SIZE, read)).flat()).toEqual(
+  await atOnce(POOL_SIZE, () => read().catch(() => {}));
+  expect((await atOnce(POOL_SIZE, read)).flat()).toEqual(
     Array(POOL_SIZE).fill({ id: 1, added: null }),
   );
 });
@@ -78,7 +77,7 @@ describe('a shared read', () => {
   test('is made once for the callers that wait together', async () => {
     await db.query('CREATE SEQUENCE calls');
     const read = () => db.shared.query("SELECT nextval('calls') AS call");
-    expect((await times(3, read)).flat()).toEqual(Array(3).fill({ call: 1 }));
+    expect((await atOnce(3, read)).flat()).toEqual(Array(3).fill({ call: 1 }));
     expect(await read()).toEqual([{ call: 2 }]);
   });
 

@@ -1,24 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { addSpot, readSpot, statusesOf } from '../testing/actions.js';
-import { clientFor } from '../testing/client.js';
-import { startServerProcess } from '../testing/serverProcess.js';
-import { createTestStorage } from '../testing/storage.js';
+import { startServerPair } from '../testing/serverPair.js';
 import { sendPhoto, storedFiles } from './testing/photos.js';
 
-let storage, servers;
-
-beforeAll(async () => {
-  storage = await createTestStorage();
-  servers = [await startServerProcess(storage.env), await startServerProcess(storage.env)];
-});
-afterAll(async () => {
-  await Promise.all(servers.map((server) => server.stop()));
-  await storage.remove();
-});
+let servers, dataDir, via, close;
+beforeAll(async () => ({ servers, dataDir, via, close } = await startServerPair()));
+afterAll(() => close());
 
 test('two processes that get the same uploads store each once, and serve and delete them alike', async () => {
   const driver = await servers[0].signIn();
-  const callers = servers.map(({ url }) => ({ api: clientFor(url, driver.token) }));
+  const callers = [via(driver, 0), via(driver, 1)];
   const spot = await addSpot(driver);
 
   for (let round = 0; round < 5; round++) {
@@ -28,11 +19,11 @@ test('two processes that get the same uploads store each once, and serve and del
     for (const { guest } of servers) await guest.get(answers[0].body.url).expect(200);
   }
   expect((await readSpot(driver.api, spot)).photos).toHaveLength(5);
-  expect(await storedFiles(storage.env.DATA_DIR)).toHaveLength(10);
+  expect(await storedFiles(dataDir)).toHaveLength(10);
 
   await Promise.all([
     sendPhoto(callers[0], spot.id),
     callers[1].api.delete(`/spots/${spot.id}`).expect(204),
   ]);
-  expect(await storedFiles(storage.env.DATA_DIR)).toEqual([]);
+  expect(await storedFiles(dataDir)).toEqual([]);
 });

@@ -1,44 +1,33 @@
-import pg from 'pg';
 import {
   addSpot,
+  atOnce,
   feedEntryOf,
   postCheck,
   postReport,
   signInMany,
   statusesOf,
 } from '../testing/actions.js';
-import { clientFor } from '../testing/client.js';
-import { startServerProcess } from '../testing/serverProcess.js';
-import { createTestStorage } from '../testing/storage.js';
+import { startServerPair } from '../testing/serverPair.js';
 import { DISPUTE, setBan, visibleSpots, withTag } from '../testing/vandalism.js';
 
 const EMAILS = ['first@example.org', 'second@example.org'];
 
-let storage, servers, db, moderators, author;
+let servers, db, via, close, moderators, author;
 beforeAll(async () => {
-  storage = await createTestStorage();
-  const env = { ...storage.env, MODERATOR_EMAILS: EMAILS.join(), DAILY_DISPUTES: '5' };
-  servers = await Promise.all(EMAILS.map(() => startServerProcess(env)));
+  const settings = { MODERATOR_EMAILS: EMAILS.join(), DAILY_DISPUTES: '5' };
+  ({ servers, db, via, close } = await startServerPair(settings));
   moderators = await Promise.all(EMAILS.map((email, index) => servers[index].signIn(email)));
   author = await servers[0].signIn();
-  db = new pg.Client(storage.env.DATABASE_URL);
-  await db.connect();
 });
-afterAll(async () => {
-  await Promise.all([db.end(), ...servers.map((server) => server.stop())]);
-  await storage.remove();
-});
+afterAll(() => close());
 
-const addSpots = (count) => Promise.all(Array.from({ length: count }, () => addSpot(author)));
-const through = (index, { token }) => ({ api: clientFor(servers[index % 2].url, token) });
+const addSpots = (count) => atOnce(count, () => addSpot(author));
 
 test('two moderators on two processes never leave a case half decided', async () => {
   const reporters = await signInMany(servers[0], 3);
   for (const [round, spot] of (await addSpots(12)).entries()) {
     const [{ body: report }] = await Promise.all(
-      reporters.map((driver, index) =>
-        postReport(through(index, driver), 'spot', spot).expect(201),
-      ),
+      reporters.map((driver, index) => postReport(via(driver, index), 'spot', spot).expect(201)),
     );
     const [hider, restorer] = round % 2 ? moderators : moderators.toReversed();
     await Promise.all([
@@ -48,7 +37,7 @@ test('two moderators on two processes never leave a case half decided', async ()
         hider.api.post('/moderation/undo').send({ targetType: 'spot', targetId: spot.id }),
     ]);
     const sql = 'SELECT DISTINCT state, handled_by FROM reports WHERE spot_id = $1';
-    const { rows } = await db.query(sql, [spot.id]);
+    const rows = await db.query(sql, [spot.id]);
     expect([
       ['hidden', [{ state: 'actioned', handled_by: hider.id }]],
       ['active', [{ state: 'dismissed', handled_by: restorer.id }]],
@@ -70,7 +59,7 @@ test('no write or new account slips past a ban that runs beside it', async () =>
   const before = await visibleSpots(servers[0].guest);
   for (let round = 0; round < 3; round++) {
     const vandal = await servers[0].signIn();
-    const writing = spots.map(async (spot, index) => postCheck(through(index, vandal), spot));
+    const writing = spots.map(async (spot, index) => postCheck(via(vandal, index), spot));
     await Promise.race(writing);
     const [twin] = await Promise.all([
       servers[0].signIn(withTag(vandal.email)),
@@ -84,7 +73,7 @@ test('no write or new account slips past a ban that runs beside it', async () =>
 
 test('a ban and an unban at once leave the feed as the one that came last', async () => {
   const vandal = await servers[0].signIn();
-  const spots = await Promise.all(Array.from({ length: 60 }, () => addSpot(vandal)));
+  const spots = await atOnce(60, () => addSpot(vandal));
   for (let round = 0; round < 4; round++) {
     await Promise.all([
       setBan(moderators[round % 2], vandal, 'ban'),

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readConfig } from '../config.js';
-import { openDatabase } from '../db/index.js';
-import { createLog } from '../log.js';
 import {
   addComment,
   addPhoto,
   addSpot,
+  atOnce,
   feedEntryOf,
   northOf,
   postCheck,
@@ -16,31 +14,21 @@ import {
   statusesOf,
   syncFrom,
 } from '../testing/actions.js';
-import { clientFor, MODERATOR_EMAIL, newSpot } from '../testing/client.js';
+import { MODERATOR_EMAIL, newSpot } from '../testing/client.js';
 import { untilSomeoneWaits } from '../testing/locks.js';
-import { startServerProcess } from '../testing/serverProcess.js';
-import { createTestStorage } from '../testing/storage.js';
+import { startServerPair } from '../testing/serverPair.js';
 import { publishSpots } from './publish.js';
 
 const ROUNDS = 5;
 
-let storage, servers, db, drivers, guest;
+let servers, db, via, close, drivers, guest;
 beforeAll(async () => {
-  storage = await createTestStorage();
-  servers = await Promise.all([0, 1].map(() => startServerProcess(storage.env)));
-  const config = readConfig(storage.env);
-  db = await openDatabase(config, createLog(config));
+  ({ servers, db, via, close } = await startServerPair());
   drivers = (await signInMany(servers[0], 10)).map(via);
   ({ guest } = servers[0]);
 });
-afterAll(async () => {
-  await Promise.all([db.close(), ...servers.map((server) => server.stop())]);
-  await storage.remove();
-});
+afterAll(() => close());
 
-/** The driver, calling each of the two server processes by turns. */
-const via = (driver, turn) => ({ ...driver, api: clientFor(servers[turn % 2].url, driver.token) });
-const atOnce = (count, call) => Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
 const once201 = (count, others) => [201, ...Array(count - 1).fill(others)].sort();
 
 test('ten parallel checks by one driver leave one', async () => {
