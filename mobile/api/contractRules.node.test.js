@@ -1,12 +1,12 @@
 // Every rule that the two servers share, and the phone's forecast of what they will do.
 import { pick, SPOT_DEFAULTS, spotSchema } from '@free-parking-map/rules';
+import { northOf } from '@free-parking-map/rules/testing/places';
 import { randomUUID } from 'node:crypto';
 import { newSpot } from '../../server/testing/client.js';
 import { startFakeBackend, startRealBackend } from '../offline/testing/backends';
 import { createDevice, LINKS } from '../offline/testing/device';
 
 const LONG_AGO = '2020-02-04T09:00:00.000Z';
-const north = ({ lat, lon }, metres) => ({ lat: lat + metres / 111_195, lon });
 
 describe.each([
   ['the real server', startRealBackend],
@@ -57,8 +57,8 @@ describe.each([
   });
 
   test('an answer to "Same place?" covers the spots that it names, and no others', async () => {
-    const newer = await other.addSpot({ ...north(spot, 28), allowDuplicate: true });
-    const answer = { ...north(spot, 28), allowDuplicate: true, distinctFrom: [spot.id] };
+    const newer = await other.addSpot({ ...northOf(spot, 28), allowDuplicate: true });
+    const answer = { ...northOf(spot, 28), allowDuplicate: true, distinctFrom: [spot.id] };
     const mine = await author.addSpot();
     const calls = (fields) => [
       ['POST', '/spots', newSpot(fields)],
@@ -107,11 +107,11 @@ describe.each([
 
   test.each([
     ['deleted', () => author.call('DELETE', path)],
-    ['moved away', () => edit(north(spot, 50))],
+    ['moved away', () => edit(northOf(spot, 50))],
   ])('a new spot takes on the dispute of one that was %s', async (_, leave) => {
     await check(other, 'paid_or_forbidden');
     await leave();
-    expect(await other.addSpot(north(spot, 10))).toMatchObject({ confirmPaid: 1 });
+    expect(await other.addSpot(northOf(spot, 10))).toMatchObject({ confirmPaid: 1 });
   });
 
   test("a driver's new rating replaces their old one", async () => {
@@ -133,10 +133,10 @@ describe.each([
   test('moves add up to drop confirmations, queued ones too, and disputes stay', async () => {
     await check(other, 'free');
     await check(await backend.signIn(), 'paid_or_forbidden');
-    expect((await edit(north(spot, 20))).checks).toContainEqual(
+    expect((await edit(northOf(spot, 20))).checks).toContainEqual(
       expect.objectContaining({ verdict: 'free', lat: spot.lat, lon: spot.lon }),
     );
-    await edit(north(spot, 40));
+    await edit(northOf(spot, 40));
     const late = await check(await backend.signIn(), 'free', pick(spot, ['lat', 'lon']));
     expect(late.data.spot).toMatchObject({ confirmFree: 0, confirmPaid: 1, lastConfirmedAt: null });
   });
@@ -208,10 +208,10 @@ describe.each([
     await rate(author, 2);
     const phone = await (await createDevice(backend).launch()).signIn(author);
     phone.link = LINKS.down;
-    await phone.writes.editSpot(spot.id, { ...north(spot, 20), description: 'Moved' });
+    await phone.writes.editSpot(spot.id, { ...northOf(spot, 20), description: 'Moved' });
     await phone.writes.check(await phone.spot(spot.id), 'paid_or_forbidden', { canUndo: false });
     await phone.writes.rate(spot.id, 5);
-    await phone.writes.editSpot(spot.id, north(spot, 40));
+    await phone.writes.editSpot(spot.id, northOf(spot, 40));
     // A test phone has no district borders.
     const { delivery, updatedAt, districtId, checks, ...forecast } = await phone.spot(spot.id);
 

@@ -10,8 +10,7 @@ beforeEach(async () => {
   spot = await (await backend.signIn()).addSpot();
   phone = await (await createDevice(backend).launch()).signIn(driver);
   // The server's clock moves with the phone's timers.
-  const start = Date.now();
-  backend.db.now = () => start + phone.timers.elapsed;
+  backend.db.now = () => phone.timers.now() - phone.timers.skew;
   calls = [];
 });
 

@@ -18,7 +18,12 @@ beforeEach(async () => {
 });
 
 const pinIds = (device = phone) => device.state().pins.map(({ id }) => id);
-const keyEnding = (part) => [...phone.disk.values.keys()].find((key) => key.endsWith(part));
+
+function keyEnding(part) {
+  const found = [...phone.disk.values.keys()].find((key) => key.endsWith(part));
+  expect(found).toBeDefined();
+  return found;
+}
 
 async function expectSameAsServer(device = phone) {
   expect(await device.engine.readSpots(pinIds(device))).toEqual(await backend.readFeed());

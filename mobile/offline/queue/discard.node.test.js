@@ -1,10 +1,9 @@
 // Discard leaves things as they were just before the op, and neighbours keep their order.
 import { HOUR_MS, MINUTE_MS } from '@free-parking-map/rules';
+import { northOf } from '@free-parking-map/rules/testing/places';
 import { newSpot } from '../../../server/testing/client.js';
 import { startFakeBackend } from '../testing/backends';
 import { createDevice, LINKS, onCalls } from '../testing/device';
-
-const north = ({ lat, lon }, metres) => ({ lat: lat + metres / 111_195, lon });
 
 let backend, driver, stranger, mine, phone;
 beforeEach(async () => {
@@ -30,9 +29,9 @@ const stumblesOn = (pattern) =>
   onCalls(pattern, jest.fn(LINKS.working).mockImplementationOnce(LINKS.serverError));
 
 test('discarding a move that met a duplicate leaves an earlier edit alone', async () => {
-  await stranger.addSpot(north(mine, 5000));
+  await stranger.addSpot(northOf(mine, 5000));
   await phone.writes.editSpot(mine.id, { description: 'Kept' });
-  await phone.writes.editSpot(mine.id, north(mine, 5000));
+  await phone.writes.editSpot(mine.id, northOf(mine, 5000));
   await reconnect();
   expect(ops()).toMatchObject([{ state: 'duplicate' }]);
   expect(await phone.writes.foreseeDiscard(ops()[0].id)).toMatchObject({ mayHaveArrived: false });
@@ -51,14 +50,14 @@ test('discarding one edit of an unsent spot keeps the others', async () => {
 });
 
 test('a new move takes a stopped one along, and discarding it brings that back', async () => {
-  await stranger.addSpot(north(mine, 5000));
-  await phone.writes.editSpot(mine.id, { ...north(mine, 5000), address: 'There' });
+  await stranger.addSpot(northOf(mine, 5000));
+  await phone.writes.editSpot(mine.id, { ...northOf(mine, 5000), address: 'There' });
   await reconnect();
   await reconnect(LINKS.down);
-  await phone.writes.editSpot(mine.id, north(mine, 5100));
+  await phone.writes.editSpot(mine.id, northOf(mine, 5100));
   expect(ops()).toMatchObject([{ state: 'pending', payload: { address: 'There' } }]);
   await discardLast();
-  expect(ops()).toMatchObject([{ state: 'duplicate', payload: north(mine, 5000) }]);
+  expect(ops()).toMatchObject([{ state: 'duplicate', payload: northOf(mine, 5000) }]);
 });
 
 test('an edit that fails before a later one of the same field cannot undo it', async () => {
@@ -108,10 +107,10 @@ test('an edit whose answer was lost may have arrived, and the one behind it has 
 
 test.each([
   ['deleted', /^DELETE/, () => phone.writes.deleteSpot(mine.id)],
-  ['moved away', /^PATCH/, () => phone.writes.editSpot(mine.id, north(mine, 900))],
+  ['moved away', /^PATCH/, () => phone.writes.editSpot(mine.id, northOf(mine, 900))],
 ])('a spot added beside one that was %s waits for that', async (name, call, vacate) => {
   await vacate();
-  const added = newSpot(north(mine, 6));
+  const added = newSpot(northOf(mine, 6));
   await phone.writes.createSpot(added);
   await reconnect(stumblesOn(call));
   expect(ops()).toEqual([]);
@@ -119,11 +118,11 @@ test.each([
 });
 
 test('an answer about two unsent spots is not asked for again', async () => {
-  const first = newSpot(north(mine, 900));
+  const first = newSpot(northOf(mine, 900));
   const answer = { allowDuplicate: true, distinctFrom: [first.id] };
   await phone.writes.createSpot(first);
-  await phone.writes.createSpot(newSpot({ ...north(first, 22), ...answer }));
-  const unseen = await stranger.addSpot(north(first, -20));
+  await phone.writes.createSpot(newSpot({ ...northOf(first, 22), ...answer }));
+  const unseen = await stranger.addSpot(northOf(first, -20));
   await reconnect(stumblesOn(/^POST \/spots/));
   expect(ops()).toMatchObject([{ spotId: first.id, duplicates: [{ id: unseen.id }] }]);
   await phone.writes.confirmDuplicate(ops()[0].id);
@@ -132,7 +131,7 @@ test('an answer about two unsent spots is not asked for again', async () => {
 });
 
 test('Continue covers only the spots that were shown', async () => {
-  const place = north(mine, 28);
+  const place = northOf(mine, 28);
   await phone.writes.createSpot(
     newSpot({ ...place, allowDuplicate: true, distinctFrom: [mine.id] }),
   );
@@ -142,8 +141,8 @@ test('Continue covers only the spots that were shown', async () => {
 });
 
 test('a queued spot that exists already gives it the text, the photos and the heart', async () => {
-  const existing = await stranger.addSpot(north(mine, 900));
-  const added = newSpot(north(existing, 5));
+  const existing = await stranger.addSpot(northOf(mine, 900));
+  const added = newSpot(northOf(existing, 5));
   await phone.writes.createSpot(added, [phone.takePhoto(), phone.takePhoto()]);
   await phone.writes.setFavorite(added.id, true);
   await reconnect();

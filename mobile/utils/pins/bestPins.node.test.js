@@ -1,4 +1,5 @@
 import { distanceMetres, MOSCOW_CENTRE, stayAt, trustFacts } from '@free-parking-map/rules';
+import { northOf } from '@free-parking-map/rules/testing/places';
 import fc from 'fast-check';
 import { bestPins } from './bestPins';
 import { pinsByDistance } from './nearestPins';
@@ -22,7 +23,7 @@ function best(names, { parkAt = WEDNESDAY_NOON, leftOut = [], filters = NO_FILTE
   const pins = names.map((id) => {
     const [kind, metres] = id.split(' ');
     const facts = trustFacts({ status: 'active', conditions: {}, createdAt, ...SPOTS[kind] });
-    return { id, lat: MOSCOW_CENTRE.lat + metres / 111195, lon: MOSCOW_CENTRE.lon, facts };
+    return { id, ...northOf(MOSCOW_CENTRE, metres), facts };
   });
   const stay = stayAt(WEDNESDAY_NOON, parkAt);
   return bestPins(pins, MOSCOW_CENTRE, { filters, stay, leftOut }).map(({ id }) => id);

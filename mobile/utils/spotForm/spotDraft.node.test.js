@@ -1,3 +1,4 @@
+import { northOf } from '@free-parking-map/rules/testing/places';
 import {
   addressOf,
   changesOf,
@@ -11,7 +12,7 @@ import {
 } from './spotDraft';
 
 const HERE = { lat: 55.75, lon: 37.61 };
-const north = (metres) => ({ ...HERE, lat: HERE.lat + metres / 111_195 });
+const north = (metres) => northOf(HERE, metres);
 const SPOT = { id: 'a', ...HERE, address: 'Тверская, 1', kind: 'street', description: '' };
 
 describe('the address', () => {
