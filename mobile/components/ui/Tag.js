@@ -9,8 +9,8 @@ export function Tag({ title, icon, tone = 'neutral', hollow, style }) {
   const { tones } = useTheme();
   const { background, text } = tones[tone];
   const ground = hollow
-    ? { boxShadow: `inset 0 0 0 1px ${text}` }
-    : { backgroundColor: background };
+    ? { borderColor: text }
+    : { borderColor: background, backgroundColor: background };
   return (
     <View style={[styles.tag, ground, style]}>
       {icon && <Icon name={icon} size={sizes.iconSmall} color={text} />}
@@ -28,8 +28,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs + 2,
-    paddingHorizontal: space.md - 2,
-    paddingVertical: space.xs + 1,
+    paddingHorizontal: space.md - 3,
+    paddingVertical: space.xs,
+    borderWidth: 1,
     borderRadius: radius.card,
   },
   title: { flexShrink: 1 },
