@@ -56,7 +56,8 @@ function DistrictSpots({ district }) {
   );
   return (
     <Screen title={name} actions={mapButton} scroll={false}>
-      <SpotList ids={ids} header={header} empty={empty} />
+      {/* Android would detach the map when it is scrolled out of view, and so leak it. */}
+      <SpotList ids={ids} header={header} empty={empty} removeClippedSubviews={false} />
     </Screen>
   );
 }

@@ -23,7 +23,6 @@ const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => {
   resetGps();
-  Object.assign(maps, { becomesReady: true, settlesEarly: false });
 });
 afterEach(() => jest.restoreAllMocks());
 

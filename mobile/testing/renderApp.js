@@ -13,6 +13,7 @@ import { queryClient } from '../stores/queryClient';
 import { engine } from '../stores/engine';
 import { useSettings } from '../stores/settings';
 import { fileSystem } from './doubles/fileSystem';
+import { resetMaps } from './doubles/maps';
 import { setConnection } from './doubles/netInfo';
 import { keychain } from './doubles/secureStore';
 import { seedingFor } from './seed';
@@ -45,6 +46,7 @@ beforeEach(() => {
   setConnection('wifi');
   AsyncStorage.disk.values.clear();
   keychain.entries.clear();
+  resetMaps();
   fileSystem.reset();
   fileSystem.serve = whileOnline((url) => ({ status: 200, bytes: /\.png/.test(url) ? PNG : JPEG }));
 });

@@ -1,13 +1,22 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { http } from '../../api/http';
 import { pack } from '../../stores/map/pack';
-import { showOnMap, useMapStore } from '../../stores/map/view';
+import { markPoint, showOnMap, useMapStore } from '../../stores/map/view';
 import { useSettings } from '../../stores/settings';
-import { box, detailFiles, inCell, YARD } from '../../testing/detailCells';
+import { box, detailFiles, inCell, label, YARD } from '../../testing/detailCells';
 import { fileSystem } from '../../testing/doubles/fileSystem';
-import { dragMapTo, maps } from '../../testing/doubles/maps';
-import { addSpot, fakeServer, renderApp, restartApp, setOnline } from '../../testing/renderApp';
+import { dragMapTo, maps, mapView } from '../../testing/doubles/maps';
+import { fill } from '../../testing/forms';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  renderApp,
+  restartApp,
+  setOnline,
+} from '../../testing/renderApp';
 import { createTileServer } from '../../testing/tileServer';
 
 const MIDDLE = inCell(2048, 2048);
@@ -29,7 +38,6 @@ beforeEach(() => {
   tiles = Object.assign(createTileServer(), { files: detailFiles() });
   fileSystem.serve = tiles.serve;
   fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
-  maps.swallowsMoves = false;
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -89,6 +97,60 @@ test("a pin over a house's number takes the tap", async () => {
   expect(useMapStore.getState().selectedId).toBe(spot.id);
 });
 
+test('a name lies on its upright street, in its halo', async () => {
+  const labels = [label('street', 'Кленовая ул.', 2048, 2048, { angle: 90 })];
+  tiles.files = detailFiles({ ...YARD, labels });
+  await renderApp();
+  dragMapTo({ ...MIDDLE, zoom: 18 });
+  const frame = (await screen.findByTestId('label-street')).props.children;
+  const [outer, inner] = [frame, frame.props.children].map(({ props }) =>
+    StyleSheet.flatten(props.style),
+  );
+  // Android widens its snapshot to hold each view as it lies unturned, and anchors the middle of that.
+  const isInFrame =
+    inner.left + inner.width <= outer.width && inner.top + inner.height <= outer.height;
+  expect(isInFrame).toBe(Platform.OS === 'android');
+  // iOS draws no shadow without an offset.
+  expect(screen.getByText('Кленовая ул.', HIDDEN)).toHaveStyle({
+    textShadowOffset: { width: 0, height: 0 },
+  });
+});
+
+test('the flag lies over the pins, and passes a tap on to the one under it, or to the map', async () => {
+  const spot = addSpot(MIDDLE);
+  await renderApp();
+  dragMapTo({ ...MIDDLE, zoom: 16 });
+  act(() => markPoint(inCell(2300, 2048)));
+  fireEvent.press(await screen.findByTestId('searched-place'));
+  expect(useMapStore.getState()).toMatchObject({ selectedId: null, pressedPoint: null });
+
+  act(() => markPoint(inCell(2048, 1950)));
+  const flag = await screen.findByTestId('searched-place');
+  expect(flag.props.zIndex).toBeGreaterThan(propsOf(`pin-${spot.id}`).zIndex);
+  fireEvent.press(flag);
+  expect(useMapStore.getState().selectedId).toBe(spot.id);
+});
+
+test("the form's low map opens as close as it asks, and moves when the keyboard leaves it no room", async () => {
+  await renderApp({ driver: addDriver() });
+  maps.height = 300;
+  await navigate('SpotForm');
+  expect(mapView().zoom).toBeCloseTo(17);
+  maps.height = 0;
+  await fill('Coordinates', '55.7, 37.6');
+  expect(mapView()).toEqual({ lat: 55.7, lon: 37.6, zoom: expect.closeTo(17) });
+});
+
+test("a district's list does not detach its map when that is scrolled out of view", async () => {
+  const { districtId } = addSpot();
+  await renderApp();
+  await navigate('District', { districtId });
+  const list = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find((one) => within(one).queryByTestId('district-map'));
+  expect(list.props.removeClippedSubviews).toBe(false);
+});
+
 test('with no server address, the map opens with no online layer', async () => {
   jest.replaceProperty(http.defaults, 'baseURL', undefined);
   await renderApp();
@@ -96,7 +158,7 @@ test('with no server address, the map opens with no online layer', async () => {
   expect(screen.queryByTestId('online-layer')).toBeNull();
 });
 
-test('the pins of the new view come although the map does not report its move', async () => {
+test('the pins of the new view come although the map does not report its move, and the next drag is heard', async () => {
   const spot = addSpot(MIDDLE);
   await renderApp();
   dragMapTo({ lat: 55.6, lon: 37.6, zoom: 16 });
@@ -104,6 +166,8 @@ test('the pins of the new view come although the map does not report its move', 
   maps.swallowsMoves = true;
   act(() => showOnMap(MIDDLE));
   expect(await screen.findByTestId(`pin-${spot.id}`)).toBeOnTheScreen();
+  dragMapTo({ lat: 55.6, lon: 37.6 });
+  expect(useMapStore.getState().view.lat).toBe(55.6);
 });
 
 test("the pack's layer is mounted once, and every new layer gets painted", async () => {

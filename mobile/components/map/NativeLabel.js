@@ -8,13 +8,16 @@ const CENTRE = { x: 0.5, y: 0.5 };
 // Under every pin, so that Android gives a tap on both to the pin.
 const Z_INDEX = -1;
 
-/** Android cuts a marker off at its frame. iOS does not, and one this small can catch no tap. */
+/**
+ * Android cuts a marker off at its frame, and draws it off centre if the unturned text sticks out.
+ * iOS does neither, and a frame this small can catch no tap.
+ */
 function frameOf({ width, height, angle }) {
   if (Platform.OS === 'ios') return { width: 1, height: 1 };
   const [cos, sin] = [Math.cos, Math.sin].map((ratio) => Math.abs(ratio(angle * RADIANS)));
   return {
-    width: Math.ceil(width * cos + height * sin),
-    height: Math.ceil(width * sin + height * cos),
+    width: Math.ceil(Math.max(width, width * cos + height * sin)),
+    height: Math.ceil(Math.max(height, width * sin + height * cos)),
   };
 }
 
@@ -57,5 +60,6 @@ export const NativeLabel = memo(function NativeLabel(label) {
 const styles = StyleSheet.create({
   place: { position: 'absolute', borderRadius: 4, pointerEvents: 'none' },
   text: { fontWeight: '600', textAlign: 'center' },
-  halo: { textShadowRadius: 2 },
+  // iOS draws no shadow without an offset.
+  halo: { textShadowRadius: 2, textShadowOffset: { width: 0, height: 0 } },
 });

@@ -34,7 +34,7 @@ export const NativeMarker = memo(function NativeMarker({ drawing, onPress }) {
   const image = Platform.OS === 'android' ? PIN_ICONS[drawing.plainState] : undefined;
   const isTracking = useSnapshotTracking(!image);
 
-  const press = () => marker && onPress(marker);
+  const press = () => onPress(drawing);
   return (
     <Marker
       coordinate={{ latitude: lat, longitude: lon }}

@@ -1,7 +1,9 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
-import { regionOfView, viewOfRegion, zoomLimits } from './nativeCamera';
+import { worldPoints } from '../../utils/map/mapView';
+import { markerUnder } from './markerDrawings';
+import { LEAST_HEIGHT, regionOfView, viewOfRegion, zoomLimits } from './nativeCamera';
 import { NativeLabel } from './NativeLabel';
 import { NativeMarker } from './NativeMarker';
 import { NativeShapes } from './NativeShapes';
@@ -32,8 +34,7 @@ export function NativeSurface({
   const map = useRef(null);
   const wasTouched = useRef(false);
   const markerPressedAt = useRef(-Infinity);
-  const [initialRegion] = useState(() => regionOfView(view, size));
-  const region = useRef(initialRegion);
+  const [firstView] = useState(view);
   const moveTimer = useRef(null);
   const latest = useRef(null);
   const [isReady, setReady] = useState(false);
@@ -51,20 +52,31 @@ export function NativeSurface({
     wasTouched.current = false;
     stopWaitingForMove();
     if (!(next.longitudeDelta > 0)) return;
-    region.current = next;
     handlers.onSettle({ ...viewOfRegion(next, size), byGesture });
   }
 
   function repaint() {
     // A map that is moving paints by itself.
     if (wasTouched.current || moveTimer.current) return;
-    const { longitude, longitudeDelta } = region.current;
-    const shift = (longitudeDelta * REPAINT_POINTS) / size.width;
-    map.current.animateToRegion({ ...region.current, longitude: longitude + shift }, 0);
+    const lon = view.lon + (360 * REPAINT_POINTS) / worldPoints(view.zoom);
+    map.current.animateToRegion(regionOfView({ ...view, lon }, size), 0);
+  }
+
+  function endUnreportedMove(next) {
+    // Until it jumps, the map would leave the driver's next drag unreported too.
+    map.current.animateToRegion(next, 0);
+    settle(next);
+  }
+
+  function press(drawing) {
+    const marker = drawing.marker ?? markerUnder(drawing, drawings, view.zoom);
+    markerPressedAt.current = performance.now();
+    if (marker) onMarkerPress(marker);
+    else handlers.onPress();
   }
 
   useEffect(() => {
-    latest.current = { settle, repaint };
+    latest.current = { endUnreportedMove, repaint, press };
   });
   useEffect(() => stopWaitingForMove, []);
 
@@ -81,19 +93,16 @@ export function NativeSurface({
       wasTouched.current = false;
       stopWaitingForMove();
       if (Platform.OS === 'ios') {
-        moveTimer.current = setTimeout(() => latest.current.settle(next), MOVE_UNREPORTED_MS);
+        moveTimer.current = setTimeout(
+          () => latest.current.endUnreportedMove(next),
+          MOVE_UNREPORTED_MS,
+        );
       }
       map.current.animateToRegion(next, MOVE_MS);
     },
   }));
 
-  const pressMarker = useCallback(
-    (marker) => {
-      markerPressedAt.current = performance.now();
-      onMarkerPress(marker);
-    },
-    [onMarkerPress],
-  );
+  const pressDrawing = useCallback((drawing) => latest.current.press(drawing), []);
 
   function noteTouch() {
     wasTouched.current = true;
@@ -109,8 +118,8 @@ export function NativeSurface({
     <MapView
       ref={map}
       accessibilityLabel={label}
-      style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      style={styles.map}
+      initialRegion={regionOfView(firstView, size)}
       mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       userInterfaceStyle={isNight ? 'dark' : 'light'}
       {...zoomLimits(size)}
@@ -143,9 +152,13 @@ export function NativeSurface({
         <NativeMarker
           key={`${drawing.id}/${drawing.look}`}
           drawing={drawing}
-          onPress={pressMarker}
+          onPress={pressDrawing}
         />
       ))}
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', inset: 0, minHeight: LEAST_HEIGHT },
+});

@@ -16,7 +16,6 @@ const hasNoKey = () => jest.replaceProperty(Constants.expoConfig.extra, 'hasGoog
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
-  maps.becomesReady = true;
 });
 
 if (Platform.OS === 'ios') {

@@ -1,10 +1,13 @@
 // What a marker looks like and is called, as plain data for both the native map and the web's.
+import { isInBox } from '@free-parking-map/rules';
 import { opacity } from '../../theme';
+import { boxOfView, shiftViewUp } from '../../utils/map/mapView';
 import { pinFrame } from './Pin';
 import { PIN } from './pinLooks';
 
 // `look` changes whenever the drawing does. `anchorY` is the height on it that marks the place.
 const ROUND = { side: PIN.frame, anchorY: 0.5, opacity: 1 };
+const Z_INDEXES = { fix: 0, cluster: 1, pin: 2, suggested: 3, place: 4, selected: 5 };
 
 function drawCluster(marker, t) {
   const { count, disputed } = marker;
@@ -15,7 +18,7 @@ function drawCluster(marker, t) {
     look: `${count}/${disputed > 0}`,
     label: words.join(', '),
     testID: 'cluster',
-    zIndex: 1,
+    zIndex: Z_INDEXES.cluster,
     picture: { type: 'cluster', count, disputed },
   };
 }
@@ -30,7 +33,7 @@ function drawPin({ id, kind, state, selected, suggested, unsent }, t) {
     look: `${state}/${selected}`,
     label: words.join(', '),
     testID: `pin-${id}`,
-    zIndex: selected ? 4 : suggested ? 3 : 2,
+    zIndex: Z_INDEXES[selected ? 'selected' : suggested ? 'suggested' : 'pin'],
     plainState: selected ? undefined : state,
     picture: { type: 'pin', state, selected },
   };
@@ -47,14 +50,27 @@ export function createMarkerDrawer(t) {
 }
 
 /** It has no `marker`, so it takes no taps. */
-function drawLandmark(id, { lat, lon }, kind, label) {
+function drawLandmark(id, { lat, lon }, { kind, label, zIndex }) {
   const picture = { type: 'dot', kind };
-  return { ...ROUND, id, testID: id, lat, lon, look: kind, label, zIndex: 0, picture };
+  return { ...ROUND, id, testID: id, lat, lon, look: kind, label, zIndex, picture };
 }
 
 export function drawFix(fix, t) {
   const kind = fix.doubtful ? 'maybeHere' : 'here';
-  return drawLandmark('my-location', fix, kind, t(`map.location.${kind}`));
+  const label = t(`map.location.${kind}`);
+  return drawLandmark('my-location', fix, { kind, label, zIndex: Z_INDEXES.fix });
 }
 
-export const drawPlace = (place) => drawLandmark('searched-place', place, 'place', place.label);
+export const drawPlace = (place) =>
+  drawLandmark('searched-place', place, {
+    kind: 'place',
+    label: place.label,
+    zIndex: Z_INDEXES.place,
+  });
+
+/** The marker whose middle a landmark covers. A native map lets no tap through to it. */
+export function markerUnder({ lat, lon, side }, drawings, zoom) {
+  const covered = boxOfView({ lat, lon, zoom }, { width: side, height: side });
+  const middleOf = (one) => shiftViewUp({ ...one, zoom }, one.side * (0.5 - one.anchorY));
+  return drawings.find((one) => one.marker && isInBox(middleOf(one), covered))?.marker;
+}

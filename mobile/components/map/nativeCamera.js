@@ -8,8 +8,15 @@ const METRES_ROUND_MOSCOWS_PARALLEL = 40_075_017 * Math.cos(MOSCOW_CENTRE.lat * 
 // From the top of the map to its foot. Apple does not document it.
 const APPLE_FIELD_OF_VIEW = 30 * RADIANS;
 
-export function regionOfView(view, size) {
-  const { south, west, north, east } = boxOfView(view, size);
+/** In points. Android crashes when a map with no height is moved, as one over a keyboard may be. */
+export const LEAST_HEIGHT = 2;
+
+/**
+ * A map zooms out until it shows the whole region. Its height is unknown at first, and the keyboard
+ * and the status bar take from it, so the region is a strip that only the width can limit.
+ */
+export function regionOfView(view, { width }) {
+  const { south, west, north, east } = boxOfView(view, { width, height: LEAST_HEIGHT / 2 });
   return {
     latitude: view.lat,
     longitude: view.lon,

@@ -12,7 +12,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Dimensions, Platform, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 
 // Our own budgets; the window is a tablet's.
 const SCREENS = (Dimensions.get('window').width * Dimensions.get('window').height) / (430 * 932);
@@ -21,9 +21,14 @@ const MOST = { pin: 155, label: 60 * SCREENS, shape: 400 * SCREENS + 20 };
 /**
  * Set `becomesReady` to false for a phone with no Play services, `settlesEarly` for a map that
  * reports where it is before it has made the move it was given, and `swallowsMoves` for an Apple
- * map that does not report a move it was given.
+ * map that does not report a move it was given. `height` is the room that the layout leaves it.
  */
-export const maps = { becomesReady: true, settlesEarly: false, swallowsMoves: false };
+export const maps = {};
+
+export function resetMaps() {
+  const { height } = Dimensions.get('window');
+  Object.assign(maps, { becomesReady: true, settlesEarly: false, swallowsMoves: false, height });
+}
 
 const MapContext = createContext(null);
 
@@ -52,10 +57,20 @@ function zoomedTo(region, zoom) {
   };
 }
 
+/** A map shows the whole of the region that it is given, so either side may set its zoom. */
+function fitted(region, height) {
+  const cosine = Math.cos((region.latitude * Math.PI) / 180);
+  const zoom = Math.log2((360 * height * cosine) / 256 / region.latitudeDelta);
+  return zoomedTo(region, Math.min(zoom, zoomOf(region)));
+}
+
 export default function MapView({ ref, children, ...props }) {
   const isAndroid = Platform.OS === 'android';
   const [isReady, setReady] = useState(false);
-  const [region, setRegion] = useState(props.initialRegion);
+  const height = () => Math.max(maps.height, StyleSheet.flatten(props.style).minHeight ?? 0);
+  const [region, setRegion] = useState(() => fitted(props.initialRegion, height()));
+  // Apple's `ignoreRegionChanges`, which outlasts an unreported move until the next one has ended.
+  const isDeaf = useRef(false);
   const latest = useRef(props);
   latest.current = props;
   const { hasGoogleMapsKey } = require('expo-constants').default.expoConfig.extra;
@@ -83,7 +98,9 @@ export default function MapView({ ref, children, ...props }) {
     const next = withinZoomLimits(wanted);
     setRegion(next);
     setMoves((count) => count + 1);
-    if (!isAndroid && !isGesture && maps.swallowsMoves) return;
+    const isUnheard = isGesture ? isDeaf.current : !isAndroid && maps.swallowsMoves;
+    isDeaf.current = isUnheard && !isGesture;
+    if (isUnheard) return;
     // Apple Maps never sets isGesture.
     latest.current.onRegionChangeComplete(next, { isGesture: isAndroid && isGesture });
   }
@@ -91,8 +108,10 @@ export default function MapView({ ref, children, ...props }) {
   function animateToRegion(next, duration) {
     // A command sent before the map is ready is dropped.
     if (!isReady) return;
-    if (duration > 0) return settle(maps.settlesEarly ? region : next, false);
-    // The app jumps only to have the tiles painted, which must not show.
+    refuse(isAndroid && height() === 0, 'a map with no size cannot be given a region');
+    if (duration > 0) return settle(maps.settlesEarly ? region : fitted(next, height()), false);
+    isDeaf.current = false;
+    // The app jumps only for a jump's side effects, so it must not show.
     const points = (next.longitude - region.longitude) / (region.longitudeDelta / width());
     refuse(!(Math.abs(points) < 1), 'the map jumped');
     setMoves((count) => count + 1);
@@ -197,16 +216,16 @@ export function UrlTile(props) {
   );
 }
 
-export function Marker({ children, onPress, ...props }) {
+export function Marker({ children, onPress, stopPropagation, ...props }) {
   useBudget(onPress ? 'pin' : 'label');
   refuse(Platform.OS === 'ios' && props.image, 'the image prop draws nothing');
   refuse(!props.image && !children, 'this would be the default red marker');
   refuse(props.tracksViewChanges === undefined, 'Android would snapshot it on every frame');
   refuse(props.accessibilityLabel, 'a name given to the marker itself reaches no screen reader');
-  // Both platforms can report the same tap to the map too.
+  // The topmost marker takes a tap, whether it wants one or not. iOS reports it to the map too.
   function press() {
     onPress?.();
-    screen.getAllByTestId('map').at(-1).props.onPress();
+    if (Platform.OS === 'ios' || !stopPropagation) topMap().props.onPress();
   }
   return (
     <View {...props} onPress={press}>
