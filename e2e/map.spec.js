@@ -148,3 +148,16 @@ for (const [status, source] of [
     } else await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
   });
 }
+
+test('the flag shows over a cluster, which still takes a tap', async ({ openPhone, server }) => {
+  const driver = await server.signIn();
+  const spot = await addSpot(driver, centre);
+  await addSpot(driver, northOf(centre, 150));
+  const phone = await openPhone({ width: 320, height: 568 });
+  const [cluster, flag] = ['cluster', 'searched-place'].map((id) => phone.page.getByTestId(id));
+  await cluster.click({ delay: 1000 });
+  const levelOf = (marker) => marker.evaluate(({ style }) => Number(style.zIndex));
+  expect(await levelOf(flag)).toBeGreaterThan(await levelOf(cluster));
+  await cluster.click();
+  await expect(pinOf(phone, spot)).toBeVisible();
+});
