@@ -89,7 +89,7 @@ export const themes = { day, night };
 /** A pin looks the same by day and by night, so a driver learns it once. */
 export const markerColors = day.colors;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 };
 
 export const radius = { card: 16, sheet: 20, pill: 999 };
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { markerColors, radius } from '../../theme';
+import { markerColors } from '../../theme';
 import { Text } from '../ui/Text';
+import { cornerBadge, disc } from './markerStyles';
 import { PIN } from './pinLooks';
 
 const shortCount = (count) => (count < 1000 ? String(count) : `${Math.round(count / 1000)}k`);
@@ -30,28 +31,14 @@ export function ClusterBubble({ count, disputed }) {
   );
 }
 
-const round = (side) => ({
-  width: side,
-  height: side,
-  alignItems: 'center',
-  justifyContent: 'center',
-  borderRadius: radius.pill,
-});
-
 const styles = StyleSheet.create({
-  frame: round(PIN.frame),
+  frame: disc(PIN.frame),
   bubble: {
-    ...round(PIN.bubble + 2 * PIN.ring),
+    ...disc(PIN.bubble + 2 * PIN.ring),
     borderWidth: PIN.ring,
     borderColor: markerColors.mauve,
     backgroundColor: markerColors.primary,
   },
-  badge: {
-    ...round(PIN.badge),
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    backgroundColor: markerColors.destructive,
-  },
+  badge: { ...cornerBadge, backgroundColor: markerColors.destructive },
   mark: { fontWeight: '700' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { markerColors, radius, sizes } from '../../theme';
 import { Icon } from '../ui/Icon';
+import { disc } from './markerStyles';
 import { PIN } from './pinLooks';
 
 const HALO_OPACITY = 0.18;
@@ -16,22 +17,15 @@ export function LocationDot({ kind }) {
   return (
     <View aria-hidden style={styles.frame}>
       <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: color }]} />
-      <View style={[styles.dot, { width: side, height: side, backgroundColor: color }]}>
+      <View style={[disc(side), styles.dot, { backgroundColor: color }]}>
         {icon && <Icon name={icon} size={sizes.iconSmall - 2} color={markerColors.onColor} />}
       </View>
     </View>
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' };
-
 const styles = StyleSheet.create({
-  frame: { ...centred, width: PIN.frame, height: PIN.frame },
+  frame: disc(PIN.frame),
   halo: { borderRadius: radius.pill, opacity: HALO_OPACITY },
-  dot: {
-    ...centred,
-    borderRadius: radius.pill,
-    borderWidth: PIN.ring,
-    borderColor: markerColors.surface,
-  },
+  dot: { borderWidth: PIN.ring, borderColor: markerColors.surface },
 });

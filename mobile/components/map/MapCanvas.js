@@ -62,7 +62,6 @@ export function MapCanvas({
   place,
   outline,
   insets = {},
-  style,
   ...handlers
 }) {
   const { t } = useTranslation();
@@ -192,9 +191,9 @@ export function MapCanvas({
       setSize({ width: layout.width, height: layout.height });
   }
 
-  if (!isMounted) return <View style={[styles.map, style]} />;
+  if (!isMounted) return <View style={styles.map} />;
   return (
-    <View style={[styles.map, style]} onLayout={measure}>
+    <View style={styles.map} onLayout={measure}>
       <MapSurface
         ref={surface}
         label={t('map.label')}

@@ -17,7 +17,6 @@ export function ParkingTimeChip({ style }) {
       icon="alarm-outline"
       title={title}
       aria-label={`${t('trust.when.title')} ${title}`}
-      aria-checked={undefined}
       selected={isChosen(stay)}
       onPress={() => navigation.navigate('ParkingTime')}
       style={style}

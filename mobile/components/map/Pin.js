@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { markerColors, radius, shadows } from '../../theme';
+import { markerColors, shadows } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { cornerBadge, disc } from './markerStyles';
 import { PIN, PIN_LOOKS } from './pinLooks';
 
 export const pinFrame = (selected) => Math.round(PIN.frame * (selected ? PIN.selectedScale : 1));
@@ -30,16 +31,14 @@ export function Pin({ state, selected }) {
   );
 }
 
-const centred = { alignItems: 'center', justifyContent: 'center' };
-const round = (side) => ({ width: side, height: side, borderRadius: radius.pill });
-const bubbleBox = { ...round(PIN.bubble), position: 'absolute', bottom: PIN.pointDrop };
+const bubbleBox = { ...disc(PIN.bubble), position: 'absolute', bottom: PIN.pointDrop };
 
 const styles = StyleSheet.create({
-  frame: centred,
+  frame: { alignItems: 'center', justifyContent: 'center' },
   pin: { width: PIN.frame, height: PIN.frame, alignItems: 'center' },
   selected: { transform: [{ scale: PIN.selectedScale }] },
   shadow: { ...bubbleBox, ...shadows.control },
-  bubble: { ...bubbleBox, ...centred, borderWidth: PIN.ring },
+  bubble: { ...bubbleBox, borderWidth: PIN.ring },
   point: {
     position: 'absolute',
     // A square turned by 45° reaches this much lower than its box.
@@ -51,12 +50,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 ${PIN.ring}px ${markerColors.scrim}`,
   },
   letter: { fontSize: PIN.letter, fontWeight: '700' },
-  badge: {
-    ...round(PIN.badge),
-    ...centred,
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    backgroundColor: markerColors.title,
-  },
+  badge: { ...cornerBadge, backgroundColor: markerColors.title },
 });

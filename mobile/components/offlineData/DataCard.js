@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../theme';
 import { Card } from '../ui/Card';
+import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -27,11 +28,7 @@ export function DataCard({ icon, title, summary, notes, problem, isReady, percen
         )}
       </View>
       <Text>{summary}</Text>
-      {Boolean(problem) && (
-        <Text role="alert" variant="muted" color={colors.destructive}>
-          {problem}
-        </Text>
-      )}
+      {Boolean(problem) && <ErrorText>{problem}</ErrorText>}
       {notes.filter(Boolean).map((note) => (
         <Text key={note} variant="muted">
           {note}

@@ -7,6 +7,7 @@ import { radius, sizes, space } from '../../theme';
 import { formatNumber } from '../../utils/wording/format';
 import { describeError } from '../../utils/wording/problems';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Icon } from '../ui/Icon';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -36,7 +37,6 @@ function Invitation({ spotId }) {
 
 export function Comments({ spot }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const { comments, hasOlder, loadOlder, isLoading, error } = useComments(spot);
   const count = hasOlder ? spot.commentCount : comments.length;
@@ -53,11 +53,7 @@ export function Comments({ spot }) {
           <Comment key={comment.id} comment={comment} />
         ))}
       </View>
-      {hasOlder && error && (
-        <Text role="alert" variant="muted" color={colors.destructive} centred>
-          {describeError(error)}
-        </Text>
-      )}
+      {hasOlder && error && <ErrorText centred>{describeError(error)}</ErrorText>}
       {hasOlder && (
         <Button
           compact

@@ -1,15 +1,13 @@
 import { SPOT_KINDS } from '@free-parking-map/rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
 import { space } from '../../theme';
 import { kindIcon } from '../spot/kindIcon';
 import { ChipGroup } from '../ui/ChipGroup';
-import { Text } from '../ui/Text';
+import { ErrorText } from '../ui/ErrorText';
 
 export function KindPicker({ value, onChange, isChecked }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <View style={styles.picker}>
       <ChipGroup
@@ -22,11 +20,7 @@ export function KindPicker({ value, onChange, isChecked }) {
         value={value}
         onChange={onChange}
       />
-      {isChecked && !value && (
-        <Text role="alert" variant="muted" color={colors.destructive}>
-          {t('adding.kind.required')}
-        </Text>
-      )}
+      {isChecked && !value && <ErrorText>{t('adding.kind.required')}</ErrorText>}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useFieldInView } from '../../hooks/useFieldInView';
 import { usePackState } from '../../hooks/usePackState';
 import { usePinPlacement } from '../../hooks/usePinPlacement';
 import { useSpots } from '../../hooks/useSpots';
-import { themedStyles, useTheme } from '../../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { showToast } from '../../stores/messages/toast';
 import { radius, sizes, space } from '../../theme';
@@ -18,9 +18,9 @@ import {
   hasValidPosition,
 } from '../../utils/spotForm/spotDraft';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Screen } from '../ui/Screen';
 import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { AddressField } from './AddressField';
 import { CoordinatesField } from './CoordinatesField';
 import { PinMap } from './PinMap';
@@ -29,7 +29,6 @@ import { SamePlaceCard } from './SamePlaceCard';
 /** Step 1: the pin, its address, and "Same place?". `spot` is the one being edited. */
 export function PlaceStep({ draft, editor, spot, duplicates, banner, header, onSame }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const [hasMap, setHasMap] = useState(true);
   const [isChecked, setChecked] = useState(false);
@@ -129,11 +128,7 @@ export function PlaceStep({ draft, editor, spot, duplicates, banner, header, onS
               onContinue={continueAnyway}
             />
           )}
-          {insists && (
-            <Text role="alert" variant="muted" color={colors.destructive}>
-              {t('adding.samePlace.answerFirst')}
-            </Text>
-          )}
+          {insists && <ErrorText>{t('adding.samePlace.answerFirst')}</ErrorText>}
         </ScrollView>
       </View>
     </Screen>

@@ -5,12 +5,15 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A choice that is on or off. `role` is 'checkbox', 'radio' or 'tab'; `titleLines` cuts a long title. */
+// How each role says that it is on. A button, which leads elsewhere, does not.
+const STATE_PROPS = { checkbox: 'aria-checked', radio: 'aria-checked', tab: 'aria-selected' };
+
+/** A choice that is on or off. `titleLines` cuts a long title. */
 export function Chip({ title, titleLines, icon, selected, role = 'checkbox', style, ...props }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const ink = selected ? colors.onColor : colors.text;
-  const state = { [role === 'tab' ? 'aria-selected' : 'aria-checked']: Boolean(selected) };
+  const state = STATE_PROPS[role] && { [STATE_PROPS[role]]: Boolean(selected) };
   return (
     <Touchable role={role} aria-label={title} style={[styles.target, style]} {...state} {...props}>
       <View style={[styles.chip, selected && styles.selected]}>

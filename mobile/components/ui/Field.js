@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { radius, sizes, space, type } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Text, TEXT_SCALES } from './Text';
 
@@ -68,15 +69,7 @@ export function Field({
       {Boolean(error || hint || limit) && (
         <View style={styles.notes}>
           {error ? (
-            <Text
-              key="error"
-              role="alert"
-              variant="muted"
-              color={colors.destructive}
-              style={styles.note}
-            >
-              {error}
-            </Text>
+            <ErrorText style={styles.note}>{error}</ErrorText>
           ) : (
             <Text variant="muted" style={styles.note}>
               {hint}

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { sizes, space, type } from '../../theme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 /** The platform's own picker in a pill, under its label. `options` are `{ value, title }`. */
@@ -28,11 +29,7 @@ export function Select({ label, options, value, onChange, error, style, ...props
           ))}
         </Picker>
       </View>
-      {Boolean(error) && (
-        <Text role="alert" variant="muted" color={colors.destructive}>
-          {error}
-        </Text>
-      )}
+      {Boolean(error) && <ErrorText>{error}</ErrorText>}
     </View>
   );
 }
