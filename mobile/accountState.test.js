@@ -21,6 +21,8 @@ import {
   setOnline,
   sync,
 } from './testing/renderApp';
+import { addComment } from './testing/seed';
+import { openProfile, signInByCode } from './testing/steps';
 
 const EMAIL = 'anna@example.org';
 const PRIVATE = [EMAIL, 'Anna Owl', 'My office', 'My dentist', 'avatars'];
@@ -34,8 +36,6 @@ beforeEach(async () => {
   await renderApp({ driver: anna });
   await sync();
 });
-
-const openProfile = () => navigate('Tabs', { screen: 'Profile' });
 
 /** Every key, value, file name and secret on the device. */
 const wholeDevice = () => [
@@ -57,7 +57,7 @@ async function useEverything() {
   await press('Add an avatar');
   await press('Take a photo');
   await waitFor(() => expect(anna.call('GET', '/me').avatarUrl).toMatch('/avatars/'));
-  boris.call('POST', `/spots/${spot.id}/comments`, { id: randomUUID(), text: 'News' });
+  addComment(boris, spot, 'News');
   await sync();
   await act(() => requestCode(EMAIL));
   await setOnline(false);
@@ -100,9 +100,7 @@ test("a report that one driver typed is not the next one's", async () => {
   await fill(/^Details/, 'Anna’s words');
   fakeServer.db.tokens.delete(anna.token);
   await sync();
-  await fill('E-mail', boris.email);
-  await press('Send me a code');
-  await fill('Code from the e-mail', fakeServer.codeFor(boris.email));
+  await signInByCode(boris.email);
   expect(await fieldOf(/^Details/)).toHaveDisplayValue('');
   expect(engine.store.getState().session.accountId).toBe(boris.id);
 });

@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { fill, openTab, press } from '../testing/forms';
+import { openTab, press } from '../testing/forms';
 import {
   addDriver,
   addSpot,
-  fakeServer,
   navigate,
   renderApp,
   restartApp,
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { signInByCode } from '../testing/steps';
 
 const EMPTY = 'Tap the heart on a spot to save it';
 
@@ -21,9 +21,7 @@ test('acceptance check 11: Guest action', async () => {
   await navigate('SpotDetail', { spotId: spot.id });
 
   await press('Add to favourites');
-  await fill('E-mail', driver.email);
-  await press('Send me a code');
-  await fill('Code from the e-mail', fakeServer.codeFor(driver.email));
+  await signInByCode(driver.email);
   await screen.findByRole('button', { name: 'Remove from favourites' });
   await press('Back');
   openTab('Favourites');

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { navigationRef } from '../stores/navigation/navigationRef';
 import { writes } from '../stores/engine';
 import { signOut } from '../stores/account/session';
@@ -17,17 +16,17 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { addComment } from '../testing/seed';
+import { openProfile } from '../testing/steps';
 
 const EMAIL = 'driver@example.org';
-
-const openProfile = () => navigate('Tabs', { screen: 'Profile' });
 
 let driver;
 let spot;
 beforeEach(async () => {
   driver = addDriver({ email: EMAIL, displayName: 'Night owl' });
   spot = addSpot({}, driver);
-  driver.call('POST', `/spots/${spot.id}/comments`, { id: randomUUID(), text: 'Room for three' });
+  addComment(driver, spot, 'Room for three');
   await renderApp({ driver });
   await openProfile();
 });

@@ -15,6 +15,7 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { openProfile, signInByCode } from '../testing/steps';
 
 const CODE = 'Code from the e-mail';
 const EMAIL = 'driver@example.org';
@@ -28,7 +29,7 @@ function watch(route) {
 }
 
 async function openSignIn() {
-  await navigate('Tabs', { screen: 'Profile' });
+  await openProfile();
   await press('Sign in');
 }
 
@@ -107,9 +108,7 @@ test('a new driver is asked for a name once, when back on the map', async () => 
   await renderApp();
   await navigate('About');
   await navigate('SignIn');
-  await fill('E-mail', EMAIL);
-  await press('Send me a code');
-  await fill(CODE, fakeServer.codeFor(EMAIL));
+  await signInByCode(EMAIL);
   await see('What others see');
   expect(screen.queryByText(/Others see you as/)).toBeNull();
 
@@ -119,7 +118,7 @@ test('a new driver is asked for a name once, when back on the map', async () => 
   await restartApp();
 
   expect(screen.queryByText(/Others see you as/)).toBeNull();
-  await navigate('Tabs', { screen: 'Profile' });
+  await openProfile();
   await see(/^Driver \d+$/);
   expect(screen.queryByLabelText('Display name')).toBeNull();
 });
@@ -133,9 +132,7 @@ describe('with a keychain that fails', () => {
     fakeServer.db.tokens.clear();
     await sync();
     await navigate('SignIn');
-    await fill('E-mail', EMAIL);
-    await press('Send me a code');
-    await fill(CODE, fakeServer.codeFor(EMAIL));
+    await signInByCode(EMAIL);
     await see(/until the app is closed/);
     await waitFor(() => expect(engine.store.getState().profile?.email).toBe(EMAIL));
     await restartApp();
@@ -164,7 +161,7 @@ describe('with a keychain that fails', () => {
     keychain.isUnreadable = true;
     await restartApp();
     await setOnline(true);
-    await navigate('Tabs', { screen: 'Profile' });
+    await openProfile();
     await screen.findByRole('button', { name: 'Sign in' });
     keychain.isUnreadable = false;
     await restartApp();

@@ -1,6 +1,5 @@
 // The profile shows a new state at once, whatever the signal does.
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { noAnswer } from '../api/client';
 import { saveExport } from '../stores/account/ownData';
 import { engine, writes } from '../stores/engine';
@@ -18,8 +17,9 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { addCheck, addComment } from '../testing/seed';
+import { openProfile } from '../testing/steps';
 
-const openProfile = () => navigate('Tabs', { screen: 'Profile' });
 const countOf = (name) =>
   within(screen.getByRole('button', { name })).getByText(/^\d+$/).props.children;
 
@@ -48,8 +48,8 @@ const lose = () => {
 };
 
 test('each count equals its list, after an offline deletion and with refused work', async () => {
-  driver.call('POST', `/spots/${own.id}/checks`, { id: randomUUID(), verdict: 'free' });
-  driver.call('POST', `/spots/${own.id}/comments`, { id: randomUUID(), text: 'Mine' });
+  addCheck(driver, own, 'free');
+  addComment(driver, own, 'Mine');
   await sync();
   await setOnline(false);
   await act(() => writes.deleteSpot(own.id));

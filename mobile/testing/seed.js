@@ -1,6 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { signInTo } from '../api/fakeServer/seedDemo';
 
+const create = (driver, path, fields) => driver.call('POST', path, { id: randomUUID(), ...fields });
+
+export const addCheck = (driver, spot, verdict, more) =>
+  create(driver, `/spots/${spot.id}/checks`, { verdict, ...more });
+
+export const addComment = (driver, spot, text) =>
+  create(driver, `/spots/${spot.id}/comments`, { text });
+
+export const addReport = (driver, targetType, target) =>
+  create(driver, '/reports', { targetType, targetId: target.id, reason: 'spam' });
+
 /** Ways to fill the fake server that `current()` gives, through its own API. */
 export function seedingFor(current) {
   let placesMade = 0;

@@ -15,6 +15,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `freeparkingmap:/${path}`,
+  openURL: jest.fn(async () => true),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('./doubles/asyncStorage').createAsyncStorage(require('react-native').Platform.OS),

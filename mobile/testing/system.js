@@ -17,3 +17,9 @@ export function pressBack() {
     else DeviceEventEmitter.emit('hardwareBackPress');
   });
 }
+
+/** Time still runs by itself, and `pass` skips ahead. */
+export const takeOverTheClock = () =>
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
+
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

@@ -4,12 +4,6 @@ import { Platform } from 'react-native';
 import { press } from '../../testing/forms';
 import { addSpot, navigate, renderApp } from '../../testing/renderApp';
 
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path) => `freeparkingmap:/${path}`,
-  openURL: jest.fn(),
-}));
-
 const SPOT = { lat: 55.72412, lon: 37.5634123456 };
 const YANDEX_WEB = 'https://yandex.ru/maps/?rtext=~55.724120,37.563412&rtt=auto';
 const SYSTEM_APP = {

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { api } from '../engine';
-import { fieldOf, fill, press, see } from '../../testing/forms';
+import { fieldOf, press, see } from '../../testing/forms';
 import { addDriver, fakeServer, renderApp, setOnline } from '../../testing/renderApp';
+import { signInByCode } from '../../testing/steps';
 import { withAccount } from './withAccount';
 
 /** Taps without waiting, since a tap's result may itself wait for Sign-in. */
@@ -14,9 +15,7 @@ async function tap(action, times = 1) {
 }
 
 async function signInAs({ email }) {
-  await fill('E-mail', email);
-  await press('Send me a code');
-  await fill('Code from the e-mail', fakeServer.codeFor(email));
+  await signInByCode(email);
   await screen.findByRole('tab', { name: 'Map' });
 }
 

@@ -1,16 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { randomUUID } from 'node:crypto';
 import { press } from '../../testing/forms';
 import { addDriver, addSpot, fakeServer, navigate, renderApp, sync } from '../../testing/renderApp';
+import { addCheck } from '../../testing/seed';
+import { goThrough } from '../../testing/system';
 import { NAVIGATORS } from '../../utils/map/navigatorLinks';
 import { useSettings } from '../settings';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path) => `freeparkingmap:/${path}`,
-  openURL: jest.fn(),
-}));
 
 let author, spot, path;
 beforeEach(async () => {
@@ -21,8 +16,7 @@ beforeEach(async () => {
 });
 
 const open = () => navigate('SpotDetail', { spotId: spot.id });
-const dispute = () =>
-  addDriver().call('POST', `${path}/checks`, { id: randomUUID(), verdict: 'paid_or_forbidden' });
+const dispute = () => addCheck(addDriver(), spot, 'paid_or_forbidden');
 
 test.each([
   ['a driver has just marked it as paid or forbidden.', dispute],
@@ -37,6 +31,9 @@ test.each([
 test("the driver's own dispute is no news", async () => {
   await open();
   await press('Now paid or forbidden');
+  // Leaving the app ends the time to undo.
+  await goThrough('background', 'active');
+  await waitFor(() => expect(fakeServer.db.checks).toHaveLength(1));
   await sync();
   expect(screen.queryByText(/has just/)).toBeNull();
 });
