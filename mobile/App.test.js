@@ -1,10 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { NamePrompt } from './components/profile/NamePrompt';
 import { AboutScreen } from './screens/AboutScreen';
 import { FavouritesScreen } from './screens/FavouritesScreen';
+import { writes } from './stores/engine';
 import { openTab, press, see } from './testing/forms';
-import { navigate, renderApp } from './testing/renderApp';
+import {
+  addDriver,
+  addSpot,
+  fakeServer,
+  navigate,
+  remountApp,
+  renderApp,
+  setOnline,
+  sync,
+} from './testing/renderApp';
 
 jest.mock('./components/profile/NamePrompt');
 jest.mock('./screens/AboutScreen');
@@ -68,4 +78,17 @@ test('storage that cannot be read at the start offers another try', async () => 
   reading.mockRestore();
   await press('Try again');
   await expectMap();
+});
+
+test('an app that is mounted anew while it runs keeps its driver, and sends their work once', async () => {
+  const spot = addSpot();
+  await renderApp({ driver: addDriver() });
+  await setOnline(false);
+  await act(() => writes.comment(spot.id, 'Mind the barrier'));
+  await remountApp();
+  await navigate('SpotDetail', { spotId: spot.id });
+  await see('Mind the barrier');
+  await setOnline(true);
+  await sync();
+  expect(fakeServer.db.comments).toHaveLength(1);
 });

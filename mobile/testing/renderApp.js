@@ -103,6 +103,12 @@ export async function restartApp() {
   await openApp();
 }
 
+/** Android mounts the app anew with its memory intact, as when the size of text is changed. */
+export async function remountApp() {
+  view.unmount();
+  await openApp();
+}
+
 export async function navigate(name, params) {
   act(() => navigationRef.navigate(name, params));
   await settle();
