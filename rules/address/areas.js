@@ -1,5 +1,7 @@
 /** Its houses are numbered across the whole town, without streets. */
 export const NUMBERED_THROUGH = 'Зеленоград';
+/** People name that town by its districts too. */
+export const NUMBERED_THROUGH_WORDS = ['зеленоград', 'крюково', 'матушкино', 'савелки', 'силино'];
 
 const MOSCOW = /^(?:г\.? ?)?(?:москва|moscow)$/i;
 const ZELENOGRAD = /^зеленоград/i;
@@ -8,11 +10,13 @@ const NEW_MOSCOW = /^(?:новомосковск|троицк)/i;
 const ESTATE = /микрорайон|квартал/i;
 
 /**
- * The names of the districts that a search may pass over before a street. One of New Moscow is
- * its streets' area, and tells them from their namesakes.
+ * The names of the districts that a search may pass over before a street. One of Zelenograd or
+ * New Moscow names its streets' area, and tells them from their namesakes.
  */
 export const localityNames = (districts) =>
-  districts.filter(({ okrug }) => !NEW_MOSCOW.test(okrug)).map(({ name }) => name);
+  districts
+    .filter(({ okrug }) => !ZELENOGRAD.test(okrug) && !NEW_MOSCOW.test(okrug))
+    .map(({ name }) => name);
 
 /**
  * Gives the `{ area, isOutside }` of a row. Street names are unique in old Moscow only:

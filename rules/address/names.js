@@ -1,3 +1,4 @@
+import { NUMBERED_THROUGH, NUMBERED_THROUGH_WORDS } from './areas.js';
 import { fitName } from './fit.js';
 import { PLACE_WORDS } from './kinds.js';
 import { createLexicon, LIKENESS } from './lexicon.js';
@@ -73,7 +74,10 @@ export function createNameIndex() {
 
   function wordsOfArea(area) {
     return remember(wordsByArea, area, () => {
-      const words = readWords(foldText(area)).filter(isKey).map(spellingOf);
+      const words =
+        area === NUMBERED_THROUGH
+          ? NUMBERED_THROUGH_WORDS
+          : readWords(foldText(area)).filter(isKey).map(spellingOf);
       words.forEach((word) => areaWords.add(word));
       return words;
     });

@@ -1,4 +1,4 @@
-import { NUMBERED_THROUGH } from './areas.js';
+import { NUMBERED_THROUGH, NUMBERED_THROUGH_WORDS } from './areas.js';
 import { writeAddress } from './file.js';
 import { findHouse, houseGap, houseKey, matchOfGap, writeHouse } from './house.js';
 import { PLACE_WORDS } from './kinds.js';
@@ -133,7 +133,7 @@ export function createAddressIndex(file) {
   function numberedResults(query) {
     const words = readWords(foldText(query));
     const [word, ...others] = words.filter(
-      ({ role, text }) => role !== 'filler' && text !== 'зеленоград',
+      ({ role, text }) => role !== 'filler' && !NUMBERED_THROUGH_WORDS.includes(text),
     );
     if (others.length > 0 || !(word?.house?.number >= FIRST_BLOCK)) return [];
     const fits = [...numberedThrough].map((name) => ({ name, house: word.house }));

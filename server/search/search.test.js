@@ -75,16 +75,21 @@ test('streets of one name are told apart by their town, with old Moscow first', 
   expect(await addressesFor('пос. Коммунарка, ул. Лесная, 3')).toHaveLength(1);
 });
 
-test("a district of New Moscow before a street never gives old Moscow's house", async () => {
+test("a district of New Moscow or Zelenograd before a street never gives old Moscow's house", async () => {
   await replaceData({
     addresses: [
       inKhamovniki('Лесная улица', '3'),
       inKhamovniki('улица Усачёва', '9'),
       { street: 'Лесная улица', house: '3', district_id: 'troick', lat: 55.48 },
+      { street: 'Лесная улица', house: '3', district_id: 'savelki', lat: 55.99 },
+      { street: 'Зеленоград', house: 'к301', district_id: 'savelki', lat: 55.99 },
     ],
   });
   expect(await addressesFor('Троицк, Лесная 3')).toEqual(['Троицк, Лесная улица, 3']);
   expect(await geocode('Троицк, Усачёва 9')).toMatchObject([{ match: 'street', isSimilar: true }]);
+  expect(await addressesFor('Савёлки, Лесная 3')).toEqual(['Зеленоград, Лесная улица, 3']);
+  expect(await addressesFor('район Савёлки, корпус 301')).toEqual(['Зеленоград, к301']);
+  expect(await geocode('Силино, Усачёва 9')).toMatchObject([{ match: 'street', isSimilar: true }]);
   expect(await addressesFor('Хамовники, Усачёва 9')).toEqual(['улица Усачёва, 9']);
 });
 
