@@ -1,4 +1,6 @@
 import { noAnswer } from '../api/client';
+import { changeOf } from './copy/segments';
+import { versionOf } from './formats';
 import { createPageSize } from './pageSize';
 
 const isPage = (answer) => Array.isArray(answer?.spots) && answer.syncedAt && answer.epoch;
@@ -13,7 +15,8 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
 
   /** The page after `cursor`, or null if the server does not know that place. */
   async function fetchPage({ cursor, epoch }, signal) {
-    const params = { updatedAfter: cursor ?? undefined, limit: size.limit() };
+    const packed = versionOf('segment');
+    const params = { updatedAfter: cursor ?? undefined, limit: size.limit(), packed };
     // One spot with long comments can be too much for a link that freezes.
     const mayBeLarge = params.limit === 1;
     try {
@@ -23,7 +26,8 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
       const savingClock = clock.correct(Date.parse(page.serverTime));
       // The call for the next page does not wait for the disk.
       if (!page.hasMore) await savingClock;
-      return cursor && (page.reset || page.epoch !== epoch) ? null : page;
+      if (cursor && (page.reset || page.epoch !== epoch)) return null;
+      return { ...page, changes: page.spots.map(changeOf) };
     } catch (error) {
       if (cursor && error.code === 'invalid') return null;
       const mayPassSmaller = error.isStall && size.noteStall() && (await reachability.probe());

@@ -41,6 +41,7 @@ export const MIGRATIONS = {
   manifest: [],
   copyTimes: [],
   // Of one spot in a segment's details. The pin and the address are then made from that anew.
+  // The server's PACKED_FORMAT rises with it.
   segment: [markUnlistedDisputes],
   photoLists: [],
   snapshot: [addActivityLists],

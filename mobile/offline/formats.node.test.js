@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@free-parking-map/rules';
+import { PACKED_FORMAT } from '@free-parking-map/rules/packed/entry';
 import { newSpot } from '../../server/testing/client.js';
 import { MIGRATIONS, migrate, versionOf } from './formats';
 import { readRecord, writeRecord } from './pack/record';
@@ -51,6 +52,10 @@ test('migrations run in order from the stored version, and a later version is no
   const results = [1, 2, 3, 4, undefined].map((version) => migrate(steps, 'a', version));
   expect(results).toEqual(['abc', 'ac', 'a', null, null]);
   expect(migrate([({ missing }) => missing.field], {}, 1)).toBeNull();
+});
+
+test('the server packs spots in the format that the app stores', () => {
+  expect(PACKED_FORMAT).toBe(versionOf('segment'));
 });
 
 test.each(Object.keys(MIGRATIONS))(

@@ -1,4 +1,4 @@
-import { withSpotDefaults } from '@free-parking-map/rules';
+import { unpackSpot } from '@free-parking-map/rules/packed/details';
 import { changesByOthers, hasWarning } from '../utils/news/changes';
 import { NEWS_KINDS } from '../utils/news/items';
 import { overlayActivity, overlayFavoriteIds } from './overlay/account';
@@ -32,9 +32,9 @@ function newsOfActive(before, after, driver) {
  * as the sync began: one without a snapshot has just signed in, and nothing is news to it.
  */
 export function createNewsFinder({ copy, session, queue, onNews }) {
-  return async function findNews({ spots, serverTime }, account) {
+  return async function findNews({ changes, serverTime }, account) {
     const { accountId, snapshot } = session.current();
-    if (!onNews || spots.length === 0 || !account.snapshot || account.accountId !== accountId)
+    if (!onNews || changes.length === 0 || !account.snapshot || account.accountId !== accountId)
       return;
     const ops = queue.opsOf(accountId);
     const { checks, goneFavorites } = overlayActivity(snapshot, ops, {});
@@ -44,14 +44,14 @@ export function createNewsFinder({ copy, session, queue, onNews }) {
       ...goneFavorites.map(({ spotId }) => spotId),
       ...wereHidden,
     ]);
-    const isOwn = ({ id, authorId }) => (authorId ?? copy.pins.get(id)?.authorId) === accountId;
-    const watched = spots.filter((spot) => saved.has(spot.id) || isOwn(spot));
+    const isOwn = ({ id, row }) => (row?.pin ?? copy.pins.get(id))?.authorId === accountId;
+    const watched = changes.filter((change) => saved.has(change.id) || isOwn(change));
     if (watched.length === 0) return;
 
     const stored = await copy.read(watched.map(({ id }) => id));
     const now = Date.parse(serverTime);
-    const found = watched.map((entry) => {
-      const { id: spotId } = entry;
+    const found = watched.map((change) => {
+      const { id: spotId, row } = change;
       const before = stored.get(spotId);
       const isHere = (item) => item.spotId === spotId;
       const driver = {
@@ -60,13 +60,13 @@ export function createNewsFinder({ copy, session, queue, onNews }) {
         ownChecks: checks.filter(isHere),
         wasHidden: wereHidden.has(spotId),
         isEditor:
-          isOwn(entry) ||
+          isOwn(change) ||
           account.snapshot.activity.hidden.spots.some(({ id }) => id === spotId) ||
           ops.some((op) => isHere(op) && EDITS.includes(op.kind)),
       };
-      return entry.status === 'active'
-        ? { spotId, ...newsOfActive(before, withSpotDefaults(entry), driver) }
-        : { spotId, ...newsOfGone(before, entry, driver) };
+      return row
+        ? { spotId, ...newsOfActive(before, unpackSpot(row), driver) }
+        : { spotId, ...newsOfGone(before, change, driver) };
     });
     await onNews(accountId, found, now);
   };

@@ -1,4 +1,5 @@
 import { epochTag, writeCursor } from './cursor.js';
+import { selectPackedEntry } from './feedShape.js';
 import { FEED_PAGE_BYTES, FEED_PAGE_SPOTS } from './limits.js';
 import { withReadAhead } from './readAhead.js';
 
@@ -29,24 +30,27 @@ const SELECT_PAGE = `
     (SELECT updated_at FROM spots WHERE feed_position <= $1
      ORDER BY feed_position DESC LIMIT 1) AS previous_update,
     encode(string_agg(
-      substr(convert_to(feed_entry, 'UTF8'), 1, octet_length(feed_entry) - 1) || convert_to(
+      substr(convert_to(entry, 'UTF8'), 1, octet_length(entry) - 1) || convert_to(
         ',"updatedAt":"' || to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS')
           || 'Z"}', 'UTF8'),
       ',' ORDER BY feed_position), 'base64') AS entries
   FROM (
-    SELECT feed_position, updated_at, feed_entry,
-      sum(octet_length(feed_entry)) OVER (ORDER BY feed_position ROWS UNBOUNDED PRECEDING)
-        - octet_length(feed_entry) AS bytes_before
-    FROM spots WHERE feed_position > $1 ORDER BY feed_position LIMIT $2
+    SELECT feed_position, updated_at, entry,
+      sum(octet_length(entry)) OVER (ORDER BY feed_position ROWS UNBOUNDED PRECEDING)
+        - octet_length(entry) AS bytes_before
+    FROM (
+      SELECT feed_position, updated_at, coalesce((${selectPackedEntry('$3')}), feed_entry) AS entry
+      FROM spots WHERE feed_position > $1 ORDER BY feed_position LIMIT $2
+    ) next
   ) page WHERE bytes_before < ${FEED_PAGE_BYTES}`;
 
 /**
  * The next `entries` after `position` with commas between them, the cursor at their `end`, and
  * the time of the change before them.
  */
-async function readAfter(db, position, head, limit) {
-  const [page] =
-    position < head.position ? await db.shared.query(SELECT_PAGE, [position, limit]) : [];
+async function readAfter(db, position, head, { limit, packed }) {
+  const values = [position, limit, packed];
+  const [page] = position < head.position ? await db.shared.query(SELECT_PAGE, values) : [];
   if (!page?.entries) return { entries: Buffer.alloc(0), end: head, previousTime: head.time };
   return {
     entries: Buffer.from(page.entries, 'base64'),
@@ -77,10 +81,10 @@ export function createFeed({ db, geo, now }) {
    * One page of changes, as the `body` of its JSON, made without parsing the stored entries.
    * `prepareNext()` reads the page after it while the client is busy with this one.
    */
-  async function readPage({ updatedAfter: cursor, limit: wanted }) {
-    const limit = Math.min(wanted ?? Infinity, FEED_PAGE_SPOTS);
+  async function readPage({ updatedAfter: cursor, limit, packed = null }) {
+    const form = { limit: Math.min(limit ?? Infinity, FEED_PAGE_SPOTS), packed };
     const head = await readHead(db.shared);
-    const read = (position) => pages.read(position, head, limit);
+    const read = (position) => pages.read(position, head, form);
     const page = await readAfterCursor(db, read, cursor, head);
     const { entries, end } = page ?? (await read(0));
     const hasMore = end.position < head.position;
@@ -95,7 +99,7 @@ export function createFeed({ db, geo, now }) {
     return {
       body: Buffer.concat([Buffer.from('{"spots":['), entries, Buffer.from(`],${rest.slice(1)}`)]),
       // A client that names a limit is on a bad link, and often changes it.
-      prepareNext: () => hasMore && !wanted && pages.readAhead(end.position, head, limit),
+      prepareNext: () => hasMore && !limit && pages.readAhead(end.position, head, form),
     };
   }
 

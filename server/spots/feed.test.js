@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
-import { DAY_MS, HOUR_MS } from '../../rules/index.js';
+import { DAY_MS, HOUR_MS, trustFacts } from '../../rules/index.js';
+import { unpackSpot } from '../../rules/packed/details.js';
+import { PACKED_FORMAT, rowOfEntry } from '../../rules/packed/entry.js';
 import { addComment, addPhoto, addSpot, postCheck, syncFrom } from '../testing/actions.js';
 import { publishMany } from '../testing/manySpots.js';
 import { importInto } from '../testing/neighbourhood.js';
@@ -86,6 +88,56 @@ test('an import changes the districts’ version', async () => {
   const { version } = (await server.guest.get('/districts')).body;
   expect(version).not.toBe(before.districtsVersion);
   expect((await sync(before.syncedAt)).districtsVersion).toBe(version);
+});
+
+describe('packed entries', () => {
+  const readPacked = async (updatedAfter, packed = PACKED_FORMAT) =>
+    (await server.guest.get('/spots').query({ updatedAfter, packed }).expect(200)).body.spots;
+  const storedBodies = async () =>
+    (await server.db.query('SELECT body FROM packed_entries')).map(({ body }) => body).join();
+  let cursor, spot;
+  beforeEach(async () => {
+    cursor = await cursorNow();
+    spot = await addSpot(driver, { description: `"Двор"\n🚗 ${randomUUID()}` });
+  });
+
+  test('hold all that the plain ones do', async () => {
+    await addComment(driver, spot);
+    await addPhoto(driver, spot);
+    await postCheck(await server.signIn(), spot);
+    const { spots } = await sync(cursor);
+    const rows = (await readPacked(cursor)).map(rowOfEntry);
+    expect(rows.map(unpackSpot)).toEqual(spots);
+    expect(rows.map(({ pin }) => pin.facts)).toEqual(spots.map((one) => trustFacts(one)));
+  });
+
+  test('are plain for an app of another format', async () => {
+    expect(await readPacked(cursor, PACKED_FORMAT + 1)).toEqual([spot]);
+    for (const packed of ['yes', 1.5, 2 ** 31]) {
+      const { body } = await server.guest.get('/spots').query({ packed }).expect(400);
+      expect(body.error.field).toBe('packed');
+    }
+  });
+
+  test('keep nothing of a deleted spot', async () => {
+    const words = spot.description.slice(-36);
+    expect(await storedBodies()).toContain(words);
+    await driver.api.delete(`/spots/${spot.id}`).expect(204);
+    expect(await readPacked(cursor)).toEqual((await sync(cursor)).spots);
+    expect(await storedBodies()).not.toContain(words);
+  });
+
+  test('give way to what an older release publishes, until that is packed too', async () => {
+    await server.db.query(
+      `WITH head AS (UPDATE feed SET position = position + 1 RETURNING position)
+       UPDATE spots SET feed_position = position, address = 'Newer',
+         feed_entry = replace(feed_entry, address, 'Newer') FROM head WHERE id = $1`,
+      [spot.id],
+    );
+    expect(await readPacked(cursor)).toEqual([{ ...spot, address: 'Newer' }]);
+    await server.services.republisher.repair();
+    expect(await readPacked(cursor)).toMatchObject([{ pin: expect.any(Array), address: 'Newer' }]);
+  });
 });
 
 describe('a plain ISO time', () => {

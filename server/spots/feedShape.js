@@ -1,15 +1,21 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { spotSchema } from '../../rules/index.js';
+import { PACKED_FORMAT } from '../../rules/packed/entry.js';
 
 // Raise it when entries must be worked out anew although their fields stay the same.
 const MEANING = 1;
 
 /** Names the shape of this release's feed entries. */
 export const FEED_SHAPE = createHash('sha256')
-  .update(JSON.stringify([MEANING, z.toJSONSchema(spotSchema)]))
+  .update(JSON.stringify([MEANING, PACKED_FORMAT, z.toJSONSchema(spotSchema)]))
   .digest('hex')
   .slice(0, 16);
+
+/** SQL for the packed entry of a row of `spots`, if it has one in `format` that is up to date. */
+export const selectPackedEntry = (format) =>
+  `SELECT body FROM packed_entries
+   WHERE spot_id = spots.id AND feed_position = spots.feed_position AND format = ${format}`;
 
 /** Makes this release's shape the one that the feed must have. The latest process to start wins. */
 export function claimFeedShape(db) {

@@ -1,5 +1,6 @@
+import { PACKED_FORMAT, packEntry } from '../../rules/packed/entry.js';
 import { lockSpots, spotAsSeenBy } from './access.js';
-import { FEED_SHAPE } from './feedShape.js';
+import { FEED_SHAPE, selectPackedEntry } from './feedShape.js';
 import { loadSpot, loadSpots } from './spotView.js';
 
 const BATCH_SPOTS = 500;
@@ -12,20 +13,32 @@ const APPEND_TO_FEED = `
         + CASE WHEN shape = $4 AND shaped_position = position THEN cardinality($1::uuid[]) ELSE 0 END,
       updated_at = greatest($3::timestamptz, updated_at + interval '1 millisecond')
     RETURNING position - cardinality($1::uuid[]) AS start, updated_at
+  ), entry AS (
+    SELECT id, body, packed_body, start + place AS position, updated_at
+    FROM head, unnest($1::uuid[], $2::text[], $5::text[])
+      WITH ORDINALITY AS given (id, body, packed_body, place)
+  ), packed AS (
+    INSERT INTO packed_entries SELECT id, position, ${PACKED_FORMAT}, packed_body FROM entry
+    ON CONFLICT (spot_id) DO UPDATE
+    SET feed_position = excluded.feed_position, format = excluded.format, body = excluded.body
   )
   UPDATE spots
-  SET feed_position = head.start + entry.place, feed_entry = entry.body,
-    updated_at = head.updated_at
-  FROM head, unnest($1::uuid[], $2::text[]) WITH ORDINALITY AS entry (id, body, place)
-  WHERE spots.id = entry.id
+  SET feed_position = entry.position, feed_entry = entry.body, updated_at = entry.updated_at
+  FROM entry WHERE spots.id = entry.id
   RETURNING spots.updated_at`;
 
 const entryOf = (spot) => JSON.stringify({ ...spotAsSeenBy(spot), updatedAt: undefined });
 
+function packedOf(entry) {
+  const spot = JSON.parse(entry);
+  return spot.status === 'active' ? JSON.stringify(packEntry(spot)) : entry;
+}
+
 async function appendToFeed(tx, spots, now) {
   const entries = spots.map(entryOf);
   const ids = spots.map(({ id }) => id);
-  const [row] = await tx.query(APPEND_TO_FEED, [ids, entries, new Date(now), FEED_SHAPE]);
+  const values = [ids, entries, new Date(now), FEED_SHAPE, entries.map(packedOf)];
+  const [row] = await tx.query(APPEND_TO_FEED, values);
   return row.updated_at.toISOString();
 }
 
@@ -48,9 +61,11 @@ export async function publishLockedSpot(tx, spotId, now) {
 
 /** The same for those of a few locked spots whose entry would differ, so phones fetch no others. */
 export async function publishChangedSpots(tx, spotIds, now) {
-  const stored = await tx.query('SELECT feed_entry FROM spots WHERE id = ANY($1::uuid[])', [
-    spotIds,
-  ]);
+  const stored = await tx.query(
+    `SELECT feed_entry FROM spots
+     WHERE id = ANY($1::uuid[]) AND EXISTS (${selectPackedEntry(PACKED_FORMAT)})`,
+    [spotIds],
+  );
   const entries = new Set(stored.map((row) => row.feed_entry));
   const changed = (await loadSpots(tx, spotIds, now)).filter((spot) => !entries.has(entryOf(spot)));
   if (changed.length > 0) await appendToFeed(tx, changed, now);

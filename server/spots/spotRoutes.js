@@ -11,6 +11,10 @@ const DUPLICATE = '`duplicate_nearby`: `error.spots` lists active spots within 3
 const OUTSIDE = { 422: 'The position is outside Moscow' };
 
 const pageLimit = z.coerce.number().int().min(1).describe('The most spots in the page');
+const packedFormat = z.coerce
+  .number()
+  .pipe(z.int32())
+  .describe("The app's stored format. Spots that the server holds in it come packed");
 
 export const spotRecordRoutes = (services) => [
   {
@@ -18,7 +22,11 @@ export const spotRecordRoutes = (services) => [
     path: '/spots',
     access: 'public',
     summary: 'Read the next page of changes to spots',
-    query: z.object({ updatedAfter: cursorSchema.optional(), limit: pageLimit.optional() }),
+    query: z.object({
+      updatedAfter: cursorSchema.optional(),
+      limit: pageLimit.optional(),
+      packed: packedFormat.optional(),
+    }),
     answers: { 200: 'Changed spots in commit order' },
     async handle(req, res) {
       const { body, prepareNext } = await services.feed.readPage(req.input.query);

@@ -1,10 +1,12 @@
 import { DAY_MS, spotSchema, withSpotDefaults } from '@free-parking-map/rules';
+import { unpackSpot } from '@free-parking-map/rules/packed/details';
+import { packEntry, rowOfEntry } from '@free-parking-map/rules/packed/entry';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { storageOver } from '../../device/storageOver';
 import { createAsyncStorage } from '../../testing/doubles/asyncStorage';
 import { createCopy } from '.';
-import { packSpot, unpackSpot } from './packedSpot';
+import { changeOf } from './segments';
 
 const TIME = '2027-01-12T09:30:00.123Z';
 const START = Date.parse(TIME);
@@ -68,9 +70,9 @@ test('a stored spot comes back whole, with odd values and fields that no release
     const changed = (items) => items.map((item) => ({ ...item, ...inner }));
     const [checks, comments, photos] = [base.checks, base.comments, base.photos].map(changed);
     const spot = { ...base, ...outer, description: text, checks, comments, photos };
-    const line = packSpot(spot);
-    expect(line).not.toContain('\n');
-    expect(unpackSpot(line, spot, spot.address)).toEqual(spot);
+    const row = rowOfEntry(packEntry(spot));
+    expect(row.details).not.toContain('\n');
+    expect(unpackSpot(row)).toEqual(spot);
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
 });
@@ -83,7 +85,7 @@ describe('a copy of 1,000 spots', () => {
     const syncedAt = changes.length > 0 ? randomUUID() : cursor;
     const serverTime = new Date(now).toISOString();
     await copy.addPage(cursor, {
-      spots: changes,
+      changes: changes.map(changeOf),
       syncedAt,
       hasMore: false,
       serverTime,

@@ -1,7 +1,7 @@
+import { unpackSpot } from '@free-parking-map/rules/packed/details';
 import { afterPage, restarted } from './manifest';
-import { unpackSpot } from './packedSpot';
 import { createPhotoLists } from './photoLists';
-import { packSegments, rowOf, SEGMENTS_PER_BATCH } from './segments';
+import { packSegments, SEGMENTS_PER_BATCH } from './segments';
 import { createSegmentStore } from './segmentStore';
 import { createUpkeep } from './upkeep';
 
@@ -38,7 +38,7 @@ export function createCopy({ storage, newId, onDamage }) {
     for (const pin of wanted) {
       const at = batch.findIndex(({ id }) => id === pin.segment);
       const row = found[at]?.[pin.row];
-      const spot = row && unpackSpot(row.details, pin, row.address);
+      const spot = row && unpackSpot({ ...row, pin });
       if (at < 0) left.push(pin.id);
       else if (!spot) await store.reportDamage(batch[at]);
       else {
@@ -65,10 +65,10 @@ export function createCopy({ storage, newId, onDamage }) {
   }
 
   /** Whether `page` only confirms that a whole copy is still up to date. */
-  function hasNoNews({ spots, syncedAt, hasMore }) {
+  function hasNoNews({ changes, syncedAt, hasMore }) {
     const { cursor, segments, lastSyncedAt } = manifest();
     const isWhole = lastSyncedAt && !segments.some(({ stale }) => stale);
-    return isWhole && spots.length === 0 && !hasMore && syncedAt === cursor;
+    return isWhole && changes.length === 0 && !hasMore && syncedAt === cursor;
   }
 
   const photoLists = createPhotoLists({ storage, newId }, pins, read);
@@ -110,8 +110,8 @@ export function createCopy({ storage, newId, onDamage }) {
           await store.saveTimes({ cursor, lastSyncedAt: Date.parse(page.serverTime) });
           return true;
         }
-        const changes = [...new Map(page.spots.map((spot) => [spot.id, spot])).values()];
-        const rows = changes.filter(({ status }) => status === 'active').map(rowOf);
+        const changes = [...new Map(page.changes.map((change) => [change.id, change])).values()];
+        const rows = changes.map(({ row }) => row).filter(Boolean);
         const packed = packSegments(rows, newId);
         const replaced = changes.map(({ id }) => pins.get(id)).filter(Boolean);
         const added = packed.map((made) => made.segment);

@@ -1,8 +1,9 @@
 import { trustFacts } from '@free-parking-map/rules';
+import { unpackSpot } from '@free-parking-map/rules/packed/details';
+import { packEntry, rowOfEntry } from '@free-parking-map/rules/packed/entry';
+import { packPin, unpackPin } from '@free-parking-map/rules/packed/pin';
 import { fromRecord, versionOf } from '../formats';
 import { parseOrNull, readEach } from '../records';
-import { packFacts, unpackFacts } from './packedFacts';
-import { packSpot, unpackSpot } from './packedSpot';
 
 // A segment is three stored values that never change, each with one row a spot. The small `pins`
 // are read at launch, `addresses` for a search, and `details` only for spots that are opened.
@@ -26,29 +27,14 @@ export function pinOf(spot) {
   return { id, lat, lon, kind, districtId, authorId, facts: trustFacts(spot), segment: '', row: 0 };
 }
 
-export const rowOf = (spot) => ({
-  pin: pinOf(spot),
-  address: spot.address,
-  details: packSpot(spot),
-});
+const rowOf = (spot) => rowOfEntry(packEntry(spot));
 
-// The first six cells are also part of the details, so every format must keep them.
-function encodePin({ id, lat, lon, kind, districtId, authorId, facts }) {
-  return [id, lat, lon, kind, districtId, authorId, ...packFacts(facts)];
+/** An entry of the feed, packed or plain, as `{ id, status, row }`. A spot that is gone has no row. */
+export function changeOf(entry) {
+  if (!entry.pin && entry.status !== 'active') return { id: entry.id, status: entry.status };
+  const row = entry.pin ? rowOfEntry(entry) : rowOf(entry);
+  return { id: row.pin.id, status: 'active', row };
 }
-
-// By index, since destructuring an array runs an iterator, which is slow without a JIT.
-const decodePin = (cells) => ({
-  id: cells[0],
-  lat: cells[1],
-  lon: cells[2],
-  kind: cells[3],
-  districtId: cells[4],
-  authorId: cells[5],
-  facts: unpackFacts(cells, 6),
-  segment: '',
-  row: 0,
-});
 
 function groupRows(rows) {
   const groups = [];
@@ -69,12 +55,12 @@ export function packSegments(rows, newId) {
   return groupRows(rows).map((group) => {
     const pins = group.map((row) => row.pin);
     const texts = [
-      JSON.stringify(pins.map(encodePin)),
+      JSON.stringify(pins.map((pin) => packPin(pin, pin.facts))),
       JSON.stringify(group.map((row) => row.address)),
       // JSON has no raw line breaks, so one spot can be parsed without its neighbours.
       group.map((row) => row.details).join('\n'),
     ];
-    const bytes = new TextEncoder().encode(texts.join('')).length;
+    const bytes = texts.reduce((sum, text) => sum + new TextEncoder().encode(text).length, 0);
     const segment = {
       id: newId().slice(-12),
       format: versionOf('segment'),
@@ -88,7 +74,7 @@ export function packSegments(rows, newId) {
 
 function decodePins(text) {
   const rows = parseOrNull(text);
-  return Array.isArray(rows) && rows.every(Array.isArray) ? rows.map(decodePin) : null;
+  return Array.isArray(rows) && rows.every(Array.isArray) ? rows.map(unpackPin) : null;
 }
 
 function decodeRows(addressText, detailsText) {
@@ -114,7 +100,9 @@ async function readOutdated(storage, segment) {
     const value =
       format === 1
         ? parseOrNull(line)
-        : pins && addresses && unpackSpot(line, pins[row], addresses[row]);
+        : pins &&
+          addresses &&
+          unpackSpot({ pin: pins[row], address: addresses[row], details: line });
     return fromRecord('segment', { format, value });
   });
   return spots?.every(Boolean) ? spots : null;

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@free-parking-map/rules';
-import { hasLostText } from './packedSpot';
+import { hasLostText } from '@free-parking-map/rules/packed/details';
 import { isOutdated, isSmall, packSegments, SEGMENTS_PER_BATCH } from './segments';
 
 // A segment is rewritten once a fifth of it is dead, so a changed spot costs four others at most.

@@ -8,10 +8,16 @@ export const { verdict } = Check.shape;
 
 export const GoneSpot = shape({ id, status: z.enum(['hidden', 'deleted']), updatedAt: time });
 const spotOrGone = z.union([Spot, GoneSpot]);
+const packedSpot = shape({
+  pin: z.array(z.unknown()),
+  address: text,
+  details: text,
+  updatedAt: time,
+}).describe('Only in answer to `packed`. What it holds is for the app alone');
 
 export const ANSWERS = {
   'GET /spots': shape({
-    spots: z.array(spotOrGone),
+    spots: z.array(z.union([Spot, GoneSpot, packedSpot])),
     syncedAt: text.describe('The next `updatedAfter`'),
     hasMore: z.boolean(),
     reset: z.boolean().describe('The cursor was unknown, and this page starts a full sync'),

@@ -1,7 +1,8 @@
 // A spot's details as one stored line, about half the size of its JSON. The commonest fields
 // are cells of an array, what can be worked out is left out, and any other field keeps its name.
 // So a new field needs no change here, and the cells below must stay as they are.
-import { isSameValue, SPOT_DEFAULTS } from '@free-parking-map/rules';
+import { isSameValue } from '../collections.js';
+import { SPOT_DEFAULTS } from '../spot.js';
 
 const plain = { pack: (value) => value, unpack: (cell) => cell };
 
@@ -10,6 +11,20 @@ const START = Date.UTC(2027, 0);
 const time = {
   pack: (value) => (value?.length === 24 ? Date.parse(value) - START : value),
   unpack: (cell) => (typeof cell === 'number' ? new Date(cell + START).toISOString() : cell),
+};
+
+// In base64 a uuid takes 22 characters and not 36.
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const toByte = (hex) => String.fromCharCode(parseInt(hex, 16));
+const toHex = (byte) => byte.charCodeAt(0).toString(16).padStart(2, '0');
+const uuid = {
+  pack: (value) =>
+    UUID.test(value) ? btoa(value.match(/\w\w/g).map(toByte).join('')).slice(0, 22) : [value],
+  unpack(cell) {
+    if (Array.isArray(cell)) return cell[0];
+    const hex = Array.from(atob(`${cell}==`), toHex).join('');
+    return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+  },
 };
 
 const oneOf = (...values) => ({
@@ -55,12 +70,12 @@ const check = record({
 });
 
 const comment = record(
-  { id: plain, authorId: plain, authorName: plain, text: plain, createdAt: time },
+  { id: uuid, authorId: uuid, authorName: plain, text: plain, createdAt: time },
   (item, spot) => ({ spotId: spot.id, status: 'visible', editedAt: null }),
 );
 
 const photo = record(
-  { id: plain, authorId: plain, storageKey: plain, width: plain, height: plain, createdAt: time },
+  { id: uuid, authorId: uuid, storageKey: uuid, width: plain, height: plain, createdAt: time },
   (item, spot) => ({
     spotId: spot.id,
     status: 'ready',
@@ -80,23 +95,26 @@ const details = record(
     commentCount: plain,
     lastConfirmedAt: time,
     createdAt: time,
-    updatedAt: time,
     checks: listOf(check),
     comments: listOf(comment),
     photos: listOf(photo),
   },
-  (item, { id, lat, lon, kind, districtId, authorId, address }) => ({
+  (item, { id, lat, lon, kind, districtId, authorId, address, updatedAt }) => ({
     ...SPOT_DEFAULTS,
-    ...{ id, lat, lon, kind, districtId, authorId, address },
+    ...{ id, lat, lon, kind, districtId, authorId, address, updatedAt },
   }),
 );
 
-export const packSpot = (spot) => JSON.stringify(details.pack(spot, spot));
+export const packDetails = (spot) => JSON.stringify(details.pack(spot, spot));
 
-/** The spot from its line, its pin and its address. Null if the line is damaged. */
-export function unpackSpot(line, pin, address) {
+/** The stored line. `updatedAt` comes apart, since the server knows it only as it commits. */
+export const dateDetails = (packed, updatedAt) => `[${Date.parse(updatedAt) - START},${packed}]`;
+
+/** The spot of a stored row. Null if its line is damaged. */
+export function unpackSpot({ pin, address, details: line }) {
   try {
-    return details.unpack(JSON.parse(line), { ...pin, address });
+    const [date, cells] = JSON.parse(line);
+    return details.unpack(cells, { ...pin, address, updatedAt: time.unpack(date) });
   } catch {
     return null;
   }
