@@ -43,7 +43,7 @@ function withOp(activity, op, author) {
     case 'rating': {
       const rating = tagged(ratingOf(op), op);
       if (isOutdatedRating(rating, ratingOfSpot(activity, spotId))) return activity;
-      return { ...activity, ratings: [rating, ...ratings.filter((old) => old.spotId !== spotId)] };
+      return { ...activity, ratings: [rating, ...apartFrom(spotId, ratings)] };
     }
     case 'report': {
       const { id, targetType, targetId } = payload;
@@ -70,11 +70,8 @@ export function overlayActivity(snapshot, ops, author) {
 
 /** Newest first. */
 export function overlayFavoriteIds(snapshot, ops) {
-  // The server lists them newest first, and its order settles a tie.
-  const stored = [...(snapshot?.favorites ?? [])]
-    .reverse()
-    .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
-  const ids = new Set(stored.map(({ spotId }) => spotId));
+  // The server lists them newest first, and a set grows at its end.
+  const ids = new Set((snapshot?.favorites ?? []).map(({ spotId }) => spotId).reverse());
   for (const { spotId, payload } of standing(ops, 'favorite')) {
     if (payload.isFavorite) ids.add(spotId);
     else ids.delete(spotId);
