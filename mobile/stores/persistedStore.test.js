@@ -24,6 +24,19 @@ test('a store migrates from its own version, and leaves the others alone', async
   expect(await storage.get('store:same')).toBe(stored);
 });
 
+test('a change that is not kept writes nothing, unless the last write failed', async () => {
+  const partialize = ({ text }) => ({ text });
+  const store = persistedStore('partly', { text: '', taps: 0 }, { keep: 'device', partialize });
+  await loadPersistedStores();
+  const set = jest.spyOn(storage, 'set').mockRejectedValueOnce({ code: 'storage_full' });
+  await store.setState({ text: 'Kept' });
+  await store.setState({ taps: 1 });
+  await store.setState({ taps: 2 });
+  expect(set).toHaveBeenCalledTimes(2);
+  expect(JSON.parse(await storage.get('store:partly')).state).toEqual({ text: 'Kept' });
+  set.mockRestore();
+});
+
 describe('state that is tied to an account', () => {
   const onErase = jest.fn();
   const plain = persistedStore('plain', { text: '' });
