@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNewsDot } from '../components/news/NewsDot';
@@ -10,11 +11,41 @@ import { radius, shadows, sizes, space } from '../theme';
 
 const ICONS = { Map: 'map', Search: 'search', Favourites: 'heart', Profile: 'person' };
 
-export function TabBar({ state, navigation, insets }) {
+const Tab = memo(function Tab({ name, selected, navigate, dot, ...props }) {
   const { t } = useTranslation();
-  const { colors, isNight } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
-  const news = useNewsDot();
+  const color = selected ? colors.activeTab : colors.text;
+  const title = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={title}
+      aria-selected={selected}
+      onPress={() => navigate(name)}
+      style={styles.tab}
+      {...props}
+    >
+      <Icon name={`${ICONS[name]}-outline`} color={color} size={sizes.icon + 2} />
+      <Text
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={selected && styles.selected}
+      >
+        {title}
+      </Text>
+      {dot}
+    </Touchable>
+  );
+});
+
+const TabWithNews = (props) => <Tab {...props} {...useNewsDot()} />;
+
+export function TabBar({ state, navigation, insets }) {
+  const { isNight } = useTheme();
+  const styles = useStyles();
   return (
     <View style={[styles.lane, { bottom: insets.bottom + sizes.tabBarGap }]}>
       <View style={styles.pill}>
@@ -28,32 +59,14 @@ export function TabBar({ state, navigation, insets }) {
         </View>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
-            const selected = index === state.index;
-            const color = selected ? colors.activeTab : colors.text;
-            const title = t(`common.tabs.${name}`);
-            const { props, dot } = name === 'Profile' ? news : {};
+            const Item = name === 'Profile' ? TabWithNews : Tab;
             return (
-              <Touchable
+              <Item
                 key={key}
-                role="tab"
-                aria-label={title}
-                aria-selected={selected}
-                onPress={() => navigation.navigate(name)}
-                style={styles.tab}
-                {...props}
-              >
-                <Icon name={`${ICONS[name]}-outline`} color={color} size={sizes.icon + 2} />
-                <Text
-                  variant="tab"
-                  color={color}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
-                  style={selected && styles.selected}
-                >
-                  {title}
-                </Text>
-                {dot}
-              </Touchable>
+                name={name}
+                selected={index === state.index}
+                navigate={navigation.navigate}
+              />
             );
           })}
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataBadge } from '../components/map/DataBadge';
@@ -28,6 +28,19 @@ import { sizes, space } from '../theme';
 const ROOM_FOR_CONTROLS = 5 * sizes.touch;
 
 const closePreview = () => selectSpot(null);
+
+const MapHeader = memo(function MapHeader({ navigation }) {
+  const { t } = useTranslation();
+  const addButton = (
+    <IconButton
+      icon="add"
+      size={sizes.icon + space.sm}
+      label={t('map.addSpot')}
+      onPress={() => withAccount(() => navigation.navigate('SpotForm'))}
+    />
+  );
+  return <Header actions={addButton} />;
+});
 
 function ListInPlaceOfMap() {
   const { t } = useTranslation();
@@ -102,25 +115,17 @@ export function MapScreen({ navigation }) {
     [pressedPoint, destination, t],
   );
   const { lat, lon } = selected || {};
+  const anchor = selected || flag;
+  const zoom = useCallback((steps) => canvas.current.zoomBy(steps, anchor), [canvas, anchor]);
 
   useFollowDriver();
   useEffect(() => {
     if (lat !== undefined) canvas.current.keepInView({ lat, lon });
   }, [canvas, lat, lon, insets.bottom]);
 
-  const addSpot = () => withAccount(() => navigation.navigate('SpotForm'));
   return (
     <View style={styles.screen}>
-      <Header
-        actions={
-          <IconButton
-            icon="add"
-            size={sizes.icon + space.sm}
-            label={t('map.addSpot')}
-            onPress={addSpot}
-          />
-        }
-      />
+      <MapHeader navigation={navigation} />
       <MapCanvas
         ref={canvas}
         initialView={initialView}
@@ -146,7 +151,7 @@ export function MapScreen({ navigation }) {
           <MapCards
             {...lane}
             isOverPreview={Boolean(selected)}
-            onZoom={(steps) => canvas.current.zoomBy(steps, selected || flag)}
+            onZoom={zoom}
             onLocate={goToMyLocation}
           />
         </>

@@ -153,8 +153,8 @@ test('a destination shows its best spots as pins, and a far one does not take th
   await renderApp();
   act(() => showOnMap(HOUSE));
   await card().findByText(/^250.m from the destination/);
+  expect(await screen.findByTestId(`pin-${best.id}`)).toBeOnTheScreen();
   expect(Math.round(mapView().zoom)).toBeGreaterThanOrEqual(15);
-  expect(pinOf(best)).toBeOnTheScreen();
 });
 
 test('the buttons zoom about a destination that is in view, and otherwise about the middle', async () => {

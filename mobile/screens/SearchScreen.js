@@ -1,6 +1,6 @@
 import { TEXT_LIMITS, textSchema } from '@free-parking-map/rules';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { startTransition, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AddressResults } from '../components/search/AddressResults';
@@ -18,6 +18,22 @@ import { describeProblem } from '../utils/wording/problems';
 
 const querySchema = textSchema(TEXT_LIMITS.search);
 
+function AddressTab({ query, isBlank }) {
+  const recent = useDestinations((state) => isBlank && state.recent);
+  const showsRecent = isBlank && recent.length > 0;
+  // The results start by reading every address, which can wait until the field is on screen.
+  const isFieldShown = useDeferredValue(true, false);
+  return (
+    <>
+      {showsRecent && <RecentDestinations places={recent} />}
+      {/* Mounted all along, so that its index is ready by the first letter. */}
+      <View style={showsRecent ? styles.hidden : styles.results}>
+        {isFieldShown && <AddressResults text={query} />}
+      </View>
+    </>
+  );
+}
+
 export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -25,9 +41,6 @@ export function SearchScreen({ navigation }) {
   const [tab, setTab] = useState('address');
   const field = useRef(null);
   const isBackFromResult = useRef(false);
-  const { destination, recent } = useDestinations();
-  // The results start by reading every address, which can wait until the field is on screen.
-  const isFieldShown = useDeferredValue(true, false);
   const pasted = readPastedPosition(text);
   const problem = pasted ? null : describeProblem(querySchema, text);
   const query = problem ? '' : text.trim();
@@ -44,26 +57,20 @@ export function SearchScreen({ navigation }) {
   );
 
   // What was typed has done its job once it gives a destination, which then heads the recent ones.
-  const [lastDestination, setLastDestination] = useState(destination);
-  if (destination !== lastDestination) {
-    setLastDestination(destination);
-    if (destination) setText('');
-  }
+  // The Map is drawn first, since that is where it leads.
+  useEffect(
+    () =>
+      useDestinations.subscribe(({ destination }, before) => {
+        if (destination && destination !== before.destination) startTransition(() => setText(''));
+      }),
+    [],
+  );
 
   function renderResults() {
     if (pasted) return <PastedPosition {...pasted} />;
     if (tab === 'district')
       return <DistrictResults text={query} onTryAddress={() => setTab('address')} />;
-    const showsRecent = !text.trim() && recent.length > 0;
-    return (
-      <>
-        {showsRecent && <RecentDestinations places={recent} />}
-        {/* Mounted all along, so that its index is ready by the first letter. */}
-        <View style={showsRecent ? styles.hidden : styles.results}>
-          {isFieldShown && <AddressResults text={query} />}
-        </View>
-      </>
-    );
+    return <AddressTab query={query} isBlank={!text.trim()} />;
   }
 
   const clearButton = (

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import { HiddenSpot } from '../components/moderation/HiddenSpot';
@@ -61,6 +61,22 @@ function MissingSpot({ loading }) {
   );
 }
 
+const Opinions = memo(function Opinions({ spot }) {
+  return (
+    <>
+      <CheckHistory checks={spot.checks} />
+      <StarPicker spotId={spot.id} />
+      <Comments spot={spot} />
+    </>
+  );
+});
+
+/** They are out of sight at first, so they are drawn after the rest of the page. */
+function DeferredOpinions({ spot }) {
+  const deferred = useDeferredValue(spot, null);
+  return deferred && <Opinions spot={deferred} />;
+}
+
 function Detail({ spot }) {
   const { t } = useTranslation();
   const hasPhotos = spot.photos.length > 0;
@@ -93,9 +109,7 @@ function Detail({ spot }) {
       {Boolean(spot.description) && <Text selectable>{spot.description}</Text>}
       <Note icon="person-outline">{`${addedBy} · ${formatDate(spot.createdAt)}`}</Note>
       {!hasPhotos && <NoPhotos spot={spot} />}
-      <CheckHistory checks={spot.checks} />
-      <StarPicker spotId={spot.id} />
-      <Comments spot={spot} />
+      <DeferredOpinions spot={spot} />
     </Screen>
   );
 }

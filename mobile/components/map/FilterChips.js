@@ -1,8 +1,9 @@
 import { SPOT_KINDS } from '@free-parking-map/rules';
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { changeFilters, showAllSpots, useMapStore, useSpotSet } from '../../stores/map/view';
 import { space } from '../../theme';
 import { Chip } from '../ui/Chip';
@@ -11,15 +12,13 @@ import { ParkingTimeChip } from './ParkingTimeChip';
 
 /** Those that were on when the screen came into view go first. A tap moves none. */
 function useChosenFirst(chips) {
-  const isFocused = useIsFocused();
-  const [shown, setShown] = useState({ titles: [] });
-  if (shown.isFocused !== isFocused) {
-    setShown({
-      isFocused,
-      titles: chips.filter((chip) => chip.selected).map((chip) => chip.title),
-    });
-  }
-  const isFirst = ({ title }) => shown.titles.includes(title);
+  const navigation = useNavigation();
+  const chosen = chips.filter((chip) => chip.selected).map((chip) => chip.title);
+  const [first, setFirst] = useState(chosen);
+  useEffect(() =>
+    navigation.addListener('focus', () => shallow(first, chosen) || setFirst(chosen)),
+  );
+  const isFirst = ({ title }) => first.includes(title);
   return [...chips.filter(isFirst), ...chips.filter((chip) => !isFirst(chip))];
 }
 

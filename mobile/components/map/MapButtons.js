@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
@@ -7,7 +8,7 @@ import { space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 
 /** The round buttons, at the foot of the map for a thumb. `isFlat` lays them in one row, over a card. */
-export function MapButtons({ isFlat, onZoom, onLocate }) {
+export const MapButtons = memo(function MapButtons({ isFlat, onZoom, onLocate }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { navigate } = useNavigation();
@@ -56,7 +57,7 @@ export function MapButtons({ isFlat, onZoom, onLocate }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   buttons: {

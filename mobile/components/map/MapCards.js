@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDestination } from '../../hooks/useDestination';
 import { useNow } from '../../hooks/useNow';
@@ -16,7 +16,7 @@ import { PackOffer } from './PackOffer';
 
 const heightOf = ({ nativeEvent }) => nativeEvent.layout.height;
 
-function Cards() {
+const Cards = memo(function Cards() {
   const destination = useDestination();
   const now = useNow();
   const pressedPoint = useMapStore((state) => state.pressedPoint);
@@ -29,7 +29,7 @@ function Cards() {
       <ReturnCard />
     </ParkingTimeInView>
   );
-}
+});
 
 /**
  * What floats over the foot of the map, between `top` and `bottom`: the buttons, and the cards

@@ -1,9 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useSpot } from '../../hooks/useSpot';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { radius, shadows, sizes, space } from '../../theme';
 import { SpotPreview } from '../spot/SpotPreview';
@@ -20,7 +22,7 @@ const Handle = () => {
 };
 
 /** `onHeight` gets how much of the screen the sheet covers. */
-export function PreviewSheet({ spotId, onClose, onHeight }) {
+export const PreviewSheet = memo(function PreviewSheet({ spotId, onClose, onHeight }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -28,6 +30,12 @@ export function PreviewSheet({ spotId, onClose, onHeight }) {
   const maxHeight = useWindowDimensions().height - top - 2 * sizes.touch;
 
   useBackButton(onClose, useIsFocused());
+
+  // It rises once, with its content: as a spinner first, it would lay the map out twice.
+  const { loading } = useSpot(spotId);
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && !loading) setOpen(true);
+  if (!isOpen) return null;
 
   return (
     <BottomSheet
@@ -62,7 +70,7 @@ export function PreviewSheet({ spotId, onClose, onHeight }) {
       </BottomSheetScrollView>
     </BottomSheet>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   background: {

@@ -6,6 +6,8 @@ import { Button } from '../ui/Button';
 import { CaseCard } from './CaseCard';
 import { ModerationList } from './ModerationList';
 
+const CASES_ON_A_SCREEN = 3;
+
 /** `state` is 'open' or 'hidden'. */
 export function CaseList({ state, tabs }) {
   const { t } = useTranslation();
@@ -32,6 +34,7 @@ export function CaseList({ state, tabs }) {
       emptyTitle={t(`moderation.queue.empty.${state}`)}
       gap={space.md}
       data={cases}
+      initialNumToRender={CASES_ON_A_SCREEN}
       renderItem={({ item }) => <CaseCard {...item} />}
       ListHeaderComponent={tabs}
       ListFooterComponent={query.hasNextPage ? more : null}

@@ -6,14 +6,15 @@ import { radius, space } from '../../theme';
 
 const DOT_ID = 'news-dot';
 
-/** For Profile's tab: `props` tell a screen reader of unseen news, and `dot` shows it. */
+/** For Profile's tab: `dot` shows unseen news, and the other props tell a screen reader of it. */
 export function useNewsDot() {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!useNews().some(({ seenAt }) => seenAt === null)) return {};
   const label = t('saved.news.dot');
   return {
-    props: { accessibilityHint: label, 'aria-describedby': DOT_ID },
+    accessibilityHint: label,
+    'aria-describedby': DOT_ID,
     dot: <View id={DOT_ID} testID={DOT_ID} role="img" aria-label={label} style={styles.dot} />,
   };
 }

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useAddressSearch } from '../../hooks/useAddressSearch';
-import { useSpot } from '../../hooks/useSpot';
 import { openSpot } from '../../stores/navigation/openSpot';
 import { showOnMap } from '../../stores/map/view';
 import { MAP_ZOOMS } from '../../utils/map/mapView';
 import { Note } from '../spot/Note';
-import { SpotRow } from '../spot/SpotRow';
+import { ListedSpot } from '../spot/SpotList';
 import { EmptyState, Loading } from '../ui/EmptyState';
 import { keyOfPlace, PlaceRow } from './PlaceRow';
 import { ResultList } from './ResultList';
@@ -21,13 +20,9 @@ function showPlace({ address, lat, lon }) {
   showOnMap({ lat, lon, zoom: MAP_ZOOMS.street, label: address });
 }
 
-function FoundSpot({ spotId }) {
-  const { spot } = useSpot(spotId);
-  function open() {
-    Keyboard.dismiss();
-    openSpot(spotId);
-  }
-  return spot && <SpotRow spot={spot} onPress={open} />;
+function showSpot({ id }) {
+  Keyboard.dismiss();
+  openSpot(id);
 }
 
 export function AddressResults({ text }) {
@@ -52,7 +47,7 @@ export function AddressResults({ text }) {
       key: 'spots',
       title: t('search.spots'),
       data: spots,
-      renderItem: ({ item }) => <FoundSpot spotId={item.id} />,
+      renderItem: ({ item }) => <ListedSpot spotId={item.id} onPress={showSpot} />,
     },
   ];
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useFieldInView } from '../../hooks/useFieldInView';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
@@ -36,8 +36,14 @@ export function Screen({
   const { bottom } = useScreenInsets();
   const contentStyle = useContentStyle();
   const fieldInView = useFieldInView(ref);
-  const [pageHeight, setPageHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const heights = useRef({ page: Infinity, content: 0 });
+  const [footerIsOverContent, setFooterOverContent] = useState(false);
+
+  function measure(measured) {
+    const { page, content } = Object.assign(heights.current, measured);
+    setFooterOverContent(content > page + 1);
+  }
+
   return (
     // Android draws edge to edge, so it no longer shrinks the window for the keyboard either.
     <KeyboardAvoidingView
@@ -58,10 +64,10 @@ export function Screen({
           ]}
           ref={fieldInView.ref}
           onLayout={(event) => {
-            setPageHeight(event.nativeEvent.layout.height);
+            measure({ page: event.nativeEvent.layout.height });
             fieldInView.onLayout(event);
           }}
-          onContentSizeChange={(width, height) => setContentHeight(height)}
+          onContentSizeChange={(width, height) => measure({ content: height })}
           {...scrollProps}
         >
           {children}
@@ -74,7 +80,7 @@ export function Screen({
           style={[
             styles.column,
             styles.footer,
-            contentHeight > pageHeight + 1 && styles.overContent,
+            footerIsOverContent && styles.overContent,
             { paddingBottom: bottom + space.md },
           ]}
         >
