@@ -6,18 +6,24 @@ const NOTHING_READ = { accountId: undefined, spots: new Map() };
 
 const isUnread = (peeked) => typeof peeked === 'number';
 
-let wanted = [];
-let nextRead = null;
+// About a screenful. With more, the first rows would wait for those below the screen.
+const SPOTS_PER_READ = 5;
+let batch = null;
+
+function startBatch() {
+  const ids = [];
+  const spots = Promise.resolve().then(() => {
+    batch = null;
+    return engine.readSpots([...new Set(ids)]);
+  });
+  return { ids, spots };
+}
 
 /** Rows that appear together share one read of the disk, and so are drawn together. */
 function readTogether(ids) {
-  wanted.push(ids);
-  nextRead ??= Promise.resolve().then(() => {
-    const all = [...new Set(wanted.flat())];
-    [wanted, nextRead] = [[], null];
-    return engine.readSpots(all);
-  });
-  return nextRead;
+  if (!batch || batch.ids.length >= SPOTS_PER_READ) batch = startBatch();
+  batch.ids.push(...ids);
+  return batch.spots;
 }
 
 /** Those of the spots that exist, in the order of `ids`, with unsent work laid over them. */
