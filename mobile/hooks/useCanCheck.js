@@ -1,9 +1,15 @@
-import { useMyRatingAndCheck } from './useMyRatingAndCheck';
+import { useMemo } from 'react';
+import { ratingAndCheckOf } from '../offline/overlay/account';
+import { useActivity } from './useActivity';
 import { useNow } from './useNow';
 
 /** A confirmation that was sent late lets the driver dispute sooner than confirm again. */
 export function useCanCheck(spotId) {
-  const { nextCheckAt, nextDisputeAt } = useMyRatingAndCheck(spotId);
+  const activity = useActivity();
+  const { nextCheckAt, nextDisputeAt } = useMemo(
+    () => ratingAndCheckOf(activity, spotId),
+    [activity, spotId],
+  );
   const now = useNow();
   return {
     canConfirm: !(nextCheckAt > now),

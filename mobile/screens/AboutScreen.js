@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,8 @@ import { Logo } from '../components/ui/Logo';
 import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
-import { showError, showToast } from '../stores/messages/toast';
+import { copyText } from '../stores/messages/copyText';
+import { showError } from '../stores/messages/toast';
 import { sizes, space } from '../theme';
 import { CREDIT_LINKS } from '../utils/map/credits';
 
@@ -25,10 +25,6 @@ export function AboutScreen() {
     .filter(Boolean)
     .join(' · ');
   const credits = CREDITS.filter((name) => name !== 'mapbox' || extra.mapboxToken);
-
-  async function copyStamp() {
-    if (await setStringAsync(stamp)) showToast(t('profile.about.copied'));
-  }
 
   return (
     <Screen title={t('profile.about.title')}>
@@ -70,7 +66,7 @@ export function AboutScreen() {
         variant="plain"
         icon="copy-outline"
         title={stamp}
-        onPress={() => copyStamp().catch(showError)}
+        onPress={() => copyText(stamp, t('profile.about.copied'))}
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ import {
 } from '../stores/account/signInCalls';
 import { sizes, space } from '../theme';
 
-/** Once the driver is in, navigation/withAccount.js closes this and resumes their action. */
+/** Once the driver is in, `closeSignInOnSuccess` closes this, and `withAccount` resumes their action. */
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const { expired } = useSession();

@@ -1,4 +1,5 @@
 import { applyLanguage, i18n } from '../utils/wording/i18n';
+import { choose } from './messages/dialog';
 import { hideToast } from './messages/toast';
 import { persistedStore } from './persistedStore';
 
@@ -13,6 +14,19 @@ export const useSettings = persistedStore(
   },
   { keep: 'device' },
 );
+
+/** Asks for a setting among `values`, each named by `titleOf`. Gives undefined on cancel. */
+export async function chooseSetting(name, { values, titleOf, ...question }) {
+  const current = useSettings.getState()[name];
+  const options = values.map((value) => ({
+    value,
+    title: titleOf(value),
+    selected: value === current,
+  }));
+  const chosen = await choose({ ...question, options });
+  if (chosen !== undefined) useSettings.setState({ [name]: chosen });
+  return chosen;
+}
 
 useSettings.subscribe(({ language }) => applyLanguage(language));
 // A toast is worded once, when it is shown.

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNews } from '../../hooks/useNews';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { hideToast, showToast, useToast } from '../../stores/messages/toast';
+import { showToast, withdrawOffer } from '../../stores/messages/toast';
 import { openTab } from '../../stores/navigation/navigationRef';
 import { isBadNews } from '../../utils/news/items';
 
@@ -31,12 +31,7 @@ export function NewsNotice() {
     });
   }, [news, tab, t]);
 
-  useEffect(
-    () => () => {
-      if (useToast.getState().toast?.action?.onPress === openProfile) hideToast();
-    },
-    [tab],
-  );
+  useEffect(() => () => withdrawOffer(openProfile), [tab]);
 
   return null;
 }

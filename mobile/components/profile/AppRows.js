@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePackState } from '../../hooks/usePackState';
-import { choose } from '../../stores/messages/dialog';
-import { useSettings } from '../../stores/settings';
+import { chooseSetting, useSettings } from '../../stores/settings';
 import { chooseNavigator } from '../../stores/trip/trip';
 import { LANGUAGE_NAMES } from '../../utils/wording/i18n';
 import { Row } from '../ui/Row';
@@ -12,31 +11,23 @@ import { RowGroup } from './RowGroup';
 export function AppRows() {
   const { t, i18n } = useTranslation();
   const { navigate } = useNavigation();
-  const { language, colorScheme, navigator } = useSettings();
+  const { colorScheme, navigator } = useSettings();
   const { tilesState } = usePackState();
 
-  async function chooseLanguage() {
-    const names = [[null, t('profile.rows.deviceLanguage')], ...Object.entries(LANGUAGE_NAMES)];
-    const chosen = await choose({
+  const chooseLanguage = () =>
+    chooseSetting('language', {
       title: t('profile.rows.language'),
-      options: names.map(([value, title]) => ({ value, title, selected: value === language })),
+      values: [null, ...Object.keys(LANGUAGE_NAMES)],
+      titleOf: (language) => LANGUAGE_NAMES[language] ?? t('profile.rows.deviceLanguage'),
     });
-    if (chosen !== undefined) useSettings.setState({ language: chosen });
-  }
 
   const nameOfScheme = (scheme) => t(`profile.colorSchemes.${scheme ?? 'ofPhone'}`);
-
-  async function chooseColorScheme() {
-    const chosen = await choose({
+  const chooseColorScheme = () =>
+    chooseSetting('colorScheme', {
       title: t('profile.rows.colorScheme'),
-      options: [null, 'light', 'dark'].map((value) => ({
-        value,
-        title: nameOfScheme(value),
-        selected: value === colorScheme,
-      })),
+      values: [null, 'light', 'dark'],
+      titleOf: nameOfScheme,
     });
-    if (chosen !== undefined) useSettings.setState({ colorScheme: chosen });
-  }
 
   return (
     <RowGroup title={t('profile.groups.app')}>

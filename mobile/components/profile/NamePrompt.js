@@ -4,7 +4,7 @@ import { openTabName, useOpenTab } from '../../hooks/useOpenTab';
 import { useProfile } from '../../hooks/useProfile';
 import { openTab } from '../../stores/navigation/navigationRef';
 import { markAsked, setEditingName, useNamePrompt } from '../../stores/account/namePrompt';
-import { hideToast, showToast, useToast } from '../../stores/messages/toast';
+import { showToast, useToast, withdrawOffer } from '../../stores/messages/toast';
 
 const OFFER_MS = 10_000;
 // On the other tabs a toast would cover the search field or the first favourite.
@@ -40,12 +40,7 @@ export function NamePrompt() {
   }, [isDue, tab, toast, profile, t]);
 
   // The offer does not follow the driver to another screen.
-  useEffect(
-    () => () => {
-      if (useToast.getState().toast?.action?.onPress === chooseName) hideToast();
-    },
-    [tab],
-  );
+  useEffect(() => () => withdrawOffer(chooseName), [tab]);
 
   return null;
 }

@@ -1,9 +1,8 @@
 import { formatCoordinates } from '@free-parking-map/rules';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { showError, showToast } from '../../stores/messages/toast';
+import { copyText } from '../../stores/messages/copyText';
 import { sizes, space } from '../../theme';
 import { DeliveryTag } from '../sync/DeliveryTag';
 import { Icon } from '../ui/Icon';
@@ -18,11 +17,6 @@ export function SpotHeading({ spot }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const coordinates = formatCoordinates(spot);
-  const copy = () =>
-    setStringAsync(coordinates).then(
-      (isCopied) => (isCopied ? showToast(t('spot.copied')) : showError()),
-      showError,
-    );
   return (
     <View style={styles.heading}>
       <DeliveryTag delivery={spot.delivery} />
@@ -50,7 +44,7 @@ export function SpotHeading({ spot }) {
             label={t('spot.copy')}
             color={colors.primary}
             size={sizes.iconSmall + 2}
-            onPress={copy}
+            onPress={() => copyText(coordinates, t('spot.copied'))}
             style={styles.copy}
           />
         </View>

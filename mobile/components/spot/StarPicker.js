@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActivity } from '../../hooks/useActivity';
-import { useMyRatingAndCheck } from '../../hooks/useMyRatingAndCheck';
 import { useTheme } from '../../hooks/useTheme';
+import { ratingOfSpot } from '../../offline/overlay/account';
 import { withAccount } from '../../stores/account/withAccount';
 import { writes } from '../../stores/engine';
 import { sizes, space } from '../../theme';
@@ -15,8 +15,8 @@ const STARS = [1, 2, 3, 4, 5];
 export function StarPicker({ spotId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { stars } = useMyRatingAndCheck(spotId);
-  const { ratings } = useActivity();
+  const rating = ratingOfSpot(useActivity(), spotId);
+  const stars = rating?.stars ?? 0;
   return (
     <View>
       <SectionTitle>{t('spot.rating.yours')}</SectionTitle>
@@ -34,7 +34,7 @@ export function StarPicker({ spotId }) {
           />
         ))}
       </View>
-      <FailureTag items={ratings.filter((rating) => rating.spotId === spotId)} />
+      {rating && <FailureTag items={[rating]} />}
     </View>
   );
 }

@@ -16,3 +16,8 @@ export function showError(error) {
 export function hideToast() {
   useToast.setState({ toast: null });
 }
+
+/** Takes back the toast whose action is `onPress`, and leaves any other. */
+export function withdrawOffer(onPress) {
+  if (useToast.getState().toast?.action?.onPress === onPress) hideToast();
+}

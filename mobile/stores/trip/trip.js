@@ -3,10 +3,9 @@ import { AppState } from 'react-native';
 import { openRoute } from '../../device/navigators';
 import { i18n } from '../../utils/wording/i18n';
 import { NAVIGATORS } from '../../utils/map/navigatorLinks';
-import { choose } from '../messages/dialog';
 import { persistedStore } from '../persistedStore';
 import { engine } from '../engine';
-import { useSettings } from '../settings';
+import { chooseSetting, useSettings } from '../settings';
 import { showToast } from '../messages/toast';
 import { selectSpot } from '../map/view';
 import { noteSpotTried } from './destination';
@@ -48,20 +47,13 @@ export function isTripRecent({ startedAt }, now) {
 }
 
 /** Asks which navigator to use from now on. Gives undefined if the driver cancels. */
-export async function chooseNavigator() {
-  const current = useSettings.getState().navigator;
-  const navigator = await choose({
+export const chooseNavigator = () =>
+  chooseSetting('navigator', {
     title: i18n.t('spot.navigate.question'),
     message: i18n.t('spot.navigate.remembered'),
-    options: NAVIGATORS.map((value) => ({
-      value,
-      title: i18n.t(`spot.navigate.${value}`),
-      selected: value === current,
-    })),
+    values: NAVIGATORS,
+    titleOf: (navigator) => i18n.t(`spot.navigate.${navigator}`),
   });
-  if (navigator) useSettings.setState({ navigator });
-  return navigator;
-}
 
 export async function startTrip(spot) {
   const navigator = useSettings.getState().navigator ?? (await chooseNavigator());
