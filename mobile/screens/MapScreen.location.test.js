@@ -5,6 +5,7 @@ import { driveTo, gps, resetGps } from '../testing/doubles/location';
 import { mapView } from '../testing/doubles/maps';
 import { openTab, press, see } from '../testing/forms';
 import { addSpot, renderApp } from '../testing/renderApp';
+import { pass, takeOverTheClock } from '../testing/system';
 
 const START = { lat: 55.7412, lon: 37.6291 };
 const FURTHER_ON = { lat: 55.745, lon: 37.62 };
@@ -12,7 +13,7 @@ const TVER = { lat: 56.8587, lon: 35.9176 };
 const RUNWAY = { lat: 55.9847, lon: 37.3537 };
 
 const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
 const drive = (position) => act(async () => driveTo(position));
 const listed = () => screen.getAllByText(/^(First|Second)$/).map(({ props }) => props.children);
 
@@ -26,7 +27,7 @@ async function startAt(position) {
 
 beforeEach(() => {
   resetGps();
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
+  takeOverTheClock();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -52,17 +53,17 @@ test('no row moves under a finger', async () => {
   const list = screen.UNSAFE_getByType(FlatList);
   fireEvent(list, 'touchStart');
   await drive(FURTHER_ON);
-  await wait(5000);
+  await pass(5000);
   expect(listed()).toEqual(['First', 'Second']);
   fireEvent(list, 'touchEnd');
-  await wait(4000);
+  await pass(4000);
   expect(listed()).toEqual(['Second', 'First']);
 });
 
 test('an old position stays the origin, and shows its age', async () => {
   await startAt(START);
   await press('Nearest spots');
-  await wait(7 * MINUTE_MS);
+  await pass(7 * MINUTE_MS);
   expect(screen.getByText(/710.m from where you were [67].min/)).toBeOnTheScreen();
   expect(screen.getByText(/^Your location was last known/)).toBeOnTheScreen();
 });
@@ -93,7 +94,7 @@ test('a doubted fix is never the origin of the list', async () => {
 
 test('from another city the list says so', async () => {
   await startAt({ lat: 59.94, lon: 30.31 });
-  await wait(10_000);
+  await pass(10_000);
   await press('Nearest spots');
   expect(await screen.findAllByText(/km from you/)).toHaveLength(2);
   expect(screen.getByText(/outside Moscow/)).toBeOnTheScreen();
@@ -101,7 +102,7 @@ test('from another city the list says so', async () => {
 
 test('a cold fix that comes after the wait still moves the map', async () => {
   await startAt(null);
-  await wait(10_000);
+  await pass(10_000);
   expect(screen.getByText(/could not be found/)).toBeOnTheScreen();
   await drive(START);
   expect(mapView()).toMatchObject(near(START));
@@ -111,7 +112,7 @@ test('the wait does not run while Android asks to turn location on', async () =>
   let agree;
   gps.turnOnQuestion = new Promise((resolve) => (agree = resolve));
   await startAt(START);
-  await wait(30_000);
+  await pass(30_000);
   expect(screen.queryByText(/could not be found/)).toBeNull();
   await act(async () => agree());
   expect(mapView()).toMatchObject(near(START));

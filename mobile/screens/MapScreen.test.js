@@ -14,12 +14,12 @@ import {
   restartApp,
   setOnline,
 } from '../testing/renderApp';
+import { pass, takeOverTheClock } from '../testing/system';
 import { createTileServer } from '../testing/tileServer';
 import { MAP_ZOOMS } from '../utils/map/mapView';
 
 const OSTANKINO = { lat: 55.81, lon: 37.61 };
 const near = ({ lat, lon }) => ({ lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) });
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => {
   resetGps();
@@ -27,9 +27,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 describe('with the clock in hand', () => {
-  beforeEach(() =>
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] }),
-  );
+  beforeEach(() => takeOverTheClock());
   afterEach(() => jest.useRealTimers());
 
   test('a map that never becomes ready gives way to the list', async () => {
@@ -38,7 +36,7 @@ describe('with the clock in hand', () => {
     const spot = addSpot();
     await renderApp();
     expect(screen.queryByText(spot.address)).toBeNull();
-    await wait(12_000);
+    await pass(12_000);
     expect(await screen.findByText(spot.address)).toBeTruthy();
   });
 
@@ -47,7 +45,7 @@ describe('with the clock in hand', () => {
     await renderApp();
     await press('My location');
     dragMapTo(OSTANKINO);
-    await wait(10_000);
+    await pass(10_000);
     expect(screen.getByTestId('my-location')).toBeTruthy();
     expect(mapView()).toMatchObject(near(OSTANKINO));
   });

@@ -12,6 +12,7 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { addComment, addReport } from '../testing/seed';
 
 const TEXT = 'Buy <b>cheap</b> tyres {{count}}';
 
@@ -19,24 +20,14 @@ const chooseReason = async (reason) =>
   fireEvent(await screen.findByTestId('report-reason'), 'valueChange', reason);
 const addModerator = () => addDriver({ email: 'moderator@example.org' });
 
-function reportAsOthers(count, targetType, { id: targetId }) {
-  for (let made = 0; made < count; made += 1) {
-    addDriver().call('POST', '/reports', {
-      id: randomUUID(),
-      targetType,
-      targetId,
-      reason: 'spam',
-    });
-  }
+function reportAsOthers(count, targetType, target) {
+  for (let made = 0; made < count; made += 1) addReport(addDriver(), targetType, target);
 }
 
 test('acceptance check 10: Reports', async () => {
   const author = addDriver();
   const spot = addSpot({}, author);
-  const comment = author.call('POST', `/spots/${spot.id}/comments`, {
-    id: randomUUID(),
-    text: TEXT,
-  });
+  const comment = addComment(author, spot, TEXT);
   reportAsOthers(2, 'comment', comment);
   const moderator = addModerator();
   await renderApp({ driver: moderator });
@@ -138,13 +129,10 @@ test('when the last report listed was withdrawn, asking for older ones reads the
   expect(await screen.findByText(older.address)).toBeOnTheScreen();
 });
 
-const addComment = (driver, spot, text = TEXT) =>
-  driver.call('POST', `/spots/${spot.id}/comments`, { id: randomUUID(), text });
-
 test('a decision says what drivers now see, and can be undone', async () => {
   const author = addDriver();
   const spot = addSpot({}, author);
-  const comment = addComment(author, spot);
+  const comment = addComment(author, spot, TEXT);
   reportAsOthers(3, 'comment', comment);
   author.call('PATCH', `/comments/${comment.id}`, { text: 'Quite innocent' });
   const moderator = addModerator();
@@ -167,7 +155,7 @@ test('a decision says what drivers now see, and can be undone', async () => {
 test('a moderator hides a comment and a spot where they stand, and goes on to ban the author', async () => {
   const author = addDriver({ displayName: 'Tyre seller' });
   const [spot, other] = [addSpot({}, author), addSpot({}, author)];
-  addComment(author, spot);
+  addComment(author, spot, TEXT);
   const read = ({ id }) => addDriver().call('GET', `/spots/${id}`);
   await renderApp({ driver: addModerator() });
   await navigate('SpotDetail', { spotId: spot.id });
@@ -196,7 +184,7 @@ test('a moderator hides a comment and a spot where they stand, and goes on to ba
 test('Report shows which comment or photo it is about, and a driver is offered no Hide', async () => {
   const author = addDriver();
   const spot = addSpot({}, author);
-  const [comment, photo] = [addComment(author, spot), addPhoto(spot, author)];
+  const [comment, photo] = [addComment(author, spot, TEXT), addPhoto(spot, author)];
   await renderApp({ driver: addDriver() });
   await navigate('Report', { targetType: 'comment', targetId: comment.id, spotId: spot.id });
   expect(await see(TEXT)).toBeOnTheScreen();

@@ -18,8 +18,8 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { serveTiles } from '../testing/steps';
 import { goThrough } from '../testing/system';
-import { createTileServer } from '../testing/tileServer';
 
 let tiles;
 const packIsReady = () => within(screen.getByTestId('pack-card')).findByLabelText('Ready');
@@ -34,9 +34,7 @@ function addFavouriteWithPhoto(driver) {
 }
 
 beforeEach(() => {
-  tiles = createTileServer();
-  fileSystem.serve = tiles.serve;
-  fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
+  tiles = serveTiles();
 });
 
 test('acceptance check 8: Offline read', async () => {

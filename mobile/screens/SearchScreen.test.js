@@ -2,7 +2,6 @@ import { districtBox, isInBox, MOSCOW_CENTRE, Refusal } from '@free-parking-map/
 import { writeHouses } from '@free-parking-map/rules/testing/houses';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pack } from '../stores/map/pack';
-import { fileSystem } from '../testing/doubles/fileSystem';
 import { mapView } from '../testing/doubles/maps';
 import { openTab, press } from '../testing/forms';
 import {
@@ -15,7 +14,7 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
-import { createTileServer } from '../testing/tileServer';
+import { serveTiles } from '../testing/steps';
 import { MAP_ZOOMS } from '../utils/map/mapView';
 
 const HOUSE = {
@@ -114,11 +113,9 @@ test('a search that failed is asked again, and its warning goes', async () => {
 });
 
 test('with no signal, the pack gives a house to Search and its address to the form', async () => {
-  const tiles = createTileServer();
+  const tiles = serveTiles();
   const house = { street: 'Плотников переулок', house: '10', ...MOSCOW_CENTRE };
   tiles.files = { houses: Buffer.from(await writeHouses(({ addHouse }) => addHouse(house))) };
-  fileSystem.serve = tiles.serve;
-  fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
   await renderApp({ driver: addDriver() });
   await act(() => pack.download({ onMobileData: true }));
   await setOnline(false);

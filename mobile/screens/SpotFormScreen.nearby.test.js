@@ -2,7 +2,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { engine } from '../stores/engine';
 import { fileSystem } from '../testing/doubles/fileSystem';
-import { picker } from '../testing/doubles/imagePicker';
 import { fieldOf, fill, press, see } from '../testing/forms';
 import {
   addDriver,
@@ -14,6 +13,7 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { addPhotos, expectOnServer } from '../testing/steps';
 
 const HERE = { lat: 55.72412, lon: 37.56341 };
 const FAR = { lat: 55.76912, lon: 37.56341 };
@@ -26,16 +26,7 @@ const expectField = async (label, text) => {
   await waitFor(() => expect(field).toHaveDisplayValue(text));
 };
 const moveTo = ({ lat, lon }) => fill('Coordinates', `${lat}, ${lon}`);
-const expectOnServer = (spots) =>
-  waitFor(() => expect(driver.call('GET', '/spots').spots).toMatchObject(spots));
 const outbox = () => fileSystem.urisIn('outbox');
-
-async function addPhotos(count) {
-  picker.images = Array(count).fill({ width: 800, height: 600 });
-  await press('Add photo');
-  await press('Choose from gallery');
-  await screen.findByRole('button', { name: `Remove photo ${count}` });
-}
 
 async function startAt(point) {
   await navigate('SpotForm', point);

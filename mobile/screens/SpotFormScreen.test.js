@@ -1,3 +1,4 @@
+import { northOf } from '@free-parking-map/rules/testing/places';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import * as jpeg from '../device/jpeg';
@@ -17,9 +18,11 @@ import {
   restartApp,
   setOnline,
 } from '../testing/renderApp';
+import { addPhotos, expectOnServer } from '../testing/steps';
+import { pass, takeOverTheClock } from '../testing/system';
 
 const HERE = { lat: 55.72412, lon: 37.56341 };
-const north = (metres) => ({ ...HERE, lat: HERE.lat + metres / 111_195 });
+const north = (metres) => northOf(HERE, metres);
 const CAMERA_IMAGE = { width: 4032, height: 3024 };
 
 const field = (name) => screen.getByLabelText(name);
@@ -55,10 +58,6 @@ async function start({ spot } = {}) {
   await renderApp({ driver });
 }
 
-function expectOnServer(spots) {
-  return waitFor(() => expect(driver.call('GET', '/spots').spots).toMatchObject(spots));
-}
-
 async function openForm() {
   await press('Add a spot');
   await screen.findByText('Add spot · 1 of 2');
@@ -74,13 +73,6 @@ async function reachDetails() {
   place(HERE);
   await press('Next');
   await press('Courtyard', 'radio');
-}
-
-async function addPhotos(count) {
-  picker.images = Array(count).fill(CAMERA_IMAGE);
-  await press('Add photo');
-  await press('Choose from gallery');
-  await screen.findByRole('button', { name: `Remove photo ${count}` });
 }
 
 afterEach(() => {
@@ -230,9 +222,9 @@ describe('the pin', () => {
     await start();
     jest.replaceProperty(maps, 'becomesReady', false);
     jest.replaceProperty(webViews, 'loads', false);
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
+    takeOverTheClock();
     await openForm();
-    await act(() => jest.advanceTimersByTimeAsync(12_000));
+    await pass(12_000);
     jest.useRealTimers();
     await screen.findByText(/The map cannot be shown\. Use your location/);
     fireEvent.changeText(field('Address'), 'Тверская, 7');

@@ -12,7 +12,9 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
-import { button, check, open, openAsDriver, pass, press, sleep } from '../testing/spotDetail';
+import { addCheck } from '../testing/seed';
+import { button, open, openAsDriver, press, sleep } from '../testing/spotDetail';
+import { pass } from '../testing/system';
 
 const PAID = 'Now paid or forbidden';
 const NIGHTS = freeFrom('20:00', '08:00');
@@ -23,7 +25,7 @@ const pinName = (spot) =>
 
 function confirmedSpot(conditions, author = addDriver()) {
   const spot = addSpot({ conditions }, author);
-  check(addDriver(), spot, 'free', new Date(moscow('2025-09-16 12:00')).toISOString());
+  addCheck(addDriver(), spot, 'free', { createdAt: '2025-09-16T12:00:00+03:00' });
   return spot;
 }
 
@@ -82,13 +84,10 @@ test.each([
 test('"other hours" leads the author to the hours, and narrower ones keep confirmations', async () => {
   const author = addDriver();
   const spot = confirmedSpot({}, author);
-  check(
-    addDriver(),
-    spot,
-    'paid_or_forbidden',
-    new Date(moscow('2025-09-17 12:00')).toISOString(),
-    'other_hours',
-  );
+  addCheck(addDriver(), spot, 'paid_or_forbidden', {
+    createdAt: '2025-09-17T12:00:00+03:00',
+    reason: 'other_hours',
+  });
   await openAsDriver(spot, author);
   await press('Edit the hours');
   await press('Nights', 'radio');

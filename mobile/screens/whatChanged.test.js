@@ -1,7 +1,6 @@
 import { DAY_MS } from '@free-parking-map/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { signIn, signOut } from '../stores/account/session';
 import { useNewsStore } from '../stores/account/news';
 import { engine, writes } from '../stores/engine';
@@ -16,6 +15,7 @@ import {
   setOnline,
   sync,
 } from '../testing/renderApp';
+import { addCheck, addComment, addReport } from '../testing/seed';
 
 let driver, author, other, spot;
 beforeEach(() => {
@@ -29,20 +29,9 @@ function addFavourite(fields) {
   return added;
 }
 
-const check = (who, { id }, verdict) =>
-  who.call('POST', `/spots/${id}/checks`, { id: randomUUID(), verdict });
-const dispute = (who, target) => check(who, target, 'paid_or_forbidden');
-const comment = (who, { id }) =>
-  who.call('POST', `/spots/${id}/comments`, { id: randomUUID(), text: 'Full' });
-const hide = ({ id: targetId }) =>
-  [1, 2, 3].map(() =>
-    addDriver().call('POST', '/reports', {
-      id: randomUUID(),
-      targetType: 'spot',
-      targetId,
-      reason: 'spam',
-    }),
-  );
+const dispute = (who, target) => addCheck(who, target, 'paid_or_forbidden');
+const comment = (who, target) => addComment(who, target, 'Full');
+const hide = (target) => [1, 2, 3].map(() => addReport(addDriver(), 'spot', target));
 const dot = () => screen.queryByTestId('news-dot', { includeHiddenElements: true });
 const addresses = () => screen.getAllByText(/^Двор/).map(({ props }) => props.children);
 
@@ -136,7 +125,7 @@ test('the first sync after signing in, or after Clear, adds nothing', async () =
 
 test('a hidden favourite leaves a line, and a check of it says why, with none of its text', async () => {
   driver.call('PUT', `/favorites/${spot.id}`, { name: 'Work' });
-  check(driver, spot, 'free');
+  addCheck(driver, spot, 'free');
   await open();
   hide(spot);
   await sync();

@@ -1,15 +1,12 @@
 // Steps for tests of Spot detail, which run on fake timers.
 import { MINUTE_MS } from '@free-parking-map/rules';
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
+import { screen, userEvent } from '@testing-library/react-native';
 import { addDriver, addSpot, navigate, renderApp } from './renderApp';
+import { pass } from './system';
 
 export const button = (name) => screen.getByRole('button', { name });
-export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const open = (spot) => navigate('SpotDetail', { spotId: spot.id });
 export const ago = (ms) => new Date(Date.now() - ms).toISOString();
-export const check = (driver, spot, verdict, createdAt, reason) =>
-  driver.call('POST', `/spots/${spot.id}/checks`, { id: randomUUID(), verdict, createdAt, reason });
 
 export async function press(name, role = 'button') {
   await userEvent.press(screen.getByRole(role, { name }));

@@ -1,5 +1,7 @@
 // Steps that tests of several screens share.
+import { screen, waitFor } from '@testing-library/react-native';
 import { fileSystem } from './doubles/fileSystem';
+import { picker } from './doubles/imagePicker';
 import { fill, press } from './forms';
 import { fakeServer, navigate } from './renderApp';
 import { createTileServer } from './tileServer';
@@ -20,3 +22,16 @@ export function serveTiles() {
   fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
   return tiles;
 }
+
+/** Picks photos in the spot form, and waits until they are ready. */
+export async function addPhotos(count) {
+  picker.images = Array(count).fill({ width: 4032, height: 3024 });
+  await press('Add photo');
+  await press('Choose from gallery');
+  await screen.findByRole('button', { name: `Remove photo ${count}` });
+}
+
+export const expectOnServer = (spots) =>
+  waitFor(() =>
+    expect(fakeServer.handle({ method: 'GET', path: '/spots' }).data.spots).toMatchObject(spots),
+  );

@@ -21,7 +21,8 @@ import { newDraft } from '../utils/spotForm/spotDraft';
 import { detailFiles } from './detailCells';
 import { fileSystem } from './doubles/fileSystem';
 import { addDriver, addPhoto, addSpot, fakeServer, renderApp, setOnline, sync } from './renderApp';
-import { createTileServer } from './tileServer';
+import { addComment } from './seed';
+import { serveTiles } from './steps';
 
 const conditions = {
   freeTimes: [{ days: [6, 7], from: '20:00', to: '08:00' }],
@@ -56,7 +57,7 @@ async function fillCopy(driver) {
   const own = addSpot({}, driver);
   showAsListed(addSpot({}, author));
   addPhoto(favourite, author);
-  author.call('POST', `/spots/${favourite.id}/comments`, { id: randomUUID(), text: 'Sent' });
+  addComment(author, favourite, 'Sent');
   driver.call('PUT', `/favorites/${favourite.id}`, { name: 'Work' });
   await renderApp({ driver });
   await sync();
@@ -67,12 +68,10 @@ async function fillCopy(driver) {
 }
 
 async function fillPack() {
-  const tiles = createTileServer();
+  const tiles = serveTiles();
   const house = { street: 'Плотников переулок', house: '10', ...MOSCOW_CENTRE };
   const houses = Buffer.from(await writeHouses(({ addHouse }) => addHouse(house)));
   tiles.files = { houses, ...detailFiles() };
-  fileSystem.serve = tiles.serve;
-  fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
   await act(() => pack.download({ onMobileData: true }));
 }
 

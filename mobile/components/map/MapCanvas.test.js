@@ -5,19 +5,17 @@ import { pack } from '../../stores/map/pack';
 import { markPoint, showOnMap, useMapStore } from '../../stores/map/view';
 import { useSettings } from '../../stores/settings';
 import { box, detailFiles, inCell, label, YARD } from '../../testing/detailCells';
-import { fileSystem } from '../../testing/doubles/fileSystem';
 import { dragMapTo, maps, mapView } from '../../testing/doubles/maps';
 import { fill } from '../../testing/forms';
 import {
   addDriver,
   addSpot,
-  fakeServer,
   navigate,
   renderApp,
   restartApp,
   setOnline,
 } from '../../testing/renderApp';
-import { createTileServer } from '../../testing/tileServer';
+import { serveTiles } from '../../testing/steps';
 
 const MIDDLE = inCell(2048, 2048);
 const HIDDEN = { includeHiddenElements: true };
@@ -35,9 +33,7 @@ function expectBottomUp(...testIDs) {
 }
 
 beforeEach(() => {
-  tiles = Object.assign(createTileServer(), { files: detailFiles() });
-  fileSystem.serve = tiles.serve;
-  fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
+  tiles = Object.assign(serveTiles(), { files: detailFiles() });
 });
 afterEach(() => jest.restoreAllMocks());
 

@@ -3,11 +3,11 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { pack } from '../../stores/map/pack';
 import { callFromPage, killPage, pageProps } from '../../testing/doubles/domWebView';
-import { fileSystem } from '../../testing/doubles/fileSystem';
 import { maps } from '../../testing/doubles/maps';
 import { press } from '../../testing/forms';
-import { addDriver, addSpot, fakeServer, renderApp } from '../../testing/renderApp';
-import { createTileServer } from '../../testing/tileServer';
+import { addDriver, addSpot, renderApp } from '../../testing/renderApp';
+import { serveTiles } from '../../testing/steps';
+import { pass, takeOverTheClock } from '../../testing/system';
 
 const PLACE = { lat: 55.81, lon: 37.61 };
 const drawings = () => JSON.parse(pageProps().drawingsText);
@@ -45,9 +45,7 @@ if (Platform.OS === 'ios') {
 
   test("the page reads the pack's files, and comes back to its place after Android kills it", async () => {
     hasNoKey();
-    const tiles = createTileServer();
-    fileSystem.serve = tiles.serve;
-    fakeServer.routes['GET /tiles/pack.json'] = tiles.manifest;
+    const tiles = serveTiles();
     await renderApp();
     await act(() => pack.download({ onMobileData: false }));
     const tile = tiles.downloads.join().match(/\/tiles(\/\d+\/\d+\/\d+)\.png/)[1];
@@ -59,10 +57,10 @@ if (Platform.OS === 'ios') {
   });
 
   test('a native map that does not become ready gives way to the page, in the form too', async () => {
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setImmediate', 'nextTick'] });
+    takeOverTheClock();
     maps.becomesReady = false;
     await renderApp({ driver: addDriver() });
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await pass(5000);
     expect(screen.getByTestId('map-page')).toBeTruthy();
 
     await press('Add a spot');

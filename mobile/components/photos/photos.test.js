@@ -18,6 +18,7 @@ import {
   setOnline,
   sync,
 } from '../../testing/renderApp';
+import { openProfile } from '../../testing/steps';
 
 const IMAGE = { width: 4032, height: 3024 };
 const NOT_LOADED = 'This photo is not on the phone yet';
@@ -77,7 +78,7 @@ describe('when the system closes the app behind the camera', () => {
   });
 
   test('an avatar is set', async () => {
-    await navigate('Tabs', { screen: 'Profile' });
+    await openProfile();
     await takePhoto('Add an avatar');
     await restartApp();
     await expectScreen('Profile');
@@ -159,7 +160,7 @@ describe('a picker that gives no photo', () => {
   test('leads from the avatar to the settings, and says so if they do not open', async () => {
     jest.spyOn(Linking, 'openSettings').mockRejectedValue(new Error('No such activity'));
     await renderApp({ driver });
-    await navigate('Tabs', { screen: 'Profile' });
+    await openProfile();
     await pickWith(GALLERY, { failure: 'ERR_USER_REJECTED_PERMISSIONS' }, 'Add an avatar');
     await see('No access to your photos');
     await press('Open settings');
