@@ -1,3 +1,4 @@
+import { northOf } from '@free-parking-map/rules/testing/places';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, Platform, TextInput } from 'react-native';
 import { showOnMap, showSpotsOnMap } from '../stores/map/view';
@@ -13,7 +14,7 @@ import {
 } from '../testing/renderApp';
 
 const HOUSE = { lat: 55.7312, lon: 37.5874, label: 'Фрунзенская набережная, 8' };
-const northOfHouse = (metres) => ({ lat: HOUSE.lat + metres / 111195, lon: HOUSE.lon });
+const northOfHouse = (metres) => northOf(HOUSE, metres);
 const card = () => within(screen.getByTestId('place-card'));
 const pinOf = ({ id }) => screen.queryByTestId(`pin-${id}`);
 const tapPin = (spot) => act(async () => void fireEvent.press(pinOf(spot)));
