@@ -11,7 +11,7 @@ jest.mock('@react-native-community/netinfo/src/internal/nativeInterface', () => 
   eventEmitter: { addListener: jest.fn() },
 }));
 
-test("NetInfo tells Wi-Fi from a phone's hotspot and mobile data, and never probes Google", async () => {
+test('NetInfo tells Wi-Fi from metered Wi-Fi and mobile data, and never probes Google', async () => {
   const fetching = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
   const heard = [];
   await new Promise((resolve) => network.watch(({ onWifi }) => resolve(heard.push(onWifi))));
