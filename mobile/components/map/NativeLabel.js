@@ -1,9 +1,9 @@
+import { RADIANS } from '@free-parking-map/rules';
 import { memo } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { useSnapshotTracking } from './useSnapshotTracking';
 
-const RADIANS = Math.PI / 180;
 const CENTRE = { x: 0.5, y: 0.5 };
 // Under every pin, so that Android gives a tap on both to the pin.
 const Z_INDEX = -1;

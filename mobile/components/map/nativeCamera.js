@@ -1,9 +1,8 @@
 // Between our views and the regions and limits of react-native-maps.
-import { MOSCOW_CENTRE } from '@free-parking-map/rules';
+import { MOSCOW_CENTRE, RADIANS } from '@free-parking-map/rules';
 import { Platform } from 'react-native';
 import { boxOfView, MAP_ZOOMS, viewOfBox, worldPoints } from '../../utils/map/mapView';
 
-const RADIANS = Math.PI / 180;
 const METRES_ROUND_MOSCOWS_PARALLEL = 40_075_017 * Math.cos(MOSCOW_CENTRE.lat * RADIANS);
 // From the top of the map to its foot. Apple does not document it.
 const APPLE_FIELD_OF_VIEW = 30 * RADIANS;
