@@ -1,17 +1,17 @@
+import { fork } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
-import { PHOTO_LIMITS, Refusal } from '../../rules/index.js';
+import { Refusal } from '../../rules/index.js';
+import { drawImage, openImage } from './drawImage.js';
 
 export const MAX_MEGAPIXELS = 30;
 const MAX_SIDE_PX = 16_000;
 const MAX_UNPACKED_BYTES = 56e6;
 // About how many rows of a plain PNG are in memory at once.
 const PNG_ROWS_HELD = 2000;
-const HEAVY_BYTES = 12e6;
-const THUMBNAIL_PX = 400;
-const AVATAR_PX = 512;
-const JPEG_OPTIONS = { quality: PHOTO_LIMITS.jpegQuality * 100 };
+// More than any JPEG from the app.
+const HEAVY_BYTES = 3e6;
+const DRAW_PROCESS = new URL('./drawProcess.js', import.meta.url);
 
 // JPEG, PNG and WebP. Nothing else reaches sharp, which would also parse SVG, TIFF and more.
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -20,8 +20,6 @@ const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 // call needs.
 const inTurn = pLimit(2);
 const heavyInTurn = pLimit(1);
-// No image is seen twice, and the cache would keep the decoders' memory.
-sharp.cache(false);
 
 function refuseUnreadable() {
   throw new Refusal('invalid', 'file: must be a whole JPEG, PNG or WebP image', { field: 'file' });
@@ -44,42 +42,40 @@ function unpackedBytes({
   return width * height * channels * (chromaSubsampling === '4:2:0' ? 1 : 2);
 }
 
+/** In the server's own process, each thread would keep the memory that it had once taken. */
+function drawApart(task) {
+  return new Promise((resolve, reject) => {
+    let drawn;
+    fork(DRAW_PROCESS, { execArgv: [], serialization: 'advanced' })
+      .on('message', (answer) => (drawn = answer))
+      .on('error', reject)
+      .on('close', (code, signal) => {
+        if (drawn !== undefined) resolve(drawn);
+        else reject(new Error(`Drawing an image ended with ${signal ?? code}.`));
+      })
+      .send(task);
+  });
+}
+
 /**
- * Gives `draw` an upright, opaque pipeline, once the header alone has shown the image to be worth
- * decoding. `file` is its bytes, or the path of an upload, which goes if its client does.
+ * Decodes an image once its header alone has shown it to be worth it. `file` is its bytes, or the
+ * path of an upload, which goes if its client does.
  */
-async function withImage(file, draw) {
-  const buffer = Buffer.isBuffer(file) ? file : await readFile(file).catch(refuseUnreadable);
-  if (!SIGNATURES.test(buffer.toString('hex', 0, 12))) refuseUnreadable();
-  // Some cameras write files that raise warnings and still show a whole picture.
-  const image = sharp(buffer, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const header = await image.metadata().catch(refuseUnreadable);
+async function render(kind, file) {
+  const bytes = Buffer.isBuffer(file) ? file : await readFile(file).catch(refuseUnreadable);
+  if (!SIGNATURES.test(bytes.toString('hex', 0, 12))) refuseUnreadable();
+  const header = await openImage(bytes).metadata().catch(refuseUnreadable);
   if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal('too_large', `An image may have at most ${MAX_MEGAPIXELS} megapixels.`);
   }
-  const bytes = unpackedBytes(header);
-  if (bytes > MAX_UNPACKED_BYTES || Math.max(header.width, header.height) > MAX_SIDE_PX) {
+  const unpacked = unpackedBytes(header);
+  if (unpacked > MAX_UNPACKED_BYTES || Math.max(header.width, header.height) > MAX_SIDE_PX) {
     throw new Refusal('too_large', 'This image takes too much to unpack. Send a plain JPEG.');
   }
-  image.flatten({ background: 'white' });
-  return bytes > HEAVY_BYTES ? heavyInTurn(draw, image) : draw(image);
+  const task = { kind, bytes };
+  const drawn = await (unpacked > HEAVY_BYTES ? heavyInTurn(drawApart, task) : drawImage(task));
+  return drawn ?? refuseUnreadable();
 }
 
-const fitWithin = (image, side) =>
-  image.resize(side, side, { fit: 'inside', withoutEnlargement: true }).jpeg(JPEG_OPTIONS);
-
-/** Encodes the pixels afresh, so that no metadata survives. */
-async function drawPhoto(image) {
-  const { data: full, info } = await fitWithin(image, PHOTO_LIMITS.longSidePx)
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseUnreadable);
-  const thumbnail = await fitWithin(sharp(full), THUMBNAIL_PX).toBuffer();
-  return { width: info.width, height: info.height, variants: { full, thumbnail } };
-}
-
-function drawAvatar(image) {
-  return image.resize(AVATAR_PX, AVATAR_PX).jpeg(JPEG_OPTIONS).toBuffer().catch(refuseUnreadable);
-}
-
-export const renderPhoto = (file) => inTurn(withImage, file, drawPhoto);
-export const renderAvatar = (file) => inTurn(withImage, file, drawAvatar);
+export const renderPhoto = (file) => inTurn(render, 'photo', file);
+export const renderAvatar = (file) => inTurn(render, 'avatar', file);

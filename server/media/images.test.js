@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { jest } from '@jest/globals';
 import sharp from 'sharp';
 import { renderAvatar, renderPhoto } from './images.js';
 import { plainImage } from './testing/photos.js';
@@ -107,6 +108,18 @@ test('refuses a small file that would unpack to too much, and takes a modest 16-
     await expect(renderPhoto(file)).rejects.toMatchObject({ code: 'too_large' });
   }
   expect(await renderPhoto(await deep(300, 300))).toMatchObject({ width: 300 });
+});
+
+test('a heavy image is drawn, or refused, outside the server’s process', async () => {
+  const file = await plainImage(4000, 3200).jpeg().toBuffer();
+  const decode = jest.spyOn(sharp.prototype, 'toBuffer');
+  const [photo, avatar] = [await renderPhoto(file), await renderAvatar(file)];
+  const half = file.subarray(0, file.length / 2);
+  await expect(renderPhoto(half)).rejects.toMatchObject({ code: 'invalid' });
+  expect(decode).not.toHaveBeenCalled();
+  decode.mockRestore();
+  expect(await sizeOf(photo.variants.full)).toEqual([1600, 1280]);
+  expect(await sizeOf(avatar)).toEqual([512, 512]);
 });
 
 test('a burst of uploads leaves threads for other calls', async () => {
