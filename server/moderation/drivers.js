@@ -34,17 +34,19 @@ const selectDrivers = (chosen) => `
 
 const driverView = ({ lately, total, place, ...driver }) => driver;
 
-export const DRIVER_FILTERS = {
-  active: `is_banned OR mailbox_id IN (
-    SELECT mailbox_id FROM profiles WHERE id IN (SELECT account_id FROM recent_writes))`,
-  banned: 'is_banned',
-};
+export const DRIVER_FILTERS = { active: 'true', banned: 'is_banned' };
+
+// Found from the last days alone, so that only these have their 60 days counted.
+const amongBusiest = (filter) => `mailbox_id = ANY(ARRAY(
+  SELECT mailbox_id FROM profiles LEFT JOIN recent_writes ON account_id = id AND made_at > $1
+  WHERE ${filter} GROUP BY mailbox_id
+  ORDER BY count(kind) DESC FETCH FIRST ${DRIVERS_SHOWN} ROWS WITH TIES))`;
 
 /** The busiest mailbox comes first, with its accounts together. */
 export async function listDrivers(db, { state }, now) {
   const rows = await db.query(
-    `SELECT * FROM (${selectDrivers(DRIVER_FILTERS[state])}) drivers
-     WHERE place <= ${ACCOUNTS_SHOWN_OF_A_MAILBOX}
+    `SELECT * FROM (${selectDrivers(amongBusiest(DRIVER_FILTERS[state]))}) drivers
+     WHERE place <= ${ACCOUNTS_SHOWN_OF_A_MAILBOX} AND (total > 0 OR "isBanned")
      ORDER BY lately DESC, total DESC, mailbox->>'id', place LIMIT ${DRIVERS_SHOWN}`,
     [new Date(now - LATELY_MS)],
   );

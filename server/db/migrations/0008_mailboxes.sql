@@ -21,6 +21,7 @@ CREATE TABLE recent_writes (
   made_at timestamptz NOT NULL
 );
 CREATE INDEX recent_writes_by_account ON recent_writes (account_id, kind, made_at);
+CREATE INDEX recent_writes_by_time ON recent_writes (made_at);
 
 INSERT INTO recent_writes
 SELECT * FROM (
