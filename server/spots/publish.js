@@ -1,3 +1,4 @@
+import { batchesOf } from '../../rules/collections.js';
 import { PACKED_FORMAT, packEntry } from '../../rules/packed/entry.js';
 import { lockSpots, spotAsSeenBy } from './access.js';
 import { FEED_SHAPE, selectPackedEntry } from './feedShape.js';
@@ -48,8 +49,8 @@ async function appendToFeed(tx, spots, now) {
  */
 export async function publishSpots(tx, spotIds, now) {
   const ids = (await lockSpots(tx, spotIds)).map(({ id }) => id);
-  for (let start = 0; start < ids.length; start += BATCH_SPOTS) {
-    await appendToFeed(tx, await loadSpots(tx, ids.slice(start, start + BATCH_SPOTS), now), now);
+  for (const batch of batchesOf(ids, BATCH_SPOTS)) {
+    await appendToFeed(tx, await loadSpots(tx, batch, now), now);
   }
 }
 
