@@ -1,4 +1,3 @@
-import { Refusal } from '../../rules/index.js';
 import { isRepeatedEdit } from '../spots/replay.js';
 import { markSpotsNaming } from '../spots/republish.js';
 import { lockAccount, saveAvatarKey, saveDisplayName } from './profiles.js';
@@ -18,19 +17,14 @@ export async function renameDriver({ accounts, db, now, republisher }, req) {
 
 /** A request without a file removes the avatar. */
 export async function replaceAvatar({ db, media, now }, req) {
-  const avatarKey = req.file ? await media.storeAvatar(req.file.path) : null;
-  const remove = (key) => media.removeFiles(key ? [key] : []);
-  const unusedKey = await db
+  const newKeys = req.file ? [await media.storeAvatar(req.file.path)] : [];
+  const unusedKeys = await db
     .transaction(async (tx) => {
       const before = await lockAccount(tx, req.account.id);
-      if (await isRepeatedEdit(tx, req, now())) return avatarKey;
-      await saveAvatarKey(tx, before.id, avatarKey);
-      return before.avatarKey;
+      if (await isRepeatedEdit(tx, req, now())) return newKeys;
+      await saveAvatarKey(tx, before.id, newKeys[0] ?? null);
+      return before.avatarKey ? [before.avatarKey] : [];
     })
-    .catch(async (error) => {
-      // After any other failure the commit may have happened, so the sweep decides.
-      if (error instanceof Refusal) await remove(avatarKey);
-      throw error;
-    });
-  await remove(unusedKey);
+    .catch(media.files.removeIfRefused(newKeys));
+  await media.removeFiles(unusedKeys);
 }

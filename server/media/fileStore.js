@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { MINUTE_MS } from '../../rules/index.js';
+import { MINUTE_MS, Refusal } from '../../rules/index.js';
 
 // Far longer than any process takes between writing a file and committing the row that uses it.
 export const ORPHAN_AGE_MS = 15 * MINUTE_MS;
@@ -50,6 +50,13 @@ export function createFileStore({ config, db, log, now }) {
     return storageKey;
   }
 
+  /** For the `catch` of the transaction that was to use these saved images. */
+  const removeIfRefused = (storageKeys) => async (error) => {
+    // After any other failure the commit may have happened, so the sweep decides.
+    if (error instanceof Refusal) await remove(storageKeys);
+    throw error;
+  };
+
   async function sweep() {
     const orphans = await db.query(
       `SELECT storage_key FROM stored_files f
@@ -71,5 +78,5 @@ export function createFileStore({ config, db, log, now }) {
     });
   }
 
-  return { save, remove, sweep, send };
+  return { save, remove, removeIfRefused, sweep, send };
 }

@@ -46,16 +46,11 @@ export async function addPhoto(services, account, { file, ...ids }) {
 
   const { variants, ...size } = await renderPhoto(file);
   const storageKey = await files.save(variants);
-  try {
-    const photo = { ...ids, ...size, storageKey };
-    const outcome = await writeAs(services, account, (write) => record(write, photo));
-    if (!outcome.created) await files.remove([storageKey]);
-    return outcome;
-  } catch (error) {
-    // After any other failure the commit may have happened, so the sweep decides.
-    if (error instanceof Refusal) await files.remove([storageKey]);
-    throw error;
-  }
+  const photo = { ...ids, ...size, storageKey };
+  const recording = writeAs(services, account, (write) => record(write, photo));
+  const outcome = await recording.catch(files.removeIfRefused([storageKey]));
+  if (!outcome.created) await files.remove([storageKey]);
+  return outcome;
 }
 
 /** Works on a hidden spot too: a driver can always take their own photo back. */

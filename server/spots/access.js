@@ -2,7 +2,7 @@ import { canChangeSpot, Refusal } from '../../rules/index.js';
 import { noSuch } from '../http/errors.js';
 
 // Enough to tell who may see or change a spot, and where it is.
-const SPOT_COLUMNS = 'id, author_id, lat, lon, status';
+const ACCESS_COLUMNS = 'id, author_id, lat, lon, status';
 
 function canSeeHidden(authorId, account) {
   return Boolean(account) && (account.id === authorId || account.role === 'moderator');
@@ -37,7 +37,7 @@ export function wasDeletedBy(row, account) {
 }
 
 export async function findSpot(db, spotId) {
-  return (await db.query(`SELECT ${SPOT_COLUMNS} FROM spots WHERE id = $1`, [spotId]))[0];
+  return (await db.query(`SELECT ${ACCESS_COLUMNS} FROM spots WHERE id = $1`, [spotId]))[0];
 }
 
 /**
@@ -46,7 +46,7 @@ export async function findSpot(db, spotId) {
  */
 export function lockSpots(tx, spotIds) {
   return tx.query(
-    `SELECT ${SPOT_COLUMNS} FROM spots WHERE id = ANY($1::uuid[]) ORDER BY id FOR NO KEY UPDATE`,
+    `SELECT ${ACCESS_COLUMNS} FROM spots WHERE id = ANY($1::uuid[]) ORDER BY id FOR NO KEY UPDATE`,
     [spotIds],
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CELL_ZOOM } from '../../rules/detail.js';
-import { cornerTiles, MOSCOW_BOX, Refusal, TILE_ZOOMS } from '../../rules/index.js';
+import { cornerTiles, MOSCOW_BOX, TILE_ZOOMS } from '../../rules/index.js';
+import { noSuch } from '../http/errors.js';
 import { answerKeptJson } from '../http/keptJson.js';
 import { sendRange } from './sendRange.js';
 
@@ -62,7 +63,7 @@ export function tileRoutes({ tiles }) {
         const { params, query } = req.input;
         const file = await tiles.file(params.name);
         if (!file || (query.v ?? file.hash) !== file.hash) {
-          throw new Refusal('not_found', 'There is no such file.');
+          throw noSuch('file');
         }
         sendFile(req, res, file);
       },
@@ -77,8 +78,7 @@ export function tileRoutes({ tiles }) {
       answers: { 200: 'A cell as in rules/detail.js', 404: 'It is outside the Moscow box' },
       async handle(req, res) {
         const cell = req.input.params;
-        if (!isDrawn({ ...cell, z: CELL_ZOOM }))
-          throw new Refusal('not_found', 'There is no such cell.');
+        if (!isDrawn({ ...cell, z: CELL_ZOOM })) throw noSuch('cell');
         sendFile(req, res, await tiles.detail(cell));
       },
     },
@@ -109,7 +109,7 @@ export function tileRoutes({ tiles }) {
       },
       async handle(req, res) {
         const { params: tile, query } = req.input;
-        if (!isDrawn(tile)) throw new Refusal('not_found', 'There is no such tile.');
+        if (!isDrawn(tile)) throw noSuch('tile');
         const { version, png } = await tiles.tile(tile);
         res.set({
           'Cache-Control': cachingOf(query.v === version),
