@@ -147,7 +147,8 @@ test("spots' photos are read from their details once, and again after a change",
   await phone.sync();
   expect(await photoCounts()).toEqual([0]);
   await phone.engine.clearSpotCopy();
-  expect([...phone.disk.values.keys()].join()).not.toContain('copy/');
+  const left = [...phone.disk.values.keys()].filter((key) => key.startsWith('copy/'));
+  expect(left).toEqual(['copy/manifest']);
 });
 
 test('a delta does not hide a pending edit', async () => {

@@ -1,5 +1,5 @@
 import { unpackSpot } from '@free-parking-map/rules/packed/details';
-import { afterPage, restarted } from './manifest';
+import { afterPage, EMPTY_MANIFEST, restarted } from './manifest';
 import { createPhotoLists } from './photoLists';
 import { packSegments, SEGMENTS_PER_BATCH } from './segments';
 import { createSegmentStore } from './segmentStore';
@@ -71,6 +71,14 @@ export function createCopy({ storage, newId, onDamage }) {
     return isWhole && changes.length === 0 && !hasMore && syncedAt === cursor;
   }
 
+  /** The epoch stays if there is room, since the queue tells by it what a restore has lost. */
+  async function clear() {
+    const { epoch } = manifest();
+    await store.erase();
+    await store.sweep();
+    await store.commit({ ...EMPTY_MANIFEST, epoch }).catch(() => {});
+  }
+
   const photoLists = createPhotoLists({ storage, newId }, pins, read);
 
   return {
@@ -83,7 +91,7 @@ export function createCopy({ storage, newId, onDamage }) {
     load: () => inTurn(() => {}),
     position: () => inTurn(manifest),
     restart: () => inTurn(() => store.commit(restarted(manifest()))),
-    clear: () => inTurn(() => store.erase().then(store.sweep)).then(photoLists.clear),
+    clear: () => inTurn(clear).then(photoLists.clear),
 
     summary: () => ({
       lastSyncedAt: lastSyncedAt(),

@@ -10,7 +10,7 @@ export const EMPTY_MANIFEST = { epoch: null, cursor: null, lastSyncedAt: null, s
 /** Reads the feed from its start, leaving today's spots in view until it ends. */
 export function restarted(manifest) {
   const segments = manifest.segments.map((segment) => ({ ...segment, stale: true }));
-  return { ...manifest, epoch: null, cursor: null, segments };
+  return { ...manifest, cursor: null, segments };
 }
 
 /** The manifest after a page of the feed, which outdates `replacedPins` and adds segments. */

@@ -6,7 +6,8 @@ import { asUntried } from './outcomes';
 
 /**
  * `ops` with `lost` ones waiting to go again. A later op of the same kind may have reached the
- * restored server first, so it gets a new Idempotency-Key and has the last word once more.
+ * restored server first, so it gets a new Idempotency-Key and has the last word once more. One sent
+ * before any epoch was known has most likely not been lost, so it is only repeated.
  */
 function planResending(ops, lost, newId) {
   const lostIds = new Set(lost.map(({ id }) => id));
@@ -22,7 +23,7 @@ function planResending(ops, lost, newId) {
       plan.put.push(asUntried({ ...op, id: newId() }));
     } else if (lostIds.has(op.id) || missedItem) {
       plan.put.push(asUntried(op));
-      resent.add(subject);
+      if (missedItem || op.result.epoch) resent.add(subject);
     }
   }
   return plan;

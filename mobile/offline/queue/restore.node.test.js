@@ -42,7 +42,33 @@ test.each([
   expect([storedOps(), phone.photos.size]).toEqual([[], 0]);
 });
 
-test('what goes again does not undo what the restored server took first', async () => {
+test.each([
+  ['after Clear', () => phone.engine.clearSpotCopy()],
+  [
+    'before any sync',
+    async () => {
+      phone.kill();
+      phone = await (await createDevice(backend, { link: noSync }).launch()).signIn(driver);
+    },
+  ],
+])("with no restore, what was sent %s does not undo another phone's edit", async (_, prepare) => {
+  await prepare();
+  phone.link = noSync;
+  await phone.writes.editSpot(spot.id, { kind: 'park' });
+  await phone.writes.editSpot(spot.id, { description: 'Older' });
+  await phone.advance(MINUTE_MS);
+  expect(phone.state().pendingOps).toEqual([]);
+  await driver.call('PATCH', `/spots/${spot.id}`, { description: 'Newer' });
+  await reconnect();
+  expect((await driver.read(`/spots/${spot.id}`)).description).toBe('Newer');
+  expect(storedOps()).toEqual([]);
+});
+
+test.each([
+  ['', () => {}],
+  [', even after Clear', () => phone.engine.clearSpotCopy()],
+])('what goes again does not undo what the restored server took first%s', async (_, prepare) => {
+  await prepare();
   phone.link = noSync;
   await phone.writes.editSpot(spot.id, { description: 'Older', kind: 'park' });
   await phone.writes.comment(spot.id, 'First');
