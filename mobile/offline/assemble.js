@@ -76,7 +76,17 @@ export function assemble(device, store, signal) {
     readEpoch: () => copy.position().then(({ epoch }) => epoch),
     onDrained: syncNow,
   });
-  const writes = createWrites({ queue, session, view, sender, clock, timers, newId, syncNow });
+  const writes = createWrites({
+    queue,
+    session,
+    view,
+    sender,
+    reachability,
+    clock,
+    timers,
+    newId,
+    syncNow,
+  });
   const stranded = createStrandedWork({ queue, session, store });
 
   async function deliverDated(op, options) {

@@ -11,7 +11,7 @@ import { mayHaveArrived } from './outcomes';
 
 const UNDO_HOLD_MS = 5_000;
 
-export function checkWrites({ change, session, clock, timers, newId }) {
+export function checkWrites(change, { session, clock, reachability, newId }) {
   return {
     /** Gives the op. `createdAt` is when the driver saw the spot, if that was not just now. */
     async check({ id: spotId, lat, lon }, verdict, { canUndo = true, createdAt } = {}) {
@@ -23,7 +23,7 @@ export function checkWrites({ change, session, clock, timers, newId }) {
         lon,
       });
       let op;
-      await change(spotId, ({ ops, unsent, make }) => {
+      await change(spotId, ({ ops, unsent, make, deviceNow }) => {
         const mine = myRatingAndCheck(session.current().snapshot, ops, spotId);
         const nextCheckAt = isConfirmation(payload) ? mine.nextCheckAt : mine.nextDisputeAt;
         if (nextCheckAt > clock.now()) {
@@ -35,7 +35,9 @@ export function checkWrites({ change, session, clock, timers, newId }) {
         const older = unsent.filter((other) => other.kind === 'check' && other.spotId === spotId);
         const outdone = older.filter((other) => !isDispute(other));
         op = make('check', payload, {
-          wait: canUndo ? { from: timers.now(), ms: UNDO_HOLD_MS } : undefined,
+          wait: canUndo ? { from: deviceNow, ms: UNDO_HOLD_MS } : undefined,
+          // A closing tab sends it with no time to take off its `neverSentMark`.
+          goesAtClosing: reachability.isOnline(),
           // The server takes one check a day, however far apart they were made.
           waitsItsTurn: older.some((other) => isDispute(other) || other.waitsItsTurn),
           displaced: outdone.map(({ displaced, ...other }) => other),

@@ -1,6 +1,7 @@
 // What becomes of an op after a call that did not succeed.
 import { ERROR_STATUS, MINUTE_MS, PHOTO_LIMITS, pick } from '@free-parking-map/rules';
 import { createdId } from './kinds';
+import { isUndoable } from './schedule';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const SERVER_FULL_MS = 2 * MINUTE_MS;
@@ -59,16 +60,18 @@ export function asUntried({ wait, duplicates, refusal, stalls, result, ...op }) 
 }
 
 /** Whether the server may have what `op` says: a call can arrive and go unanswered. */
-export function mayHaveArrived(op, { unsent, neverSentMark }) {
+export function mayHaveArrived(op, context) {
+  const { unsent, neverSentMark, deviceNow } = context;
   if (op.unedited) {
     // The edit also travels inside the create.
     const create = unsent.find((other) => createdId(other) === op.unedited.id);
-    return !create || mayHaveArrived(create, { unsent, neverSentMark });
+    return !create || mayHaveArrived(create, context);
   }
   // The server knows a replay before any other rule, but not before a rate limit or a ban.
   const isRefused = op.state !== 'pending' && ERROR_STATUS[op.lastError] < 500;
   const provesAbsence = isRefused && !['rate_limited', 'forbidden'].includes(op.lastError);
-  return op.neverSentMark !== neverSentMark && !provesAbsence;
+  const mayHaveGoneUnnoted = op.goesAtClosing && !isUndoable(op, deviceNow);
+  return Boolean(op.neverSentMark !== neverSentMark || mayHaveGoneUnnoted) && !provesAbsence;
 }
 
 const HOPELESS = ['id_taken', 'too_large', 'outside_moscow', 'file_missing', 'unreadable'];

@@ -5,9 +5,9 @@ import { asUntried, mayHaveArrived } from './outcomes';
 
 /**
  * Gives `change(spotId, plan)`, which stores the `{ put, remove }` that `plan` makes of the signed-in
- * account's freshest ops. `plan` gets `{ ops, unsent, spot, make, neverSentMark }`.
+ * account's freshest ops. `plan` gets `{ ops, unsent, spot, make, neverSentMark, deviceNow }`.
  */
-export function createPlanner({ queue, session, view, clock, newId }) {
+export function createPlanner({ queue, session, view, clock, timers, newId }) {
   return async function change(spotId, plan) {
     const { accountId } = session.current();
     if (!accountId) throw new Refusal('unauthorized', 'Sign in first.');
@@ -29,7 +29,14 @@ export function createPlanner({ queue, session, view, clock, newId }) {
         ...asUntried({}),
         ...fields,
       });
-      const context = { ops, unsent: ops.filter(isUnsent), spot, make, neverSentMark };
+      const context = {
+        ops,
+        unsent: ops.filter(isUnsent),
+        spot,
+        make,
+        neverSentMark,
+        deviceNow: timers.now(),
+      };
       return keepEditsInOrder(ops, plan(context) || {});
     });
   };

@@ -142,7 +142,7 @@ export function createSender(parts) {
     sendChecksAtOnce() {
       const held = heldOps();
       const ops = ownOps().map((op) => (held.includes(op) ? withoutHold(op) : op));
-      for (const op of dueNow(ops).filter(({ kind }) => kind === 'check')) {
+      for (const op of dueNow(ops).filter(({ goesAtClosing }) => goesAtClosing)) {
         deliver(op, { token: session.liveToken(), keepalive: true }).catch(() => {});
       }
     },

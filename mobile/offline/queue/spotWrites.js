@@ -42,7 +42,7 @@ const isTransferable = (op) =>
   isDispute(op) || ['photo', 'comment', 'editComment', 'rating', 'favorite'].includes(op.kind);
 
 /** Adding, editing and deleting a spot, and the answers to "Same place?". */
-export function spotWrites({ change, clock, newId }) {
+export function spotWrites(change, { clock, newId }) {
   const nowIso = () => new Date(clock.now()).toISOString();
 
   return {

@@ -121,3 +121,30 @@ test('a check goes as the app leaves the foreground', async () => {
   await phone.advance(MINUTE_MS);
   expect([verdicts(), ops()]).toEqual([[PAID], []]);
 });
+
+describe('a tab that closes just after a check', () => {
+  async function closeAndReopenOffline() {
+    phone.leave({ isClosing: true });
+    await phone.settle();
+    phone.link = LINKS.down;
+    await phone.launch();
+    await phone.advance(MINUTE_MS);
+  }
+
+  test('sends it, so Discard says that it may have arrived', async () => {
+    const { id } = await phone.writes.check(spot, PAID);
+    expect(await phone.writes.foreseeDiscard(id)).toMatchObject({ mayHaveArrived: false });
+    await closeAndReopenOffline();
+    expect(verdicts()).toEqual([PAID]);
+    expect(await phone.writes.foreseeDiscard(id)).toMatchObject({ mayHaveArrived: true });
+  });
+
+  test('keeps one made with no signal, which Discard knows has not arrived', async () => {
+    await useLink(LINKS.down);
+    const { id } = await phone.writes.check(spot, PAID);
+    await useLink(LINKS.working, 0);
+    await closeAndReopenOffline();
+    expect(verdicts()).toEqual([]);
+    expect(await phone.writes.foreseeDiscard(id)).toMatchObject({ mayHaveArrived: false });
+  });
+});

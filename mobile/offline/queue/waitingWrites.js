@@ -4,7 +4,7 @@ import { asUntried, mayHaveArrived } from './outcomes';
 import { isUndoable } from './schedule';
 
 /** What takes the place of a discarded `op`, so that things are as they were just before it. */
-function leftBehindBy(op, context, deviceNow) {
+function leftBehindBy(op, context) {
   const id = createdId(op);
   if (id) {
     const { spotId, about, payload } = op;
@@ -13,12 +13,12 @@ function leftBehindBy(op, context, deviceNow) {
     return mayHaveArrived(op, context) ? [deletion] : [];
   }
   // Past the moment for Undo, the driver has seen the older check give way.
-  const restores = op.kind !== 'check' || isUndoable(op, deviceNow);
+  const restores = op.kind !== 'check' || isUndoable(op, context.deviceNow);
   return [...withoutEdit(op, context.unsent), ...((restores && op.displaced) || [])];
 }
 
 /** What the driver can do about ops that wait. */
-export function waitingWrites({ change, sender, timers, syncNow }) {
+export function waitingWrites(change, { sender, syncNow }) {
   const changeOp = (opId, plan) =>
     change(null, (context) => {
       const op = context.unsent.find(({ id }) => id === opId);
@@ -57,7 +57,7 @@ export function waitingWrites({ change, sender, timers, syncNow }) {
         isInDoubt = mayHaveArrived(op, context);
         return {
           remove: [op, ...dependantsAmong(context.unsent, op)],
-          put: leftBehindBy(op, context, timers.now()),
+          put: leftBehindBy(op, context),
         };
       });
       // Only the server can say whether it arrived.

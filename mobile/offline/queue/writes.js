@@ -14,8 +14,9 @@ import { spotWrites } from './spotWrites';
 import { waitingWrites } from './waitingWrites';
 
 /** Everything that a driver can change. Each write resolves once it is on disk and in view. */
-export function createWrites({ queue, session, view, sender, clock, timers, newId, syncNow }) {
-  const change = createPlanner({ queue, session, view, clock, newId });
+export function createWrites(parts) {
+  const { clock, newId } = parts;
+  const change = createPlanner(parts);
 
   const add = (kind, spotId, payload) =>
     change(spotId, ({ make }) => ({ put: [make(kind, payload)] }));
@@ -31,9 +32,9 @@ export function createWrites({ queue, session, view, sender, clock, timers, newI
     change(item.spotId, (context) => planDeletion(kind, item.id, context, pick(item, shownFields)));
 
   return {
-    ...spotWrites({ change, clock, newId }),
-    ...checkWrites({ change, session, clock, timers, newId }),
-    ...waitingWrites({ change, sender, timers, syncNow }),
+    ...spotWrites(change, parts),
+    ...checkWrites(change, parts),
+    ...waitingWrites(change, parts),
 
     rate: async (spotId, stars) => replace('rating', spotId, parseInput(ratingSchema, { stars })),
     setFavorite: (spotId, isFavorite) => replace('favorite', spotId, { isFavorite }),

@@ -61,6 +61,15 @@ export function createDevice(
     return Object.fromEntries(guarded);
   }
 
+  /** Even a call that names another adapter, as a closing tab's does, goes over the link. */
+  function createHttp() {
+    const http = axios.create(backend.settings);
+    const overLink = mortal({ adapter: (config) => device.link(config, forward) });
+    const options = { synchronous: true };
+    http.interceptors.request.use((config) => ({ ...config, ...overLink }), null, options);
+    return http;
+  }
+
   const device = {
     link,
     isInForeground: true,
@@ -119,10 +128,7 @@ export function createDevice(
             return () => {};
           },
         },
-        http: axios.create({
-          ...backend.settings,
-          ...mortal({ adapter: (config) => device.link(config, forward) }),
-        }),
+        http: createHttp(),
         timers: device.timers,
         newId: randomUUID,
         bundledDistricts: { districts: [], approximate: true, version: backend.districtsVersion },
