@@ -1,28 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { MODERATOR_EMAIL, newSpot } from '../../server/testing/client.js';
-import { startFakeBackend, startRealBackend } from '../offline/testing/backends';
 import { createDevice, LINKS, onCalls } from '../offline/testing/device';
+import { describeOnBothServers } from './testing/bothServers';
 
 const outcome = ({ status, data }) => [status, data.error?.code].filter(Boolean).join(' ');
 const fieldsOf = (item) => Object.keys(item).sort().join(' ');
 
-describe.each([
-  ['the real server', startRealBackend],
-  ['the fake server', startFakeBackend],
-])('%s', (name, start) => {
-  let backend;
-  let author;
-  let other;
-  let spot;
-  let path;
-  beforeAll(async () => (backend = await start()));
-  afterAll(() => backend.stop());
-  beforeEach(async () => {
-    [author, other] = [await backend.signIn(), await backend.signIn()];
-    spot = await author.addSpot();
-    path = `/spots/${spot.id}`;
-  });
+let backend, author, other, spot, path;
+const receive = (given) => ({ backend, author, other, spot, path } = given);
 
+describeOnBothServers(receive, () => {
   test('gives comments, profiles and pages the same fields', async () => {
     expect(fieldsOf(await other.addComment(spot, 'Fine'))).toBe(
       'authorId authorName createdAt editedAt id spotId status text',
@@ -66,6 +53,17 @@ describe.each([
     await author.call('DELETE', path);
     const { data } = await backend.guest('GET', '/spots', { updatedAfter: syncedAt });
     expect(data.spots).toEqual([{ id: spot.id, status: 'deleted', updatedAt: expect.any(String) }]);
+  });
+
+  test('a phone is sent spots packed by the real server, and plain by the fake one', async () => {
+    const pages = [];
+    const keepPage = (config, forward) =>
+      forward(config).then((answer) => pages.push(answer.data) && answer);
+    const phone = await createDevice(backend, { link: onCalls(/^GET \/spots/, keepPage) }).launch();
+    const isFake = Boolean(backend.db);
+    const { spots } = isFake ? pages[0] : JSON.parse(pages[0]);
+    expect(spots.at(-1)).toHaveProperty(isFake ? 'comments' : 'details');
+    expect(await phone.spot(spot.id)).toEqual(spot);
   });
 
   test('three reports hide a comment from all but its author, until it is restored', async () => {

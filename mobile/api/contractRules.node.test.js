@@ -3,24 +3,15 @@ import { pick, SPOT_DEFAULTS, spotSchema } from '@free-parking-map/rules';
 import { northOf } from '@free-parking-map/rules/testing/places';
 import { randomUUID } from 'node:crypto';
 import { newSpot } from '../../server/testing/client.js';
-import { startFakeBackend, startRealBackend } from '../offline/testing/backends';
 import { createDevice, LINKS } from '../offline/testing/device';
+import { describeOnBothServers } from './testing/bothServers';
 
 const LONG_AGO = '2020-02-04T09:00:00.000Z';
 
-describe.each([
-  ['the real server', startRealBackend],
-  ['the fake server', startFakeBackend],
-])('%s', (name, start) => {
-  let backend, author, other, spot, path;
-  beforeAll(async () => (backend = await start()));
-  afterAll(() => backend.stop());
-  beforeEach(async () => {
-    [author, other] = [await backend.signIn(), await backend.signIn()];
-    spot = await author.addSpot();
-    path = `/spots/${spot.id}`;
-  });
+let backend, author, other, spot, path;
+const receive = (given) => ({ backend, author, other, spot, path } = given);
 
+describeOnBothServers(receive, () => {
   const check = (driver, verdict, more) =>
     driver.call('POST', `${path}/checks`, { id: randomUUID(), verdict, ...more });
   const edit = async (changes) => (await author.call('PATCH', path, changes)).data;
