@@ -4,7 +4,7 @@ import { createNewsFinder } from './news';
 import { planAfterSync } from './queue/restore';
 
 // With one stall of 15 s on top, a change still reaches an open map within 75 s.
-export const POLL_MS = 55_000;
+const POLL_MS = 55_000;
 const RETRY_MS = 30_000;
 
 /** Brings the account's snapshot, the copy and the districts up to date, and keeps them so. */

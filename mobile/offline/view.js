@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@free-parking-map/rules';
+import { remember } from '@free-parking-map/rules/collections';
 import { createLocks } from '../device/locks';
 import { pinOf } from './copy/segments';
 import {
@@ -52,10 +53,7 @@ export function createView({ store, copy, queue, session, districts, clock, sign
     const { hidden } = activity;
     const opsBySpot = new Map(hidden.spots.map(({ id }) => [id, []]));
     [...hidden.comments, ...hidden.photos].forEach(({ spotId }) => opsBySpot.set(spotId, []));
-    for (const op of ops.filter(({ spotId }) => spotId)) {
-      if (!opsBySpot.has(op.spotId)) opsBySpot.set(op.spotId, []);
-      opsBySpot.get(op.spotId).push(op);
-    }
+    for (const op of ops) if (op.spotId) remember(opsBySpot, op.spotId, () => []).push(op);
     return { accountId, snapshot, ops, activity, opsBySpot };
   }
 
@@ -86,12 +84,9 @@ export function createView({ store, copy, queue, session, districts, clock, sign
     if (isSameJson(shown, next)) return store.getState();
     shown = next;
     const replaced = new Map(ownPins);
-    const pins =
-      replaced.size === 0
-        ? copy.pins.all()
-        : [...copy.pins.all().filter(({ id }) => !replaced.has(id)), ...replaced.values()].filter(
-            Boolean,
-          );
+    const all = copy.pins.all();
+    const kept = replaced.size === 0 ? all : all.filter(({ id }) => !replaced.has(id));
+    const pins = kept.concat([...replaced.values()].filter(Boolean));
     const mine = accountId ? pins.filter(({ authorId }) => authorId === accountId) : [];
     return {
       pins,

@@ -1,6 +1,7 @@
 // The manifest says which segments make up the copy and how far the feed has been read. Writing it
 // is the one step that changes the copy. In a segment's entry, `dead` lists the rows that a later
 // page replaced or removed, and `stale` marks what a resync has yet to see again.
+import { remember } from '@free-parking-map/rules/collections';
 
 export const MANIFEST_KEY = 'copy/manifest';
 // `{ cursor, lastSyncedAt, purgedAt }`, so that a sync with no news need not write the manifest.
@@ -16,10 +17,7 @@ export function restarted(manifest) {
 /** The manifest after a page of the feed, which outdates `replacedPins` and adds segments. */
 export function afterPage(manifest, page, replacedPins, added) {
   const deadRows = new Map();
-  for (const { segment, row } of replacedPins) {
-    if (!deadRows.has(segment)) deadRows.set(segment, []);
-    deadRows.get(segment).push(row);
-  }
+  for (const { segment, row } of replacedPins) remember(deadRows, segment, () => []).push(row);
   const kept = manifest.segments
     .map((segment) =>
       deadRows.has(segment.id)

@@ -6,7 +6,7 @@ import { asUntried } from './outcomes';
 const ANSWER = ['allowDuplicate', 'distinctFrom'];
 
 /** `changes` laid over `fields`. An answer to "Same place?" holds only for the place that got it. */
-export function amended(fields, changes) {
+function amended(fields, changes) {
   const moves = 'lat' in changes && !isSamePoint(fields, changes);
   const { allowDuplicate, distinctFrom, ...unanswered } = fields;
   return { ...(moves ? unanswered : fields), ...changes };
