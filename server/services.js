@@ -8,6 +8,8 @@ import { createFeed } from './spots/feed.js';
 import { createRepublisher } from './spots/republish.js';
 import { createTiles } from './tiles/index.js';
 
+export const PASSWORD_COST = 11;
+
 // In order: each may use the ones before it.
 const FACTORIES = {
   db: ({ config, log }) => openDatabase(config, log),
@@ -30,7 +32,7 @@ export async function openServices(config, overrides = {}) {
     config,
     log: createLog(config),
     now: Date.now,
-    passwordCost: 11,
+    passwordCost: PASSWORD_COST,
     print: (line) => process.stdout.write(`${line}\n`),
     async close() {
       while (opened.length > 0) await opened.pop().close?.();

@@ -5,7 +5,7 @@ import { clientFor, dailyLimitsAt, findCode, MODERATOR_EMAIL, signInByCode } fro
 import { createTestStorage } from './storage.js';
 
 /** The real server in this process, on empty storage, with a clock that tests can move. */
-export async function startTestServer(env = {}) {
+export async function startTestServer(env = {}, { passwordCost = 4 } = {}) {
   const storage = await createTestStorage();
   const config = readConfig({
     PORT: '0',
@@ -26,7 +26,7 @@ export async function startTestServer(env = {}) {
   };
   const { url, services, close } = await serve(config, {
     now: clock.now,
-    passwordCost: 4,
+    passwordCost,
     print: (line) => output.push(line),
     log: createLog(config, { write: (line) => logLines.push(line) }),
   });
