@@ -87,18 +87,18 @@ export function MapCanvas({
   const closeUp = useDetail(view, size, !sources.isMapbox);
   const detail = useOverlays(closeUp, { outline, place, zoom: Math.round(view.zoom) });
 
-  const clusters = useMemo(() => createClusters(pins, filters), [pins, filters]);
+  // Grouping the whole city anew must not hold up the answer to a check.
+  const deferredPins = useDeferredValue(pins);
+  const clusters = useMemo(() => createClusters(deferredPins, filters), [deferredPins, filters]);
   const markers = useMemo(
     () => clusters.markersIn(boxOfView(view, size), view.zoom, { stay, selectedId, suggestedIds }),
     [clusters, view, size, stay, selectedId, suggestedIds],
   );
-  const drawMarker = useMemo(() => createMarkerDrawer(t), [t]);
+  const drawMarkers = useMemo(() => createMarkerDrawer(t), [t]);
   const drawings = useMemo(
     () =>
-      [...markers.map(drawMarker), fix && drawFix(fix, t), place && drawPlace(place)].filter(
-        Boolean,
-      ),
-    [markers, drawMarker, fix, place, t],
+      [...drawMarkers(markers), fix && drawFix(fix, t), place && drawPlace(place)].filter(Boolean),
+    [markers, drawMarkers, fix, place, t],
   );
   // A screenful of new markers takes long to draw, and must not hold up the card that a tap opened.
   const deferredDrawings = useDeferredValue(drawings);
@@ -159,7 +159,10 @@ export function MapCanvas({
     },
   }));
 
-  function openCluster(cluster) {
+  function openCluster({ id }) {
+    // A drawing outlasts the grouping that it was made from.
+    const cluster = markers.find((marker) => marker.id === id);
+    if (!cluster?.count) return;
     const box = boxOfPoints(clusters.pinsIn(cluster));
     const target = viewToFit(box);
     const partingZoom = viewOfBox(box, { width: sizes.touch, height: sizes.touch }).zoom;

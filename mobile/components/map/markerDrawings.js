@@ -39,13 +39,38 @@ function drawPin({ id, kind, state, selected, suggested, unsent }, t) {
   };
 }
 
-/** Gives a function that draws each marker once, so that a pan redraws only the markers it brings. */
+const DRAWN_FIELDS = [
+  'lat',
+  'lon',
+  'count',
+  'disputed',
+  'kind',
+  'state',
+  'selected',
+  'suggested',
+  'unsent',
+];
+
+const looksTheSame = (one, other) =>
+  one === other || DRAWN_FIELDS.every((name) => one[name] === other[name]);
+
+/**
+ * Gives a function that draws a list of markers. One that looks as it did in the last list keeps
+ * its drawing, so that a pan, a sync or a check redraws only the markers that it changes.
+ */
 export function createMarkerDrawer(t) {
-  const drawn = new WeakMap();
-  return (marker) => {
-    const draw = marker.count ? drawCluster : drawPin;
-    if (!drawn.has(marker)) drawn.set(marker, { ...marker, marker, ...draw(marker, t) });
-    return drawn.get(marker);
+  let drawn = new Map();
+
+  function draw(marker) {
+    const last = drawn.get(marker.id);
+    if (last && looksTheSame(last.marker, marker)) return last;
+    return { ...marker, marker, ...(marker.count ? drawCluster : drawPin)(marker, t) };
+  }
+
+  return (markers) => {
+    const drawings = markers.map(draw);
+    drawn = new Map(drawings.map((drawing) => [drawing.id, drawing]));
+    return drawings;
   };
 }
 

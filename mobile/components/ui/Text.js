@@ -1,6 +1,7 @@
+import { mapValues } from '@free-parking-map/rules';
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { themedStyles } from '../../hooks/useTheme';
 import { type } from '../../theme';
 
 /** How far the system may enlarge text. Text that floats over a map cannot scroll, so gets less. */
@@ -10,15 +11,19 @@ export const TextScaleLimit = createContext(TEXT_SCALES.page);
 
 /** `variant` names a style in the theme's `type`. */
 export function Text({ variant = 'body', color, centred, style, ...props }) {
-  const { colors } = useTheme();
-  const { ink, ...font } = type[variant];
+  const styles = useStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(TextScaleLimit)}
       // React Native heeds `aria-live` only on a View, and reads out no alert by itself.
       accessibilityLiveRegion={props.role === 'alert' ? 'assertive' : props['aria-live']}
-      style={[font, { color: color ?? colors[ink] }, centred && { textAlign: 'center' }, style]}
+      style={[styles[variant], color && { color }, centred && styles.centred, style]}
       {...props}
     />
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  ...mapValues(type, ({ ink, ...font }) => ({ ...font, color: colors[ink] })),
+  centred: { textAlign: 'center' },
+}));
