@@ -27,6 +27,9 @@ import { sizes, space } from '../theme';
 // The chips, the badge, the round buttons and a selected pin between them.
 const ROOM_FOR_CONTROLS = 5 * sizes.touch;
 
+// The card of a long press, and the row of buttons over it.
+const PRESSED_POINT_COVER = 4 * sizes.touch;
+
 const closePreview = () => selectSpot(null);
 
 const MapHeader = memo(function MapHeader({ navigation }) {
@@ -67,6 +70,7 @@ function useCoveredParts(controlsHeight, sheetHeight) {
   const { height } = useWindowDimensions();
   const cardHeight = useDestinationCardHeight();
   const hasCard = useDestinations(({ destination, isFolded }) => Boolean(destination) && !isFolded);
+  const hasPressedPoint = useMapStore((state) => Boolean(state.pressedPoint));
   const hasPreview = sheetHeight !== null;
   const foot = Math.max(bottom, sheetHeight);
   const room = height - top - foot;
@@ -77,6 +81,7 @@ function useCoveredParts(controlsHeight, sheetHeight) {
   let [head, covered] = [sizes.touch, foot];
   if (isCramped) head = Math.min(sizes.touch, room - sizes.touch);
   else if (hasPreview) [head, covered] = [controlsHeight + sizes.touch, cardsBottom + sizes.touch];
+  else if (hasPressedPoint) covered = cardsBottom + PRESSED_POINT_COVER;
   else if (hasCard) covered = cardsBottom + cardHeight;
   return {
     isCramped,
@@ -114,7 +119,7 @@ export function MapScreen({ navigation }) {
     () => (pressedPoint ? { ...pressedPoint, label: t('map.nearby.thisPoint') } : destination),
     [pressedPoint, destination, t],
   );
-  const { lat, lon } = selected || {};
+  const { lat, lon } = selected || pressedPoint || {};
   const anchor = selected || flag;
   const zoom = useCallback((steps) => canvas.current.zoomBy(steps, anchor), [canvas, anchor]);
 

@@ -1,5 +1,5 @@
 import { northOf } from '@free-parking-map/rules/testing/places';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions, Platform, TextInput } from 'react-native';
 import { showOnMap, showSpotsOnMap } from '../stores/map/view';
 import { dragMapTo, longPressMapAt, mapView } from '../testing/doubles/maps';
@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
 } from '../testing/renderApp';
+import { boxOfView } from '../utils/map/mapView';
 
 const HOUSE = { lat: 55.7312, lon: 37.5874, label: 'Фрунзенская набережная, 8' };
 const northOfHouse = (metres) => northOf(HOUSE, metres);
@@ -182,6 +183,19 @@ test('a long press offers to park near the point, or to add a spot there', async
   longPressMapAt({ lat: 55.7, lon: 37.5 });
   await press('Add a spot here');
   expect(await screen.findByDisplayValue('55.70000, 37.50000')).toBeOnTheScreen();
+});
+
+test('the map moves the point of a long press from under its card, and stays for one in the clear', async () => {
+  await renderApp();
+  dragMapTo({ ...HOUSE, zoom: 15 });
+  longPressMapAt(northOfHouse(0));
+  await see('Park near here');
+  expect(mapView().lat).toBeCloseTo(HOUSE.lat, 5);
+
+  const { height, width } = Dimensions.get('window');
+  const { south } = boxOfView(mapView(), { width, height: height - 2 * 200 });
+  longPressMapAt({ lat: south, lon: HOUSE.lon });
+  await waitFor(() => expect(mapView().lat).toBeLessThan(south));
 });
 
 test('a map that Android would detach is unmounted, and comes back where it was', async () => {

@@ -17,7 +17,7 @@ export default {
   noNextBest: 'Других подходящих мест рядом нет.',
   near: 'Рядом: {{address}}',
   parkHere: 'Парковки рядом',
-  addHere: 'Добавить место здесь',
+  addHere: 'Добавить здесь',
   outsideMoscow: 'Эта точка за пределами Москвы.',
   zoomIn: 'Приблизить',
   zoomOut: 'Отдалить',
