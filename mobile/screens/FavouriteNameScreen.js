@@ -7,12 +7,12 @@ import { EmptyState, Loading } from '../components/ui/EmptyState';
 import { Field } from '../components/ui/Field';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
+import { useAskBeforeDiscarding } from '../hooks/useAskBeforeDiscarding';
 import { useFavoriteName } from '../hooks/useFavoriteName';
 import { useOneAtATime } from '../hooks/useOneAtATime';
 import { useSpot } from '../hooks/useSpot';
 import { withAccount } from '../stores/account/withAccount';
 import { writes } from '../stores/engine';
-import { goBack } from '../stores/navigation/navigationRef';
 import { describeProblem } from '../utils/wording/problems';
 
 function NameForm({ spotId }) {
@@ -21,12 +21,17 @@ function NameForm({ spotId }) {
   const savedName = useFavoriteName(spotId) ?? '';
   const [name, setName] = useState(savedName);
   const problem = describeProblem(favoriteSchema.shape.name, name);
+  const isChanged = name.trim() !== savedName;
+  const { closeSaved } = useAskBeforeDiscarding(Boolean(spot) && isChanged, {
+    title: t('saved.name.discardQuestion'),
+    confirmTitle: t('saved.name.discard'),
+  });
 
   const save = useOneAtATime(async () => {
     if (problem) return;
     await withAccount(async () => {
-      if (name.trim() !== savedName) await writes.nameFavorite(spotId, name);
-      goBack();
+      if (isChanged) await writes.nameFavorite(spotId, name);
+      closeSaved();
     });
   });
 

@@ -1,6 +1,5 @@
 import { reportSchema, reportTargetSchema, TEXT_LIMITS } from '@free-parking-map/rules';
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ItemToReport } from '../components/moderation/ItemToReport';
@@ -14,17 +13,16 @@ import { Field } from '../components/ui/Field';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
 import { useActivity } from '../hooks/useActivity';
+import { useAskBeforeDiscarding } from '../hooks/useAskBeforeDiscarding';
 import { useCanCheck } from '../hooks/useCanCheck';
 import { useOneAtATime } from '../hooks/useOneAtATime';
 import { useSpot } from '../hooks/useSpot';
-import { goBack } from '../stores/navigation/navigationRef';
 import { withAccount } from '../stores/account/withAccount';
-import { confirm } from '../stores/messages/dialog';
 import { writes } from '../stores/engine';
 import { showToast } from '../stores/messages/toast';
 import { describeProblem } from '../utils/wording/problems';
 
-export function ReportScreen({ route, navigation }) {
+export function ReportScreen({ route }) {
   const { t } = useTranslation();
   const { targetType, targetId } = route.params;
   const spotId = route.params.spotId ?? targetId;
@@ -36,36 +34,26 @@ export function ReportScreen({ route, navigation }) {
   const [text, setText] = useState('');
   const [wantsDispute, setWantsDispute] = useState(false);
   const [wasTried, setTried] = useState(false);
-  const [isSent, setSent] = useState(false);
   // The parameters may come from a link.
   const hasTarget = Boolean(spot) && reportTargetSchema.safeParse(route.params).success;
   const textProblem = describeProblem(reportSchema.shape.text, text);
   const offersDispute = targetType === 'spot' && reason === 'paid_or_forbidden' && canDispute;
 
-  usePreventRemove(hasTarget && Boolean(text.trim()) && !isSent, async ({ data }) => {
-    const isSure = await confirm({
-      title: t('moderation.report.discardQuestion'),
-      confirmTitle: t('moderation.report.discard'),
-      destructive: true,
-    });
-    if (isSure) navigation.dispatch(data.action);
+  const { isSaved, closeSaved } = useAskBeforeDiscarding(hasTarget && Boolean(text.trim()), {
+    title: t('moderation.report.discardQuestion'),
+    confirmTitle: t('moderation.report.discard'),
   });
-
-  // Leaves only after a render without the question above.
-  useEffect(() => {
-    if (isSent) goBack();
-  }, [isSent]);
 
   const send = useOneAtATime(async () => {
     setTried(true);
-    if (!reason || textProblem || isSent) return;
+    if (!reason || textProblem || isSaved) return;
     await withAccount(async () => {
       // The dispute goes first: the report may hide the spot, and a hidden spot takes no checks.
       if (offersDispute && wantsDispute)
         await writes.check(spot, 'paid_or_forbidden', { canUndo: false });
       await writes.report({ targetType, targetId, spotId, reason, text });
       showToast(t('moderation.report.sent'));
-      setSent(true);
+      closeSaved();
     });
   });
 

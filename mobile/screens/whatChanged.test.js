@@ -151,6 +151,19 @@ test("a deleted favourite's address leaves the disk a day after it was seen", as
   await waitFor(() => expect(stored()).not.toContain('Двор'));
 });
 
+test('a name that was typed is not lost without a question', async () => {
+  await open();
+  await navigate('FavouriteName', { spotId: spot.id });
+  await fill('Your name for it', 'Work');
+  await press('Back');
+  await see('Leave without saving the name?');
+  await press('Cancel');
+  expect(screen.getByDisplayValue('Work')).toBeOnTheScreen();
+  await press('Back');
+  await press('Leave');
+  await waitFor(() => expect(screen.queryByDisplayValue('Work')).toBeNull());
+});
+
 test('a favourite is named offline, sorted by distance, and shown alone on the map', async () => {
   const far = addFavourite({ address: 'Двор за рекой', lat: 55.6 });
   await open();

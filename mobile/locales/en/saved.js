@@ -8,6 +8,8 @@ export default {
     label: 'Your name for it',
     example: 'Work',
     hint: 'Only you see it. Leave it empty to show the address.',
+    discardQuestion: 'Leave without saving the name?',
+    discard: 'Leave',
   },
   lost: {
     hidden:

@@ -8,6 +8,8 @@ export default {
     label: 'Ваше название',
     example: 'Работа',
     hint: 'Его видите только вы. Без названия будет показан адрес.',
+    discardQuestion: 'Выйти, не сохранив название?',
+    discard: 'Выйти',
   },
   lost: {
     hidden:
