@@ -12,6 +12,7 @@ import { Text } from '../components/ui/Text';
 import { useModeratorQuery } from '../hooks/useModerationQueue';
 import { useServerCall } from '../hooks/useServerCall';
 import { useTheme } from '../hooks/useTheme';
+import { useSession } from '../stores/account/session';
 import { banDriver, unbanDriver } from '../stores/moderation';
 import { openSpot } from '../stores/navigation/openSpot';
 import { describeCounts, describeWork, driverName } from '../utils/wording/driverWords';
@@ -70,6 +71,7 @@ function Driver({ id }) {
   const { t } = useTranslation();
   const query = useModeratorQuery(`/moderation/drivers/${encodeURIComponent(id)}`);
   const driver = query.data;
+  const isOneself = useSession(({ accountId }) => accountId === id);
   const title = t('moderation.driver.title');
   if (!driver) {
     return (
@@ -79,7 +81,7 @@ function Driver({ id }) {
     );
   }
   return (
-    <Screen title={title} footer={<BanButton driver={driver} />}>
+    <Screen title={title} footer={!isOneself && <BanButton driver={driver} />}>
       <Text role="heading" aria-level={2} variant="heading">
         {driverName(driver.displayName)}
       </Text>

@@ -181,6 +181,14 @@ test('a moderator hides a comment and a spot where they stand, and goes on to ba
   expect(read(other).status).toBe('active');
 });
 
+test('a moderator is not offered a ban of themselves', async () => {
+  const moderator = addModerator();
+  await renderApp({ driver: moderator });
+  await navigate('Driver', { driverId: moderator.id });
+  await see('Last 60 days');
+  expect(screen.queryByRole('button', { name: 'Ban' })).toBeNull();
+});
+
 test('Report shows which comment or photo it is about, and a driver is offered no Hide', async () => {
   const author = addDriver();
   const spot = addSpot({}, author);

@@ -76,26 +76,28 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
         />
         <View style={[styles.bar, { top: insets.top + space.sm }]}>
           <Control icon="close" label={t('common.close')} onPress={onClose} />
-          {isModerator && photo.authorId !== accountId && (
-            <Control
-              icon="eye-off-outline"
-              label={t('moderation.hide.photo')}
-              onPress={() => onHide(photo)}
-            />
-          )}
-          {photo.authorId === accountId ? (
-            <Control
-              icon="trash-outline"
-              label={t('adding.photos.delete')}
-              onPress={() => onDelete(photo)}
-            />
-          ) : (
-            <Control
-              icon="flag-outline"
-              label={t('adding.photos.report')}
-              onPress={() => onReport(photo)}
-            />
-          )}
+          <View style={styles.actions}>
+            {isModerator && photo.authorId !== accountId && (
+              <Control
+                icon="eye-off-outline"
+                label={t('moderation.hide.photo')}
+                onPress={() => onHide(photo)}
+              />
+            )}
+            {photo.authorId === accountId ? (
+              <Control
+                icon="trash-outline"
+                label={t('adding.photos.delete')}
+                onPress={() => onDelete(photo)}
+              />
+            ) : (
+              <Control
+                icon="flag-outline"
+                label={t('adding.photos.report')}
+                onPress={() => onReport(photo)}
+              />
+            )}
+          </View>
         </View>
         {photos.length > 1 && (
           <View style={[styles.bar, { bottom: insets.bottom + space.lg }]}>
@@ -138,6 +140,7 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  actions: { flexDirection: 'row', gap: space.md },
   control: { backgroundColor: colors.scrim },
   counter: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card },
 }));
