@@ -6,8 +6,8 @@ const NOTHING_READ = { accountId: undefined, spots: new Map() };
 
 const isUnread = (peeked) => typeof peeked === 'number';
 
-// About a screenful. With more, the first rows would wait for those below the screen.
-const SPOTS_PER_READ = 5;
+// As many as are suggested for a destination. With more, a list's first rows would come later.
+const SPOTS_PER_READ = 3;
 let batch = null;
 
 function startBatch() {
