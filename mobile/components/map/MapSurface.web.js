@@ -97,7 +97,8 @@ export function MapSurface({
       {pack && <PackLayer key={pack.revision} dir={pack.dir} uriOfFile={uriOfFile} />}
       {online && (
         <TileLayer
-          key={online.maxZoom}
+          // Given a new URL during a flight, Leaflet asks for tiles at a fractional zoom.
+          key={`${online.url} ${online.maxZoom}`}
           maxNativeZoom={online.maxZoom}
           maxZoom={MAP_ZOOMS.max}
           url={online.url}
