@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { ratingAndCheckOf } from '../offline/overlay/account';
+import { nextCheckTimesOf } from '../offline/overlay/account';
 import { useActivity } from './useActivity';
 import { useNow } from './useNow';
 
@@ -7,7 +7,7 @@ import { useNow } from './useNow';
 export function useCanCheck(spotId) {
   const activity = useActivity();
   const { nextCheckAt, nextDisputeAt } = useMemo(
-    () => ratingAndCheckOf(activity, spotId),
+    () => nextCheckTimesOf(activity, spotId),
     [activity, spotId],
   );
   const now = useNow();

@@ -118,15 +118,11 @@ export function overlayCounts({ profile, activity: stored }, activity, spotCount
   };
 }
 
-/** The driver's own rating of a spot, and from when (ms) they may confirm it, and dispute it. */
-export function ratingAndCheckOf(activity, spotId) {
+/** From when (ms) the driver may confirm a spot, and dispute it. Null means never checked. */
+export function nextCheckTimesOf(activity, spotId) {
   const checks = activity.checks.filter((check) => check.spotId === spotId && check.nextCheckAt);
   return {
-    stars: ratingOfSpot(activity, spotId)?.stars ?? null,
     nextCheckAt: nextCheckTime(checks, 'free') || null,
     nextDisputeAt: nextCheckTime(checks, 'paid_or_forbidden') || null,
   };
 }
-
-export const myRatingAndCheck = (snapshot, ops, spotId) =>
-  ratingAndCheckOf(overlayActivity(snapshot, ops, {}), spotId);

@@ -5,7 +5,7 @@ import {
   parseInput,
   Refusal,
 } from '@free-parking-map/rules';
-import { myRatingAndCheck } from '../overlay/account';
+import { nextCheckTimesOf, overlayActivity } from '../overlay/account';
 import { isDispute } from './kinds';
 import { mayHaveArrived } from './outcomes';
 
@@ -24,7 +24,8 @@ export function checkWrites(change, { session, clock, reachability, newId }) {
       });
       let op;
       await change(spotId, ({ ops, unsent, make, deviceNow }) => {
-        const mine = myRatingAndCheck(session.current().snapshot, ops, spotId);
+        const activity = overlayActivity(session.current().snapshot, ops, {});
+        const mine = nextCheckTimesOf(activity, spotId);
         const nextCheckAt = isConfirmation(payload) ? mine.nextCheckAt : mine.nextDisputeAt;
         if (nextCheckAt > clock.now()) {
           throw new Refusal('check_too_soon', 'You can check again tomorrow', {
