@@ -155,6 +155,8 @@ test('the flag shows over a cluster, which still takes a tap', async ({ openPhon
   await addSpot(driver, northOf(centre, 150));
   const phone = await openPhone({ width: 320, height: 568 });
   const [cluster, flag] = ['cluster', 'searched-place'].map((id) => phone.page.getByTestId(id));
+  // On so small a phone, the offer of the pack pushes the buttons over the cluster.
+  await phone.button('Not now').click();
   await cluster.click({ delay: 1000 });
   const levelOf = (marker) => marker.evaluate(({ style }) => Number(style.zIndex));
   expect(await levelOf(flag)).toBeGreaterThan(await levelOf(cluster));
