@@ -1,12 +1,21 @@
 import { useEffect } from 'react';
 import { navigationRef } from '../stores/navigation/navigationRef';
-import { resumeInterruptedPick } from '../stores/drafts/photoPick';
+import { recoverInterruptedPick } from '../stores/drafts/photoPick';
 import { engine } from '../stores/engine';
 import { listDrafts } from '../stores/drafts/spotDrafts';
 import { showToast } from '../stores/messages/toast';
 import { i18n } from '../utils/wording/i18n';
 
 const REMINDER_MS = 8000;
+
+/** `home` is the arguments that navigate to the work. */
+function offerToResume(message, home) {
+  const onPress = () => navigationRef.navigate(...home);
+  showToast(i18n.t(message), {
+    durationMs: REMINDER_MS,
+    action: { title: i18n.t('adding.draft.resume'), onPress },
+  });
+}
 
 function offerDraft() {
   const { mySpotIds } = engine.store.getState();
@@ -15,18 +24,19 @@ function offerDraft() {
     // An edit needs its spot, and a new spot that exists was saved after all.
     .find(({ id, original }) => mySpotIds.includes(id) === Boolean(original));
   if (!draft || navigationRef.getCurrentRoute()?.name === 'SpotForm') return;
-  const resume = () =>
-    navigationRef.navigate('SpotForm', draft.original ? { spotId: draft.id } : {});
-  showToast(i18n.t('adding.draft.reminder'), {
-    durationMs: REMINDER_MS,
-    action: { title: i18n.t('adding.draft.resume'), onPress: resume },
-  });
+  offerToResume('adding.draft.reminder', ['SpotForm', draft.original ? { spotId: draft.id } : {}]);
 }
 
-/** As the app starts, goes back to a photo just taken, or else offers an unsaved form. */
+function resume(pick) {
+  if (!pick) offerDraft();
+  else if (pick.isKept) navigationRef.navigate(...pick.home);
+  else offerToResume('adding.picker.lost', pick.home);
+}
+
+/** As the app starts, goes back to a photo just taken, says that one was lost, or offers an unsaved form. */
 export function UnfinishedWork() {
   useEffect(() => {
-    resumeInterruptedPick().then((isResumed) => isResumed || offerDraft());
+    recoverInterruptedPick().then(resume);
   }, []);
   return null;
 }

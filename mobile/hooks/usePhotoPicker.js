@@ -27,7 +27,7 @@ async function offerSettings(source) {
   if (wantsSettings) await openSettings().catch(() => complain(say('noSettings')));
 }
 
-async function askForAssets(limit) {
+async function askForAssets(home, limit) {
   const source = await choose({
     title: say('title'),
     options: [
@@ -37,7 +37,10 @@ async function askForAssets(limit) {
   });
   if (!source) return [];
   try {
-    return await (source === 'camera' ? takePhoto() : chooseFromGallery(limit));
+    return await whilePicking(
+      home,
+      source === 'camera' ? takePhoto : () => chooseFromGallery(limit),
+    );
   } catch (error) {
     if (/refused|permission/i.test(error.code)) await offerSettings(source);
     else complain(say(`${source}Failed`));
@@ -103,6 +106,6 @@ export function usePhotoPicker({ home, onResume, ...options }) {
     if (hasRecovered) resume();
   }, [hasRecovered]);
 
-  const pick = () => pickFrom(() => whilePicking(home, () => askForAssets(options.limit)));
+  const pick = () => pickFrom(() => askForAssets(home, options.limit));
   return { pick, isPreparing };
 }

@@ -13,6 +13,7 @@ import {
   addSpot,
   fakeServer,
   navigate,
+  remountApp,
   renderApp,
   restartApp,
   setOnline,
@@ -22,6 +23,7 @@ import { openProfile } from '../../testing/steps';
 
 const IMAGE = { width: 4032, height: 3024 };
 const NOT_LOADED = 'This photo is not on the phone yet';
+const LOST = 'The app was closed while you were adding a photo. Add it again.';
 
 let driver;
 let spot;
@@ -92,6 +94,27 @@ describe('when the system closes the app behind the camera', () => {
     await restartApp();
     await expectScreen('SpotForm');
     await waitFor(() => expect(screen.queryAllByText('New photos · 1 of 5')).toHaveLength(+isKept));
+  });
+
+  test('a picture that is lost is asked for again, and the camera opens at the first try', async () => {
+    await openSpot();
+    await takePhoto('Add photo');
+    picker.interrupted = null;
+    await remountApp();
+    await see(LOST);
+    await press('Resume');
+
+    picker.images = [IMAGE];
+    await press('Add photo');
+    await press('Take a photo');
+    await waitFor(() => expect(fakeServer.db.photos).toHaveLength(1));
+  });
+
+  test('no picture is missed if the camera had not opened', async () => {
+    await openSpot();
+    await press('Add photo');
+    await restartApp();
+    expect(screen.queryByText(LOST)).toBeNull();
   });
 
   test('the picture never goes to another account', async () => {

@@ -114,6 +114,7 @@ export default {
     openSettings: 'Open settings',
     noSettings: 'Settings did not open. Find this app in the system settings.',
     cameraFailed: 'The camera did not give a photo. Try again, or choose from the gallery.',
+    lost: 'The app was closed while you were adding a photo. Add it again.',
     galleryFailed: 'That could not be opened. Choose JPEG or PNG photos.',
     unreadable: 'A file is damaged or is not a photo, and was left out.',
     unreadable_heic: 'HEIC photos cannot be read here. Save the photo as JPEG and try again.',

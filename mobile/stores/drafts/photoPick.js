@@ -1,10 +1,9 @@
 import { takeInterruptedPick } from '../../device/imagePicker';
-import { navigationRef } from '../navigation/navigationRef';
 import { persistedStore } from '../persistedStore';
 
 /**
- * Android may close the app behind the camera, and then keeps the picture but not its purpose. So
- * `open` notes which screen it is for, and `recovered` waits for that screen.
+ * Android may close the app behind the camera, and then keeps at best the picture, not its purpose.
+ * So `open` notes which screen it is for, and `recovered` waits for that screen.
  */
 const usePhotoPick = persistedStore(
   'photoPick',
@@ -24,15 +23,14 @@ export async function whilePicking(home, pick) {
   }
 }
 
-/** At launch, goes back to the screen whose pick was cut short. Gives false if there is none. */
-export async function resumeInterruptedPick() {
+/** At launch, gives the `home` of a pick that was cut short and whether its picture `isKept`, or null. */
+export async function recoverInterruptedPick() {
   const { open } = usePhotoPick.getState();
-  if (!open) return false;
+  if (!open) return null;
   const assets = await takeInterruptedPick();
-  const isResumed = assets.length > 0;
-  usePhotoPick.setState({ open: null, recovered: isResumed ? { home: open.home, assets } : null });
-  if (isResumed) navigationRef.navigate(...open.home);
-  return isResumed;
+  const isKept = assets.length > 0;
+  usePhotoPick.setState({ open: null, recovered: isKept ? { home: open.home, assets } : null });
+  return { home: open.home, isKept };
 }
 
 export const useHasRecoveredAssets = (home) =>

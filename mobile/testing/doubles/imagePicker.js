@@ -12,8 +12,16 @@ export const picker = {
   interrupted: null,
   /** The code that a launch rejects with, as when Android 9 is refused its storage. */
   failure: null,
+  /** Android's module is waiting for an answer, which a destroyed activity never gives. */
+  isOpen: false,
   reset: () =>
-    Object.assign(picker, { images: [], allowsCamera: true, interrupted: null, failure: null }),
+    Object.assign(picker, {
+      images: [],
+      allowsCamera: true,
+      interrupted: null,
+      failure: null,
+      isOpen: false,
+    }),
 };
 
 let picked = 0;
@@ -30,15 +38,26 @@ function resultOf(images) {
   return { canceled: false, assets };
 }
 
+/** As ImagePickerModule.kt's `launchContract`: a launch over an open one is cancelled, and ends it. */
+async function launch(limit) {
+  try {
+    if (picker.isOpen) return { canceled: true, assets: null };
+    picker.isOpen = Platform.OS === 'android';
+    return resultOf((await picker.images).slice(0, limit));
+  } finally {
+    picker.isOpen = false;
+  }
+}
+
 export const requestCameraPermissionsAsync = async () => ({ granted: picker.allowsCamera });
 
 export async function launchCameraAsync() {
   if (!picker.allowsCamera) throw new Error('Missing camera permission');
-  return resultOf((await picker.images).slice(0, 1));
+  return launch(1);
 }
 
 export async function launchImageLibraryAsync({ allowsMultipleSelection, selectionLimit }) {
-  return resultOf(picker.images.slice(0, allowsMultipleSelection ? selectionLimit || Infinity : 1));
+  return launch(allowsMultipleSelection ? selectionLimit || Infinity : 1);
 }
 
 export async function getPendingResultAsync() {
