@@ -30,6 +30,8 @@ function Slides({ photos, initialIndex, onOpen }) {
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const width = Math.min(windowWidth, sizes.content) - 2 * space.gutter;
+  // The library would round it, and a page wider than its frame never ends a swipe at the last photo.
+  const [pageWidth, setPageWidth] = useState(width);
   // A browser ends a drag with a click on the photo that was dragged.
   const wasSwiped = useRef(false);
   const [reached, setReached] = useState(initialIndex);
@@ -70,6 +72,8 @@ function Slides({ photos, initialIndex, onOpen }) {
       data={photos.map(({ id }) => id)}
       keyExtractor={(id) => id}
       renderItem={renderSlide}
+      itemSize={pageWidth}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setPageWidth(layout.width)}
       loop={false}
       overscrollEnabled={false}
       // By page, a slow drag springs back however far it went.

@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
 import { navigationRef } from '../../stores/navigation/navigationRef';
 import { showOnMap } from '../../stores/map/view';
 import { writes } from '../../stores/engine';
@@ -224,6 +225,15 @@ describe('the carousel', () => {
     await restartApp();
     await openSpot();
     await expectShown(photos[0].url);
+  });
+
+  test('turns by the width of its frame, which on Android is no whole number', async () => {
+    await openSpot();
+    await screen.findByLabelText('Photo 1');
+    const carousel = () => screen.UNSAFE_getByType(Carousel);
+    const layout = { width: 970 / 2.75, height: 190 };
+    fireEvent(carousel(), 'layout', { nativeEvent: { layout } });
+    expect(carousel().props.itemSize).toBe(layout.width);
   });
 
   test('says that a photo did not come, and fetches it again at the next sync', async () => {
