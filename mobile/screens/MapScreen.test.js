@@ -1,7 +1,9 @@
 import { MOSCOW_CENTRE } from '@free-parking-map/rules';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { showOnMap } from '../stores/map/view';
 import { hideToast, showToast } from '../stores/messages/toast';
+import { useTrip } from '../stores/trip/trip';
 import { webViews } from '../testing/doubles/domWebView';
 import { gps, resetGps } from '../testing/doubles/location';
 import { dragMapTo, maps, mapView } from '../testing/doubles/maps';
@@ -38,6 +40,20 @@ describe('with the clock in hand', () => {
     expect(screen.queryByText(spot.address)).toBeNull();
     await pass(12_000);
     expect(await screen.findByText(spot.address)).toBeTruthy();
+  });
+
+  test('a card in that list scrolls by itself, which Android allows only on request', async () => {
+    maps.becomesReady = false;
+    jest.replaceProperty(webViews, 'loads', false);
+    const spot = addSpot();
+    await renderApp();
+    await pass(12_000);
+    act(() => showOnMap({ ...OSTANKINO, label: 'Останкино' }));
+    await act(() => useTrip.setState({ trip: { spotId: spot.id, startedAt: Date.now() } }));
+    for (const card of ['place-card', 'return-card']) {
+      const rows = within(await screen.findByTestId(card)).UNSAFE_getByType(ScrollView);
+      expect(rows.props.nestedScrollEnabled).toBe(true);
+    }
   });
 
   test('a slow fix does not move a map that the driver has moved', async () => {

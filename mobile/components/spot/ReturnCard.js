@@ -39,7 +39,7 @@ function Question({ spot }) {
           onPress={endTrip}
         />
       </View>
-      <ScrollView style={{ maxHeight }} contentContainerStyle={styles.answers}>
+      <ScrollView nestedScrollEnabled style={{ maxHeight }} contentContainerStyle={styles.answers}>
         {hadNoRoom ? (
           <>
             <Text variant="caption">{t('spot.returned.noRoomDetail')}</Text>

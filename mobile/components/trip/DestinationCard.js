@@ -29,7 +29,7 @@ function BestSpots({ destination }) {
   const { lastSyncedAt } = useSyncState();
   const best = useBestSpots(destination);
   return (
-    <ScrollView role="group" aria-label={t('trip.best')} style={styles.rows}>
+    <ScrollView nestedScrollEnabled role="group" aria-label={t('trip.best')} style={styles.rows}>
       {best.map(({ id }) => (
         <BestSpotRow key={id} spotId={id} from={destination} />
       ))}
