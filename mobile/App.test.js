@@ -4,7 +4,7 @@ import { NamePrompt } from './components/profile/NamePrompt';
 import { AboutScreen } from './screens/AboutScreen';
 import { FavouritesScreen } from './screens/FavouritesScreen';
 import { writes } from './stores/engine';
-import { openTab, press, see } from './testing/forms';
+import { openTab, press, see, TAB_ROLE } from './testing/forms';
 import {
   addDriver,
   addSpot,
@@ -31,7 +31,7 @@ function breakRendering(component) {
 }
 
 async function expectMap() {
-  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Map' })).toBeSelected();
   expect(screen.queryByText(CRASHED)).toBeNull();
 }
 

@@ -18,6 +18,7 @@ import { OpStateTag } from '../sync/OpStateTag';
 import { NextBestSpot } from '../trip/NextBestSpot';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { DisputeOffer } from './DisputeOffer';
 import { FailureTag } from './FailureTag';
@@ -77,10 +78,10 @@ function DailyLimit({ allowed, lastCheck, isPending }) {
           style={styles.undo}
         />
       )}
-      <View aria-live="polite" style={styles.words}>
-        <Text variant="tag">
+      <View style={styles.words}>
+        <LiveText variant="tag">
           {canDispute ? t('spot.check.onlyDispute') : describeNextCheck(nextAt, now)}
-        </Text>
+        </LiveText>
         <View style={styles.smallPrint}>
           <Text variant="caption">{t('spot.check.nextAt', { time: formatDateTime(nextAt) })}</Text>
           {isPending && <OpStateTag state="pending" />}

@@ -8,6 +8,7 @@ import { space } from '../../theme';
 import { NextBestSpot } from '../trip/NextBestSpot';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { CheckButtons } from './CheckButtons';
 
@@ -27,8 +28,8 @@ function Question({ spot }) {
   return (
     <Card floating testID="return-card">
       <View style={styles.top}>
-        <View aria-live="polite" style={styles.words}>
-          <Text variant="strong">{title}</Text>
+        <View style={styles.words}>
+          <LiveText variant="strong">{title}</LiveText>
           <Text variant="muted" numberOfLines={1}>
             {spot.address}
           </Text>

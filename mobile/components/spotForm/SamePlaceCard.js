@@ -9,6 +9,7 @@ import { TrustBadge } from '../spot/TrustBadge';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 
 const BUTTON = { compact: true, variant: 'outline' };
@@ -40,9 +41,9 @@ export function SamePlaceCard({ spots, onContinue, ...props }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <Text role="heading" aria-level={2} aria-live="polite" variant="strong">
+      <LiveText role="heading" aria-level={2} variant="strong">
         {t('adding.samePlace.title')}
-      </Text>
+      </LiveText>
       {spots.map((spot) => (
         <Neighbour key={spot.id} spot={spot} {...props} />
       ))}

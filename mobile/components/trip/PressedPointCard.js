@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 
 /** What a long press on the map offers. */
@@ -30,9 +31,9 @@ export function PressedPointCard({ point }) {
   return (
     <Card floating testID="pressed-point">
       <View style={styles.top}>
-        <Text variant="strong" numberOfLines={2} aria-live="polite" style={styles.label}>
+        <LiveText variant="strong" numberOfLines={2} style={styles.label}>
           {label}
-        </Text>
+        </LiveText>
         <IconButton
           icon="close"
           label={t('common.close')}

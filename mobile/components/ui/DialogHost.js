@@ -34,6 +34,8 @@ function Dialog({ dialog }) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={cancel}
+        // The gesture rises from a button, which a phone would otherwise mount beside this view.
+        collapsable={false}
         style={styles.dialog}
       >
         <ScrollView contentContainerStyle={styles.content}>

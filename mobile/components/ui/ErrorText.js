@@ -1,8 +1,8 @@
 import { useTheme } from '../../hooks/useTheme';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 /** Says what is wrong with the thing above it. A screen reader reads it out when it appears. */
 export function ErrorText(props) {
   const { colors } = useTheme();
-  return <Text role="alert" variant="muted" color={colors.destructive} {...props} />;
+  return <LiveText role="alert" variant="muted" color={colors.destructive} {...props} />;
 }

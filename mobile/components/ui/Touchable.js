@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { guardTap } from '../../stores/tapGuard';
 import { opacity } from '../../theme';
 
@@ -6,7 +6,8 @@ import { opacity } from '../../theme';
 export function Touchable({ role = 'button', disabled, repeatable, onPress, style, ...props }) {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, and VoiceOver would not say that it can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       onPress={onPress && ((event) => guardTap(() => onPress(event), { repeatable }))}
       style={({ pressed }) => [

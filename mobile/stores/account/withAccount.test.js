@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { api } from '../engine';
-import { fieldOf, press, see } from '../../testing/forms';
+import { fieldOf, press, see, TAB_ROLE } from '../../testing/forms';
 import { addDriver, fakeServer, renderApp, setOnline } from '../../testing/renderApp';
 import { signInByCode } from '../../testing/steps';
 import { withAccount } from './withAccount';
@@ -16,7 +16,7 @@ async function tap(action, times = 1) {
 
 async function signInAs({ email }) {
   await signInByCode(email);
-  await screen.findByRole('tab', { name: 'Map' });
+  await screen.findByRole(TAB_ROLE, { name: 'Map' });
 }
 
 test("a guest's double tap runs the action once, after Sign-in", async () => {
