@@ -2,8 +2,8 @@ import { HOUR_MS } from '@free-parking-map/rules';
 import { hasLostText } from '@free-parking-map/rules/packed/details';
 import { isOutdated, isSmall, packSegments, SEGMENTS_PER_BATCH } from './segments';
 
-// A segment is rewritten once a fifth of it is dead, so a changed spot costs four others at most.
-const DEAD_SHARE = 1 / 5;
+// A segment is rewritten once a seventh of it is dead, so a changed spot costs six others at most.
+const DEAD_SHARE = 1 / 7;
 const SMALL_TO_JOIN = 8;
 // Under a day, so that a driver who opens the app each morning meets it each morning.
 const PURGE_EVERY_MS = 20 * HOUR_MS;
