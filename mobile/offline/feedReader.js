@@ -3,6 +3,8 @@ import { changeOf } from './copy/segments';
 import { versionOf } from './formats';
 import { createPageSize } from './pageSize';
 
+const REDRAW_PAUSE_MS = 3000;
+
 const isPage = (answer) => Array.isArray(answer?.spots) && answer.syncedAt && answer.epoch;
 const isPowerOfTwo = (number) => Number.isInteger(Math.log2(number));
 
@@ -46,6 +48,7 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
 
   return async function readFeed(signal, beforeStoring) {
     let ahead;
+    let redrawnAt = -Infinity;
     for (let count = 1; ; count += 1) {
       const position = ahead ?? (await copy.position());
       const page = await (ahead?.page ?? fetchPage(position, signal));
@@ -57,7 +60,10 @@ export function createFeedReader({ timers, request, reachability, copy, clock, v
       // Even a sync that nobody asked for is shown once it takes more than a page.
       if (count === 1) onStatus({ syncing: true });
       // Pins appear as they come, but redrawing all of them for each page would be quadratic.
-      if (isPowerOfTwo(count)) await view.refresh();
+      if (isPowerOfTwo(count) && timers.uptime() - redrawnAt >= REDRAW_PAUSE_MS) {
+        await view.refresh();
+        redrawnAt = timers.uptime();
+      }
     }
   };
 }

@@ -53,6 +53,20 @@ test('a first sync that is cut off resumes, and no favourite vanishes', async ()
   await expectSameAsServer(fresh);
 });
 
+test.each([
+  [0, 50],
+  [5000, 100],
+])('with pages %d ms apart, %d pins show before the third', async (ms, pinCount) => {
+  const waiting = [];
+  const held = (config, forward) => new Promise((go) => waiting.push(() => go(forward(config))));
+  const fresh = await createDevice(backend, { link: onCalls(/^GET \/spots$/, held) }).launch();
+  for (let page = 0; page < 2; page += 1) {
+    waiting.shift()();
+    await fresh.advance(ms);
+  }
+  expect(pinIds(fresh)).toHaveLength(pinCount);
+});
+
 test('a kill between any two writes of a delta leaves a copy that converges', async () => {
   for (let writes = 0; writes < 12; writes += 1) {
     await driver.call('DELETE', `/spots/${spots[writes].id}`);
