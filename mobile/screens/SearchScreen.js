@@ -1,6 +1,14 @@
 import { TEXT_LIMITS, textSchema } from '@free-parking-map/rules';
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AddressResults } from '../components/search/AddressResults';
@@ -34,27 +42,34 @@ function AddressTab({ query, isBlank }) {
   );
 }
 
+/**
+ * A key that mounts the field anew, and so opens the keyboard. A `focus()` would reach Android before
+ * the tab is attached. A driver who comes back from a spot or a district wants no keyboard.
+ */
+function useVisit(navigation) {
+  const [visit, countVisit] = useReducer((count) => count + 1, 0);
+  const hasLeftForTab = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasLeftForTab.current) countVisit();
+      return () => {
+        Keyboard.dismiss();
+        hasLeftForTab.current = navigation.getParent().getState().routes.length === 1;
+      };
+    }, [navigation]),
+  );
+  return visit;
+}
+
 export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState('');
   const [tab, setTab] = useState('address');
-  const field = useRef(null);
-  const isBackFromResult = useRef(false);
+  const visit = useVisit(navigation);
   const pasted = readPastedPosition(text);
   const problem = pasted ? null : describeProblem(querySchema, text);
   const query = problem ? '' : text.trim();
-
-  useFocusEffect(
-    useCallback(() => {
-      // A driver who comes back from a spot or a district wants the results, not the keyboard.
-      if (!isBackFromResult.current) field.current.focus();
-      return () => {
-        Keyboard.dismiss();
-        isBackFromResult.current = navigation.getParent().getState().routes.length > 1;
-      };
-    }, [navigation]),
-  );
 
   // What was typed has done its job once it gives a destination, which then heads the recent ones.
   // The Map is drawn first, since that is where it leads.
@@ -86,7 +101,8 @@ export function SearchScreen({ navigation }) {
     <Screen scroll={false}>
       <View style={[useContentStyle(), styles.controls]}>
         <Field
-          ref={field}
+          key={visit}
+          autoFocus
           label={t('search.field')}
           hideLabel
           icon="search"

@@ -1,6 +1,7 @@
 import { districtBox, isInBox, MOSCOW_CENTRE, Refusal } from '@free-parking-map/rules';
 import { writeHouses } from '@free-parking-map/rules/testing/houses';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../stores/navigation/navigationRef';
 import { pack } from '../stores/map/pack';
 import { mapView } from '../testing/doubles/maps';
 import { openTab, press } from '../testing/forms';
@@ -32,6 +33,25 @@ async function openSearch(options) {
   await renderApp(options);
   openTab('Search');
 }
+
+// A phone opens the keyboard for `autoFocus` when a new field first joins the window. A `focus()`
+// would run before the tab is attached.
+test('each visit brings a field that opens the keyboard, but a way back from a result does not', async () => {
+  const field = () => screen.getByPlaceholderText(/Street/);
+  await openSearch();
+  const first = field();
+  expect(first.props.autoFocus).toBe(true);
+
+  type('Тверская');
+  await navigate('SpotDetail', { spotId: addSpot().id });
+  act(() => navigationRef.goBack());
+  expect(field() === first).toBe(true);
+
+  openTab('Map');
+  openTab('Search');
+  expect(field() === first).toBe(false);
+  expect(field()).toHaveDisplayValue('Тверская');
+});
 
 test('acceptance check 9: Search', async () => {
   const inside = addSpot({ address: 'улица Усачёва, 29', lat: 55.728, lon: 37.572 });
