@@ -49,6 +49,12 @@ function prebuild(platform, dotEnv = '') {
     return JSON.parse(readFileSync(path.join(root, 'app.config'))).extra;
   }
 
+  /** What CocoaPods is told of the app's modules. */
+  const autolinking = () =>
+    JSON.parse(
+      run(['node_modules/expo/bin/autolinking', 'resolve', '--platform', 'apple', '--json']),
+    );
+
   const files = readdirSync(path.join(project, platform), { recursive: true });
   const find = (ending) =>
     path.join(
@@ -56,7 +62,7 @@ function prebuild(platform, dotEnv = '') {
       platform,
       files.find((file) => file.endsWith(ending)),
     );
-  return { find, embedSettings, read: (ending) => readFileSync(find(ending), 'utf8') };
+  return { find, embedSettings, autolinking, read: (ending) => readFileSync(find(ending), 'utf8') };
 }
 
 /** Gradle merges these into the app's manifest, permissions and all. */
@@ -70,6 +76,15 @@ const meanColour = async (file) =>
   (await sharp(file).stats()).channels.slice(0, 3).map(({ mean }) => mean);
 
 afterAll(() => projects.forEach((project) => rmSync(project, { recursive: true })));
+
+// Gradle and CocoaPods lay the app's flags over the library's.
+test('Reanimated keeps the place of a sheet that rose just before the app was left', () => {
+  const read = (file) => JSON.parse(readFileSync(path.join(ROOT, file)));
+  const ofLibrary = read('node_modules/react-native-reanimated/src/featureFlags/staticFlags.json');
+  const flags = { ...ofLibrary, ...read('mobile/package.json').reanimated?.staticFeatureFlags };
+  expect(Object.keys(flags)).toEqual(Object.keys(ofLibrary));
+  expect(flags.FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS).toBe(false);
+});
 
 describe('Android', () => {
   let android;
@@ -167,6 +182,13 @@ describe('iOS', () => {
   test('adopts the scene life cycle, without which iOS 27 does not start it', () => {
     expect(ios.read('/Info.plist')).toContain('EXExpoAppSceneDelegate');
     expect(ios.read('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test('compiles Reanimated, since a ready-made one ignores our flags', () => {
+    expect(ios.autolinking().configuration?.buildFromSource).toEqual([
+      'react-native-reanimated',
+      'react-native-worklets',
+    ]);
   });
 
   test('keeps all but unsent photos out of iCloud', () => {
