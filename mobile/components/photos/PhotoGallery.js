@@ -8,8 +8,8 @@ import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { useSession } from '../../stores/account/session';
 import { radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { TapGuard } from '../ui/TapGuard';
-import { Text } from '../ui/Text';
 import { PhotoImage } from './PhotoImage';
 
 // On the web a Modal has no dialog role, focus trap or Escape key until its animation ends.
@@ -108,13 +108,9 @@ export function PhotoGallery({ photos, initialIndex, onClose, onDelete, onReport
               disabled={index === 0}
               onPress={() => turnTo(index - 1)}
             />
-            <Text
-              color={colors.onGallery}
-              aria-live="polite"
-              style={[styles.control, styles.counter]}
-            >
+            <LiveText color={colors.onGallery} style={[styles.control, styles.counter]}>
               {t('adding.photos.position', { number: index + 1, total: photos.length })}
-            </Text>
+            </LiveText>
             <Control
               repeatable
               icon="chevron-forward"

@@ -15,8 +15,6 @@ export function Text({ variant = 'body', color, centred, style, ...props }) {
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(TextScaleLimit)}
-      // React Native heeds `aria-live` only on a View, and reads out no alert by itself.
-      accessibilityLiveRegion={props.role === 'alert' ? 'assertive' : props['aria-live']}
       style={[styles[variant], color && { color }, centred && styles.centred, style]}
       {...props}
     />
