@@ -74,6 +74,8 @@ export const files = {
   write: (path, bytes) =>
     withScratchFile(async (part) => {
       await part.write(bytes);
+      // On a nearly full disk Android writes what fits, and reports no error.
+      if (part.size !== bytes.length) throw new Error('The file was cut short.');
       await moveInto(part, path);
     }).catch(rejectAsFull),
 

@@ -38,6 +38,14 @@ test('a full disk is named, and leaves the old file', async () => {
   expect(fileSystem.files.size).toBe(1);
 });
 
+test('a file that only partly fits is not kept', async () => {
+  fileSystem.room = 2;
+  await expect(files.write('tiles/1', Uint8Array.of(1, 2, 3))).rejects.toMatchObject({
+    code: 'storage_full',
+  });
+  expect(fileSystem.files.size).toBe(0);
+});
+
 test('remove takes a file, a directory, or nothing', async () => {
   for (const path of ['a/one', 'a/b/two', 'ab/three']) {
     await files.keep(fileSystem.addToCache('picked', [1]), path);

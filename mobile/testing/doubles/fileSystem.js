@@ -12,6 +12,8 @@ export const fileSystem = {
   directories: new Set(),
   documents: newDocuments(),
   isFull: false,
+  /** The most bytes of one file that a nearly full disk takes. */
+  room: Infinity,
   /** Answers a download with `{ status, bytes, cutOff }`, or rejects. */
   serve: null,
   /** The uri that the folder picker gives, or null if the driver cancels. */
@@ -37,7 +39,12 @@ export const fileSystem = {
   },
 
   reset() {
-    Object.assign(fileSystem, { files: new Map(), directories: new Set(), isFull: false });
+    Object.assign(fileSystem, {
+      files: new Map(),
+      directories: new Set(),
+      isFull: false,
+      room: Infinity,
+    });
   },
 };
 
@@ -159,8 +166,13 @@ export class File extends Entry {
   }
   write(content) {
     if (!this.parentDirectory.exists) throw new Error('No such directory');
-    if (fileSystem.isFull) throw new Error('No space left on device');
-    fileSystem.files.set(this.uri, Uint8Array.from(Buffer.from(content)));
+    const bytes = Uint8Array.from(Buffer.from(content));
+    // Android gives bytes to the system once, and does not look how many it took.
+    const isUnchecked = Platform.OS === 'android' && typeof content !== 'string';
+    if (fileSystem.isFull || (bytes.length > fileSystem.room && !isUnchecked)) {
+      throw new Error('No space left on device');
+    }
+    fileSystem.files.set(this.uri, bytes.subarray(0, fileSystem.room));
   }
   async move(target, { overwrite } = {}) {
     if (!this.exists || !target.parentDirectory.exists) throw new Error('No such file');
