@@ -1,7 +1,26 @@
 import { PHOTO_LIMITS } from '@free-parking-map/rules';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { rejectAsFull } from './errors';
 import { fitPhoto } from './photoFit';
+
+const endsJpeg = (bytes) => bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
+
+async function saveWhole(image) {
+  const { uri, width, height } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: PHOTO_LIMITS.jpegQuality,
+  });
+  const file = new File(uri);
+  const discard = () => file.exists && file.delete();
+  const content = await file.bytes();
+  // On a nearly full disk Android writes what fits, and reports no error.
+  if (!endsJpeg(content)) {
+    discard();
+    throw new Error('The file was cut short.');
+  }
+  return { uri, width, height, bytes: content.length, discard };
+}
 
 /**
  * Draws a picked image afresh as an upright JPEG in the cache, which drops its metadata. Gives
@@ -22,12 +41,7 @@ export async function drawJpeg(asset, options) {
     if (options.square) context.crop(crop);
     if (size.width < crop.width || size.height < crop.height) context.resize(size);
     const fitted = hold(await context.renderAsync());
-    const { uri, width, height } = await fitted.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: PHOTO_LIMITS.jpegQuality,
-    });
-    const file = new File(uri);
-    return { uri, width, height, bytes: file.size, discard: () => file.exists && file.delete() };
+    return await saveWhole(fitted).catch(rejectAsFull);
   } finally {
     held.forEach((nativeObject) => nativeObject.release());
   }

@@ -12,6 +12,7 @@ const isHeic = ({ mimeType, fileName }) => /[./]hei[cf]\b/i.test(`${mimeType} ${
  */
 export async function keepPhoto(asset, options) {
   const jpeg = await drawJpeg(asset, options).catch((cause) => {
+    if (cause.code === 'storage_full') throw cause;
     const code = isHeic(asset) ? 'unreadable_heic' : 'unreadable';
     throw codedError(code, 'The image cannot be read.', { cause });
   });

@@ -41,9 +41,10 @@ test('even a small photo is saved afresh, and outlives a cache purge', async () 
 test.each([
   { code: 'unreadable', image: {} },
   { code: 'too_large', image: { width: 9, height: 9, padding: PHOTO_LIMITS.bytes } },
-  { code: 'storage_full', image: { width: 9, height: 9 }, isFull: true },
-])('$code leaves no file and no bitmap', async ({ code, image, isFull }) => {
-  fileSystem.isFull = isFull;
+  { code: 'storage_full', image: { width: 9, height: 9 }, disk: { isFull: true } },
+  { code: 'storage_full', image: { width: 9, height: 9 }, disk: { room: 20 } },
+])('$code leaves no file and no bitmap (case %#)', async ({ code, image, disk }) => {
+  Object.assign(fileSystem, disk);
   await expect(keep(image)).rejects.toMatchObject({ code });
   expect([...fileSystem.files.keys()]).toEqual([expect.stringContaining('picked')]);
   expect(heldBitmaps.size).toBe(0);

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { fileSystem } from './fileSystem';
 
 export const SaveFormat = { JPEG: 'jpeg' };
@@ -25,7 +26,12 @@ function imageRef({ width, height, padding = 0 }) {
         Buffer.alloc(padding),
         Buffer.from([0xff, 0xd9]),
       ]);
-      return { uri: fileSystem.addToCache(`saved-${++saved}.jpg`, content), width, height };
+      const written = content.subarray(0, fileSystem.isFull ? 0 : fileSystem.room);
+      // Android does not look whether `Bitmap.compress` succeeded.
+      if (written.length < content.length && Platform.OS === 'ios') {
+        throw new Error('Writing image data to the file has failed');
+      }
+      return { uri: fileSystem.addToCache(`saved-${++saved}.jpg`, written), width, height };
     },
   });
 }
