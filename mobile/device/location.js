@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { network } from './network';
 import { watchPosition } from './watchPosition';
 
 // The system's own request has no time limit, and can hang where the sky is hidden or jammed.
@@ -56,11 +57,24 @@ export async function readPosition({ ask, onLate }) {
   return known;
 }
 
-/** Reports positions as `readPosition` gives them, if that is allowed. Gives a function to stop. */
-export function followPosition(onPosition) {
+function startWatch(onPosition) {
   const report = (coords, time) => onPosition(positionOf(coords, time));
   const started = locationPermission({ ask: false })
     .then(({ status }) => (status === 'granted' ? watchPosition(report) : null))
     .catch(() => null);
   return () => started.then((stop) => stop?.());
+}
+
+/** Reports positions as `readPosition` gives them, if that is allowed. Gives a function to stop. */
+export function followPosition(onPosition) {
+  let stopWatch = startWatch(onPosition);
+  // On iOS a watch ends for good if location is turned off, which is done outside the app.
+  const stopRenewing = network.watchForeground(() => {
+    stopWatch();
+    stopWatch = startWatch(onPosition);
+  });
+  return () => {
+    stopRenewing();
+    stopWatch();
+  };
 }

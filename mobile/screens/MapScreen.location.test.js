@@ -1,11 +1,11 @@
 import { MINUTE_MS, MOSCOW_CENTRE } from '@free-parking-map/rules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, Platform } from 'react-native';
-import { driveTo, gps, resetGps } from '../testing/doubles/location';
+import { driveTo, gps, interruptLocation, resetGps } from '../testing/doubles/location';
 import { mapView } from '../testing/doubles/maps';
 import { openTab, press, see } from '../testing/forms';
 import { addSpot, renderApp } from '../testing/renderApp';
-import { pass, takeOverTheClock } from '../testing/system';
+import { goThrough, pass, takeOverTheClock } from '../testing/system';
 
 const START = { lat: 55.7412, lon: 37.6291 };
 const FURTHER_ON = { lat: 55.745, lon: 37.62 };
@@ -44,6 +44,15 @@ test('the position follows the car without moving the map, and only while it is 
   await press('Back');
   await act(async () => openTab('Profile'));
   expect(gps.watchers.size).toBe(0);
+});
+
+test('the position follows the car again after location was turned off and on', async () => {
+  await startAt(START);
+  await goThrough('background');
+  interruptLocation();
+  await goThrough('active');
+  await drive(FURTHER_ON);
+  expect(screen.getByTestId('my-location').props.coordinate.latitude).toBe(FURTHER_ON.lat);
 });
 
 test('no row moves under a finger', async () => {

@@ -45,6 +45,11 @@ export function driveTo(position) {
   for (const tell of [...gps.requests.splice(0), ...gps.watchers]) tell(located(position));
 }
 
+/** Location is turned off and on again. On iOS the error that this brings ends every watch. */
+export function interruptLocation() {
+  if (Platform.OS === 'ios') gps.watchers.clear();
+}
+
 export const getForegroundPermissionsAsync = async () => permission();
 
 export async function requestForegroundPermissionsAsync() {
