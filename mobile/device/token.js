@@ -4,6 +4,7 @@ import { storage } from './storage';
 const TOKEN_KEY = 'token';
 // The iOS keychain outlives an uninstall and this mark does not, so a reinstall starts signed out.
 const MARK_KEY = 'hasToken';
+const UNUSED_KEY = 'unused';
 
 export const tokenStore = {
   async read() {
@@ -13,6 +14,8 @@ export const tokenStore = {
   },
   async write(token) {
     await SecureStore.setItemAsync(TOKEN_KEY, token);
+    // On a full disk Android reports no failed write. A deletion saves the same file, and does.
+    await SecureStore.deleteItemAsync(UNUSED_KEY);
     await storage.set(MARK_KEY, 'true');
   },
   async clear() {

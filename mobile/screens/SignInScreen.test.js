@@ -124,20 +124,25 @@ test('a new driver is asked for a name once, when back on the map', async () => 
 });
 
 describe('with a keychain that fails', () => {
-  afterEach(() => Object.assign(keychain, { isUnreadable: false, isUnwritable: false }));
+  afterEach(() =>
+    Object.assign(keychain, { isUnreadable: false, isUnwritable: false, isDiskFull: false }),
+  );
 
-  test('a sign-in lasts until the app is closed, says so, and never brings back the last driver', async () => {
-    await renderApp({ driver: addDriver() });
-    keychain.isUnwritable = true;
-    fakeServer.db.tokens.clear();
-    await sync();
-    await navigate('SignIn');
-    await signInByCode(EMAIL);
-    await see(/until the app is closed/);
-    await waitFor(() => expect(engine.store.getState().profile?.email).toBe(EMAIL));
-    await restartApp();
-    expect(currentSession().accountId).toBeNull();
-  });
+  test.each(['isUnwritable', 'isDiskFull'])(
+    'a sign-in lasts until the app is closed, says so, and never brings back the last driver (%s)',
+    async (fault) => {
+      await renderApp({ driver: addDriver() });
+      keychain[fault] = true;
+      fakeServer.db.tokens.clear();
+      await sync();
+      await navigate('SignIn');
+      await signInByCode(EMAIL);
+      await see(/until the app is closed/);
+      await waitFor(() => expect(engine.store.getState().profile?.email).toBe(EMAIL));
+      await restartApp();
+      expect(currentSession().accountId).toBeNull();
+    },
+  );
 
   test('a token that cannot be renewed fails no sync, and the old one serves the next launch', async () => {
     const driver = addDriver();

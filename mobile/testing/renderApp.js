@@ -69,6 +69,7 @@ async function closeApp() {
   await settle();
   AsyncStorage.disk.values = stored;
   fileSystem.files = storedFiles;
+  keychain.unsaved.clear();
 }
 
 afterEach(closeApp);
