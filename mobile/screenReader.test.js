@@ -51,3 +51,11 @@ test('a tab is a button on iOS, which has no trait for tabs', async () => {
     screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: 'Map' }),
   ).toBeSelected();
 });
+
+test("a picker's name is read once: on iOS from its label, since the wheel gets none", async () => {
+  await renderApp();
+  await navigate('ParkingTime');
+  await press('Tomorrow', 'radio');
+  const pickers = Platform.OS === 'ios' ? [] : screen.queryAllByLabelText('Time in Moscow');
+  expect(pickers.length + screen.queryAllByText('Time in Moscow').length).toBe(1);
+});

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { themedStyles, useTheme } from '../../hooks/useTheme';
 import { sizes, space, type } from '../../theme';
 import { ErrorText } from './ErrorText';
@@ -11,7 +11,8 @@ export function Select({ label, options, value, onChange, error, style, ...props
   const styles = useStyles();
   return (
     <View style={[styles.field, style]}>
-      <Text variant="section" aria-hidden>
+      {/* On iOS the picker's name never reaches its wheel, so VoiceOver needs this one. */}
+      <Text variant="section" aria-hidden={Platform.OS !== 'ios'}>
         {label}
       </Text>
       <View style={[styles.pill, Boolean(error) && styles.wrong]}>
