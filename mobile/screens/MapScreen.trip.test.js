@@ -42,6 +42,20 @@ test('a destination outlasts "My location" and a restart, until it is cleared', 
   expect(card().getByText(HOUSE.label)).toBeOnTheScreen();
 });
 
+test('a pin that is already on the map rises over the others while it is suggested', async () => {
+  const spot = addSpot(northOfHouse(30));
+  await renderApp();
+  act(() => showOnMap(HOUSE));
+  await card().findByText(spot.address);
+  dragMapTo({ ...HOUSE, zoom: 17 });
+  const level = () => pinOf(spot).props.zIndex;
+  const usual = level();
+  dragMapTo({ ...HOUSE, zoom: 14 });
+  await waitFor(() => expect(level()).toBeGreaterThan(usual));
+  await press('Take the address off the map');
+  expect(level()).toBe(usual);
+});
+
 test('a row and its preview give the same distance, and the preview has the heart', async () => {
   addSpot({ ...northOfHouse(100), address: 'Двор', description: 'Через арку.\nПосле семи пусто.' });
   await renderApp();

@@ -40,11 +40,14 @@ const Shape = memo(function Shape({ shape, fill, stroke = 'transparent', width =
 /**
  * The layers of `chooseDetail`, above the tiles. Apple Maps stacks all shapes in the order of
  * arrival, and Android its polygons, so those are mounted anew when something beneath them changes.
+ * Android's lines are mounted anew with a new look, since one that is reordered gets its first back.
  */
 export const NativeShapes = memo(function NativeShapes({ layers, layersKey, tilesKey, isNight }) {
   const isApple = Platform.OS === 'ios';
   const underShade = isApple ? tilesKey : '';
   const underLayers = `${underShade}/${isNight}/${layersKey}`;
+  const keyOf = ({ fill, stroke, width }, index) =>
+    isApple || fill ? underLayers : `${stroke}/${width}/${index}`;
   return [
     isNight && (
       <Shape
@@ -57,7 +60,7 @@ export const NativeShapes = memo(function NativeShapes({ layers, layersKey, tile
     ...layers.flatMap(({ id, shapes, ...look }, index) =>
       shapes.map((shape) => (
         <Shape
-          key={`${id}/${shape.id}/${isApple || look.fill ? underLayers : ''}`}
+          key={`${id}/${shape.id}/${keyOf(look, index)}`}
           testID={`shape-${id}`}
           shape={shape}
           zIndex={FIRST_Z_INDEX + index}

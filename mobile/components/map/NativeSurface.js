@@ -150,7 +150,8 @@ export function NativeSurface({
       ))}
       {drawings.map((drawing) => (
         <NativeMarker
-          key={`${drawing.id}/${drawing.look}`}
+          // Android reads a marker's zIndex only when it is made.
+          key={`${drawing.id}/${drawing.look}/${drawing.zIndex}`}
           drawing={drawing}
           onPress={pressDrawing}
         />

@@ -180,6 +180,10 @@ export function Polygon(props) {
 
 export function Polyline(props) {
   refuse(props.coordinates.length < 2, 'a line needs two points');
+  // A line that changes its place among the children is drawn anew from its first options.
+  const look = `${props.strokeColor}/${props.strokeWidth}/${props.zIndex}`;
+  const [firstLook] = useState(look);
+  refuse(Platform.OS === 'android' && look !== firstLook, 'a line may go back to its first look');
   return <Shape {...props} />;
 }
 
@@ -222,13 +226,16 @@ export function Marker({ children, onPress, stopPropagation, ...props }) {
   refuse(!props.image && !children, 'this would be the default red marker');
   refuse(props.tracksViewChanges === undefined, 'Android would snapshot it on every frame');
   refuse(props.accessibilityLabel, 'a name given to the marker itself reaches no screen reader');
+  // Android's MarkerManager reads zIndex only when it makes the marker.
+  const [firstZIndex] = useState(props.zIndex);
+  const zIndex = Platform.OS === 'android' ? firstZIndex : props.zIndex;
   // The topmost marker takes a tap, whether it wants one or not. iOS reports it to the map too.
   function press() {
     onPress?.();
     if (Platform.OS === 'ios' || !stopPropagation) topMap().props.onPress();
   }
   return (
-    <View {...props} onPress={press}>
+    <View {...props} zIndex={zIndex} onPress={press}>
       {children}
     </View>
   );
