@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 import { NamePrompt } from './components/profile/NamePrompt';
 import { AboutScreen } from './screens/AboutScreen';
 import { FavouritesScreen } from './screens/FavouritesScreen';
@@ -15,7 +16,9 @@ import {
   setOnline,
   sync,
 } from './testing/renderApp';
+import { goThrough } from './testing/system';
 
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 jest.mock('./components/profile/NamePrompt');
 jest.mock('./screens/AboutScreen');
 jest.mock('./screens/FavouritesScreen');
@@ -37,6 +40,7 @@ async function expectMap() {
 
 afterEach(() => {
   [NamePrompt, AboutScreen, FavouritesScreen].forEach((component) => component.mockReset());
+  getLocales.mockReturnValue([{ languageCode: 'en' }]);
 });
 
 test('the disclaimer comes first and leads to the map', async () => {
@@ -91,4 +95,15 @@ test('an app that is mounted anew while it runs keeps its driver, and sends thei
   await setOnline(true);
   await sync();
   expect(fakeServer.db.comments).toHaveLength(1);
+});
+
+test.each([
+  ['follows it', null, 'Карта'],
+  ['keeps a language that was chosen in it', 'en', 'Map'],
+])("when the phone's language changes behind it, the app %s", async (_, language, name) => {
+  await renderApp({ language });
+  await goThrough('background');
+  getLocales.mockReturnValue([{ languageCode: 'ru' }]);
+  await goThrough('active');
+  expect(screen.getByRole(TAB_ROLE, { name })).toBeSelected();
 });

@@ -1,3 +1,4 @@
+import { network } from '../device/network';
 import { applyLanguage, i18n } from '../utils/wording/i18n';
 import { choose } from './messages/dialog';
 import { hideToast } from './messages/toast';
@@ -29,5 +30,7 @@ export async function chooseSetting(name, { values, titleOf, ...question }) {
 }
 
 useSettings.subscribe(({ language }) => applyLanguage(language));
+// Android does not restart an app whose language is changed in the system's settings.
+network.watchForeground(() => applyLanguage(useSettings.getState().language));
 // A toast is worded once, when it is shown.
 i18n.on('languageChanged', hideToast);
