@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, sizes, space } from '../../theme';
 import { Icon } from './Icon';
@@ -24,6 +24,8 @@ export function Button({
     <Touchable
       disabled={disabled || busy}
       aria-busy={busy}
+      // Android names a busy view with no label just "busy", and never takes that back.
+      aria-label={Platform.OS === 'android' ? title : undefined}
       style={[
         styles.pill,
         compact && styles.compact,

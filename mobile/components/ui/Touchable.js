@@ -8,7 +8,8 @@ export function Touchable({ role = 'button', disabled, repeatable, onPress, styl
     <Pressable
       // iOS has no trait for a tab, and VoiceOver would not say that it can be pressed.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
-      disabled={disabled}
+      // Android enables a view again only for `false`, not for `undefined`.
+      disabled={Boolean(disabled)}
       onPress={onPress && ((event) => guardTap(() => onPress(event), { repeatable }))}
       style={({ pressed }) => [
         style,
