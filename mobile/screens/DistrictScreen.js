@@ -1,7 +1,7 @@
 import { districtBox } from '@free-parking-map/rules';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DistrictMap } from '../components/search/DistrictMap';
 import { Note } from '../components/spot/Note';
 import { SpotList } from '../components/spot/SpotList';
@@ -17,6 +17,13 @@ import { openTab } from '../stores/navigation/navigationRef';
 import { moveMapWhenShown } from '../stores/map/view';
 import { space } from '../theme';
 import { mostTrustedFirst } from '../utils/search/districtList';
+
+const AROUND_MAP = {
+  // Android would detach the map when it is scrolled out of view, and so leak it.
+  removeClippedSubviews: false,
+  // Its pull to refresh would take a downward drag from the map, on a list too short to scroll.
+  ...(Platform.OS === 'android' && { onRefresh: null }),
+};
 
 function DistrictSpots({ district }) {
   const { t } = useTranslation();
@@ -56,8 +63,7 @@ function DistrictSpots({ district }) {
   );
   return (
     <Screen title={name} actions={mapButton} scroll={false}>
-      {/* Android would detach the map when it is scrolled out of view, and so leak it. */}
-      <SpotList ids={ids} header={header} empty={empty} removeClippedSubviews={false} />
+      <SpotList ids={ids} header={header} empty={empty} {...AROUND_MAP} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { districtBox, isInBox, MOSCOW_CENTRE, Refusal } from '@free-parking-map/rules';
 import { writeHouses } from '@free-parking-map/rules/testing/houses';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform, RefreshControl } from 'react-native';
 import { navigationRef } from '../stores/navigation/navigationRef';
 import { pack } from '../stores/map/pack';
 import { mapView } from '../testing/doubles/maps';
@@ -168,4 +169,12 @@ test('a district is not called empty before the spots have been loaded', async (
   expect(screen.queryByText(/No spots in this district|0 spots/)).toBeNull();
   await setOnline(true);
   expect(await screen.findByText(spot.address)).toBeOnTheScreen();
+});
+
+test("a district has no pull on Android, where it would take the map's downward drags", async () => {
+  const spot = addSpot();
+  await renderApp();
+  await navigate('District', { districtId: spot.districtId });
+  await screen.findByText(spot.address);
+  expect(screen.UNSAFE_queryAllByType(RefreshControl)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
