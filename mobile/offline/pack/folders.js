@@ -12,10 +12,17 @@ export const tilePath = (dir, tile) => `${dir}/${tileName(tile)}`;
 export const fileDir = (name, { hash }) => `${PACKS_DIR}/${name}.${hash}`;
 export const filePath = (name, file) => `${fileDir(name, file)}/whole`;
 
-/** The size of each stored file, by its path. An empty one, as a power cut leaves, counts as none. */
+/**
+ * The size of each stored file, by its path. An empty one, as a power cut leaves, is removed:
+ * Android's map throws on it, and neither phone's would look for a lower zoom in its place.
+ */
 export async function listStored(files) {
-  const stored = await files.list(PACKS_DIR);
-  return new Map(stored.filter(({ bytes }) => bytes > 0).map(({ path, bytes }) => [path, bytes]));
+  const stored = new Map();
+  for (const { path, bytes } of await files.list(PACKS_DIR)) {
+    if (bytes > 0) stored.set(path, bytes);
+    else await files.remove(path);
+  }
+  return stored;
 }
 
 /** `{ count, bytes }` for each folder. */

@@ -215,6 +215,16 @@ test('a pack that has lost files is noticed, and mended with those alone', async
   await expectStored('houses');
 });
 
+test('a tile that a power cut left empty is removed, since the map would take it for an image', async () => {
+  await download();
+  const tile = 'tiles/first/10/618/320';
+  await files.write(tile, new Uint8Array());
+  await startApp();
+  await pack.checkFiles();
+  expect(state().installed.isDamaged).toBe(true);
+  expect(await stored()).not.toContain(tile);
+});
+
 describe('detail and houses', () => {
   beforeEach(
     () => (server.files = { houses: randomBytes(600_000), 'detail-1-1': randomBytes(90) }),
