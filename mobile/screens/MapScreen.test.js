@@ -90,7 +90,8 @@ test('acceptance check 1: First launch', async () => {
 test('a cluster zooms in, and a pin opens its preview', async () => {
   const [spot] = [addSpot(), addSpot()];
   await renderApp();
-  await press('2 spots');
+  const cluster = await screen.findByTestId('cluster');
+  await act(async () => void fireEvent.press(cluster));
   await act(async () => void fireEvent.press(screen.getByTestId(`pin-${spot.id}`)));
   expect(within(await screen.findByTestId('spot-preview')).getByText(spot.address)).toBeTruthy();
 });

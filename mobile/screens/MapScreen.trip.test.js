@@ -134,7 +134,8 @@ test('at street zoom only spots that overlap are a cluster, and a tap parts them
   await renderApp();
   dragMapTo({ ...HOUSE, zoom: 16 });
   expect(pinOf(third)).toBeOnTheScreen();
-  await press('2 spots');
+  const cluster = await screen.findByTestId('cluster');
+  await act(async () => void fireEvent.press(cluster));
   expect([pinOf(one), pinOf(other)].map(Boolean)).toEqual([true, true]);
 });
 

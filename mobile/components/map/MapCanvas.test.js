@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet } from 'react-native';
 import { http } from '../../api/http';
 import { pack } from '../../stores/map/pack';
 import { markPoint, showOnMap, useMapStore } from '../../stores/map/view';
@@ -91,6 +91,27 @@ test("a pin over a house's number takes the tap", async () => {
   expect(within(number).queryByText('12')).toBeNull();
   fireEvent.press(pin);
   expect(useMapStore.getState().selectedId).toBe(spot.id);
+});
+
+test('markers have titles for VoiceOver alone, since a tap shows a title in a bubble', async () => {
+  const spot = addSpot(MIDDLE);
+  const titles = () => [`pin-${spot.id}`, 'label-house'].map((testID) => propsOf(testID).title);
+  AccessibilityInfo.addEventListener.mockClear();
+  await renderApp();
+  dragMapTo({ ...MIDDLE, zoom: 18 });
+  await screen.findByTestId('label-house');
+  expect(titles()).toEqual([undefined, undefined]);
+
+  const turn = (isOn) =>
+    AccessibilityInfo.addEventListener.mock.calls
+      .filter(([event]) => event === 'screenReaderChanged')
+      .forEach(([, listener]) => act(() => listener(isOn)));
+  turn(true);
+  expect(titles()).toEqual(
+    Platform.OS === 'ios' ? [expect.stringMatching(/^\w.+, \w/), '12'] : [undefined, undefined],
+  );
+  turn(false);
+  expect(titles()).toEqual([undefined, undefined]);
 });
 
 test('a name lies on its upright street, in its halo', async () => {

@@ -22,7 +22,7 @@ function frameOf({ width, height, angle }) {
 }
 
 /** One label of `chooseDetail`. It must be mounted anew when its look changes. */
-export const NativeLabel = memo(function NativeLabel(label) {
+export const NativeLabel = memo(function NativeLabel({ isTitled, ...label }) {
   const { kind, lat, lon, text, angle, size, width, height, colour, halo, plate } = label;
   const frame = frameOf(label);
   const place = {
@@ -38,6 +38,7 @@ export const NativeLabel = memo(function NativeLabel(label) {
     <Marker
       testID={`label-${kind}`}
       coordinate={{ latitude: lat, longitude: lon }}
+      title={isTitled ? text : undefined}
       anchor={CENTRE}
       zIndex={Z_INDEX}
       tracksViewChanges={useSnapshotTracking(true)}

@@ -26,37 +26,29 @@ const PIN_ICONS = {
 
 /**
  * Plain pins are bundled icons on Android, which spares it their snapshots. On iOS the `image` prop
- * silently draws nothing, and only the children reach the screen, so they carry the name. Android's
- * markers can be given none.
+ * silently draws nothing.
  */
-export const NativeMarker = memo(function NativeMarker({ drawing, onPress }) {
-  const { lat, lon, side, anchorY, marker } = drawing;
+export const NativeMarker = memo(function NativeMarker({ drawing, isTitled, onPress }) {
+  const { lat, lon, side, anchorY } = drawing;
   const image = Platform.OS === 'android' ? PIN_ICONS[drawing.plainState] : undefined;
   const isTracking = useSnapshotTracking(!image);
 
-  const press = () => onPress(drawing);
   return (
     <Marker
       coordinate={{ latitude: lat, longitude: lon }}
       anchor={{ x: 0.5, y: anchorY }}
       centerOffset={{ x: 0, y: side * (0.5 - anchorY) }}
+      title={isTitled ? drawing.label : undefined}
       image={image}
       tracksViewChanges={isTracking}
       zIndex={drawing.zIndex}
       opacity={drawing.opacity}
       testID={drawing.testID}
       stopPropagation
-      onPress={press}
+      onPress={() => onPress(drawing)}
     >
       {!image && (
-        <View
-          accessible
-          role={marker ? 'button' : 'img'}
-          aria-label={drawing.label}
-          onAccessibilityTap={press}
-          collapsable={false}
-          style={{ width: side, height: side }}
-        >
+        <View collapsable={false} style={{ width: side, height: side }}>
           <MarkerPicture {...drawing.picture} />
         </View>
       )}

@@ -8,6 +8,7 @@ import { NativeLabel } from './NativeLabel';
 import { NativeMarker } from './NativeMarker';
 import { NativeShapes } from './NativeShapes';
 import { drawableOnline, NativeTiles } from './NativeTiles';
+import { useVoiceOver } from './useVoiceOver';
 
 const MOVE_MS = 350;
 // Apple Maps takes its own time over a move, and may never report the end of a long one.
@@ -38,6 +39,8 @@ export function NativeSurface({
   const moveTimer = useRef(null);
   const latest = useRef(null);
   const [isReady, setReady] = useState(false);
+  // VoiceOver knows a marker only by its title, which a tap also shows in a bubble.
+  const isTitled = useVoiceOver();
   const { pack } = sources;
   const online = drawableOnline(sources.online);
 
@@ -146,12 +149,17 @@ export function NativeSurface({
         isNight={isNight}
       />
       {detail.labels.map(({ id, ...look }) => (
-        <NativeLabel key={`${id}/${look.text}/${look.size}/${look.colour}`} {...look} />
+        <NativeLabel
+          key={`${id}/${look.text}/${look.size}/${look.colour}/${isTitled}`}
+          isTitled={isTitled}
+          {...look}
+        />
       ))}
       {drawings.map((drawing) => (
         <NativeMarker
           // Android reads a marker's zIndex only when it is made.
-          key={`${drawing.id}/${drawing.look}/${drawing.zIndex}`}
+          key={`${drawing.id}/${drawing.look}/${drawing.zIndex}/${isTitled}`}
+          isTitled={isTitled}
           drawing={drawing}
           onPress={pressDrawing}
         />

@@ -226,6 +226,10 @@ export function Marker({ children, onPress, stopPropagation, ...props }) {
   refuse(!props.image && !children, 'this would be the default red marker');
   refuse(props.tracksViewChanges === undefined, 'Android would snapshot it on every frame');
   refuse(props.accessibilityLabel, 'a name given to the marker itself reaches no screen reader');
+  // On iOS a marker is one element to VoiceOver, and on Android a picture.
+  refuse(children?.props?.['aria-label'], "a name on a marker's views reaches no screen reader");
+  const [firstTitle] = useState(props.title);
+  refuse(firstTitle && !props.title, 'a title that is taken away leaves an empty bubble');
   // Android's MarkerManager reads zIndex only when it makes the marker.
   const [firstZIndex] = useState(props.zIndex);
   const zIndex = Platform.OS === 'android' ? firstZIndex : props.zIndex;
