@@ -1,14 +1,21 @@
 const ANDROID_VALUE_BYTES = 2 * 1024 * 1024;
+const IOS_INLINE_CHARACTERS = 1024;
 
 /**
  * AsyncStorage with each platform's weak points: Android cannot read a value of over 2 MB, and
- * iOS writes the pairs of a multiSet one by one. `disk` is the test's handle on it:
+ * iOS writes the pairs of a multiSet one by one, and removes a long value before it writes a short
+ * one in its place. `disk` is the test's handle on it:
  * `writesLeft` counts down to a full disk, and `beforeWrite(key)` may throw or wait.
  */
 export function createAsyncStorage(platform) {
   const disk = { values: new Map(), writesLeft: Infinity, bytesWritten: 0, beforeWrite: null };
 
+  const isLong = (value) => value?.length > IOS_INLINE_CHARACTERS;
+
   async function write(pairs) {
+    for (const [key, value] of platform === 'ios' ? pairs : []) {
+      if (isLong(disk.values.get(key)) && !isLong(value)) disk.values.delete(key);
+    }
     await disk.beforeWrite?.(pairs[0][0]);
     if (pairs.some(([, value]) => typeof value !== 'string')) throw new Error('Not a string');
     if (disk.writesLeft < pairs.length) throw new Error('database or disk is full (code 13)');
