@@ -1,6 +1,9 @@
 import { Appearance } from 'react-native';
 
-/** Gives the keyboard, pickers and system bars 'light' or 'dark'; null leaves them to the phone. */
+/**
+ * Gives the system's own parts, such as pickers, 'light' or 'dark'; null leaves them to the phone.
+ * Android's navigation bar keeps the look that it had at the start.
+ */
 export function overrideColorScheme(scheme) {
   Appearance.setColorScheme(scheme ?? 'unspecified');
 }
