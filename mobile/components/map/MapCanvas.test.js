@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, ScrollView, StyleSheet } from 'react-native';
 import { http } from '../../api/http';
+import { files } from '../../device/files';
 import { pack } from '../../stores/map/pack';
 import { markPoint, showOnMap, useMapStore } from '../../stores/map/view';
 import { useSettings } from '../../stores/settings';
@@ -202,4 +203,14 @@ test("the pack's layer is mounted once, and every new layer gets painted", async
   await setOnline(true);
   await waitFor(() => expect(propsOf('online-layer').isPainted).toBe(true));
   expect(layer).toBeOnTheScreen();
+});
+
+test("Android's map does not open on a tile that a power cut left empty", async () => {
+  const tile = 'tiles/first/10/618/320';
+  await renderApp();
+  await download();
+  await files.write(tile, new Uint8Array());
+  await restartApp();
+  expect(screen.getByTestId('pack-layer')).toBeOnTheScreen();
+  expect(await files.exists(tile)).toBe(Platform.OS === 'ios');
 });

@@ -18,7 +18,15 @@ import {
 import { fetchManifest, isSameMap } from './manifest';
 import { readNames, removeNames } from './names';
 import { createRangeSize } from './rangeSize';
-import { NO_RECORD, readOffer, readRecord, removeRecord, writeOffer, writeRecord } from './record';
+import {
+  newFilesMark,
+  NO_RECORD,
+  readOffer,
+  readRecord,
+  removeRecord,
+  writeOffer,
+  writeRecord,
+} from './record';
 import { createTransfer } from './transfer';
 
 // Format 1 kept these around favourites.
@@ -116,6 +124,7 @@ export function createPack(device) {
     const { unfinished, offer } = getState();
     await saveUnfinished((unfinished ?? offer)?.version, unfinished?.files);
     let manifest = await askServer();
+    await newFilesMark.set(storage);
     let fetched;
     // An import during the download leaves a mix of two maps, which is not called ready.
     while (!isSameMap(fetched, manifest)) {
@@ -161,6 +170,14 @@ export function createPack(device) {
       const [record, offer] = await Promise.all([readRecord(storage), readOffer(storage)]);
       setState({ ...record, offer, folders: null, error: null });
     },
+
+    /** Removes what a power cut left empty, if a download has run since the last such look. */
+    checkNewFiles: () =>
+      enqueue(async () => {
+        if (!(await newFilesMark.isSet(storage))) return;
+        await listStored(files);
+        await newFilesMark.remove(storage);
+      }),
 
     /** Downloads, resumes, mends or updates, at the driver's word. */
     download({ onMobileData }) {

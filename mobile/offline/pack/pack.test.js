@@ -225,6 +225,22 @@ test('a tile that a power cut left empty is removed, since the map would take it
   expect(await stored()).not.toContain(tile);
 });
 
+test('only the first launch after a download looks for empty tiles ahead', async () => {
+  const tile = 'tiles/first/10/618/320';
+  async function isRemovedAtLaunch() {
+    await files.write(tile, new Uint8Array());
+    await startApp();
+    await pack.checkNewFiles();
+    return !(await files.exists(tile));
+  }
+  await downloadPartly();
+  await pack.open();
+  expect(await isRemovedAtLaunch()).toBe(true);
+  expect(await isRemovedAtLaunch()).toBe(false);
+  await pack.resume();
+  expect(await isRemovedAtLaunch()).toBe(true);
+});
+
 describe('detail and houses', () => {
   beforeEach(
     () => (server.files = { houses: randomBytes(600_000), 'detail-1-1': randomBytes(90) }),

@@ -3,6 +3,7 @@ import { parseOrNull } from '../records';
 
 const KEY = 'pack:record';
 const OFFER_KEY = 'pack:offer';
+const NEW_FILES_KEY = 'pack:newFiles';
 
 export const NO_RECORD = { installed: null, unfinished: null };
 
@@ -15,7 +16,14 @@ export async function readRecord(storage) {
 export const writeRecord = (storage, { installed, unfinished }) =>
   storage.set(KEY, JSON.stringify({ format: versionOf('pack'), installed, unfinished }));
 
-export const removeRecord = (storage) => storage.remove([KEY, OFFER_KEY]);
+export const removeRecord = (storage) => storage.remove([KEY, OFFER_KEY, NEW_FILES_KEY]);
+
+/** The mark of a download whose files no launch has looked at yet. */
+export const newFilesMark = {
+  set: (storage) => storage.set(NEW_FILES_KEY, 'true'),
+  isSet: async (storage) => Boolean(await storage.get(NEW_FILES_KEY)),
+  remove: (storage) => storage.remove([NEW_FILES_KEY]),
+};
 
 /** What the server last offered, so that the online map asks for the right version from the start. */
 export async function readOffer(storage) {

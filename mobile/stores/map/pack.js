@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { keepAppShell } from '../../device/appShell';
 import { files } from '../../device/files';
 import { storage } from '../../device/storage';
@@ -35,6 +36,8 @@ export async function startPack() {
   stopPack();
   photoCache.open();
   await pack.open();
+  // Android's map throws on an empty tile, and would at each launch, before the upkeep's check.
+  if (Platform.OS === 'android') await pack.checkNewFiles().catch(() => {});
   stopUpkeep = keepUpToDate({ engine, pack, photoCache });
 }
 

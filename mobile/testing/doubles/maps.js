@@ -13,6 +13,7 @@ import {
   useState,
 } from 'react';
 import { Dimensions, Platform, StyleSheet, View } from 'react-native';
+import { fileSystem } from './fileSystem';
 
 // Our own budgets; the window is a tablet's.
 const SCREENS = (Dimensions.get('window').width * Dimensions.get('window').height) / (430 * 932);
@@ -187,6 +188,11 @@ export function Polyline(props) {
   return <Shape {...props} />;
 }
 
+const holdsEmptyFile = (path) =>
+  [...fileSystem.files].some(
+    ([uri, bytes]) => bytes.length === 0 && decodeURIComponent(uri).startsWith(`file://${path}/`),
+  );
+
 /** `isPainted` is false while iOS may show nothing: from when it is given a URL until the map moves. */
 export function UrlTile(props) {
   const { moves, zoom } = useContext(MapContext);
@@ -199,6 +205,7 @@ export function UrlTile(props) {
   refuse(path && !/^\/[^%]*$/.test(path), 'the cache path must be plain and decoded');
   refuse(path !== mounted.tileCachePath, 'the cache path is fixed at mount');
   refuse(offlineMode !== mounted.offlineMode, 'the caching mode is fixed at mount');
+  refuse(Platform.OS === 'android' && holdsEmptyFile(path), 'enlarging an empty tile throws');
   refuse('minimumZ' in props, 'Android throws below minimumZ');
   refuse(props.tileSize !== TILE_SIZE_PX, 'tileSize must match the real pixels');
   refuse(
