@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
@@ -12,6 +13,7 @@ export function ThemeProvider({ children }) {
   const chosen = useSettings((settings) => settings.colorScheme);
   const ofPhone = useColorScheme();
   const theme = (chosen ?? ofPhone) === 'dark' ? themes.night : themes.day;
+  const barStyle = theme.isNight ? 'light' : 'dark';
 
   useEffect(() => overrideColorScheme(chosen), [chosen]);
   useEffect(() => {
@@ -20,7 +22,8 @@ export function ThemeProvider({ children }) {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isNight ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       {children}
     </ThemeContext>
   );
