@@ -37,7 +37,8 @@ export function storageOver(AsyncStorage) {
       if (pairs.length > 0) await AsyncStorage.multiSet(pairs).catch(rejectAsFull);
     },
     async remove(keys) {
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+      // iOS needs room for this too, since it writes its list of keys anew.
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(rejectAsFull);
     },
     keys: () => AsyncStorage.getAllKeys(),
     lock: createLocks(),

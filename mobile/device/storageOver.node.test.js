@@ -41,3 +41,10 @@ describe.each(Object.entries(WRITES))('%s on iOS', (_, write) => {
     expect(await launch().get('draft')).toBe(SHORT);
   });
 });
+
+test('a removal that finds no room on iOS says that the disk is full', async () => {
+  const asyncStorage = createAsyncStorage('ios');
+  asyncStorage.disk.fitsManifest = () => false;
+  const removing = storageOver(asyncStorage).remove(['draft']);
+  await expect(removing).rejects.toMatchObject({ code: 'storage_full' });
+});

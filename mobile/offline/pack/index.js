@@ -208,9 +208,10 @@ export function createPack(device) {
     clear() {
       stopJobs();
       return enqueue(async () => {
-        await removeRecord(storage);
         setState({ ...NO_RECORD, folders: {}, error: null });
+        // Files go first: on a full iPhone the record could not be removed before.
         await files.remove(PACKS_DIR);
+        await removeRecord(storage);
         await removeNames(storage);
       });
     },

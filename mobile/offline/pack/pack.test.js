@@ -42,7 +42,7 @@ async function downloadPartly() {
 beforeEach(async () => {
   fileSystem.reset();
   AsyncStorage.disk.values.clear();
-  AsyncStorage.disk.writesLeft = Infinity;
+  Object.assign(AsyncStorage.disk, { writesLeft: Infinity, fitsManifest: () => true });
   server = createTileServer();
   fileSystem.serve = server.serve;
   await startApp();
@@ -183,6 +183,13 @@ test('clearing during a download leaves nothing behind', async () => {
   await pack.clear();
   expect([fileSystem.files.size, AsyncStorage.disk.values.size]).toEqual([0, 0]);
   expect(state()).toMatchObject({ installed: null, unfinished: null, progress: null });
+});
+
+test('clearing works on a disk with no room left at all', async () => {
+  await download();
+  AsyncStorage.disk.fitsManifest = () => fileSystem.files.size === 0;
+  await pack.clear();
+  expect([fileSystem.files.size, AsyncStorage.disk.values.size]).toEqual([0, 0]);
 });
 
 test('a record without its files is no pack', async () => {

@@ -4,11 +4,18 @@ const IOS_INLINE_CHARACTERS = 1024;
 /**
  * AsyncStorage with each platform's weak points: Android cannot read a value of over 2 MB, and
  * iOS writes the pairs of a multiSet one by one, and removes a long value before it writes a short
- * one in its place. `disk` is the test's handle on it:
- * `writesLeft` counts down to a full disk, and `beforeWrite(key)` may throw or wait.
+ * one in its place. Even to remove a key it writes its manifest anew. `disk` is the test's handle:
+ * `writesLeft` counts down to a full disk, `fitsManifest()` may deny the last bit of room, and
+ * `beforeWrite(key)` may throw or wait.
  */
 export function createAsyncStorage(platform) {
-  const disk = { values: new Map(), writesLeft: Infinity, bytesWritten: 0, beforeWrite: null };
+  const disk = {
+    values: new Map(),
+    writesLeft: Infinity,
+    bytesWritten: 0,
+    fitsManifest: () => true,
+    beforeWrite: null,
+  };
 
   const isLong = (value) => value?.length > IOS_INLINE_CHARACTERS;
 
@@ -30,6 +37,8 @@ export function createAsyncStorage(platform) {
   async function erase(keys) {
     await disk.beforeWrite?.(keys[0]);
     keys.forEach((key) => disk.values.delete(key));
+    if (platform === 'ios' && !disk.fitsManifest())
+      throw new Error('Failed to write manifest file.');
   }
 
   function read(key) {
