@@ -181,6 +181,15 @@ describe('the pin', () => {
     expect(await screen.findByText('Add spot · 2 of 2')).toBeVisible();
   });
 
+  test('has its coordinates selected at a tap, but never while they are typed', async () => {
+    await start();
+    await openForm();
+    fireEvent.changeText(field('Coordinates'), '55.7558, 37.6');
+    expect(field('Coordinates')).toHaveProp('selectTextOnFocus', false);
+    await act(async () => fireEvent(field('Coordinates'), 'blur'));
+    expect(field('Coordinates')).toHaveProp('selectTextOnFocus', true);
+  });
+
   test('takes swapped coordinates only once the driver agrees', async () => {
     await start();
     await openForm();

@@ -46,7 +46,8 @@ export function CoordinatesField({ draft, editor, placeAt, hasPin, isChecked }) 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        selectTextOnFocus
+        // Android also selects all when the field first moves, as it may with the address above it.
+        selectTextOnFocus={!isTyping}
         onChangeText={type}
         onBlur={finishTyping}
       />
