@@ -269,6 +269,16 @@ test('pins load without details, and keep their array until one changes', async 
   expect(phone.state().pins).toBe(pins);
 });
 
+test('Clear frees the copy on an iPhone with no room left at all', async () => {
+  const iPhone = await createDevice(backend, { platform: 'ios' }).launch();
+  const hasSegments = () => [...iPhone.disk.values.keys()].some((key) => key.includes('/segment/'));
+  expect(hasSegments()).toBe(true);
+  iPhone.disk.fitsManifest = () => !hasSegments();
+  iPhone.link = LINKS.down;
+  await iPhone.engine.clearSpotCopy();
+  expect(hasSegments()).toBe(false);
+});
+
 test('Clear removes the copy and its cursor, and keeps unsent work and the sign-in', async () => {
   phone.link = LINKS.down;
   await phone.writes.comment(spots[0].id, 'Kept');

@@ -75,7 +75,6 @@ export function createCopy({ storage, newId, onDamage }) {
   async function clear() {
     const { epoch } = manifest();
     await store.erase();
-    await store.sweep();
     await store.commit({ ...EMPTY_MANIFEST, epoch }).catch(() => {});
   }
 

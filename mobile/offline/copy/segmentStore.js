@@ -76,9 +76,10 @@ export function createSegmentStore({ storage, onDamage }) {
       await storage.remove(stored.filter((key) => !used.has(key)));
     },
 
-    /** Needs no room, so it also works on a full disk. */
+    /** In one call, so that on a full iPhone the segments free the room that a removal needs. */
     async erase() {
-      await storage.remove([MANIFEST_KEY, TIMES_KEY]);
+      const segmentKeys = await keysUnder(storage, SEGMENT_PREFIX);
+      await storage.remove([MANIFEST_KEY, TIMES_KEY, ...segmentKeys]);
       [manifest, manifestText, times] = [EMPTY_MANIFEST, null, {}];
       pins.follow([], new Map());
     },

@@ -69,7 +69,7 @@ export function createOpStore({ storage, files, newId, onChange }) {
     const entry = { put, removedKeys: remove.map(keyOf) };
     if (put.length + remove.length === 0) return;
     revision = newId();
-    // A missing revision also makes other tabs look, and lets ops leave a full disk.
+    // A missing revision also makes other tabs look, and lets ops leave a nearly full disk.
     await storage.set(REVISION_KEY, revision).catch(() => storage.remove([REVISION_KEY]));
     await finishJournal();
     await mark.keepFor(put);

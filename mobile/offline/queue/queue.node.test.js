@@ -302,6 +302,18 @@ test('a full disk refuses a write in words, and the queue still empties', async 
   expect(texts()).toEqual(['Saved in time']);
 });
 
+test('on an iPhone with no room left at all, a sent op waits for room and arrives once', async () => {
+  await goOffline();
+  await phone.writes.comment(spots[1].id, 'Saved in time');
+  Object.assign(phone.disk, { writesLeft: 0, fitsManifest: () => false });
+  await reconnect();
+  await phone.advance(60_000);
+  expect(phone.state()).toMatchObject({ error: { code: 'storage_full' } });
+  Object.assign(phone.disk, { writesLeft: Infinity, fitsManifest: () => true });
+  await phone.advance(60_000);
+  expect([texts(), phone.state().pendingOps]).toEqual([['Saved in time'], []]);
+});
+
 test('a damaged op is flagged and spoils no other', async () => {
   await goOffline();
   await phone.writes.comment(spots[1].id, 'Damaged');

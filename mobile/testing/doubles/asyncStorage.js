@@ -37,8 +37,6 @@ export function createAsyncStorage(platform) {
   async function erase(keys) {
     await disk.beforeWrite?.(keys[0]);
     keys.forEach((key) => disk.values.delete(key));
-    if (platform === 'ios' && !disk.fitsManifest())
-      throw new Error('Failed to write manifest file.');
   }
 
   function read(key) {
@@ -61,7 +59,10 @@ export function createAsyncStorage(platform) {
     multiGet: async (keys) => keys.map((key) => [key, read(key)]),
     setItem: (key, value) => write([[key, value]]),
     multiSet: inBatches(write),
-    multiRemove: inBatches(erase),
+    async multiRemove(keys) {
+      await inBatches(erase)(keys);
+      if (platform === 'ios' && !disk.fitsManifest()) throw new Error('Failed to write manifest.');
+    },
     getAllKeys: async () => [...disk.values.keys()],
   };
 }
