@@ -14,7 +14,7 @@ describe.each(Object.entries(WRITES))('%s on iOS', (_, write) => {
   const launch = () => storageOver(asyncStorage);
 
   async function cutShort(storage, text) {
-    asyncStorage.disk.writesLeft = 0;
+    asyncStorage.disk.beforeWrite = () => Promise.reject(new Error('Cut short'));
     await expect(write(storage, text)).rejects.toMatchObject({ code: 'storage_full' });
   }
 

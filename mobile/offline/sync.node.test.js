@@ -269,6 +269,17 @@ test('pins load without details, and keep their array until one changes', async 
   expect(phone.state().pins).toBe(pins);
 });
 
+test('an iPhone that has room for a page but not for its manifest keeps the old copy', async () => {
+  const iPhone = await createDevice(backend, { platform: 'ios' }).launch();
+  await driver.addComment(spots[0], 'News');
+  iPhone.disk.beforeWrite = (key) => key === 'copy/manifest' && (iPhone.disk.writesLeft = 0);
+  await iPhone.sync();
+  expect(iPhone.state().error).toMatchObject({ code: 'storage_full' });
+  iPhone.link = LINKS.down;
+  await iPhone.launch();
+  expect(pinIds(iPhone)).toHaveLength(120);
+});
+
 test('Clear frees the copy on an iPhone with no room left at all', async () => {
   const iPhone = await createDevice(backend, { platform: 'ios' }).launch();
   const hasSegments = () => [...iPhone.disk.values.keys()].some((key) => key.includes('/segment/'));

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { storageOver } from '../../device/storageOver';
+import { undoRefusedWrites } from '../../device/undoRefusedWrites';
 import { createAsyncStorage } from '../../testing/doubles/asyncStorage';
 import { createEngine } from '../engine';
 import { createTimers } from './timers';
@@ -99,8 +100,9 @@ export function createDevice(
       life = {};
       life.ended = new Promise((resolve) => (life.end = resolve));
       const { disk, ...methods } = asyncStorage;
+      const native = mortal(methods);
       life.parts = {
-        storage: storageOver(mortal(methods)),
+        storage: storageOver(platform === 'ios' ? undoRefusedWrites(native) : native),
         files: mortal({
           exists: async (path) => photos.has(path),
           remove: async (path) => photos.delete(path),

@@ -25,7 +25,11 @@ export function createAsyncStorage(platform) {
     }
     await disk.beforeWrite?.(pairs[0][0]);
     if (pairs.some(([, value]) => typeof value !== 'string')) throw new Error('Not a string');
-    if (disk.writesLeft < pairs.length) throw new Error('database or disk is full (code 13)');
+    if (disk.writesLeft < pairs.length) {
+      // iOS goes on giving a refused value, and saves it with the next write that fits.
+      if (platform === 'ios') pairs.forEach(([key, value]) => disk.values.set(key, value));
+      throw new Error('database or disk is full (code 13)');
+    }
     disk.writesLeft -= pairs.length;
     for (const [key, value] of pairs) {
       disk.bytesWritten += Buffer.byteLength(value);
