@@ -44,6 +44,7 @@ describe.each(Object.entries(WRITES))('%s on iOS', (_, write) => {
 
 test('a removal that finds no room on iOS says that the disk is full', async () => {
   const asyncStorage = createAsyncStorage('ios');
+  await asyncStorage.setItem('draft', SHORT);
   asyncStorage.disk.fitsManifest = () => false;
   const removing = storageOver(asyncStorage).remove(['draft']);
   await expect(removing).rejects.toMatchObject({ code: 'storage_full' });

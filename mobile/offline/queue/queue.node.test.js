@@ -302,7 +302,7 @@ test('a full disk refuses a write in words, and the queue still empties', async 
   expect(texts()).toEqual(['Saved in time']);
 });
 
-test('on an iPhone with no room left at all, a sent op waits for room and arrives once', async () => {
+test('on an iPhone with no room left at all, an op arrives once, and the driver is told', async () => {
   await goOffline();
   await phone.writes.comment(spots[1].id, 'Saved in time');
   Object.assign(phone.disk, { writesLeft: 0, fitsManifest: () => false });

@@ -64,8 +64,9 @@ export function createAsyncStorage(platform) {
     setItem: (key, value) => write([[key, value]]),
     multiSet: inBatches(write),
     async multiRemove(keys) {
+      const needsRoom = platform === 'ios' && keys.some((key) => disk.values.has(key));
       await inBatches(erase)(keys);
-      if (platform === 'ios' && !disk.fitsManifest()) throw new Error('Failed to write manifest.');
+      if (needsRoom && !disk.fitsManifest()) throw new Error('Failed to write manifest.');
     },
     getAllKeys: async () => [...disk.values.keys()],
   };
