@@ -31,13 +31,12 @@ export function undoRefusedWrites(AsyncStorage) {
     }
   }
 
-  return {
-    ...AsyncStorage,
+  return Object.assign(Object.create(AsyncStorage), {
     setItem: (key, value) => multiSet([[key, value]]),
     multiSet,
     multiRemove(keys) {
       keys.forEach((key) => lastChanges.delete(key));
       return AsyncStorage.multiRemove(keys);
     },
-  };
+  });
 }
